@@ -1,0 +1,23 @@
+import type { SoundSetId } from '@/src/data/soundSets';
+
+export type ClickRole = 'strong' | 'medium' | 'off' | 'subdivision' | 'countIn';
+
+export interface Click {
+  /** Its exact time since the start × the sample rate, rounded once. */
+  frame: number;
+  soundSetId: SoundSetId;
+  role: ClickRole;
+}
+
+/**
+ * Anything that the scheduler can play. A "place" is a position in the sequence's own musical unit
+ * (bars, loops, cycles), so that an edited sequence can carry on from where the old one was.
+ */
+export interface ClickSequence {
+  /** The clicks at or after `fromFrame`, in order. It may be endless. */
+  clicks(sampleRate: number, fromFrame: number): Iterable<Click>;
+  placeAt(seconds: number): number;
+  secondsAt(place: number): number;
+  /** Infinity for a loop. */
+  durationSeconds: number;
+}

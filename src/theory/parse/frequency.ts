@@ -1,0 +1,31 @@
+import { formatRange } from '../format';
+import { formatHz, midiToHz, type Pitch } from '../pitch/frequency';
+import { HZ_RANGE, inRange } from '../range';
+import { parseNumber } from './number';
+import { accept, refuse, type Parsed } from './parsed';
+import { parsePitch } from './pitch';
+import { tidy } from './tidy';
+
+/** Cents start at the first sign after a digit, so the minus in C-1 stays with the octave. */
+const NAME_AND_CENTS = /^(\D*\d+) ?([+-].*)$/;
+
+/** @example parseDetunedPitch('A#4−49¢') // { midi: 70, cents: -49 } */
+export function parseDetunedPitch(text: string): Parsed<Pitch> {
+  const [, name = text, offset = '0'] = NAME_AND_CENTS.exec(tidy(text)) ?? [];
+  const midi = parsePitch(name);
+  if (!midi.ok) return midi;
+  const cents = parseNumber(offset, { unit: '¢', min: -100, max: 100 });
+  return cents.ok ? accept({ midi: midi.value, cents: cents.value }) : cents;
+}
+
+/** Reads Hz, or a pitch name with optional signed cents, as Hz. */
+export function parseFrequency(text: string, a4Hz: number): Parsed<number> {
+  if (!/^[a-z]/i.test(tidy(text))) return parseNumber(text, { unit: 'Hz', ...HZ_RANGE });
+
+  const pitch = parseDetunedPitch(text);
+  if (!pitch.ok) return pitch;
+  const hz = midiToHz(pitch.value.midi, a4Hz, pitch.value.cents);
+  return inRange(hz, HZ_RANGE)
+    ? accept(hz)
+    : refuse(`Out of range: that is ${formatHz(hz)} Hz. Use ${formatRange(HZ_RANGE)} Hz.`);
+}

@@ -1,0 +1,50 @@
+import { formatDecimal } from '../format';
+import { HZ_RANGE, inRange } from '../range';
+
+/** An equal-tempered note, and how far from it. */
+export interface Pitch {
+  midi: number;
+  cents: number;
+}
+
+const A4_MIDI = 69;
+
+/** @example hzToMidi(450, 440) // 69.389… */
+export function hzToMidi(hz: number, a4Hz: number): number {
+  return A4_MIDI + 12 * Math.log2(hz / a4Hz);
+}
+
+/** @example midiToHz(60, 440) // 261.625… */
+export function midiToHz(midi: number, a4Hz: number, cents = 0): number {
+  return a4Hz * centsToRatio((midi - A4_MIDI) * 100 + cents);
+}
+
+export function ratioToCents(ratio: number): number {
+  return 1200 * Math.log2(ratio);
+}
+
+export function centsToRatio(cents: number): number {
+  return 2 ** (cents / 1200);
+}
+
+/** Positive when `toHz` is the higher. */
+export function centsBetween(fromHz: number, toHz: number): number {
+  return ratioToCents(toHz / fromHz);
+}
+
+/** Cents run from −50 up to, but not including, +50. */
+export function nearestPitch(hz: number, a4Hz: number): Pitch {
+  // Dropping the logarithm's last digits puts an exact quarter tone on the same side every time.
+  const totalCents = Math.round(hzToMidi(hz, a4Hz) * 100 * 1e8) / 1e8;
+  const midi = Math.floor(totalCents / 100 + 0.5);
+  return { midi, cents: totalCents - midi * 100 };
+}
+
+export function isAudible(hz: number): boolean {
+  return inRange(hz, HZ_RANGE);
+}
+
+/** @example formatHz(261.6256) // '261.63' */
+export function formatHz(hz: number): string {
+  return formatDecimal(hz, 2);
+}

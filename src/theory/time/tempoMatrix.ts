@@ -1,0 +1,58 @@
+import { exactFraction, exactTerms, type Terms } from '../exact';
+import { BPM_RANGE, inRange, type Range } from '../range';
+import { noteTerms } from './noteValue';
+import { pivotNotes, type Pivot } from './pivot';
+
+export interface MatrixQuery {
+  bpm: number;
+  tolerance: number;
+  maxTuplet: number;
+  targetBpm: number | null;
+}
+
+export interface MatrixCell extends Pivot {
+  bpm: number;
+  nearInteger: boolean;
+  onTarget: boolean;
+  outOfRange: boolean;
+}
+
+/**
+ * Every pivot from one tempo, by row and then column: new = old × row ÷ column.
+ *
+ * Each number that is compared is one division of exact integers. Equal fractions then give equal
+ * doubles, so a cell on the very edge of the tolerance is judged as exact fractions would judge it.
+ */
+export function tempoMatrix({ bpm, tolerance, maxTuplet, targetBpm }: MatrixQuery): MatrixCell[][] {
+  const start = exactTerms(bpm);
+  const target = targetBpm === null ? null : toleranceRange(targetBpm, tolerance);
+  const notes = pivotNotes(maxTuplet).map((note) => ({ note, ...noteTerms(note) }));
+
+  return notes.map((row) =>
+    notes.map((column) => {
+      const numerator = start.numerator * row.numerator * column.denominator;
+      const denominator = start.denominator * row.denominator * column.numerator;
+      const cellBpm = numerator / denominator;
+      return {
+        row: row.note,
+        column: column.note,
+        bpm: cellBpm,
+        nearInteger: distanceToInteger({ numerator, denominator }) <= tolerance,
+        onTarget: target !== null && inRange(cellBpm, target),
+        outOfRange: !inRange(cellBpm, BPM_RANGE),
+      };
+    }),
+  );
+}
+
+/** The tempos within `tolerance` of `bpm`, with each end summed exactly and rounded once. */
+export function toleranceRange(bpm: number, tolerance: number): Range {
+  const center = exactFraction(bpm);
+  const reach = exactFraction(tolerance);
+  return { min: center.sub(reach).valueOf(), max: center.add(reach).valueOf() };
+}
+
+function distanceToInteger({ numerator, denominator }: Terms): number {
+  const remainder = numerator % denominator;
+  return Math.min(remainder, denominator - remainder) / denominator;
+}
