@@ -21,3 +21,24 @@ export interface ClickSequence {
   /** Infinity for a loop. */
   durationSeconds: number;
 }
+
+/** The clicks from `fromFrame` up to, but not including, `toFrame`. */
+export function clicksBetween(
+  sequence: ClickSequence,
+  sampleRate: number,
+  fromFrame: number,
+  toFrame: number,
+): Click[] {
+  const clicks: Click[] = [];
+  for (const click of sequence.clicks(sampleRate, fromFrame)) {
+    if (click.frame >= toFrame) break;
+    clicks.push(click);
+  }
+  return clicks;
+}
+
+/** The speed through the bar, loop or cycle that `place` is in. */
+export function placesPerSecondAt(sequence: ClickSequence, place: number): number {
+  const start = Math.floor(place);
+  return 1 / (sequence.secondsAt(start + 1) - sequence.secondsAt(start));
+}
