@@ -26,3 +26,8 @@ export function melody(tonesHz: number[]): Tone[] {
     1,
   );
 }
+
+/** When the last of them ends. */
+export function tonesSeconds(tones: Tone[]): number {
+  return Math.max(0, ...tones.map((tone) => tone.startSeconds + tone.durationSeconds));
+}

@@ -1,0 +1,129 @@
+import type { AudioContext, AudioNode } from 'react-native-audio-api';
+import {
+  clicksBetween,
+  placesPerSecondAt,
+  type Click,
+  type ClickSequence,
+} from '@/src/dsp/clickSequence';
+import { currentFrame, frameAhead, QUANTUM_FRAMES } from './audioClock';
+import type { Playhead } from './audioEngine';
+import { createClickQueue } from './clickQueue';
+
+const BLOCK_FRAMES = 8192;
+/** The JS thread can stall for nearly this long before a click is missed. */
+const QUEUED_SECONDS = 3;
+/** Time to mix the first block, at the start and after an edit. */
+const LEAD_SECONDS = 0.1;
+const TOP_UP_MS = 50;
+/** A turning dial throws the queue away many times a second, so it is refilled in small steps. */
+const BLOCKS_PER_TOP_UP = 3;
+
+export interface ClickScheduler {
+  /** Carries on from the same place in another sequence. */
+  change(sequence: ClickSequence): void;
+  playhead(): Playhead;
+  stopAt(frame: number): void;
+}
+
+/** A sequence laid on the audio clock: its frame 0 is at `originFrame`. */
+interface Run {
+  sequence: ClickSequence;
+  originFrame: number;
+  heardFromFrame: number;
+}
+
+export function startClicks(
+  context: AudioContext,
+  output: AudioNode,
+  firstSequence: ClickSequence,
+  onEnded: () => void,
+): ClickScheduler {
+  const { sampleRate } = context;
+  const firstFrame = frameAhead(context, LEAD_SECONDS);
+  const queue = createClickQueue(context, output, firstFrame);
+  let run: Run = { sequence: firstSequence, originFrame: firstFrame, heardFromFrame: firstFrame };
+  /** The run being heard, then those that edits have queued behind it. */
+  const runs = [run];
+
+  function clicksOnClock(fromFrame: number, toFrame: number): Click[] {
+    const { sequence, originFrame } = run;
+    return clicksBetween(sequence, sampleRate, fromFrame - originFrame, toFrame - originFrame).map(
+      ({ frame, soundSetId, role }) => ({ frame: frame + originFrame, soundSetId, role }),
+    );
+  }
+
+  function placeAt({ sequence, originFrame }: Run, frame: number): number {
+    return sequence.placeAt(Math.min((frame - originFrame) / sampleRate, sequence.durationSeconds));
+  }
+
+  function heardRun(nowFrame: number): Run {
+    while (runs.length > 1 && runs[1].heardFromFrame <= nowFrame) runs.shift();
+    return runs[0];
+  }
+
+  function topUp(maxBlocks: number): void {
+    // Only the audio thread takes new nodes in. Without it they pile up until the JS thread hangs.
+    if (context.state !== 'running') return;
+    const hasRunDry = queue.endFrame() < currentFrame(context);
+    if (hasRunDry) queue.cutAt(frameAhead(context, LEAD_SECONDS));
+
+    const fullFrame = frameAhead(context, QUEUED_SECONDS);
+    for (let added = 0; added < maxBlocks && queue.endFrame() < fullFrame; added += 1) {
+      const toFrame = queue.endFrame() + BLOCK_FRAMES;
+      queue.append(clicksOnClock(queue.endFrame(), toFrame), toFrame);
+    }
+  }
+
+  /**
+   * Of the next few frames that can be cut at, the one farthest from any click. A click right at
+   * the cut could round to different sides in the two sequences, and sound twice or not at all.
+   */
+  function chooseCutFrame(): number {
+    const earliest = Math.max(frameAhead(context, LEAD_SECONDS), run.heardFromFrame);
+    const candidates = [0, 1, 2].map((quanta) => earliest + quanta * QUANTUM_FRAMES);
+    const clearances = candidates.map((frame) => {
+      const nearby = clicksOnClock(frame - QUANTUM_FRAMES, frame + QUANTUM_FRAMES);
+      return Math.min(QUANTUM_FRAMES, ...nearby.map((click) => Math.abs(click.frame - frame)));
+    });
+    return candidates[clearances.indexOf(Math.max(...clearances))];
+  }
+
+  function tick(): void {
+    const nowFrame = currentFrame(context);
+    const endFrame = run.originFrame + run.sequence.durationSeconds * sampleRate;
+    if (heardRun(nowFrame) === run && nowFrame >= endFrame) {
+      clearInterval(timer);
+      onEnded();
+    } else {
+      topUp(BLOCKS_PER_TOP_UP);
+    }
+  }
+
+  topUp(Infinity);
+  // Behind a locked screen React Native drives timers from an NSTimer, so this one keeps firing.
+  const timer = setInterval(tick, TOP_UP_MS);
+
+  return {
+    change(sequence) {
+      const cutFrame = chooseCutFrame();
+      const elapsedFrames = Math.round(sequence.secondsAt(placeAt(run, cutFrame)) * sampleRate);
+      run = { sequence, originFrame: cutFrame - elapsedFrames, heardFromFrame: cutFrame };
+      runs.push(run);
+      queue.cutAt(cutFrame);
+      topUp(BLOCKS_PER_TOP_UP);
+    },
+
+    playhead() {
+      const nowFrame = currentFrame(context);
+      const heard = heardRun(nowFrame);
+      if (nowFrame < firstFrame) return { place: placeAt(heard, firstFrame), placesPerSecond: 0 };
+      const place = placeAt(heard, nowFrame);
+      return { place, placesPerSecond: placesPerSecondAt(heard.sequence, place) };
+    },
+
+    stopAt(frame) {
+      clearInterval(timer);
+      queue.cutAt(frame);
+    },
+  };
+}
