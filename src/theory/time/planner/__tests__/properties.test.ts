@@ -1,0 +1,117 @@
+import * as fc from 'fast-check';
+import { Fraction } from 'fraction.js';
+import { pivotRatio } from '../../pivot';
+import { planModulation } from '../planModulation';
+import { exhaustiveRanks, rankOf } from './exhaustiveSearch';
+
+// Related tempos make the ties, repeats and exact edges that unrelated ones almost never do.
+const relatedTempo = fc
+  .constantFrom(20, 30, 60, 64, 80, 81, 90, 100, 120, 135, 160, 300, 400)
+  .map((bpm) => [bpm, 1]);
+const anyTempo = fc
+  .constantFrom(1, 2, 3, 7, 10)
+  .chain((parts) =>
+    fc.tuple(fc.integer({ min: 20 * parts, max: 400 * parts }), fc.constant(parts)),
+  );
+const tempo = fc.oneof({ arbitrary: relatedTempo, weight: 2 }, { arbitrary: anyTempo, weight: 1 });
+// Down here the tolerance spans many tempos, and neighboring windows overlap.
+const slowTempo = fc.integer({ min: 40, max: 50 }).map((halves) => [halves, 2]);
+
+function problems(sizes, viaCount, tempos = tempo) {
+  return fc.constantFrom(...sizes).chain(([maxSteps, maxTuplet]) =>
+    fc.record({
+      start: tempos,
+      target: tempos,
+      vias: fc.array(tempos, viaCount),
+      tolerance: fc.constantFrom([0, 1], [1, 100], [1, 5], [1, 2]),
+      maxSteps: fc.constant(maxSteps),
+      maxTuplet: fc.constant(maxTuplet),
+    }),
+  );
+}
+
+const decimal = ([numerator, denominator]) => numerator / denominator;
+
+function solve({ start, target, vias, tolerance, maxSteps, maxTuplet }) {
+  return planModulation({
+    startBpm: decimal(start),
+    targetBpm: decimal(target),
+    viaBpms: vias.map(decimal),
+    tolerance: decimal(tolerance),
+    maxSteps,
+    maxTuplet,
+  });
+}
+
+function forAll(arbitrary, numRuns, check) {
+  fc.assert(fc.property(arbitrary, check), { seed: 125, numRuns });
+}
+
+describe('against an exhaustive search', () => {
+  // prettier-ignore
+  const SMALL = [[1, 13], [2, 3], [2, 7], [3, 2], [3, 3]];
+
+  function listsTheSamePaths(problem) {
+    const ranks = solve(problem).paths.map((path) => rankOf(problem, path));
+    expect(ranks).toEqual(exhaustiveRanks(problem));
+  }
+
+  it('lists equally good paths in the same order', () => {
+    forAll(problems(SMALL, { maxLength: 0 }), 30, listsTheSamePaths);
+  });
+
+  it('agrees on paths through intermediate tempos', () => {
+    forAll(problems(SMALL, { minLength: 1, maxLength: 2 }), 60, listsTheSamePaths);
+  });
+
+  it('agrees when the intermediate tempos crowd each other and the target', () => {
+    forAll(problems([[4, 3]], { minLength: 2, maxLength: 3 }, slowTempo), 20, listsTheSamePaths);
+  });
+});
+
+describe('every path of a long search', () => {
+  // prettier-ignore
+  const LONG = [[4, 13], [5, 7], [6, 3], [6, 5]];
+
+  function forAllPaths(check) {
+    forAll(problems(LONG, { maxLength: 2 }), 20, (problem) => {
+      solve(problem).paths.forEach((path) => check(path, problem));
+    });
+  }
+
+  it('has pivots that multiply to its final tempo', () => {
+    forAllPaths(({ steps, finalBpm }, { start }) => {
+      const product = steps.reduce(
+        (bpm, step) => bpm.mul(pivotRatio(step.pivot)),
+        new Fraction(...start),
+      );
+      expect(finalBpm).toBe(product.valueOf());
+    });
+  });
+
+  it('stays between 20 and 400 BPM', () => {
+    forAllPaths(({ steps }) => {
+      expect(steps.filter(({ toBpm }) => toBpm < 20 || toBpm > 400)).toEqual([]);
+    });
+  });
+
+  it('visits no tempo twice', () => {
+    forAllPaths(({ steps }, { start }) => {
+      const tempos = [decimal(start), ...steps.map((step) => step.toBpm)];
+      expect([...new Set(tempos)]).toEqual(tempos);
+    });
+  });
+
+  it('visits each intermediate tempo in order', () => {
+    forAllPaths(({ steps }, { vias }) => {
+      expect(steps.flatMap((step) => step.viaIndex ?? [])).toEqual([...vias.keys()]);
+    });
+  });
+});
+
+it('names an obstacle exactly when it has no path', () => {
+  forAll(problems([[3, 5]], { minLength: 1, maxLength: 4 }), 60, (problem) => {
+    const { paths, obstacle } = solve(problem);
+    expect(obstacle !== null).toBe(paths.length === 0);
+  });
+});

@@ -1,0 +1,97 @@
+import { exactFraction } from '../../exact';
+import { formatCount } from '../../format';
+import { formatExactBpm } from '../tempo';
+import { pathOf } from './path';
+import { PLAN_LIMITS, type Obstacle, type PlanQuery } from './plan';
+import { lastStepFor, nearestRoutes, type Search } from './search';
+import type { Sliced } from './sliced';
+
+/** The closest that any path comes to an intermediate tempo. */
+interface Miss {
+  bpm: number;
+  byBpm: number;
+}
+
+export function tooManyVias({ viaBpms, maxSteps }: PlanQuery): Obstacle {
+  const count = viaBpms.length;
+  const surplus = formatCount(count - maxSteps, 'tempo');
+  const advice =
+    count <= PLAN_LIMITS.maxSteps
+      ? `Allow more steps or remove ${surplus}.`
+      : `Remove at least ${surplus}.`;
+  return {
+    viaIndex: maxSteps,
+    nearestBpm: null,
+    message: `${count} intermediate tempos need at least ${count} steps, and the maximum is ${maxSteps}. ${advice}`,
+  };
+}
+
+/** The first intermediate tempo that no path visits in time. The search must be at full depth. */
+export function* unreachableVia(search: Search): Sliced<Obstacle | null> {
+  const { query } = search;
+  for (const viaIndex of query.viaBpms.keys()) {
+    const miss = yield* closestApproach(search, viaIndex);
+    if (miss.byBpm <= query.tolerance) continue;
+
+    const sentences = [
+      describeProblem(query, viaIndex),
+      describeRepeat(query, viaIndex),
+      describeRemedy(miss),
+      describeWiderSearch(query, viaIndex),
+    ];
+    return { viaIndex, nearestBpm: miss.bpm, message: sentences.filter(Boolean).join(' ') };
+  }
+  return null;
+}
+
+function* closestApproach(search: Search, viaIndex: number): Sliced<Miss> {
+  const { query, stops, allowed } = search;
+  const bpm = query.viaBpms[viaIndex];
+  const approaches = [{ origins: stops[viaIndex], window: allowed }];
+  let closest: Miss = { bpm: query.startBpm, byBpm: Infinity };
+
+  for (let stepCount = 1; stepCount <= lastStepFor(query, viaIndex); stepCount += 1) {
+    for (const route of yield* nearestRoutes(search, { bpm, stepCount, approaches, count: 1 })) {
+      const reached = pathOf(search, route).ratio.mul(exactFraction(query.startBpm));
+      const byBpm = reached.sub(exactFraction(bpm)).abs().valueOf();
+      if (byBpm < closest.byBpm) closest = { bpm: reached.valueOf(), byBpm };
+    }
+    if (closest.byBpm <= query.tolerance) break;
+  }
+  return closest;
+}
+
+function isRepeat({ startBpm, viaBpms }: PlanQuery, viaIndex: number): boolean {
+  return [startBpm, ...viaBpms.slice(0, viaIndex)].includes(viaBpms[viaIndex]);
+}
+
+function describeProblem(query: PlanQuery, viaIndex: number): string {
+  const { viaBpms, maxSteps } = query;
+  const lastStep = lastStepFor(query, viaIndex);
+  const via = `Intermediate tempo ${viaIndex + 1} (${formatExactBpm(viaBpms[viaIndex])} BPM)`;
+  const after = viaIndex > 0 ? ` after ${formatExactBpm(viaBpms[viaIndex - 1])} BPM` : '';
+  const reason = lastStep < maxSteps ? ', and each tempo after it needs a step' : '';
+  return `${via} can’t be reached${after} by step ${lastStep}${reason}.`;
+}
+
+function describeRepeat(query: PlanQuery, viaIndex: number): string | null {
+  return isRepeat(query, viaIndex) ? 'A path never visits the same tempo twice.' : null;
+}
+
+/** What is certain to reach it. */
+function describeRemedy({ bpm, byBpm }: Miss): string {
+  const tolerance = exactFraction(byBpm).ceil(2).valueOf();
+  return tolerance <= PLAN_LIMITS.tolerance
+    ? `A tolerance of ±${tolerance} would reach it.`
+    : `Try ${formatExactBpm(bpm)} BPM, the nearest tempo in reach.`;
+}
+
+/** What might reach it. Finding out would take a longer search than the one that was asked for. */
+function describeWiderSearch(query: PlanQuery, viaIndex: number): string | null {
+  if (query.tolerance === 0 && isRepeat(query, viaIndex)) return null;
+  const options = [
+    query.maxSteps < PLAN_LIMITS.maxSteps && 'more steps',
+    query.maxTuplet < PLAN_LIMITS.maxTuplet && 'a higher tuplet',
+  ].filter(Boolean);
+  return options.length > 0 ? `Allowing ${options.join(' or ')} may also help.` : null;
+}

@@ -1,0 +1,67 @@
+import type { Fraction } from 'fraction.js';
+import type { Pivot } from '../pivot';
+
+/** The highest value of each setting. The search's integers stay exact up to these. */
+export const PLAN_LIMITS = { maxSteps: 6, maxTuplet: 13, tolerance: 0.5 };
+
+export interface PlanQuery {
+  startBpm: number;
+  targetBpm: number;
+  /** The intermediate tempos, in order. Each needs a step of its own: the start visits none. */
+  viaBpms: readonly number[];
+  maxSteps: number;
+  maxTuplet: number;
+  /** In BPM, for the target and the intermediate tempos alike. */
+  tolerance: number;
+}
+
+export interface Step {
+  pivot: Pivot;
+  ratio: Fraction;
+  fromBpm: number;
+  toBpm: number;
+  /** Which of `viaBpms` this step visits. */
+  viaIndex: number | null;
+}
+
+export interface Path {
+  /** The same for the same steps, so a selection outlasts a longer search. */
+  id: string;
+  steps: Step[];
+  /** The product of the steps' ratios. */
+  ratio: Fraction;
+  finalBpm: number;
+  /** Final tempo minus target. */
+  errorBpm: number;
+  /** The size of `errorBpm`. */
+  deviation: number;
+  matches: boolean;
+}
+
+/** Why there is no path at all. */
+export interface Obstacle {
+  /** The first of `viaBpms` that no path can visit. */
+  viaIndex: number;
+  /** The closest tempo that could be visited in its place. Null when no step is left for it. */
+  nearestBpm: number | null;
+  /** What is wrong and what would help. */
+  message: string;
+}
+
+export interface Plan {
+  matched: boolean;
+  /**
+   * Best first. With a match, the best path for each number of steps. With none, the best path to
+   * each of the five closest final tempos.
+   */
+  paths: Path[];
+  /** The shortest of `paths` that matches. */
+  fewestSteps: Path | null;
+  /** The best path of one step, of two steps and so on, as far as the search has come. */
+  bestBySteps: (Path | null)[];
+  /** False while longer paths are still being searched. */
+  complete: boolean;
+  /** The start is already within tolerance. Paths still leave it, and may not come back to it. */
+  startsOnTarget: boolean;
+  obstacle: Obstacle | null;
+}
