@@ -23,12 +23,12 @@ export interface AudioEngine {
   schedule(clicks: ClickSequence, soundId: string): void;
   /** Holds a tone until it is stopped. If `soundId` is already sounding, it moves to `hz`. */
   playTone(hz: number, soundId: string, timbre: Timbre): void;
-  /** Plays a chord or a melody, which ends by itself. */
+  /** Plays a chord or a melody, which ends by itself. With no audible tone, it acts as `stop`. */
   playTones(tones: Tone[], soundId: string, timbre: Timbre): void;
   /**
-   * Frees the audio session for another library, which then counts as sounding. `reclaim` is called
-   * when that must end: on `stop`, an interruption or the next sound. Resolves to false if that
-   * came first.
+   * Stops sound and microphone, and frees the audio session for another library, which then counts
+   * as sounding. `reclaim` is called when that must end: on `stop`, `startMic`, an interruption or
+   * the next sound. Resolves to false if that came first.
    */
   lendSession(soundId: string, reclaim: () => Promise<void>): Promise<boolean>;
   /** Stops whatever is sounding. The microphone is left as it is. */
@@ -41,7 +41,7 @@ export interface AudioEngine {
 
   soundingId(): string | null;
   micStatus(): MicStatus;
-  /** Null unless clicks are sounding. */
+  /** Null unless clicks are sounding. It stands still for a moment, until the first one is due. */
   playhead(): Playhead | null;
   /** For changes of `soundingId` and `micStatus`. Each of these three returns its unsubscribe. */
   subscribe(listener: () => void): () => void;

@@ -31,12 +31,17 @@ export function createSoundControl(
 ): SoundControl {
   let current: Sounding | null = null;
   let volume = 1;
+  /** Resolves when the sound last stopped has faded out. */
+  let faded: Promise<void> = Promise.resolve();
 
   function replaceWith(next: Sounding | null): void {
     const previous = current;
     // Cleared first, since `reclaim` may well call `stop` in its turn.
     current = null;
-    previous?.player?.stop();
+    if (previous?.player) {
+      previous.player.stop();
+      faded = new Promise((resolve) => setTimeout(resolve, FADE_OUT_SECONDS * 1000));
+    }
     if (previous?.reclaim) session.waitFor(previous.reclaim());
     current = next;
     if (previous || next) onChanged();
@@ -75,11 +80,9 @@ export function createSoundControl(
 
     async lendSession(soundId, reclaim) {
       const loan: Sounding = { soundId, reclaim };
-      // Closing the context under a sound that is still fading would pop.
-      if (current?.player) {
-        session.waitFor(new Promise((resolve) => setTimeout(resolve, FADE_OUT_SECONDS * 1000)));
-      }
       replaceWith(loan);
+      // Closing the context under a sound that is still fading would pop.
+      session.waitFor(faded);
       await session.release();
       return current === loan;
     },
