@@ -78,7 +78,7 @@ export const CLICK_RECIPES: Record<SoundSetId, ClickRecipe> = {
     ],
   },
   beep: {
-    durationMs: 60,
+    durationMs: 36,
     layers: [{ kind: 'sine', hz: 1047, level: 1, decayMs: 1000 }],
   },
   marimba: {

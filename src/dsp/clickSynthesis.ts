@@ -27,7 +27,7 @@ const MAX_CYCLES_PER_FRAME = 0.42;
 /** A layer is 87 dB down after this many decay times, so the rest of it is not computed. */
 const AUDIBLE_DECAYS = 10;
 const NOISE_Q = 1.5;
-const FADED_SHARE = 0.25;
+const FADED_SHARE = 1 / 3;
 
 /** A damped sine obeys y[n] = 2r·cos(ω)·y[n−1] − r²·y[n−2], which saves a sin and an exp a frame. */
 function addSine(samples: Float32Array, level: number, radians: number, decay: number): void {
