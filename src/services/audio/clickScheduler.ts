@@ -9,14 +9,14 @@ import { currentFrame, frameAhead, QUANTUM_FRAMES } from './audioClock';
 import type { Playhead } from './audioEngine';
 import { createClickQueue } from './clickQueue';
 
-const BLOCK_FRAMES = 8192;
+export const BLOCK_FRAMES = 8192;
 /** The JS thread can stall for nearly this long before a click is missed. */
 const QUEUED_SECONDS = 3;
 /** Time to mix the first block, at the start and after an edit. */
 const LEAD_SECONDS = 0.1;
 const TOP_UP_MS = 50;
 /** A turning dial throws the queue away many times a second, so it is refilled in small steps. */
-const BLOCKS_PER_TOP_UP = 3;
+export const BLOCKS_PER_TOP_UP = 3;
 
 export interface ClickScheduler {
   /** Carries on from the same place in another sequence. */
