@@ -1,0 +1,140 @@
+import { Fraction } from 'fraction.js';
+import { onsetsIn, peakOf, setupWith } from '@/src/dsp/__tests__/clickSupport';
+import { finiteSequence } from '@/src/dsp/finiteSequence';
+import { metronomeSequence } from '@/src/dsp/metronomeSequence';
+import { createRig, pass } from './engineRig';
+
+const metronome = (changes?) => metronomeSequence(setupWith(changes));
+const gapsBetween = (frames) => frames.slice(1).map((frame, index) => frame - frames[index]);
+const fromFirst = (frames) => frames.map((frame) => frame - frames[0]);
+
+/** The audio clock runs on, but no timer fires. */
+const stall = (seconds) => jest.setSystemTime(Date.now() + seconds * 1000);
+
+async function playing(changes, seconds, sampleRate?) {
+  const rig = createRig(sampleRate);
+  rig.engine.schedule(metronome(changes), 'metronome');
+  await pass(seconds);
+  return rig;
+}
+
+describe('steady clicks', () => {
+  it.each([44_100, 48_000])('stay on their frames through a 2 s stall at %d Hz', async (rate) => {
+    const { heard } = await playing({ bpm: 137 }, 4, rate);
+    stall(2);
+    await pass(24);
+    const frames = Array.from({ length: 69 }, (_, beat) => Math.round((beat * 60 * rate) / 137));
+    expect(fromFirst(onsetsIn(heard()))).toEqual(frames);
+  });
+
+  it('survive a stall right after the start', async () => {
+    const { heard } = await playing({}, 0);
+    stall(2);
+    await pass(1);
+    expect(gapsBetween(onsetsIn(heard()))).toEqual(Array(5).fill(24_000));
+  });
+
+  it('come back on the beat after a stall longer than the queue', async () => {
+    const { heard } = await playing({}, 1);
+    stall(7.3);
+    await pass(2);
+    const beats = fromFirst(onsetsIn(heard())).map((frame) => frame / 24_000);
+    expect(beats.slice(-3)).toEqual([18, 19, 20]);
+  });
+
+  it('fall silent on stop, though more were queued', async () => {
+    const { engine, heard } = await playing({}, 0.8);
+    engine.stop();
+    await pass(4);
+    expect(onsetsIn(heard())).toHaveLength(2);
+  });
+
+  it('play once when started twice', async () => {
+    const once = (await playing({}, 1)).heard();
+    const { engine, heard } = createRig();
+    engine.schedule(metronome(), 'metronome');
+    engine.schedule(metronome(), 'metronome');
+    await pass(1);
+    expect(peakOf(heard())).toBe(peakOf(once));
+  });
+});
+
+describe('an edit while playing', () => {
+  it('changes no sample when it changes nothing, even under a ringing click', async () => {
+    const setup = { bpm: 180, subdivision: 5, soundSetId: 'bell' };
+    const unedited = (await playing(setup, 2.1)).heard();
+    const { engine, heard } = createRig();
+    for (let edit = 0; edit < 300; edit += 1) {
+      engine.schedule(metronome(setup), 'metronome');
+      await pass(0.007);
+    }
+    expect(peakOf(heard().map((sample, frame) => sample - unedited[frame]))).toBeLessThan(1e-6);
+  });
+
+  it('does not repeat a click that falls one frame before the soonest cut', async () => {
+    // Beats 47,999 frames apart, and an edit that could take over at frame 48,000.
+    const { engine, heard } = await playing({ bpm: (60 * 48_000) / 47_999 }, 1);
+    engine.schedule(
+      metronome({ bpm: 240, accents: ['mute', 'strong', 'off', 'off'] }),
+      'metronome',
+    );
+    await pass(0.5);
+    const [, second] = onsetsIn(heard());
+    expect(peakOf(heard().slice(second))).toBeLessThan(0.7 * peakOf(heard()));
+  });
+
+  it('neither doubles nor drops a click while the dial turns', async () => {
+    const { engine, heard } = createRig();
+    for (let bpm = 100; bpm <= 300; bpm += 1) {
+      engine.schedule(metronome({ bpm }), 'metronome');
+      await pass(0.03);
+    }
+    const gaps = gapsBetween(onsetsIn(heard()));
+    // 5.9 s at a mean of 198 BPM.
+    expect(gaps).toHaveLength(19);
+    expect(gaps).toEqual([...gaps].sort((a, b) => b - a));
+  });
+
+  it('keeps the place in the bar and does not count in again', async () => {
+    const { engine } = await playing({ countInBars: 1 }, 3);
+    engine.schedule(metronome({ countInBars: 1, bpm: 60 }), 'metronome');
+    await pass(1.1);
+    // Two beats at 120 since the count-in, then one at 60.
+    expect(engine.playhead()).toEqual({ place: expect.closeTo(0.75, 2), placesPerSecond: 0.25 });
+  });
+
+  it('starts from the top under another id', async () => {
+    const { engine } = await playing({}, 3);
+    engine.schedule(metronome(), 'rhythm');
+    await pass(0.6);
+    expect(engine.playhead().place).toBeCloseTo(0.25, 2);
+  });
+});
+
+describe('the playhead', () => {
+  it('moves in silent mode', async () => {
+    const { engine, heard } = await playing({ soundSetId: 'silent' }, 5.1);
+    expect(engine.playhead().place).toBeCloseTo(2.5, 2);
+    expect(peakOf(heard())).toBe(0);
+  });
+
+  it('waits at the start until the first click sounds', async () => {
+    const { engine } = await playing({}, 0.05);
+    expect(engine.playhead()).toEqual({ place: 0, placesPerSecond: 0 });
+  });
+});
+
+it('ends a finite sequence by itself', async () => {
+  const { engine, heard } = createRig();
+  const clicks = [0, 1].map((time) => ({
+    seconds: new Fraction(time),
+    soundSetId: 'rim',
+    role: 'off',
+  }));
+  engine.schedule(finiteSequence(clicks, 2), 'modulation');
+  await pass(2);
+  expect(engine.soundingId()).toBe('modulation');
+  await pass(0.2);
+  expect(engine.soundingId()).toBeNull();
+  expect(gapsBetween(onsetsIn(heard()))).toEqual([48_000]);
+});
