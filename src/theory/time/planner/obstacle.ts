@@ -16,9 +16,7 @@ export function tooManyVias({ viaBpms, maxSteps }: PlanQuery): Obstacle {
   const count = viaBpms.length;
   const surplus = formatCount(count - maxSteps, 'tempo');
   const advice =
-    count <= PLAN_LIMITS.maxSteps
-      ? `Allow more steps or remove ${surplus}.`
-      : `Remove at least ${surplus}.`;
+    count <= PLAN_LIMITS.maxSteps ? `Allow more steps or remove ${surplus}.` : `Remove ${surplus}.`;
   return {
     viaIndex: maxSteps,
     nearestBpm: null,

@@ -50,6 +50,7 @@ export function* planModulationInSlices(query: PlanQuery): Generator<Plan | unde
     });
     for (const route of routes) {
       candidates.push({ path: pathOf(search, route), effort: route.effort });
+      yield;
     }
     if (stepCount < maxSteps) yield planOf(query, candidates, stepCount);
   }

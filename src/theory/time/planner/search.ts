@@ -13,7 +13,7 @@ import { nextStops, START, type Stop } from './stops';
 export interface Search extends Router {
   query: PlanQuery;
   viaWindows: Range[];
-  /** By the number of intermediate tempos visited: the start, the stops at the first, and so on. */
+  /** The start, then the stops at each intermediate tempo. Each list is in order of step. */
   stops: Stop[][];
 }
 
@@ -76,6 +76,7 @@ export function* deepen(search: Search, stepCount: number): Sliced<void> {
   for (const [viaIndex, window] of viaWindows.entries()) {
     if (step > lastStepFor(query, viaIndex)) continue;
     for (const origin of stops[viaIndex]) {
+      if (origin.step >= step) break;
       stops[viaIndex + 1].push(...(yield* nextStops(reach, origin, step, window)));
     }
   }
@@ -124,6 +125,7 @@ function* endsByTempo({ reach }: Search, goal: Goal, near: Range): Sliced<Map<nu
     const window = overlap(approach.window, near);
     if (window.min > window.max) continue;
     for (const origin of approach.origins) {
+      if (origin.step >= goal.stepCount) break;
       for (const end of yield* nextStops(reach, origin, goal.stepCount, window)) {
         const sameTempo = ends.get(end.tempo) ?? [];
         sameTempo.push(end);

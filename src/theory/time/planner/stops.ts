@@ -38,9 +38,8 @@ function stopsAt(stop: Stop, tempo: number): boolean {
   return stop.tempo === tempo || (stop.leg !== null && stopsAt(stop.leg.from, tempo));
 }
 
-/** The stops in a window of relative tempos that could follow `from` at the given step. */
+/** The stops in a window of relative tempos that could follow `from` at a later step. */
 export function* nextStops(reach: Reach, from: Stop, step: number, window: Range): Sliced<Stop[]> {
-  if (step <= from.step) return [];
   const leaps = yield* leapsWithin(reach, step - from.step, {
     min: window.min / from.tempo,
     max: window.max / from.tempo,

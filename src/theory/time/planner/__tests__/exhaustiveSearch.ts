@@ -76,10 +76,16 @@ export function exhaustiveRanks(problem) {
   const { start, vias, tolerance, maxSteps, maxTuplet } = problem;
   const allMoves = simplestMoves(maxTuplet);
   const isClose = (distance) => compare(distance, big(tolerance)) <= 0;
-  const scores = [];
+  const bestByEnding = new Map();
+
+  function record(found) {
+    const ending = `${text(found.final)} in ${found.steps}`;
+    const rival = bestByEnding.get(ending);
+    if (!rival || compareScores(found, rival) < 0) bestByEnding.set(ending, found);
+  }
 
   function walk(tempos, moves, visited) {
-    if (moves.length > 0 && visited === vias.length) scores.push(score(problem, moves));
+    if (moves.length > 0 && visited === vias.length) record(score(problem, moves));
     if (moves.length + Math.max(1, vias.length - visited) > maxSteps) return;
     for (const move of allMoves) {
       const tempo = times(tempos.at(-1), move.ratio);
@@ -90,8 +96,8 @@ export function exhaustiveRanks(problem) {
     }
   }
   walk([big(start)], [], 0);
-  scores.sort(compareScores);
 
+  const scores = [...bestByEnding.values()].sort(compareScores);
   const matched = scores.length > 0 && isClose(scores[0].deviation);
   const listed = new Map();
   for (const found of scores) {

@@ -18,7 +18,7 @@ const tempo = fc.oneof({ arbitrary: relatedTempo, weight: 2 }, { arbitrary: anyT
 const slowTempo = fc.integer({ min: 40, max: 50 }).map((halves) => [halves, 2]);
 
 function problems(sizes, viaCount, tempos = tempo) {
-  return fc.constantFrom(...sizes).chain(([maxSteps, maxTuplet]) =>
+  return fc.constantFrom(...sizes).chain(({ maxSteps, maxTuplet }) =>
     fc.record({
       start: tempos,
       target: tempos,
@@ -48,8 +48,13 @@ function forAll(arbitrary, numRuns, check) {
 }
 
 describe('against an exhaustive search', () => {
-  // prettier-ignore
-  const SMALL = [[1, 13], [2, 3], [2, 7], [3, 2], [3, 3]];
+  const SMALL = [
+    { maxSteps: 1, maxTuplet: 13 },
+    { maxSteps: 2, maxTuplet: 3 },
+    { maxSteps: 2, maxTuplet: 7 },
+    { maxSteps: 3, maxTuplet: 2 },
+    { maxSteps: 3, maxTuplet: 3 },
+  ];
 
   function listsTheSamePaths(problem) {
     const ranks = solve(problem).paths.map((path) => rankOf(problem, path));
@@ -65,13 +70,18 @@ describe('against an exhaustive search', () => {
   });
 
   it('agrees when the intermediate tempos crowd each other and the target', () => {
-    forAll(problems([[4, 3]], { minLength: 2, maxLength: 3 }, slowTempo), 20, listsTheSamePaths);
+    const sizes = [{ maxSteps: 4, maxTuplet: 3 }];
+    forAll(problems(sizes, { minLength: 2, maxLength: 3 }, slowTempo), 20, listsTheSamePaths);
   });
 });
 
 describe('every path of a long search', () => {
-  // prettier-ignore
-  const LONG = [[4, 13], [5, 7], [6, 3], [6, 5]];
+  const LONG = [
+    { maxSteps: 4, maxTuplet: 13 },
+    { maxSteps: 5, maxTuplet: 7 },
+    { maxSteps: 6, maxTuplet: 3 },
+    { maxSteps: 6, maxTuplet: 5 },
+  ];
 
   function forAllPaths(check) {
     forAll(problems(LONG, { maxLength: 2 }), 20, (problem) => {
@@ -110,7 +120,8 @@ describe('every path of a long search', () => {
 });
 
 it('names an obstacle exactly when it has no path', () => {
-  forAll(problems([[3, 5]], { minLength: 1, maxLength: 4 }), 60, (problem) => {
+  const sizes = [{ maxSteps: 3, maxTuplet: 5 }];
+  forAll(problems(sizes, { minLength: 1, maxLength: 4 }), 60, (problem) => {
     const { paths, obstacle } = solve(problem);
     expect(obstacle !== null).toBe(paths.length === 0);
   });
