@@ -1,5 +1,5 @@
 import { formatRange } from '../format';
-import { formatHz, midiToHz, type Pitch } from '../pitch/frequency';
+import { formatHz, frequencyToHz, type Frequency, type Pitch } from '../pitch/frequency';
 import { HZ_RANGE, inRange } from '../range';
 import { parseNumber } from './number';
 import { accept, refuse, type Parsed } from './parsed';
@@ -18,14 +18,14 @@ export function parseDetunedPitch(text: string): Parsed<Pitch> {
   return cents.ok ? accept({ midi: midi.value, cents: cents.value }) : cents;
 }
 
-/** Reads Hz, or a pitch name with optional signed cents, as Hz. */
-export function parseFrequency(text: string, a4Hz: number): Parsed<number> {
+/** Reads Hz, or a pitch name with optional signed cents. Either must be audible. */
+export function parseFrequency(text: string, a4Hz: number): Parsed<Frequency> {
   if (!/^[a-z]/i.test(tidy(text))) return parseNumber(text, { unit: 'Hz', ...HZ_RANGE });
 
   const pitch = parseDetunedPitch(text);
   if (!pitch.ok) return pitch;
-  const hz = midiToHz(pitch.value.midi, a4Hz, pitch.value.cents);
+  const hz = frequencyToHz(pitch.value, a4Hz);
   return inRange(hz, HZ_RANGE)
-    ? accept(hz)
+    ? pitch
     : refuse(`Out of range: that is ${formatHz(hz)} Hz. Use ${formatRange(HZ_RANGE)} Hz.`);
 }

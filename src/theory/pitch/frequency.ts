@@ -7,6 +7,9 @@ export interface Pitch {
   cents: number;
 }
 
+/** As the user gave it: in Hz, which stay put, or as a pitch, which moves with A4. */
+export type Frequency = number | Pitch;
+
 const A4_MIDI = 69;
 
 /** @example hzToMidi(450, 440) // 69.389… */
@@ -17,6 +20,12 @@ export function hzToMidi(hz: number, a4Hz: number): number {
 /** @example midiToHz(60, 440) // 261.625… */
 export function midiToHz(midi: number, a4Hz: number, cents = 0): number {
   return a4Hz * centsToRatio((midi - A4_MIDI) * 100 + cents);
+}
+
+export function frequencyToHz(frequency: Frequency, a4Hz: number): number {
+  return typeof frequency === 'number'
+    ? frequency
+    : midiToHz(frequency.midi, a4Hz, frequency.cents);
 }
 
 export function ratioToCents(ratio: number): number {
@@ -38,6 +47,12 @@ export function nearestPitch(hz: number, a4Hz: number): Pitch {
   const totalCents = Math.round(hzToMidi(hz, a4Hz) * 100 * 1e8) / 1e8;
   const midi = Math.floor(totalCents / 100 + 0.5);
   return { midi, cents: totalCents - midi * 100 };
+}
+
+/** A frequency every way that it can be told: its Hz, its nearest note and its cents. */
+export function readFrequency(frequency: Frequency, a4Hz: number): Pitch & { hz: number } {
+  const hz = frequencyToHz(frequency, a4Hz);
+  return { hz, ...nearestPitch(hz, a4Hz) };
 }
 
 export function isAudible(hz: number): boolean {

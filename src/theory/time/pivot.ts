@@ -1,9 +1,8 @@
 import type { Fraction } from 'fraction.js';
-import { exactFraction } from '../exact';
 import { formatDecimal } from '../format';
 import { integersFrom } from '../range';
 import { noteBeats, noteTerms, noteText, type NoteValue } from './noteValue';
-import { formatExactBpm } from './tempo';
+import { formatBpm, formatExactBpm } from './tempo';
 
 /**
  * A metric modulation, named as in the matrix. The beat moves from the row's value to the column's,
@@ -14,6 +13,8 @@ export interface Pivot {
   row: NoteValue;
   column: NoteValue;
 }
+
+const COUNT_WORDS: Record<number, string> = { 1: '', 2: 'two ', 4: 'four ' };
 
 function length(note: NoteValue): number {
   const { numerator, denominator } = noteTerms(note);
@@ -36,20 +37,18 @@ export function pivotRatio({ row, column }: Pivot): Fraction {
   return noteBeats(row).div(noteBeats(column));
 }
 
-export function modulate(bpm: number, pivot: Pivot): number {
-  return exactFraction(bpm).mul(pivotRatio(pivot)).valueOf();
-}
-
 /** @example '♩ becomes two triplet ♪ (×1.5)' */
 export function describePivot(pivot: Pivot): string {
   const ratio = formatDecimal(pivotRatio(pivot).valueOf(), 3);
-  return `${noteText(pivot.row)} becomes ${countedInEighths(pivot.column)} (×${ratio})`;
+  const { count, note } = countedAs(pivot.column);
+  return `${noteText(pivot.row)} becomes ${COUNT_WORDS[count]}${noteText(note)} (×${ratio})`;
 }
 
-/** Players count a long tuplet value by its eighths. */
-function countedInEighths(note: NoteValue): string {
-  if (!note.tuplet || note.division === 8) return noteText(note);
-  return `${note.division === 4 ? 'two' : 'four'} ${noteText({ ...note, division: 8 })}`;
+/** Players count a long tuplet value by its eighths, and any other value as itself. */
+export function countedAs(note: NoteValue): { count: number; note: NoteValue } {
+  return note.tuplet
+    ? { count: 8 / note.division, note: { ...note, division: 8 } }
+    : { count: 1, note };
 }
 
 /** The score's marking in words. It has no full stop, which would read as a dot on the note. */
@@ -60,4 +59,9 @@ export function describeMarking({ row, column }: Pivot): string {
 /** @example '90 × 3/2' */
 export function pivotWorking(bpm: number, pivot: Pivot): string {
   return `${formatExactBpm(bpm)} × ${pivotRatio(pivot).toFraction()}`;
+}
+
+/** @example '♩ = 90 becomes ♩ = 135' */
+export function describeTempoChange(fromBpm: number, toBpm: number): string {
+  return `♩ = ${formatBpm(fromBpm)} becomes ♩ = ${formatBpm(toBpm)}`;
 }

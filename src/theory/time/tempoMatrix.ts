@@ -1,6 +1,6 @@
 import { exactFraction, exactTerms, type Terms } from '../exact';
 import { BPM_RANGE, inRange, type Range } from '../range';
-import { noteTerms } from './noteValue';
+import { BEAT_UNITS, noteTerms, sameNote, type NoteValue } from './noteValue';
 import { pivotNotes, type Pivot } from './pivot';
 
 export interface MatrixQuery {
@@ -55,4 +55,19 @@ export function toleranceRange(bpm: number, tolerance: number): Range {
 function distanceToInteger({ numerator, denominator }: Terms): number {
   const remainder = numerator % denominator;
   return Math.min(remainder, denominator - remainder) / denominator;
+}
+
+/** Where a pivot lies in the matrix. The quarter stands in for a value that the matrix lacks. */
+export function locatePivot(
+  pivot: Pivot,
+  maxTuplet: number,
+): { rowIndex: number; columnIndex: number } {
+  const notes = pivotNotes(maxTuplet);
+
+  function indexOf(wanted: NoteValue): number {
+    const index = notes.findIndex((note) => sameNote(note, wanted));
+    return index >= 0 ? index : indexOf(BEAT_UNITS.quarter);
+  }
+
+  return { rowIndex: indexOf(pivot.row), columnIndex: indexOf(pivot.column) };
 }

@@ -1,0 +1,67 @@
+import type { z } from 'zod';
+import type { Parsed } from '@/src/theory/parse/parsed';
+import type { PitchReference } from '@/src/theory/pitch/names';
+import type { NoteValue } from '@/src/theory/time/noteValue';
+
+interface FieldBase<T> {
+  label: string;
+  /** A sentence that the edit sheet shows beside the value. */
+  help?: string;
+  initial: T;
+  /** Checks what was stored. */
+  schema: z.ZodType<T>;
+  /** Checks what was typed, or came in a link. */
+  parse(text: string, reference: PitchReference): Parsed<T>;
+  /** The setting that sets this field too when it changes. */
+  follows?: 'a4Hz' | 'defaultTemperamentId';
+}
+
+/** A slider moves over whole positions, from 0 to `lastPosition`. */
+export interface Scale<T> {
+  lastPosition: number;
+  positionOf(value: T, reference: PitchReference): number;
+  valueAt(position: number): T;
+}
+
+export interface TypedField<T> extends FieldBase<T> {
+  kind: 'typed';
+  unit: string;
+  /** What may be typed. */
+  hint: string;
+  keyboard: 'numbers' | 'letters';
+  /** Common values, written as they would be typed. */
+  presets: string[];
+  /** As it stands in the text box. */
+  toText(value: T, reference: PitchReference): string;
+  /** As it stands in the value grid. */
+  format(value: T, reference: PitchReference): string;
+  step?(value: T, direction: 1 | -1, reference: PitchReference): T;
+  scale?: Scale<T>;
+  tapTempo?: boolean;
+}
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  detail?: string;
+  /** Drawn in place of the label where there is little room. */
+  note?: NoteValue;
+}
+
+export interface ChoiceField<T> extends FieldBase<T> {
+  kind: 'choice';
+  options: Option<T>[];
+}
+
+export interface ListField<T> extends FieldBase<T> {
+  kind: 'list';
+  item: TypedField<unknown>;
+}
+
+/** Set by the module's own controls, not by the edit sheet. */
+export interface CustomField<T> extends FieldBase<T> {
+  kind: 'custom';
+}
+
+export type EditableField<T> = TypedField<T> | ChoiceField<T>;
+export type Field<T> = EditableField<T> | ListField<T> | CustomField<T>;

@@ -1,0 +1,28 @@
+import { accept } from '@/src/theory/parse/parsed';
+import { tidy } from '@/src/theory/parse/tidy';
+import type { TypedField } from './field';
+
+const NONE = 'None';
+
+/** Lets a field be left empty. The stepper and the slider then start from its own initial value. */
+export function optionalField<T>(field: TypedField<T>, initial: T | null): TypedField<T | null> {
+  const { step, scale } = field;
+  return {
+    ...field,
+    initial,
+    presets: [NONE, ...field.presets.slice(1)],
+    schema: field.schema.nullable(),
+    parse: (text, reference) =>
+      /^(none)?$/i.test(tidy(text)) ? accept(null) : field.parse(text, reference),
+    toText: (value, reference) => (value === null ? '' : field.toText(value, reference)),
+    format: (value, reference) => (value === null ? NONE : field.format(value, reference)),
+    step:
+      step &&
+      ((value, direction, reference) =>
+        value === null ? field.initial : step(value, direction, reference)),
+    scale: scale && {
+      ...scale,
+      positionOf: (value, reference) => scale.positionOf(value ?? field.initial, reference),
+    },
+  };
+}

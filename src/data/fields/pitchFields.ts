@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { formatDecimal } from '@/src/theory/format';
+import { parseFrequency } from '@/src/theory/parse/frequency';
+import {
+  formatHz,
+  frequencyToHz,
+  readFrequency,
+  type Frequency,
+} from '@/src/theory/pitch/frequency';
+import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
+import { clamp, HZ_RANGE, MIDI_RANGE, type Range } from '@/src/theory/range';
+import type { TypedField } from './field';
+import { numberField } from './numberField';
+
+/** The stepper and the slider move by semitones, over the notes that are audible at any A4. */
+const STEPPED_MIDI: Range = { min: 18, max: MIDI_RANGE.max };
+/** 20,000 Hz at the lowest A4. */
+const HIGHEST_AUDIBLE_MIDI = 137;
+
+export const a4Field: TypedField<number> = numberField({
+  label: 'Reference A4',
+  help: 'The frequency of the A above middle C. Every pitch name is measured from it.',
+  initial: 440,
+  min: 400,
+  max: 480,
+  unit: 'Hz',
+  presets: [415, 430, 440, 442, 443],
+});
+
+function toText(frequency: Frequency, reference: PitchReference): string {
+  return typeof frequency === 'number'
+    ? formatDecimal(frequency, 3)
+    : detunedName(frequencyToHz(frequency, reference.a4Hz), reference, 1);
+}
+
+/** Takes Hz or a pitch name. */
+export function frequencyField(label: string, initial: Frequency): TypedField<Frequency> {
+  return {
+    kind: 'typed',
+    label,
+    initial,
+    unit: '',
+    hint: '20 to 20,000 Hz, or a pitch such as A3 or D4 −31.',
+    keyboard: 'letters',
+    presets: ['E1', 'C2', 'A3', 'C4', 'A4'],
+    schema: z.union([
+      z.number().min(HZ_RANGE.min).max(HZ_RANGE.max),
+      z.object({
+        midi: z.int().min(MIDI_RANGE.min).max(HIGHEST_AUDIBLE_MIDI),
+        cents: z.number().min(-100).max(100),
+      }),
+    ]),
+    parse: (text, { a4Hz }) => parseFrequency(text, a4Hz),
+    toText,
+    format: (frequency, reference) =>
+      typeof frequency === 'number' ? `${formatHz(frequency)} Hz` : toText(frequency, reference),
+    step(frequency, direction, reference) {
+      const { midi, cents } = readFrequency(frequency, reference.a4Hz);
+      const nearestLiesThatWay = cents * direction < 0;
+      return { midi: clamp(nearestLiesThatWay ? midi : midi + direction, STEPPED_MIDI), cents: 0 };
+    },
+    scale: {
+      lastPosition: STEPPED_MIDI.max - STEPPED_MIDI.min,
+      positionOf: (frequency, reference) =>
+        clamp(readFrequency(frequency, reference.a4Hz).midi, STEPPED_MIDI) - STEPPED_MIDI.min,
+      valueAt: (position) => ({ midi: STEPPED_MIDI.min + position, cents: 0 }),
+    },
+  };
+}

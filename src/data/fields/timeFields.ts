@@ -1,0 +1,52 @@
+import { capitalize, formatDecimal } from '@/src/theory/format';
+import { BPM_RANGE } from '@/src/theory/range';
+import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
+import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
+import { choiceField } from './choiceField';
+import type { ChoiceField, TypedField } from './field';
+import { numberField } from './numberField';
+
+export function tempoField(label: string, initial: number): TypedField<number> {
+  return {
+    ...numberField({ label, initial, ...BPM_RANGE, unit: 'BPM', presets: [60, 72, 90, 120, 144] }),
+    hint: '20 to 400, with decimals or a fraction.',
+    toText: formatExactBpm,
+    format: formatBpm,
+    tapTempo: true,
+  };
+}
+
+export function toleranceField(initial: number, help: string): TypedField<number> {
+  return numberField({
+    label: 'Tolerance',
+    help,
+    initial,
+    min: 0,
+    max: 0.5,
+    unit: 'BPM',
+    stepSize: 0.01,
+    presets: [0, 0.01, 0.05, 0.1, 0.5],
+    format: (bpm) => `±${formatDecimal(bpm, 6)}`,
+  });
+}
+
+export const maxTupletField: TypedField<number> = numberField({
+  label: 'Max tuplet',
+  help: 'The largest tuplet that a pivot may use. Even ones add nothing: a sextuplet is a triplet.',
+  initial: 5,
+  min: 2,
+  max: 13,
+  integer: true,
+  presets: [3, 5, 7, 9, 13],
+});
+
+export const beatUnitField: ChoiceField<BeatUnit> = choiceField({
+  label: 'Beat unit',
+  help: 'The note value that the BPM counts.',
+  initial: 'quarter',
+  options: (['eighth', 'quarter', 'dotted-quarter', 'half'] as const).map((value) => ({
+    value,
+    label: capitalize(noteName(BEAT_UNITS[value])),
+    note: BEAT_UNITS[value],
+  })),
+});

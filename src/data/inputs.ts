@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import type { PitchReference } from '@/src/theory/pitch/names';
+import type { Field } from './fields/field';
+import type { Slot } from './slot';
+
+export type Values = Record<string, unknown>;
+type Fields<V> = { [Name in keyof V]: Field<V[Name]> };
+
+interface Rules<V> {
+  /** What else must change along with `change`, wherever it came from. */
+  consequences?(change: Partial<V>, current: V): Partial<V>;
+  /** The result in one line, for the edit sheet: it and the keyboard can cover the stage. */
+  result?(values: V, reference: PitchReference): string;
+}
+
+/** A set of fields, declared once for the screen, the edit sheet, the store and links. */
+export interface Inputs<V extends Values = Values> extends Slot<V>, Rules<V> {
+  fields: Fields<V>;
+}
+
+export type ValuesOf<I extends Inputs> = I['initial'];
+
+export function defineInputs<V extends Values>(key: string, fields: Fields<V>): Inputs<V> {
+  const entries = Object.entries<Field<unknown>>(fields);
+  const initial = Object.fromEntries(entries.map(([name, field]) => [name, field.initial])) as V;
+  return {
+    key,
+    fields,
+    initial,
+    fromStored(data) {
+      const shape = entries.map(([name, field]) => [name, field.schema.catch(field.initial)]);
+      return { ...initial, ...z.object(Object.fromEntries(shape)).safeParse(data).data };
+    },
+    toStored: (values) => values,
+  };
+}
+
+/** How a module's last inputs are stored. */
+interface ModulationQuery {
+  moduleId: string;
+  params: unknown;
+  updatedAt: string;
+}
+
+export function moduleInputs<V extends Values>(
+  moduleId: string,
+  fields: Fields<V>,
+  rules?: Rules<NoInfer<V>>,
+): Inputs<V> {
+  const inputs = defineInputs(moduleId, fields);
+  return {
+    ...inputs,
+    ...rules,
+    fromStored: (data) =>
+      inputs.fromStored(z.object({ params: z.unknown() }).safeParse(data).data?.params),
+    toStored: (params): ModulationQuery => ({
+      moduleId,
+      params,
+      updatedAt: new Date().toISOString(),
+    }),
+  };
+}

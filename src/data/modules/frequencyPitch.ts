@@ -1,0 +1,32 @@
+import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
+import { detunedName } from '@/src/theory/pitch/names';
+import { a4Field, frequencyField } from '../fields/pitchFields';
+import type { Guide } from '../guide';
+import { moduleInputs } from '../inputs';
+
+export const frequencyPitchInputs = moduleInputs(
+  'frequency-pitch',
+  {
+    frequency: frequencyField('Frequency', { midi: 69, cents: 0 }),
+    a4Hz: { ...a4Field, follows: 'a4Hz' },
+  },
+  {
+    result({ frequency, a4Hz }, { spelling }) {
+      const hz = frequencyToHz(frequency, a4Hz);
+      return `${formatHz(hz)} Hz is ${detunedName(hz, { a4Hz, spelling }, 1)}`;
+    },
+  },
+);
+
+export const frequencyPitchGuide: Guide = {
+  answers: 'Which note is this frequency, and which frequency is this note?',
+  formula: 'MIDI = 69 + 12 × log₂(Hz ÷ A4)',
+  tips: [
+    'Middle C is C4. Type a sharp as # and a flat as b, and add cents if you like: D4 -31.',
+    'When you change A4, a typed frequency stays put and a typed pitch moves with it.',
+  ],
+  example: {
+    text: 'At baroque pitch, A4 = 415 Hz, a modern A is an A♯ and 1.3 cents.',
+    params: { frequency: '440', a4Hz: '415' },
+  },
+};

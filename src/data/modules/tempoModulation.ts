@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { describeTempoChange, pivotNotes, pivotRatio } from '@/src/theory/time/pivot';
+import { locatePivot } from '@/src/theory/time/tempoMatrix';
+import { customField } from '../fields/customField';
+import { optionalField } from '../fields/optionalField';
+import { maxTupletField, tempoField, toleranceField } from '../fields/timeFields';
+import type { Guide } from '../guide';
+import { moduleInputs } from '../inputs';
+
+const noteSchema = z.object({
+  division: z.int(),
+  dotted: z.boolean().optional(),
+  tuplet: z.int().optional(),
+});
+
+const TRIPLET_PIVOT = { row: { division: 4 }, column: { division: 4, tuplet: 3 } };
+
+export const tempoModulationInputs = moduleInputs(
+  'tempo-modulation',
+  {
+    bpm: tempoField('Start BPM', 120),
+    tolerance: toleranceField(
+      0.05,
+      'A cell this close to a whole number is lit, and one this close to the target is ringed.',
+    ),
+    maxTuplet: maxTupletField,
+    targetBpm: {
+      ...optionalField(tempoField('Target BPM', 120), null),
+      help: 'The tempo that you want to reach. The cells that reach it are ringed and listed.',
+    },
+    pivot: customField(
+      'Selected cell',
+      z.object({ row: noteSchema, column: noteSchema }),
+      TRIPLET_PIVOT,
+    ),
+  },
+  {
+    result({ bpm, pivot, maxTuplet }) {
+      const notes = pivotNotes(maxTuplet);
+      const { rowIndex, columnIndex } = locatePivot(pivot, maxTuplet);
+      const ratio = pivotRatio({ row: notes[rowIndex], column: notes[columnIndex] });
+      return describeTempoChange(bpm, bpm * ratio.valueOf());
+    },
+  },
+);
+
+export const tempoModulationGuide: Guide = {
+  answers: 'Which tempos lie one metric modulation away, and how is each one marked?',
+  formula: 'new BPM = old BPM × row ÷ column',
+  tips: [
+    'The beat moves from the row’s value to the column’s. A score prints the column’s value first.',
+    'Tap a cell to copy its BPM. “Continue from here” makes its exact tempo the start.',
+  ],
+  example: {
+    text: 'From ♩ = 90, the triplet ♩ leads to 135, and three quintuplet pivots lead to 144.',
+    params: {
+      bpm: '90',
+      tolerance: '0.01',
+      maxTuplet: '5',
+      targetBpm: '144',
+      pivot: JSON.stringify(TRIPLET_PIVOT),
+    },
+  },
+};
