@@ -1,0 +1,38 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { use, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TypefacesContext } from '@/src/context/typefaces';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+interface Props {
+  /** What the picture shows, in words, for VoiceOver. */
+  label: string;
+  /** Gives it a size: a height, or a flex. */
+  style: StyleProp<ViewStyle>;
+  /** Skia elements. They have a renderer of their own, which the app's contexts do not reach. */
+  children(size: Size): ReactNode;
+}
+
+export function Drawing({ label, style, children }: Props): ReactNode {
+  const typefaces = use(TypefacesContext);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={label}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={style}
+    >
+      {size.width > 0 && size.height > 0 && (
+        <Canvas style={StyleSheet.absoluteFill}>
+          <TypefacesContext value={typefaces}>{children(size)}</TypefacesContext>
+        </Canvas>
+      )}
+    </View>
+  );
+}

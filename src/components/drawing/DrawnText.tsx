@@ -1,0 +1,38 @@
+import { Skia, Text } from '@shopify/react-native-skia';
+import { use, type ReactNode } from 'react';
+import { TypefacesContext, type Typefaces } from '@/src/context/typefaces';
+import { colors } from '@/src/theme';
+
+const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
+
+interface Props {
+  /** Skia has no fallback fonts, and the mono font lacks ♯, ♭ and ♩. */
+  text: string;
+  x: number;
+  baseline: number;
+  size?: number;
+  color?: string;
+  align?: keyof typeof ALIGNMENT;
+  face?: keyof Typefaces;
+}
+
+/** A label inside a `Drawing`. */
+export function DrawnText(props: Props): ReactNode {
+  const {
+    text,
+    x,
+    baseline,
+    size = 11,
+    color = colors.label,
+    align = 'center',
+    face = 'mono',
+  } = props;
+  const typeface = use(TypefacesContext)[face];
+  if (!typeface) return null;
+
+  const font = Skia.Font(typeface, size);
+  const width = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, each) => sum + each, 0);
+  return (
+    <Text text={text} font={font} color={color} x={x - width * ALIGNMENT[align]} y={baseline} />
+  );
+}

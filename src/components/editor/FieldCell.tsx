@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { Inputs, Values } from '@/src/data/inputs';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useStored } from '@/src/hooks/useStored';
+import { openEditor } from '../navigation/routes';
+import { NoteGlyph } from '../notation/NoteGlyph';
+import { ValueCell } from '../ui/ValueGrid';
+
+interface Props<V extends Values> {
+  inputs: Inputs<V>;
+  /** A typed or choice field. */
+  name: keyof V & string;
+  /** In place of the field's own, where there is less room. */
+  label?: string;
+  color?: string;
+}
+
+/** A cell of the value grid that shows a saved input, and opens its edit sheet. */
+export function FieldCell<V extends Values>({ inputs, name, label, color }: Props<V>): ReactNode {
+  const reference = usePitchReference();
+  const value = useStored(inputs)[name];
+  const field = inputs.fields[name];
+  const option =
+    field.kind === 'choice' ? field.options.find((each) => each.value === value) : undefined;
+
+  return (
+    <ValueCell
+      label={label ?? field.label}
+      value={field.kind === 'typed' ? field.format(value, reference) : (option?.label ?? '')}
+      picture={option?.note && <NoteGlyph note={option.note} size={24} color={color} />}
+      color={color}
+      onPress={() => openEditor(inputs, name)}
+    />
+  );
+}

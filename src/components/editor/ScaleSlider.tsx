@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Scale, TypedField } from '@/src/data/fields/field';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { Slider } from '../ui/Slider';
+import { Text } from '../ui/Text';
+
+interface Props<T> {
+  field: TypedField<T>;
+  scale: Scale<T>;
+  value: T;
+  onChange(value: T): void;
+}
+
+/** A field's slider, over the values at its two ends. */
+export function ScaleSlider<T>({ field, scale, value, onChange }: Props<T>): ReactNode {
+  const reference = usePitchReference();
+  return (
+    <View>
+      <Slider
+        label={`${field.label} slider`}
+        valueText={field.format(value, reference)}
+        position={scale.positionOf(value, reference)}
+        lastPosition={scale.lastPosition}
+        onChange={(position) => onChange(scale.valueAt(position))}
+      />
+      <View aria-hidden style={styles.ends}>
+        <Text variant="smallNumber">{field.toText(scale.valueAt(0), reference)}</Text>
+        <Text variant="smallNumber">
+          {field.toText(scale.valueAt(scale.lastPosition), reference)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ends: { flexDirection: 'row', justifyContent: 'space-between' },
+});

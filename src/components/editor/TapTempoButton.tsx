@@ -1,0 +1,51 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useHapticTick } from '@/src/hooks/useHapticTick';
+import { colors, sizes } from '@/src/theme';
+import { BPM_RANGE } from '@/src/theory/range';
+import { addTap, tappedBpm } from '@/src/theory/time/tapTempo';
+import { Text } from '../ui/Text';
+import { showError } from '../ui/Toasts';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  onTempo(bpm: number): void;
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TapTempoButton({ onTempo, label = 'Tap tempo', style }: Props): ReactNode {
+  const tapsMs = useRef<number[]>([]);
+  const tick = useHapticTick();
+
+  function tap(atMs: number): void {
+    tick();
+    tapsMs.current = addTap(tapsMs.current, atMs);
+    const bpm = tappedBpm(tapsMs.current);
+    if (bpm === null) return;
+    if (bpm > BPM_RANGE.max) showError(`That is faster than ${BPM_RANGE.max} BPM.`);
+    // No hand is steadier than a tenth of a BPM.
+    else onTempo(Math.round(bpm * 10) / 10);
+  }
+
+  return (
+    <Touchable
+      accessibilityLabel="Tap tempo"
+      // The beat is where the finger lands, and the touch's own time does not wait for JavaScript.
+      onPressIn={({ nativeEvent }) => tap(nativeEvent.timestamp)}
+      style={[styles.button, style]}
+    >
+      <Text variant="strong">{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.button,
+    borderRadius: sizes.radius,
+    backgroundColor: colors.border,
+  },
+});

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { moduleById, type ModuleId } from '@/src/data/modules';
+import { useLayout } from '@/src/hooks/useLayout';
+import { useLinkedInputs } from '@/src/hooks/useLinkedInputs';
+import { colors, sizes, spacing } from '@/src/theme';
+import { ModuleHeader } from './ModuleHeader';
+
+interface Props {
+  moduleId: ModuleId;
+  /** The inputs, result and working as a message. Null while there is nothing to share. */
+  shareText: (() => string) | null;
+  /** The drawn result, on black. */
+  stage: ReactNode;
+  /** For a stage whose content has `flex: 1`. Beside the panel it grows to fill the window. */
+  stageHeight?: number;
+  /** The inputs: the top of the panel. */
+  controls: ReactNode;
+  /** Tables: under the stage in a wide window, and after the controls in a narrow one. */
+  results?: ReactNode;
+  /** The rest of the panel. */
+  details?: ReactNode;
+  /** Buttons that stay at the foot. */
+  actions: ReactNode;
+  headerButtons?: ReactNode;
+}
+
+/** What every module's screen is laid out in. It also takes in the values of a link. */
+export function ModuleFrame(props: Props): ReactNode {
+  const {
+    moduleId,
+    shareText,
+    stage,
+    stageHeight,
+    controls,
+    results,
+    details,
+    actions,
+    headerButtons,
+  } = props;
+  const { wide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  useLinkedInputs(moduleById(moduleId).inputs);
+
+  const stageView = (
+    <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>{stage}</View>
+  );
+
+  return (
+    <View style={styles.frame}>
+      <ModuleHeader moduleId={moduleId} shareText={shareText}>
+        {headerButtons}
+      </ModuleHeader>
+
+      {wide && (
+        <ScrollView
+          {...scrolling}
+          style={[styles.filling, results === undefined && styles.stage]}
+          contentContainerStyle={[styles.growing, { paddingBottom: bottom }]}
+        >
+          {stageView}
+          {results}
+        </ScrollView>
+      )}
+
+      <View style={wide ? styles.panel : styles.filling}>
+        <ScrollView {...scrolling}>
+          {!wide && stageView}
+          {controls}
+          {!wide && results}
+          {details}
+        </ScrollView>
+        <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+          {actions}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const scrolling = {
+  alwaysBounceVertical: false,
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  filling: { flex: 1 },
+  growing: { flexGrow: 1 },
+  stage: { backgroundColor: colors.stage },
+  panel: {
+    width: sizes.panelWidth,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+});

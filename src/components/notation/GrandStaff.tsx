@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { colors, sizes, spacing, withOpacity } from '@/src/theme';
+import { writeNotes } from '@/src/theory/pitch/staff';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { fitStaff } from './staffGeometry';
+import { CLEF_SPACES, StaffLines } from './StaffLines';
+import { StaffNotehead, type Notehead } from './StaffNotehead';
+
+export interface StaffNote {
+  midi: number;
+  /** The note in words, for VoiceOver. */
+  label: string;
+  color: string;
+  onPress(): void;
+  /** Stands on a tinted band. */
+  selected?: boolean;
+  /** A letter or two at the top of its column. */
+  tag?: string;
+  /** Lines under the staff. */
+  caption?: ReactNode;
+}
+
+interface Props {
+  notes: StaffNote[];
+  /** Without the captions. The staff shrinks if its notes need more. */
+  height: number;
+  /** The distance between lines where there is room. */
+  space: number;
+  head?: Notehead;
+  minColumnWidth?: number;
+}
+
+/** Notes side by side, each a button. They scroll past the clefs when there are many. */
+export function GrandStaff(props: Props): ReactNode {
+  const { notes, height, space, head = 'black', minColumnWidth = sizes.touchTarget } = props;
+  const { spelling } = usePitchReference();
+  const written = writeNotes(
+    notes.map((note) => note.midi),
+    spelling,
+  );
+  const staff = fitStaff(written, height, space);
+
+  return (
+    <View style={[styles.staff, { minHeight: height }]}>
+      <StaffLines {...staff} />
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        style={{ marginLeft: staff.space * CLEF_SPACES }}
+        contentContainerStyle={styles.columns}
+      >
+        {notes.map((note, index) => (
+          <Touchable
+            key={index}
+            accessibilityLabel={note.label}
+            accessibilityState={{ selected: note.selected }}
+            onPress={note.onPress}
+            style={[styles.column, { width: minColumnWidth }, note.selected && styles.selected]}
+          >
+            <View style={{ height }}>
+              <StaffNotehead {...written[index]} staff={staff} head={head} color={note.color} />
+            </View>
+            {note.tag !== undefined && (
+              <Text variant="number" color={note.color} style={styles.tag}>
+                {note.tag}
+              </Text>
+            )}
+            {note.caption}
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  staff: { overflow: 'hidden' },
+  columns: { flexGrow: 1 },
+  column: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingBottom: spacing.xs,
+    borderRadius: spacing.sm,
+  },
+  selected: { backgroundColor: withOpacity(colors.accent, 0.15) },
+  tag: { position: 'absolute', top: spacing.xs },
+});

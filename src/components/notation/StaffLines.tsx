@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/src/theme';
+import { STAFF_STEPS } from '@/src/theory/pitch/staff';
+import { MusicGlyph } from './MusicGlyph';
+import { GLYPHS, SPACES_PER_EM } from './smufl';
+import type { StaffGeometry } from './staffGeometry';
+
+const LINE_STEPS = [-10, -8, -6, -4, -2, 2, 4, 6, 8, 10];
+const G4_STEP = 4;
+const F3_STEP = -4;
+
+/** How many staff spaces the brace and the clefs take up. */
+export const CLEF_SPACES = 5.2;
+
+/** An empty grand staff, behind whatever else its parent holds. */
+export function StaffLines({ space, yOf }: StaffGeometry): ReactNode {
+  const top = yOf(STAFF_STEPS.max);
+  const bottom = yOf(STAFF_STEPS.min);
+  const left = space * 1.2;
+  const clef = { left: space * 1.9, fontSize: space * SPACES_PER_EM, color: colors.engraving };
+  return (
+    <>
+      {LINE_STEPS.map((step) => (
+        <View key={step} style={[styles.line, { left, top: yOf(step) - 0.5 }]} />
+      ))}
+      <View style={[styles.barlines, { left, top, height: bottom - top }]} />
+      <MusicGlyph
+        glyph={GLYPHS.brace}
+        left={0}
+        baseline={bottom}
+        fontSize={bottom - top}
+        color={colors.textSecondary}
+      />
+      <MusicGlyph glyph={GLYPHS.trebleClef} baseline={yOf(G4_STEP)} {...clef} />
+      <MusicGlyph glyph={GLYPHS.bassClef} baseline={yOf(F3_STEP)} {...clef} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { position: 'absolute', right: 0, height: 1, backgroundColor: colors.line },
+  barlines: {
+    position: 'absolute',
+    right: 0,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+  },
+});

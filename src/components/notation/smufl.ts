@@ -1,0 +1,46 @@
+/** Bravura's code points, from the Standard Music Font Layout. Its em is four staff spaces. */
+export const GLYPHS = {
+  brace: '\uE000',
+  trebleClef: '\uE050',
+  bassClef: '\uE062',
+  wholeNotehead: '\uE0A2',
+  blackNotehead: '\uE0A4',
+  dot: '\uE1E7',
+  flat: '\uE260',
+  natural: '\uE261',
+  sharp: '\uE262',
+} as const;
+
+export const SPACES_PER_EM = 4;
+
+/** By how many octaves a note sounds above where it is written. */
+export const OTTAVA_GLYPHS: Record<number, string> = {
+  [-3]: '\uE51E',
+  [-2]: '\uE51D',
+  [-1]: '\uE51C',
+  1: '\uE511',
+  2: '\uE515',
+  3: '\uE518',
+};
+
+const WHOLE_NOTE = 0xe1d2;
+const HALF_NOTE = 0xe1d3;
+const WHOLE_REST = 0xe4e3;
+const TUPLET_ZERO = 0xe880;
+
+/** From a whole note to a 1,024th, stem up. Each is followed in the font by its stem-down twin. */
+export function noteGlyph(division: number): string {
+  return String.fromCharCode(division === 1 ? WHOLE_NOTE : HALF_NOTE + 2 * Math.log2(division / 2));
+}
+
+export function restGlyph(division: number): string {
+  return String.fromCharCode(WHOLE_REST + Math.log2(division));
+}
+
+/** @example tupletGlyphs('5:4') */
+export function tupletGlyphs(text: string): string {
+  // The colon follows the digits here as it does in ASCII.
+  return text.replace(/[\d:]/g, (sign) =>
+    String.fromCharCode(TUPLET_ZERO + sign.charCodeAt(0) - '0'.charCodeAt(0)),
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import { sizes } from '@/src/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress(event: GestureResponderEvent): void;
+  color?: string;
+  size?: number;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color, size = 24, disabled }: Props): ReactNode {
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name={icon} size={size} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

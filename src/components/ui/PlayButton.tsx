@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { Sound } from '@/src/hooks/useSound';
+import { Button, type ButtonLook } from './Button';
+
+interface Props {
+  sound: Sound;
+  label?: string;
+  look?: ButtonLook;
+  disabled?: boolean;
+  flex?: number;
+}
+
+export function PlayButton({
+  sound,
+  label = 'Play',
+  look = 'primary',
+  disabled,
+  flex,
+}: Props): ReactNode {
+  return (
+    <Button
+      label={sound.playing ? 'Stop' : label}
+      icon={sound.playing ? 'stop' : 'play'}
+      look={look}
+      disabled={disabled && !sound.playing}
+      flex={flex}
+      onPress={sound.toggle}
+    />
+  );
+}

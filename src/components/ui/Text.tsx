@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { textScaleLimit, typography, type TextVariant } from '@/src/theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: string;
+  /** Keeps to one line, shrinking to fit it. */
+  fit?: boolean;
+}
+
+export function Text({ variant = 'body', color, fit, style, ...rest }: Props): ReactNode {
+  const isProse = !fit && (variant === 'body' || variant === 'caption');
+  return (
+    <NativeText
+      style={[typography[variant], color !== undefined && { color }, style]}
+      maxFontSizeMultiplier={isProse ? textScaleLimit.prose : textScaleLimit.fitted}
+      numberOfLines={fit ? 1 : undefined}
+      adjustsFontSizeToFit={fit}
+      {...rest}
+    />
+  );
+}

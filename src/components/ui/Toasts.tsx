@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { colors, sizes, spacing } from '@/src/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+function show(type: string, message: string, visibilityTime: number): void {
+  Toast.show({ type, text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showConfirmation(message: string): void {
+  show('success', message, 1500);
+}
+
+export function showError(message: string): void {
+  show('error', message, 5000);
+}
+
+const config: ToastConfig = {
+  success: ({ text1 }) => <Message icon="checkmark-circle" color={colors.green} text={text1} />,
+  error: ({ text1 }) => <Message icon="alert-circle" color={colors.error} text={text1} />,
+};
+
+/** The overlay keeps toasts above native sheets. */
+export function Toasts(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.layer}>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+        <Toast config={config} topOffset={top + spacing.xs} />
+      </FullWindowOverlay>
+    </View>
+  );
+}
+
+interface MessageProps {
+  icon: IconName;
+  color: string;
+  text: string | undefined;
+}
+
+function Message({ icon, color, text }: MessageProps): ReactNode {
+  return (
+    <View style={styles.message}>
+      <Icon name={icon} color={color} />
+      <Text numberOfLines={4} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, left: 0, right: 0 },
+  message: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '92%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderRadius: sizes.radius,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.border,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,74 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '@/src/theme';
+import { integersFrom } from '@/src/theory/range';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface GridProps {
+  /** `ValueCell`s or `FieldCell`s. */
+  children: ReactNode;
+  /** How many stand in a row. Without it, all do. */
+  across?: number;
+}
+
+export function ValueGrid({ children, across }: GridProps): ReactNode {
+  const cells = Children.toArray(children);
+  const rowLength = across ?? cells.length;
+  return integersFrom(0, Math.ceil(cells.length / rowLength) - 1).map((row) => (
+    <View key={row} style={styles.row}>
+      {cells.slice(row * rowLength, (row + 1) * rowLength)}
+    </View>
+  ));
+}
+
+interface CellProps {
+  label: string;
+  value: string;
+  onPress(): void;
+  /** Drawn in place of `value`, which VoiceOver still reads. */
+  picture?: ReactNode;
+  color?: string;
+}
+
+export function ValueCell({ label, value, onPress, picture, color }: CellProps): ReactNode {
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      accessibilityValue={{ text: value }}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <View style={styles.value}>
+        {picture ?? (
+          <Text variant="value" color={color} fit>
+            {value}
+          </Text>
+        )}
+      </View>
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: StyleSheet.hairlineWidth,
+    paddingBottom: StyleSheet.hairlineWidth,
+    backgroundColor: colors.border,
+  },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: 58,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  value: { minHeight: 26, maxWidth: '100%', justifyContent: 'center' },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { Services } from '@/src/services/services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The app was started without its services.');
+  return services;
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from 'expo-router';
+import { useRoute, type NavigationProp, type ParamListBase } from 'expo-router/react-navigation';
+import { useEffectEvent, useLayoutEffect } from 'react';
+import { showError } from '@/src/components/ui/Toasts';
+import { useServices } from '@/src/context/services';
+import type { Inputs } from '@/src/data/inputs';
+import { readLink } from '@/src/data/link';
+import { appSettings } from '@/src/data/settings';
+import { changeInputs } from '@/src/services/storage/changeInputs';
+
+/** Takes a link's values into the module's inputs, once. */
+export function useLinkedInputs(inputs: Inputs): void {
+  const { store } = useServices();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const { params } = useRoute();
+
+  const takeLink = useEffectEvent(() => {
+    const change = readLink(inputs, { ...params }, store.get(appSettings));
+    if (change.ok) changeInputs(store, inputs, change.value);
+    else showError(`Nothing was changed. ${change.message}`);
+    navigation.replaceParams({});
+  });
+
+  useLayoutEffect(() => {
+    if (Object.keys(params ?? {}).length > 0) takeLink();
+  }, [params]);
+}

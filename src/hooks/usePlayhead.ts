@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useServices } from '@/src/context/services';
+import type { Playhead } from '@/src/services/audio/audioEngine';
+import { useIsSounding } from './useSound';
+
+const READING_INTERVAL_MS = 100;
+/** The audio clock moves a buffer at a time, so a reading can trail the picture by this much. */
+const CLOCK_JITTER_SECONDS = 0.05;
+
+interface Reading extends Playhead {
+  takenAtMs: number;
+}
+
+/**
+ * The place that the clicks under `soundId` have reached, or null when they are not sounding.
+ * It is read from the audio clock a few times a second, and moved on in between on the UI thread.
+ */
+export function usePlayhead(soundId: string): SharedValue<number | null> {
+  const { audio } = useServices();
+  const playing = useIsSounding(soundId);
+  const reading = useSharedValue<Reading | null>(null);
+  const place = useSharedValue<number | null>(null);
+
+  const { setActive } = useFrameCallback(() => {
+    const latest = reading.get();
+    if (!latest) return;
+    const next = latest.place + (latest.placesPerSecond * (Date.now() - latest.takenAtMs)) / 1000;
+    const stepBack = (place.get() ?? next) - next;
+    const isJitter = stepBack > 0 && stepBack < latest.placesPerSecond * CLOCK_JITTER_SECONDS;
+    if (!isJitter) place.set(next);
+  }, false);
+
+  useEffect(() => {
+    if (!playing) return;
+    function read(): void {
+      const playhead = audio.playhead();
+      reading.set(playhead && { ...playhead, takenAtMs: Date.now() });
+    }
+    read();
+    const timer = setInterval(read, READING_INTERVAL_MS);
+    setActive(true);
+    return () => {
+      clearInterval(timer);
+      setActive(false);
+      reading.set(null);
+      place.set(null);
+    };
+  }, [playing, audio, reading, place, setActive]);
+
+  return place;
+}

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { colors } from './colors';
+import { fonts } from './fonts';
+
+export const typography = StyleSheet.create({
+  largeTitle: { fontSize: 28, fontWeight: '700', color: colors.text },
+  title: { fontSize: 17, fontWeight: '600', color: colors.text },
+  strong: { fontSize: 15, fontWeight: '600', color: colors.text },
+  body: { fontSize: 15, color: colors.text },
+  caption: { fontSize: 13, color: colors.textSecondary },
+  control: { fontSize: 13, fontWeight: '600', color: colors.textSecondary },
+  section: {
+    fontSize: 12,
+    fontWeight: '700',
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+    color: colors.accent,
+  },
+  label: {
+    fontSize: 10,
+    fontWeight: '600',
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+    color: colors.label,
+  },
+  headline: { fontFamily: fonts.monoBold, fontSize: 40, color: colors.text },
+  figure: { fontFamily: fonts.monoBold, fontSize: 22, color: colors.text },
+  value: { fontFamily: fonts.monoBold, fontSize: 16, color: colors.text },
+  number: { fontFamily: fonts.mono, fontSize: 14, color: colors.text },
+  smallNumber: { fontFamily: fonts.mono, fontSize: 11, color: colors.textSecondary },
+});
+
+export type TextVariant = keyof typeof typography;
+
+/** How far the system's text size may enlarge prose, which wraps, and figures, which cannot. */
+export const textScaleLimit = { prose: 1.8, fitted: 1.2 } as const;
