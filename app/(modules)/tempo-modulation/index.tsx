@@ -1,0 +1,90 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { OpenInButton } from '@/src/components/frame/OpenInButton';
+import { Matrix } from '@/src/components/tempo-modulation/Matrix';
+import { MatrixLegend } from '@/src/components/tempo-modulation/MatrixLegend';
+import { MatrixParameters } from '@/src/components/tempo-modulation/MatrixParameters';
+import { SelectedPivot } from '@/src/components/tempo-modulation/SelectedPivot';
+import { tempoModulationText } from '@/src/components/tempo-modulation/shareText';
+import { TargetCells } from '@/src/components/tempo-modulation/TargetCells';
+import { Button } from '@/src/components/ui/Button';
+import { SectionBar } from '@/src/components/ui/SectionBar';
+import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
+import { useInputs } from '@/src/hooks/useInputs';
+import { useLayout } from '@/src/hooks/useLayout';
+import { useSharing } from '@/src/hooks/useSharing';
+import { useTempoMatrix } from '@/src/hooks/useTempoMatrix';
+import { formatBpm } from '@/src/theory/time/tempo';
+import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
+
+export default function TempoModulationScreen(): ReactNode {
+  const [inputs, change] = useInputs(tempoModulationInputs);
+  const { wide, compact } = useLayout();
+  const { copy } = useSharing();
+  const matrix = useTempoMatrix(inputs);
+  // Hundreds of cells take longer than a frame to redraw, so they yield to typing and sliding.
+  const drawn = useDeferredValue(matrix);
+  const { rowIndex, columnIndex } = locatePivot(inputs.pivot, inputs.maxTuplet);
+  const selected = matrix.rows[rowIndex][columnIndex];
+
+  function select({ row, column, bpm }: MatrixCell): void {
+    change({ pivot: { row, column } });
+    copy(formatBpm(bpm));
+  }
+
+  return (
+    <ModuleFrame
+      moduleId="tempo-modulation"
+      shareText={() => tempoModulationText(inputs, selected, matrix.onTarget)}
+      stageHeight={wide || compact ? 370 : 600}
+      stage={
+        <>
+          <Matrix
+            rows={drawn.rows}
+            maxTuplet={drawn.maxTuplet}
+            selected={inputs.pivot}
+            onSelect={select}
+          />
+          <MatrixLegend />
+        </>
+      }
+      controls={<MatrixParameters hasTarget={inputs.targetBpm !== null} />}
+      details={
+        <>
+          {wide && <SectionBar title="Selected" />}
+          <SelectedPivot
+            startBpm={inputs.bpm}
+            cell={selected}
+            onContinue={() => change({ bpm: selected.bpm })}
+          />
+          {inputs.targetBpm !== null && (
+            <TargetCells
+              startBpm={inputs.bpm}
+              cells={matrix.onTarget}
+              selected={selected}
+              onSelect={select}
+            />
+          )}
+        </>
+      }
+      actions={
+        <>
+          <Button
+            label="Copy"
+            icon="copy-outline"
+            flex={1}
+            onPress={() => copy(formatBpm(selected.bpm))}
+          />
+          <OpenInButton
+            from="tempo-modulation"
+            kind="tempo"
+            value={String(selected.bpm)}
+            summary={`♩ = ${formatBpm(selected.bpm)}`}
+            disabled={selected.outOfRange}
+            flex={1}
+          />
+        </>
+      }
+    />
+  );
+}

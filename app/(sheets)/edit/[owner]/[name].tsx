@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { InputSheet } from '@/src/components/editor/InputSheet';
+import { BrokenLink } from '@/src/components/navigation/BrokenLink';
+import type { Inputs } from '@/src/data/inputs';
+import { findModule } from '@/src/data/modules';
+import { appSettings } from '@/src/data/settings';
+
+export default function EditSheet(): ReactNode {
+  const { owner, name, index } = useLocalSearchParams<{
+    owner: string;
+    name: string;
+    index?: string;
+  }>();
+  const inputs: Inputs | undefined =
+    owner === appSettings.key ? appSettings : findModule(owner)?.inputs;
+  return inputs ? <InputSheet inputs={inputs} name={name} index={Number(index)} /> : <BrokenLink />;
+}

@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { BrokenLink } from '@/src/components/navigation/BrokenLink';
+import { moduleHref } from '@/src/components/navigation/routes';
+import { Button } from '@/src/components/ui/Button';
+import { Inset } from '@/src/components/ui/Inset';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { Text } from '@/src/components/ui/Text';
+import { findModule } from '@/src/data/modules';
+import { colors } from '@/src/theme';
+
+export default function HelpSheet(): ReactNode {
+  const module = findModule(useLocalSearchParams().moduleId);
+  if (!module) return <BrokenLink />;
+
+  const { answers, formula, tips, example } = module.guide;
+  return (
+    <Sheet title={module.title}>
+      <Inset>
+        <Text>{answers}</Text>
+        <Text variant="number" color={colors.teal}>
+          {formula}
+        </Text>
+      </Inset>
+      <Inset>
+        <Text variant="section" accessibilityRole="header">
+          Example
+        </Text>
+        <Text>{example.text}</Text>
+        <Button
+          label="Load this example"
+          look="primary"
+          onPress={() => router.dismissTo(moduleHref(module.id, example.params))}
+        />
+      </Inset>
+      <Inset>
+        <Text variant="section" accessibilityRole="header">
+          Good to know
+        </Text>
+        {tips.map((tip) => (
+          <Text key={tip} color={colors.textSecondary}>
+            {tip}
+          </Text>
+        ))}
+      </Inset>
+    </Sheet>
+  );
+}

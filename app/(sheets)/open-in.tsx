@@ -1,0 +1,25 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ModuleRow } from '@/src/components/home/ModuleRow';
+import { moduleHref } from '@/src/components/navigation/routes';
+import { Hint } from '@/src/components/ui/Hint';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { HANDOVERS } from '@/src/data/handovers';
+import { moduleById } from '@/src/data/modules';
+
+export default function OpenInSheet(): ReactNode {
+  const { from, kind, value, summary } = useLocalSearchParams<Record<string, string>>();
+  const handovers = HANDOVERS.filter((handover) => handover.kind === kind && handover.to !== from);
+  return (
+    <Sheet title="Open in…">
+      <Hint>{summary}</Hint>
+      {handovers.map(({ to, params }) => (
+        <ModuleRow
+          key={to}
+          module={moduleById(to)}
+          onPress={() => router.replace(moduleHref(to, params(value)))}
+        />
+      ))}
+    </Sheet>
+  );
+}

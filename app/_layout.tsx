@@ -1,0 +1,24 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppStack } from '@/src/components/navigation/AppStack';
+import { Toasts } from '@/src/components/ui/Toasts';
+import { TypefacesProvider } from '@/src/context/typefaces';
+import { useStartup } from '@/src/hooks/useStartup';
+
+preventAutoHideAsync();
+
+/** Home lies under whatever a link opens. */
+export const unstable_settings = { anchor: 'index' };
+
+export default function RootLayout(): ReactNode {
+  const ready = useStartup();
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="light" />
+      <TypefacesProvider>{ready && <AppStack />}</TypefacesProvider>
+      <Toasts />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,4 @@
+import { deviceServices } from './src/deviceServices';
+import { start } from './src/start';
+
+start(deviceServices());

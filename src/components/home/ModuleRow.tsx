@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Module } from '@/src/data/modules';
+import { colors, spacing } from '@/src/theme';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { ModuleArt } from './ModuleArt';
+
+interface Props {
+  module: Module;
+  onPress(): void;
+}
+
+export function ModuleRow({ module, onPress }: Props): ReactNode {
+  return (
+    <Row label={module.title} onPress={onPress}>
+      <ModuleArt moduleId={module.id} width={52} />
+      <View style={styles.words}>
+        <Text variant="strong">{module.title}</Text>
+        <Text variant="caption">{module.blurb}</Text>
+      </View>
+      <Icon name="chevron-forward" size={16} color={colors.label} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, gap: 2, padding: spacing.sm },
+});

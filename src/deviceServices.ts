@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAudioEngine } from './services/audio/createAudioEngine';
+import { nativeAudioDevice } from './services/audio/nativeAudioDevice';
+import { nativeMicrophone } from './services/audio/nativeMicrophone';
+import type { Services } from './services/services';
+import { systemSharing } from './services/sharing/systemSharing';
+import { createStore } from './services/storage/store';
+
+/** The real services of an iPad or iPhone. Only the entry points call this. */
+export function deviceServices(): Services {
+  return {
+    audio: createAudioEngine({ device: nativeAudioDevice, microphone: nativeMicrophone }),
+    sharing: systemSharing,
+    store: createStore(AsyncStorage),
+  };
+}
