@@ -10,6 +10,13 @@ module.exports = {
   ],
   testMatch: ['**/*.test.ts?(x)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // Screens are tested as they ship, with React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform: 'ios', supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|@shopify|@vexflow-fonts|standard-navigation|uuid)',
   ],

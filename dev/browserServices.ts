@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAudioEngine } from '@/src/services/audio/createAudioEngine';
+import { nativeAudioDevice } from '@/src/services/audio/nativeAudioDevice';
+import type { Services } from '@/src/services/services';
+import { createStore } from '@/src/services/storage/store';
+import { browserMicrophone } from './browserMicrophone';
+import { browserSharing } from './browserSharing';
+
+/** The real services where their libraries run in a browser, and stand-ins for the rest. */
+export function browserServices(): Services {
+  return {
+    audio: createAudioEngine({ device: nativeAudioDevice, microphone: browserMicrophone }),
+    sharing: browserSharing,
+    store: createStore(AsyncStorage),
+  };
+}

@@ -1,0 +1,30 @@
+import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { ServicesContext } from '@/src/context/services';
+import { createStore } from '@/src/services/storage/store';
+import { settle } from './actions';
+import { createFakeAudio } from './audio.fake';
+import { createFakeSharing } from './sharing.fake';
+import { createFakeStorage } from './storage.fake';
+
+const WINDOWS = {
+  ipad: { width: 1180, height: 820, scale: 2, fontScale: 1 },
+  iphone: { width: 390, height: 844, scale: 3, fontScale: 1 },
+};
+
+/** Starts the app on its real routes, at `url`, and returns the fakes that it was handed. */
+export async function launch(url = '/', { device = 'ipad', storage = createFakeStorage() } = {}) {
+  Dimensions.set({ window: WINDOWS[device], screen: WINDOWS[device] });
+  const services = {
+    audio: createFakeAudio(),
+    sharing: createFakeSharing(),
+    store: createStore(storage),
+  };
+
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await settle();
+  return { ...services, storage };
+}
