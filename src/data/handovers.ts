@@ -9,8 +9,15 @@ interface Handover {
   params(value: string): LinkParams;
 }
 
-/** Where "Open in…" can take each kind of result. */
+/** Where "Open in…" can take each kind of result. A tempo counts quarter notes. */
 export const HANDOVERS: Handover[] = [
+  { kind: 'tempo', to: 'metronome', params: (bpm) => ({ bpm, beatUnit: 'quarter' }) },
+  { kind: 'tempo', to: 'duration', params: (bpm) => ({ bpm }) },
   { kind: 'tempo', to: 'tempo-modulation', params: (bpm) => ({ bpm }) },
+  { kind: 'tempo', to: 'planner', params: (startBpm) => ({ startBpm }) },
   { kind: 'frequency', to: 'frequency-pitch', params: (frequency) => ({ frequency }) },
+  { kind: 'frequency', to: 'harmonic-series', params: (fundamental) => ({ fundamental }) },
+  { kind: 'ratio', to: 'interval', params: (interval) => ({ interval }) },
+  { kind: 'ratio', to: 'ratio', params: (expression) => ({ expression }) },
+  { kind: 'tones', to: 'spectral', params: (tones) => ({ tones }) },
 ];

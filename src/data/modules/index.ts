@@ -1,7 +1,18 @@
 import type { Guide } from '../guide';
 import type { Inputs } from '../inputs';
+import { durationGuide, durationInputs } from './duration';
 import { frequencyPitchGuide, frequencyPitchInputs } from './frequencyPitch';
+import { harmonicSeriesGuide, harmonicSeriesInputs } from './harmonicSeries';
+import { intervalGuide, intervalInputs } from './interval';
+import { metronomeGuide, metronomeInputs } from './metronome';
+import { plannerGuide, plannerInputs } from './planner';
+import { polyrhythmGuide, polyrhythmInputs } from './polyrhythm';
+import { ratioGuide, ratioInputs } from './ratio';
+import { rhythmGuide, rhythmInputs } from './rhythm';
+import { spectralGuide, spectralInputs } from './spectral';
+import { spectrogramGuide, spectrogramInputs } from './spectrogram';
 import { tempoModulationGuide, tempoModulationInputs } from './tempoModulation';
+import { tunerGuide, tunerInputs } from './tuner';
 
 export const MODULE_GROUPS = ['Time', 'Pitch', 'Listen & Practice'] as const;
 
@@ -30,6 +41,46 @@ const TABLE = [
     guide: tempoModulationGuide,
   },
   {
+    id: 'planner',
+    title: 'Modulation Planner',
+    name: 'Modulation Planner',
+    blurb: 'Bridge two distant tempos',
+    group: 'Time',
+    free: false,
+    inputs: plannerInputs,
+    guide: plannerGuide,
+  },
+  {
+    id: 'rhythm',
+    title: 'Rhythm & Subdivision',
+    name: 'Rhythm',
+    blurb: 'Nested tuplets, timed',
+    group: 'Time',
+    free: false,
+    inputs: rhythmInputs,
+    guide: rhythmGuide,
+  },
+  {
+    id: 'polyrhythm',
+    title: 'Polyrhythm',
+    name: 'Polyrhythm',
+    blurb: 'See and hear pulse streams',
+    group: 'Time',
+    free: false,
+    inputs: polyrhythmInputs,
+    guide: polyrhythmGuide,
+  },
+  {
+    id: 'duration',
+    title: 'Duration',
+    name: 'Duration',
+    blurb: 'Note lengths and timecode',
+    group: 'Time',
+    free: false,
+    inputs: durationInputs,
+    guide: durationGuide,
+  },
+  {
     id: 'frequency-pitch',
     title: 'Frequency & Pitch',
     name: 'Frequency & Pitch',
@@ -38,6 +89,76 @@ const TABLE = [
     free: true,
     inputs: frequencyPitchInputs,
     guide: frequencyPitchGuide,
+  },
+  {
+    id: 'harmonic-series',
+    title: 'Harmonic Series',
+    name: 'Harmonic Series',
+    blurb: 'Partials on a grand staff',
+    group: 'Pitch',
+    free: false,
+    inputs: harmonicSeriesInputs,
+    guide: harmonicSeriesGuide,
+  },
+  {
+    id: 'interval',
+    title: 'Interval & Tuning',
+    name: 'Interval',
+    blurb: 'Just ratios and their beats',
+    group: 'Pitch',
+    free: false,
+    inputs: intervalInputs,
+    guide: intervalGuide,
+  },
+  {
+    id: 'ratio',
+    title: 'Ratio Calculator',
+    name: 'Ratio',
+    blurb: 'Exact interval arithmetic',
+    group: 'Pitch',
+    free: false,
+    inputs: ratioInputs,
+    guide: ratioGuide,
+  },
+  {
+    id: 'spectral',
+    title: 'Spectral',
+    name: 'Spectral',
+    blurb: 'Combination tones',
+    group: 'Pitch',
+    free: false,
+    inputs: spectralInputs,
+    guide: spectralGuide,
+  },
+  {
+    id: 'metronome',
+    title: 'Metronome',
+    name: 'Metronome',
+    blurb: 'Any meter, with accents, count-in and ramps',
+    group: 'Listen & Practice',
+    free: true,
+    inputs: metronomeInputs,
+    guide: metronomeGuide,
+  },
+  {
+    id: 'tuner',
+    title: 'Tuner',
+    name: 'Tuner',
+    blurb: 'Meter or strobe, with historical temperaments',
+    group: 'Listen & Practice',
+    free: false,
+    inputs: tunerInputs,
+    guide: tunerGuide,
+  },
+  {
+    id: 'spectrogram',
+    title: 'Spectrogram',
+    name: 'Spectrogram',
+    blurb: 'Find the partials in any recording',
+    group: 'Listen & Practice',
+    free: false,
+    inputs: spectrogramInputs,
+    guide: spectrogramGuide,
   },
 ] as const satisfies Module<string>[];
 
