@@ -1,10 +1,13 @@
+import type { Range } from '@/src/theory/range';
 import { listField } from '../fields/listField';
 import { frequencyField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
+export const TONE_COUNT: Range = { min: 2, max: 6 };
+
 export const spectralInputs = moduleInputs('spectral', {
-  tones: listField(frequencyField('Tone', 440), [440, 550, 660], { min: 2, max: 6 }),
+  tones: listField(frequencyField('Tone', 440), [440, 550, 660], TONE_COUNT),
 });
 
 export const spectralGuide: Guide = {

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { ModuleId } from '@/src/data/modules';
+import { TONE_COUNT } from '@/src/data/modules/spectral';
+import { formatRange } from '@/src/theory/format';
+import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import { HZ_RANGE } from '@/src/theory/range';
+import { Button } from '../ui/Button';
+import { showError } from '../ui/Toasts';
+import { OpenInButton } from './OpenInButton';
+
+function whyNot(tonesHz: number[]): string | null {
+  if (tonesHz.length === 0 || tonesHz.length > TONE_COUNT.max) {
+    return `Spectral takes ${formatRange(TONE_COUNT)} tones, and ${tonesHz.length || 'none'} are selected.`;
+  }
+  const silentHz = tonesHz.find((hz) => !isAudible(hz));
+  return silentHz === undefined
+    ? null
+    : `${formatHz(silentHz)} Hz lies outside ${formatRange(HZ_RANGE)} Hz. Deselect it first.`;
+}
+
+interface Props {
+  from: ModuleId;
+  tonesHz: number[];
+  flex?: number;
+}
+
+/** "Open in…" for selected partials: one travels as a frequency, and several go to Spectral. */
+export function OpenTonesButton({ from, tonesHz, flex }: Props): ReactNode {
+  const problem = whyNot(tonesHz);
+  return problem === null ? (
+    <OpenInButton
+      from={from}
+      kind={tonesHz.length === 1 ? 'frequency' : 'tones'}
+      value={tonesHz.join(',')}
+      summary={`${tonesHz.map(formatHz).join(', ')} Hz`}
+      flex={flex}
+    />
+  ) : (
+    <Button label="Open in…" icon="open-outline" flex={flex} onPress={() => showError(problem)} />
+  );
+}
