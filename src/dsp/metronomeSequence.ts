@@ -1,34 +1,9 @@
-import type { SoundSetId } from '@/src/data/soundSets';
-import {
-  barClock,
-  defaultAccents,
-  pulseCount,
-  type Accent,
-  type MetronomeTiming,
-} from '@/src/theory/time/metronome';
-import type { Click, ClickRole, ClickSequence } from './clickSequence';
+import type { MetronomeSetup } from '@/src/data/metronomeSetup';
+import { barClock, barSlots, countInSlots, type BarSlot } from '@/src/theory/time/metronome';
+import type { Click, ClickSequence } from './clickSequence';
 import { cyclicSequence, type Attack } from './loopSequence';
 
-export interface MetronomeSetup extends MetronomeTiming {
-  /** One for each pulse. A pulse without one has its default. */
-  accents: Accent[];
-  /** Clicks in each pulse. */
-  subdivision: number;
-  soundSetId: SoundSetId | 'silent';
-}
-
-/** One of the equal parts of a bar. */
-type Slot = ClickRole | 'mute';
-
-/** A muted pulse keeps its subdivisions, which is how to practice against the offbeats alone. */
-function barSlots({ meterGroups, accents, subdivision }: MetronomeSetup): Slot[] {
-  return defaultAccents(meterGroups).flatMap((defaultAccent, pulse) => [
-    accents[pulse] ?? defaultAccent,
-    ...Array<Slot>(subdivision - 1).fill('subdivision'),
-  ]);
-}
-
-function slotAttacks(slots: Slot[], soundSetId: MetronomeSetup['soundSetId']): Attack[] {
+function slotAttacks(slots: BarSlot[], soundSetId: MetronomeSetup['soundSetId']): Attack[] {
   if (soundSetId === 'silent') return [];
   const d = BigInt(slots.length);
   return slots.flatMap((role, index) =>
@@ -42,12 +17,11 @@ function slotAttacks(slots: Slot[], soundSetId: MetronomeSetup['soundSetId']): A
  */
 export function metronomeSequence(setup: MetronomeSetup, rampFromBar = 0): ClickSequence {
   const clock = barClock(setup, rampFromBar);
-  const countInSlots = Array<Slot>(pulseCount(setup.meterGroups)).fill('countIn');
   return {
     ...cyclicSequence(
       clock,
       slotAttacks(barSlots(setup), setup.soundSetId),
-      slotAttacks(countInSlots, setup.soundSetId),
+      slotAttacks(countInSlots(setup), setup.soundSetId),
     ),
     secondsAt(place) {
       // A count-in shortened while it plays goes on from the same pulse of the first bar left.

@@ -1,12 +1,110 @@
-import { tempoField } from '../fields/timeFields';
+import { formatCount, formatDecimal } from '@/src/theory/format';
+import { formatSignature, sameMeter, usualBeatUnit, type Meter } from '@/src/theory/time/meter';
+import { defaultAccents, describeTempo, pulseSeconds } from '@/src/theory/time/metronome';
+import { choiceField, switchField } from '../fields/choiceField';
+import {
+  accentsField,
+  countInField,
+  meterField,
+  soundField,
+  subdivisionField,
+} from '../fields/metronomeFields';
+import { numberField } from '../fields/numberField';
+import { beatUnitField, tempoField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
+import { valuesToSetup, type MetronomeValues } from '../metronomeSetup';
 
-export const metronomeInputs = moduleInputs('metronome', { bpm: tempoField('Tempo', 100) });
+type Change = Partial<MetronomeValues>;
+
+const RAMP_FIELDS: (keyof Change)[] = ['rampStartBpm', 'rampEndBpm', 'rampBars', 'rampCurve'];
+
+/** A ramp takes the place of the tempo, so whichever was set last is the one that plays. */
+function rampConsequences(change: Change): Change {
+  if (RAMP_FIELDS.some((name) => name in change)) return { ramp: true };
+  return 'bpm' in change ? { ramp: false } : {};
+}
+
+/** Regrouping a bar leaves its beat unit alone, unless it stops or starts being compound. */
+function meterConsequences(meter: Meter, before: Meter): Change {
+  if (sameMeter(meter, before)) return {};
+  const accents = defaultAccents(meter.meterGroups);
+  const beatUnit = usualBeatUnit(meter);
+  const keepsBeat =
+    formatSignature(meter) === formatSignature(before) && beatUnit === usualBeatUnit(before);
+  return keepsBeat ? { accents } : { accents, beatUnit };
+}
+
+export const metronomeInputs = moduleInputs<MetronomeValues>(
+  'metronome',
+  {
+    bpm: tempoField('Tempo', 100),
+    beatUnit: beatUnitField,
+    meter: meterField,
+    accents: accentsField,
+    subdivision: subdivisionField,
+    sound: soundField,
+    countInBars: countInField,
+    ramp: switchField('Tempo ramp', false),
+    rampStartBpm: { ...tempoField('Ramp start', 100), help: 'The tempo of the ramp’s first bar.' },
+    rampEndBpm: {
+      ...tempoField('Ramp end', 144),
+      help: 'The tempo of the ramp’s last bar, which then holds. It may be slower than the start.',
+    },
+    rampBars: numberField({
+      label: 'Ramp length',
+      help: 'The tempo changes at each barline.',
+      initial: 16,
+      min: 1,
+      max: 200,
+      unit: 'bars',
+      integer: true,
+      presets: [4, 8, 16, 32, 64],
+      format: String,
+    }),
+    rampCurve: choiceField({
+      label: 'Ramp curve',
+      initial: 'linear',
+      options: [
+        { value: 'linear', label: 'Linear', detail: 'The same number of BPM each bar' },
+        { value: 'exp', label: 'Exp.', detail: 'Exponential: the same percentage each bar' },
+      ],
+    }),
+  },
+  {
+    consequences: (change, current) => ({
+      ...rampConsequences(change),
+      ...(change.meter && meterConsequences(change.meter, current.meter)),
+    }),
+    result(values) {
+      const setup = valuesToSetup(values);
+      if (setup.ramp) return `${describeTempo(setup)} in ${formatCount(setup.ramp.bars, 'bar')}`;
+      const pulseMs = pulseSeconds(setup, setup.bpm) * 1000;
+      return `${describeTempo(setup)} · ${formatDecimal(pulseMs, 1)} ms a pulse`;
+    },
+  },
+);
 
 export const metronomeGuide: Guide = {
-  answers: 'How does this meter go at this tempo?',
-  formula: 'beat = 60 ÷ BPM seconds',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  answers: 'How does this meter go at this tempo? Every click falls on its exact sample.',
+  formula: 'pulse = 60 s ÷ BPM × pulse value ÷ beat unit',
+  tips: [
+    'Drag the knob, tap the beat, or tap the number to type. Setting a tempo switches the ramp off.',
+    'Tap a pulse to raise its accent: off, medium, strong, then mute. “Off” still clicks.',
+    '“Share MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
+  ],
+  example: {
+    text: 'Practice 7/8 as 2+2+3: one bar of count-in, then from ♩ = 96 up to 132 in 16 bars.',
+    params: {
+      meter: '7/8',
+      beatUnit: 'quarter',
+      accents: 'strong,off,medium,off,medium,off,off',
+      subdivision: '1',
+      countInBars: '1',
+      rampStartBpm: '96',
+      rampEndBpm: '132',
+      rampBars: '16',
+      rampCurve: 'linear',
+    },
+  },
 };

@@ -2,10 +2,14 @@ import { Fraction } from 'fraction.js';
 import { exactFraction } from '../exact';
 import { integersFrom } from '../range';
 import { changingClock, steadyClock, type CycleClock } from './cycleClock';
-import { BEAT_UNITS, noteBeats, type BeatUnit } from './noteValue';
+import { pulseCount, type Meter } from './meter';
+import { BEAT_UNITS, noteBeats, noteText, type BeatUnit } from './noteValue';
+import { formatBpm } from './tempo';
 
-/** 'off' is unaccented and still audible. 'mute' is silent. */
-export type Accent = 'strong' | 'medium' | 'off' | 'mute';
+/** From the weakest up. 'mute' is silent, and 'off' is unaccented and still audible. */
+export const ACCENTS = ['mute', 'off', 'medium', 'strong'] as const;
+
+export type Accent = (typeof ACCENTS)[number];
 
 export interface Ramp {
   startBpm: number;
@@ -16,21 +20,25 @@ export interface Ramp {
 }
 
 /** What decides when each bar starts. Bars count from 0, and count-in bars are negative. */
-export interface MetronomeTiming {
+export interface MetronomeTiming extends Meter {
   bpm: number;
   /** What `bpm` counts. */
   beatUnit: BeatUnit;
-  /** Pulses in each group: [2, 2, 3] for 7/8. */
-  meterGroups: number[];
-  denominator: number;
   countInBars: number;
   /** Takes the place of `bpm`. */
   ramp: Ramp | null;
 }
 
-export function pulseCount(meterGroups: number[]): number {
-  return meterGroups.reduce((sum, pulses) => sum + pulses, 0);
+/** What decides the clicks within a bar. */
+export interface BarPattern extends Meter {
+  /** One for each pulse. A pulse without one has its default. */
+  accents: Accent[];
+  /** Clicks in each pulse. */
+  subdivision: number;
 }
+
+/** One of the equal parts of a bar. */
+export type BarSlot = Accent | 'subdivision' | 'countIn';
 
 /** @example defaultAccents([2, 3]) // ['strong', 'off', 'medium', 'off', 'off'] */
 export function defaultAccents(meterGroups: number[]): Accent[] {
@@ -38,6 +46,29 @@ export function defaultAccents(meterGroups: number[]): Accent[] {
     group === 0 ? 'strong' : 'medium',
     ...Array<Accent>(pulses - 1).fill('off'),
   ]);
+}
+
+/** Exactly one accent for each pulse, however many are given. */
+export function fitAccents(meterGroups: number[], accents: Accent[]): Accent[] {
+  return defaultAccents(meterGroups).map((fallback, pulse) => accents[pulse] ?? fallback);
+}
+
+/** Raises one pulse by a level. After the strongest comes mute. */
+export function raiseAccent(accents: Accent[], pulse: number): Accent[] {
+  const raised = ACCENTS[(ACCENTS.indexOf(accents[pulse]) + 1) % ACCENTS.length];
+  return accents.map((accent, index) => (index === pulse ? raised : accent));
+}
+
+/** A muted pulse keeps its subdivisions, which is how to practice against the offbeats alone. */
+export function barSlots({ meterGroups, accents, subdivision }: BarPattern): BarSlot[] {
+  return fitAccents(meterGroups, accents).flatMap((accent) => [
+    accent,
+    ...Array<BarSlot>(subdivision - 1).fill('subdivision'),
+  ]);
+}
+
+export function countInSlots({ meterGroups }: Meter): BarSlot[] {
+  return Array<BarSlot>(pulseCount(meterGroups)).fill('countIn');
 }
 
 /**
@@ -52,6 +83,21 @@ export function barBpm({ bpm, ramp }: Pick<MetronomeTiming, 'bpm' | 'ramp'>, bar
   return curve === 'linear'
     ? startBpm + ((endBpm - startBpm) * bar) / (bars - 1)
     : startBpm * (endBpm / startBpm) ** (bar / (bars - 1));
+}
+
+/** The same tempo, counted in quarter notes. */
+export function quarterBpm(bpm: number, beatUnit: BeatUnit): number {
+  return exactFraction(bpm).mul(noteBeats(BEAT_UNITS[beatUnit])).valueOf();
+}
+
+export function pulseSeconds({ beatUnit, denominator }: MetronomeTiming, bpm: number): number {
+  return (60 / quarterBpm(bpm, beatUnit)) * (4 / denominator);
+}
+
+/** @example 'dotted ♩ = 66', '♩ = 60 → 132' */
+export function describeTempo({ bpm, beatUnit, ramp }: MetronomeTiming): string {
+  const tempos = ramp ? [ramp.startBpm, ramp.endBpm] : [bpm];
+  return `${noteText(BEAT_UNITS[beatUnit])} = ${tempos.map(formatBpm).join(' → ')}`;
 }
 
 /** Times the bars from the start of the count-in. A ramp's first bar is `rampFromBar`. */

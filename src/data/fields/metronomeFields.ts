@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { formatCount } from '@/src/theory/format';
+import { parseMeter } from '@/src/theory/parse/meter';
+import { accept, refuse } from '@/src/theory/parse/parsed';
+import { tidy } from '@/src/theory/parse/tidy';
+import { inRange, integersFrom } from '@/src/theory/range';
+import { DENOMINATORS, PULSE_RANGE, pulseCount, type Meter } from '@/src/theory/time/meter';
+import { ACCENTS, type Accent } from '@/src/theory/time/metronome';
+import { SOUND_SETS, type SoundSetId } from '../soundSets';
+import { choiceField } from './choiceField';
+import type { ChoiceField, CustomField } from './field';
+
+export const meterSchema = z.object({
+  meterGroups: z.array(z.int().min(1)).refine((groups) => inRange(pulseCount(groups), PULSE_RANGE)),
+  denominator: z.literal(DENOMINATORS),
+});
+
+export const meterField: CustomField<Meter> = {
+  kind: 'custom',
+  label: 'Meter',
+  initial: { meterGroups: [4], denominator: 4 },
+  schema: meterSchema,
+  // Additive meters nearly always count eighths.
+  parse: (text) => parseMeter(text, 8),
+};
+
+const accentsSchema = z.array(z.literal(ACCENTS)).max(PULSE_RANGE.max);
+
+export const accentsField: CustomField<Accent[]> = {
+  kind: 'custom',
+  label: 'Accents',
+  initial: ['strong', 'off', 'off', 'off'],
+  schema: accentsSchema,
+  parse(text) {
+    const { data } = accentsSchema.safeParse(tidy(text).toLowerCase().split(/[, ]+/));
+    return data ? accept(data) : refuse(`Give each pulse one of: ${ACCENTS.join(', ')}.`);
+  },
+};
+
+export const subdivisionField: ChoiceField<number> = choiceField<number>({
+  label: 'Subdivision',
+  help: 'Quieter clicks divide each pulse. Mute a pulse to hear its offbeats alone.',
+  initial: 1,
+  options: integersFrom(1, 9).map((value) => ({
+    value,
+    label: value === 1 ? 'None' : `${value} clicks`,
+  })),
+});
+
+export const soundField: ChoiceField<SoundSetId | 'silent'> = choiceField({
+  label: 'Sound',
+  help: 'Start the metronome first to hear each sound as you pick it.',
+  initial: 'wood',
+  options: [
+    ...SOUND_SETS.map(({ id, name }) => ({ value: id, label: name })),
+    { value: 'silent', label: 'Silent', detail: 'The pulses only light up' },
+  ],
+});
+
+export const countInField: ChoiceField<number> = choiceField<number>({
+  label: 'Count-in',
+  help: 'Bars before the first, at its tempo, with a sound of their own.',
+  initial: 0,
+  options: integersFrom(0, 4).map((value) => ({
+    value,
+    label: value === 0 ? 'None' : formatCount(value, 'bar'),
+  })),
+});

@@ -1,0 +1,76 @@
+import type { Range } from '../range';
+import type { BeatUnit } from './noteValue';
+
+export const PULSE_RANGE: Range = { min: 1, max: 32 };
+export const DENOMINATORS = [1, 2, 4, 8, 16, 32] as const;
+
+/** Past this, a bar has too many groupings in twos and threes to list. */
+const MOST_PULSES_LISTED = 11;
+
+export interface Meter {
+  /** Pulses in each group: [2, 2, 3] for 7/8. */
+  meterGroups: number[];
+  denominator: number;
+}
+
+export function pulseCount(meterGroups: number[]): number {
+  return meterGroups.reduce((sum, pulses) => sum + pulses, 0);
+}
+
+/** @example '7/8' */
+export function formatSignature({ meterGroups, denominator }: Meter): string {
+  return `${pulseCount(meterGroups)}/${denominator}`;
+}
+
+/** @example '2+2+3' */
+export function formatGroups(meterGroups: number[]): string {
+  return meterGroups.join('+');
+}
+
+/** @example '7/8 (2+2+3)', '4/4' */
+export function formatMeter(meter: Meter): string {
+  const signature = formatSignature(meter);
+  const { meterGroups } = meter;
+  return meterGroups.length > 1 ? `${signature} (${formatGroups(meterGroups)})` : signature;
+}
+
+export function sameMeter(a: Meter, b: Meter): boolean {
+  return formatMeter(a) === formatMeter(b);
+}
+
+function equalGroups(pulses: number, size: number): number[] {
+  return Array<number>(pulses / size).fill(size);
+}
+
+function usualGroups(pulses: number, denominator: number): number[] {
+  if (denominator < 8 || pulses < 5) return [pulses];
+  if (pulses % 3 === 0) return equalGroups(pulses, 3);
+  if (pulses === 8) return [3, 3, 2];
+  return pulses % 2 === 0 ? equalGroups(pulses, 2) : [...equalGroups(pulses - 3, 2), 3];
+}
+
+/** Eighths and shorter values go in threes if they can, and otherwise in twos and a last three. */
+export function usualMeter(pulses: number, denominator: number): Meter {
+  return { meterGroups: usualGroups(pulses, denominator), denominator };
+}
+
+export function usualBeatUnit(meter: Meter): BeatUnit {
+  if (meter.denominator === 2) return 'half';
+  const isCompound = [6, 9, 12].some((pulses) => sameMeter(meter, usualMeter(pulses, 8)));
+  return isCompound ? 'dotted-quarter' : 'quarter';
+}
+
+function twosAndThrees(pulses: number): number[][] {
+  if (pulses < 2) return pulses === 0 ? [[]] : [];
+  return [2, 3].flatMap((first) => twosAndThrees(pulses - first).map((rest) => [first, ...rest]));
+}
+
+/** Likely ways to group a bar, beginning with none. @example 5 gives [5], [2, 3] and [3, 2] */
+export function likelyGroupings(pulses: number): number[][] {
+  const groupings = [
+    [pulses],
+    ...(pulses <= MOST_PULSES_LISTED ? twosAndThrees(pulses) : [usualGroups(pulses, 8)]),
+    ...[2, 3, 4, 5].filter((size) => pulses % size === 0).map((size) => equalGroups(pulses, size)),
+  ];
+  return [...new Map(groupings.map((groups) => [formatGroups(groups), groups])).values()];
+}
