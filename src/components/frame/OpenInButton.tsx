@@ -4,25 +4,35 @@ import type { HandoverKind } from '@/src/data/handovers';
 import type { ModuleId } from '@/src/data/modules';
 import { Button } from '../ui/Button';
 
-interface Props {
+interface Result {
   from: ModuleId;
   kind: HandoverKind;
   /** Unrounded, as the receiving field would read it. Tones have commas between them. */
   value: string;
   /** The same for people: '♩ = 133.333'. */
   summary: string;
+}
+
+/** Opens the sheet that lists where a result can go. */
+export function offerHandovers(result: Result): void {
+  router.navigate({ pathname: '/open-in', params: { ...result } });
+}
+
+interface Props extends Result {
+  iconOnly?: boolean;
   disabled?: boolean;
   flex?: number;
 }
 
-export function OpenInButton({ disabled, flex, ...params }: Props): ReactNode {
+export function OpenInButton({ iconOnly, disabled, flex, ...result }: Props): ReactNode {
   return (
     <Button
       label="Open in…"
       icon="open-outline"
+      iconOnly={iconOnly}
       disabled={disabled}
       flex={flex}
-      onPress={() => router.navigate({ pathname: '/open-in', params })}
+      onPress={() => offerHandovers(result)}
     />
   );
 }

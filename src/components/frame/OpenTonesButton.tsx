@@ -21,11 +21,12 @@ function whyNot(tonesHz: number[]): string | null {
 interface Props {
   from: ModuleId;
   tonesHz: number[];
+  iconOnly?: boolean;
   flex?: number;
 }
 
 /** "Open in…" for selected partials: one travels as a frequency, and several go to Spectral. */
-export function OpenTonesButton({ from, tonesHz, flex }: Props): ReactNode {
+export function OpenTonesButton({ from, tonesHz, ...layout }: Props): ReactNode {
   const problem = whyNot(tonesHz);
   return problem === null ? (
     <OpenInButton
@@ -33,9 +34,9 @@ export function OpenTonesButton({ from, tonesHz, flex }: Props): ReactNode {
       kind={tonesHz.length === 1 ? 'frequency' : 'tones'}
       value={tonesHz.join(',')}
       summary={`${tonesHz.map(formatHz).join(', ')} Hz`}
-      flex={flex}
+      {...layout}
     />
   ) : (
-    <Button label="Open in…" icon="open-outline" flex={flex} onPress={() => showError(problem)} />
+    <Button label="Open in…" icon="open-outline" {...layout} onPress={() => showError(problem)} />
   );
 }

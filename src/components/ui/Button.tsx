@@ -18,6 +18,8 @@ interface Props {
   label: string;
   onPress(event: GestureResponderEvent): void;
   icon?: IconName;
+  /** Where there is no room for the label. VoiceOver still reads it. */
+  iconOnly?: boolean;
   look?: ButtonLook;
   disabled?: boolean;
   /** Its share of a row of buttons. */
@@ -28,6 +30,7 @@ export function Button({
   label,
   onPress,
   icon,
+  iconOnly,
   look = 'secondary',
   disabled,
   flex,
@@ -38,12 +41,18 @@ export function Button({
       accessibilityLabel={label}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: background, flexGrow: flex }]}
+      style={[
+        styles.button,
+        iconOnly && styles.square,
+        { backgroundColor: background, flexGrow: flex },
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <Text variant="strong" color={ink} fit style={styles.label}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text variant="strong" color={ink} fit style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -59,5 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: sizes.radius,
   },
+  square: { minWidth: sizes.touchTarget },
   label: { flexShrink: 1 },
 });
