@@ -10,11 +10,16 @@ interface Props<T> {
   value: T;
   onChange(value: T): void;
   result?: string;
+  /** For an item that its list can spare: offers Remove in place of Reset. */
+  onRemove?(): void;
 }
 
-export function FieldSheet<T>({ field, value, onChange, result }: Props<T>): ReactNode {
+export function FieldSheet<T>({ field, value, onChange, result, onRemove }: Props<T>): ReactNode {
+  const leading = onRemove
+    ? { label: 'Remove', onPress: onRemove }
+    : { label: 'Reset', onPress: () => onChange(field.initial) };
   return (
-    <Sheet title={field.label} leading={{ label: 'Reset', onPress: () => onChange(field.initial) }}>
+    <Sheet title={field.label} leading={leading}>
       {field.kind === 'typed' ? (
         <TypedEditor result={result} field={field} value={value} onChange={onChange} />
       ) : (
