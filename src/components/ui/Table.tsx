@@ -15,6 +15,9 @@ export interface Column<T> {
   align?: 'right';
 }
 
+/** Keeps a right-aligned column clear of the left-aligned one after it. */
+export const GUTTER: Column<unknown> = { title: '', width: 0, cell: () => null };
+
 interface Props<T> {
   columns: Column<T>[];
   items: T[];

@@ -1,5 +1,5 @@
 import { formatSigned } from '../format';
-import { nearestPitch } from './frequency';
+import { formatHz, isAudible, nearestPitch } from './frequency';
 
 export type Spelling = 'sharps' | 'flats';
 
@@ -44,4 +44,11 @@ export function detunedName(hz: number, reference: PitchReference, decimals = 0)
   const name = pitchName(midi, reference.spelling);
   const offset = formatSigned(cents, decimals);
   return offset.startsWith('0') ? name : `${name} ${offset}`;
+}
+
+/** For a message or for VoiceOver. @example '550 Hz, C♯5 −13.7¢' */
+export function describeFrequency(hz: number, { a4Hz, spelling }: PitchReference): string {
+  const { midi, cents } = nearestPitch(hz, a4Hz);
+  const description = `${formatHz(hz)} Hz, ${pitchName(midi, spelling)} ${formatSigned(cents, 1)}¢`;
+  return isAudible(hz) ? description : `${description}, inaudible`;
 }
