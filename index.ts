@@ -1,4 +1,5 @@
 import { deviceServices } from './src/deviceServices';
+import { storeKitBilling } from './src/services/billing/storeKitBilling';
 import { start } from './src/start';
 
-start(deviceServices());
+start(deviceServices(storeKitBilling));

@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAccess } from '@/src/services/access/access';
 import { createAudioEngine } from '@/src/services/audio/createAudioEngine';
 import { nativeAudioDevice } from '@/src/services/audio/nativeAudioDevice';
+import type { Billing } from '@/src/services/billing/billing';
 import type { Services } from '@/src/services/services';
 import { createStore } from '@/src/services/storage/store';
+import { browserKeychain } from './browserKeychain';
 import { browserMicrophone } from './browserMicrophone';
 import { browserSharing } from './browserSharing';
 
 /** The real services where their libraries run in a browser, and stand-ins for the rest. */
-export function browserServices(): Services {
+export function browserServices(billing: Billing): Services {
   return {
+    access: createAccess(billing, browserKeychain),
     audio: createAudioEngine({ device: nativeAudioDevice, microphone: browserMicrophone }),
     sharing: browserSharing,
     store: createStore(AsyncStorage),

@@ -1,9 +1,12 @@
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
+import { createFakeBilling } from '@/dev/billing.fake';
 import { ServicesContext } from '@/src/context/services';
+import { createAccess } from '@/src/services/access/access';
 import { createStore } from '@/src/services/storage/store';
 import { settle } from './actions';
 import { createFakeAudio } from './audio.fake';
+import { createFakeKeychain } from './keychain.fake';
 import { createFakeSharing } from './sharing.fake';
 import { createFakeStorage } from './storage.fake';
 
@@ -12,10 +15,23 @@ const WINDOWS = {
   iphone: { width: 390, height: 844, scale: 3, fontScale: 1 },
 };
 
-/** Starts the app on its real routes, at `url`, and returns the fakes that it was handed. */
-export async function launch(url = '/', { device = 'ipad', storage = createFakeStorage() } = {}) {
+/**
+ * Starts the app on its real routes, at `url`, and returns the fakes that it was handed.
+ * `install` is 'unlocked', 'fresh' or `{ trialDaysUsed }`.
+ */
+export async function launch(
+  url = '/',
+  {
+    device = 'ipad',
+    storage = createFakeStorage(),
+    install = 'unlocked',
+    keychain = createFakeKeychain(install),
+    billing = createFakeBilling(),
+  } = {},
+) {
   Dimensions.set({ window: WINDOWS[device], screen: WINDOWS[device] });
   const services = {
+    access: createAccess(billing, keychain),
     audio: createFakeAudio(),
     sharing: createFakeSharing(),
     store: createStore(storage),
@@ -26,5 +42,5 @@ export async function launch(url = '/', { device = 'ipad', storage = createFakeS
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await settle();
-  return { ...services, storage };
+  return { ...services, billing, keychain, storage };
 }

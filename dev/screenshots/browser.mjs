@@ -38,12 +38,19 @@ export function launchChromium(...flags) {
   return chromium.launch({ executablePath, args: ['--enable-unsafe-swiftshader', ...flags] });
 }
 
-/** Opens the app as a fresh install. `errors` collects whatever goes wrong in it. */
-export async function openApp(browser, url, viewport) {
+/**
+ * Opens the app with no saved data, as an `Install` of `dev/install.ts`. `errors` collects whatever
+ * goes wrong in it.
+ */
+export async function openApp(browser, url, viewport, install = 'unlocked') {
   const page = await browser.newPage({
     viewport,
     permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
   });
+  await page.addInitScript(
+    (sesquiInstall) => Object.assign(globalThis, { sesquiInstall }),
+    install,
+  );
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));

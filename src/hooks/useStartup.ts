@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import { appSettings } from '@/src/data/settings';
@@ -9,7 +10,7 @@ import { fontFiles } from '@/src/theme';
 
 /** Connects the services, and loads what must be there before the splash screen goes. */
 export function useStartup(): boolean {
-  const { audio, store } = useServices();
+  const { access, audio, store } = useServices();
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -21,12 +22,19 @@ export function useStartup(): boolean {
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
   }, [audio, store]);
 
+  // Timers stand still while the app is suspended, and its clock can be changed meanwhile.
   useEffect(() => {
-    Promise.allSettled([store.load(), loadAsync({ ...fontFiles, ...Ionicons.font })]).then(() => {
+    const subscription = AppState.addEventListener('change', access.refresh);
+    return () => subscription.remove();
+  }, [access]);
+
+  useEffect(() => {
+    const fonts = loadAsync({ ...fontFiles, ...Ionicons.font });
+    Promise.allSettled([access.load(), store.load(), fonts]).then(() => {
       audio.setVolume(store.get(appSettings).volume);
       setReady(true);
     });
-  }, [audio, store]);
+  }, [access, audio, store]);
 
   useEffect(() => {
     if (ready) hide();

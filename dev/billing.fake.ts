@@ -1,0 +1,74 @@
+import type { Billing, Ownership, StoreOutcome } from '@/src/services/billing/billing';
+import { createEmitter } from '@/src/services/emitter';
+
+export const STORE_MODES = ['ok', 'slow', 'offline', 'refuse', 'cancel', 'pending'] as const;
+
+interface StoreState {
+  /** Whether the buyer's account owns the unlock. */
+  unlocked: boolean;
+  price: string;
+  mode: (typeof STORE_MODES)[number];
+  /** How long a slow store takes to answer. At first, longer than the app waits. */
+  delayMs: number;
+}
+
+export interface FakeBilling extends Billing, StoreState {
+  /** A pending purchase is approved, or one is made on another device. */
+  approve(): void;
+  refund(): void;
+}
+
+export function createFakeBilling(state: Partial<StoreState> = {}): FakeBilling {
+  const changed = createEmitter<Ownership>();
+  let wasRefunded = false;
+
+  function ownership(): Ownership {
+    if (billing.unlocked) return 'owned';
+    return wasRefunded ? 'refunded' : 'none';
+  }
+
+  async function answer<T>(reply: () => T): Promise<T> {
+    if (billing.mode === 'offline') throw new Error('The store is offline.');
+    if (billing.mode === 'slow') await new Promise((wake) => setTimeout(wake, billing.delayMs));
+    return reply();
+  }
+
+  function restore(): StoreOutcome {
+    if (billing.mode === 'refuse') return 'refused';
+    if (billing.mode === 'cancel') return 'canceled';
+    return billing.unlocked ? 'unlocked' : 'nothingToRestore';
+  }
+
+  function purchase(): StoreOutcome {
+    if (billing.mode === 'refuse') return 'refused';
+    if (billing.mode === 'cancel') return 'canceled';
+    if (billing.mode === 'pending') return 'pending';
+    billing.unlocked = true;
+    return 'unlocked';
+  }
+
+  const billing: FakeBilling = {
+    unlocked: false,
+    price: '$14.99',
+    mode: 'ok',
+    delayMs: 20_000,
+    ...state,
+
+    getProduct: () => answer(() => ({ price: billing.price })),
+    purchaseUnlock: () => answer(purchase),
+    restore: () => answer(restore),
+    getEntitlements: () => answer(ownership),
+    onOwnershipChanged: changed.subscribe,
+
+    approve() {
+      billing.unlocked = true;
+      changed.emit(ownership());
+    },
+    refund() {
+      billing.unlocked = false;
+      wasRefunded = true;
+      changed.emit(ownership());
+    },
+  };
+  return billing;
+}

@@ -1,0 +1,14 @@
+import { DAY_MS, encodeRecord, freshRecord } from '@/src/data/entitlement';
+
+/** A state to start the app in, for tests, screenshots and the dev controls. */
+export type Install = 'fresh' | 'unlocked' | { trialDaysUsed: number };
+
+/** What the keychain of such an install holds. */
+export function keychainText(install: Install): string {
+  const now = Date.now();
+  return encodeRecord({
+    ...freshRecord(now),
+    fullUnlock: install === 'unlocked',
+    trialStartedAt: typeof install === 'object' ? now - install.trialDaysUsed * DAY_MS : null,
+  });
+}
