@@ -3,6 +3,7 @@ import { deviceServices } from '@/src/deviceServices';
 import { deviceKeychain } from '@/src/services/access/deviceKeychain';
 import { start } from '@/src/start';
 import { createFakeBilling } from './billing.fake';
+import { loadBrowserAudio } from './browserAudioFiles';
 import { browserKeychain } from './browserKeychain';
 import { browserServices } from './browserServices';
 import { addControls, addDevMenu } from './controls';
@@ -23,7 +24,7 @@ if (Platform.OS === 'web') {
   const services = browserServices(billing);
   addControls(services.access, billing, browserKeychain);
   // Skia reads the global as it is imported, which happens when the routes load.
-  CanvasKitInit().then((CanvasKit) => {
+  Promise.all([CanvasKitInit(), loadBrowserAudio().catch(console.warn)]).then(([CanvasKit]) => {
     Object.assign(globalThis, { CanvasKit });
     start(services);
   });

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAccess } from './services/access/access';
 import { deviceKeychain } from './services/access/deviceKeychain';
+import { nativeAudioFiles } from './services/analyses/nativeAudioFiles';
+import { nativeTapeDeck } from './services/analyses/nativeTapeDeck';
 import { createAudioEngine } from './services/audio/createAudioEngine';
 import { nativeAudioDevice } from './services/audio/nativeAudioDevice';
 import { nativeMicrophone } from './services/audio/nativeMicrophone';
@@ -14,6 +16,8 @@ export function deviceServices(billing: Billing): Services {
   return {
     access: createAccess(billing, deviceKeychain),
     audio: createAudioEngine({ device: nativeAudioDevice, microphone: nativeMicrophone }),
+    audioFiles: nativeAudioFiles,
+    tapeDeck: nativeTapeDeck,
     sharing: systemSharing,
     store: createStore(AsyncStorage),
   };

@@ -6,9 +6,11 @@ import { createAccess } from '@/src/services/access/access';
 import { createStore } from '@/src/services/storage/store';
 import { settle } from './actions';
 import { createFakeAudio } from './audio.fake';
+import { createFakeAudioFiles } from './audioFiles.fake';
 import { createFakeKeychain } from './keychain.fake';
 import { createFakeSharing } from './sharing.fake';
 import { createFakeStorage } from './storage.fake';
+import { createFakeTapeDeck } from './tapeDeck.fake';
 
 const WINDOWS = {
   ipad: { width: 1180, height: 820, scale: 2, fontScale: 1 },
@@ -24,6 +26,7 @@ export async function launch(
   {
     device = 'ipad',
     storage = createFakeStorage(),
+    audioFiles = createFakeAudioFiles(),
     install = 'unlocked',
     keychain = createFakeKeychain(install),
     billing = createFakeBilling(),
@@ -33,6 +36,8 @@ export async function launch(
   const services = {
     access: createAccess(billing, keychain),
     audio: createFakeAudio(),
+    audioFiles,
+    tapeDeck: createFakeTapeDeck(audioFiles),
     sharing: createFakeSharing(),
     store: createStore(storage),
   };

@@ -10,7 +10,7 @@ import { fontFiles } from '@/src/theme';
 
 /** Connects the services, and loads what must be there before the splash screen goes. */
 export function useStartup(): boolean {
-  const { access, audio, store } = useServices();
+  const { access, audio, audioFiles, store } = useServices();
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -35,6 +35,11 @@ export function useStartup(): boolean {
       setReady(true);
     });
   }, [access, audio, store]);
+
+  useEffect(() => {
+    // What cannot be deleted now is tried again at the next start.
+    audioFiles.deleteUnfinished().catch(() => {});
+  }, [audioFiles]);
 
   useEffect(() => {
     if (ready) hide();

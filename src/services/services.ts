@@ -1,4 +1,6 @@
 import type { Access } from './access/access';
+import type { AudioFiles } from './analyses/audioFiles';
+import type { TapeDeck } from './analyses/tapeDeck';
 import type { AudioEngine } from './audio/audioEngine';
 import type { Sharing } from './sharing/sharing';
 import type { Store } from './storage/store';
@@ -7,6 +9,8 @@ import type { Store } from './storage/store';
 export interface Services {
   access: Access;
   audio: AudioEngine;
+  audioFiles: AudioFiles;
+  tapeDeck: TapeDeck;
   sharing: Sharing;
   store: Store;
 }

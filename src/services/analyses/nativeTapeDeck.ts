@@ -1,0 +1,110 @@
+import {
+  AudioModule,
+  AudioQuality,
+  createAudioPlayer,
+  IOSOutputFormat,
+  RecordingPresets,
+  setAudioModeAsync,
+  type AudioRecorder,
+  type NativeAudioModule,
+  type RecordingOptions,
+} from 'expo-audio';
+import { File } from 'expo-file-system';
+import { nativeMicrophone } from '../audio/nativeMicrophone';
+import { fileAt, moveEntry } from './nativeAudioFiles';
+import type { TapeDeck } from './tapeDeck';
+
+/** Uncompressed, because a lossy encoder drops the quiet partials. */
+const MONO_WAV: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  extension: '.wav',
+  sampleRate: 48_000,
+  numberOfChannels: 1,
+  bitRate: 48_000 * 16,
+  isMeteringEnabled: true,
+  ios: {
+    outputFormat: IOSOutputFormat.LINEARPCM,
+    audioQuality: AudioQuality.MAX,
+    linearPCMBitDepth: 16,
+    linearPCMIsBigEndian: false,
+    linearPCMIsFloat: false,
+  },
+};
+
+/** Outside its hook, the recorder takes the platform's options beside the common ones. */
+function createRecorder(library: NativeAudioModule): AudioRecorder {
+  return new library.AudioRecorder({ ...MONO_WAV, ...MONO_WAV.ios });
+}
+
+function setSession({ allowsRecording }: { allowsRecording: boolean }): Promise<void> {
+  return setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+}
+
+/** expo-audio resumes whatever is only paused, so each recorder and player is released after use. */
+export const nativeTapeDeck: TapeDeck = {
+  requestPermission: nativeMicrophone.requestPermission,
+
+  async record(maxMs) {
+    await setSession({ allowsRecording: true });
+    const recorder = createRecorder(AudioModule);
+    try {
+      await recorder.prepareToRecordAsync();
+      recorder.record({ forDuration: maxMs / 1000 });
+    } catch (error) {
+      recorder.release();
+      throw error;
+    }
+
+    return {
+      status() {
+        const { isRecording, durationMillis, metering } = recorder.getStatus();
+        return { isRecording, elapsedMs: durationMillis, levelDb: metering ?? -Infinity };
+      },
+      async finish(path) {
+        try {
+          await recorder.stop();
+          if (recorder.uri) moveEntry(new File(recorder.uri), fileAt(path));
+        } finally {
+          recorder.release();
+        }
+      },
+    };
+  },
+
+  async play({ path, fromMs, volume, onEnded, onFailed }) {
+    await setSession({ allowsRecording: false });
+    // Otherwise it ends the session 100 ms after stopping, under whichever tone has started since.
+    const player = createAudioPlayer(fileAt(path).uri, { keepAudioSessionActive: true });
+    player.volume = volume;
+    let phase: 'loading' | 'seeking' | 'playing' | 'stopped' = 'loading';
+
+    async function begin(): Promise<void> {
+      phase = 'seeking';
+      // Without tolerances of zero, iOS may start anywhere nearby.
+      await player.seekTo(fromMs / 1000, 0, 0);
+      if (phase !== 'seeking') return;
+      phase = 'playing';
+      player.play();
+    }
+
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) onFailed();
+      else if (status.didJustFinish) onEnded();
+      else if (status.isLoaded && phase === 'loading') begin().catch(onFailed);
+    });
+
+    return {
+      positionMs: () => (phase === 'playing' ? player.currentTime * 1000 : fromMs),
+      stop() {
+        phase = 'stopped';
+        subscription.remove();
+        player.pause();
+        player.release();
+      },
+    };
+  },
+};

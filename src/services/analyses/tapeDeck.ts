@@ -1,0 +1,37 @@
+export interface TakeStatus {
+  /** False once the system has ended or paused the take. */
+  isRecording: boolean;
+  elapsedMs: number;
+  levelDb: number;
+}
+
+/** A recording in progress. */
+export interface Take {
+  status(): TakeStatus;
+  /** Ends it for good, and leaves its file at `path`. */
+  finish(path: string): Promise<void>;
+}
+
+export interface PlayRequest {
+  path: string;
+  fromMs: number;
+  volume: number;
+  onEnded(): void;
+  onFailed(): void;
+}
+
+export interface Playback {
+  positionMs(): number;
+  /** Ends it for good, even if it has not yet begun to sound. */
+  stop(): void;
+}
+
+/**
+ * Records to and plays from the audio folder. It sets the audio session its own way, so borrow
+ * that from the engine first.
+ */
+export interface TapeDeck {
+  requestPermission(): Promise<boolean>;
+  record(maxMs: number): Promise<Take>;
+  play(request: PlayRequest): Promise<Playback>;
+}
