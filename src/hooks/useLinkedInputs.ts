@@ -16,8 +16,11 @@ export function useLinkedInputs(inputs: Inputs): void {
 
   const takeLink = useEffectEvent(() => {
     const change = readLink(inputs, { ...params }, store.get(appSettings));
-    if (change.ok) changeInputs(store, inputs, change.value);
-    else showError(`Nothing was changed. ${change.message}`);
+    const problem = change.ok
+      ? inputs.linkConflict?.(change.value, store.get(inputs))
+      : change.message;
+    if (problem) showError(`Nothing was changed. ${problem}`);
+    else if (change.ok) changeInputs(store, inputs, change.value);
     navigation.replaceParams({});
   });
 

@@ -17,7 +17,7 @@ interface Draft<T> {
   valueAfterTyping: T;
 }
 
-interface TypedText {
+export interface TypedText {
   text: string;
   message: string | null;
   type(text: string): void;
