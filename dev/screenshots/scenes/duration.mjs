@@ -1,0 +1,12 @@
+async function showSolver(page) {
+  const tab = page.getByRole('radio', { name: 'Solver' });
+  if (await tab.isVisible()) await tab.click();
+}
+
+const EXAMPLE = '/duration?bpm=96&offset=1:12.5&duration=900&note=dotted-quarter';
+
+export const scenes = [
+  { name: 'duration', path: EXAMPLE },
+  { name: 'duration-solver', path: EXAMPLE, act: showSolver },
+  { name: 'duration-longest', path: '/duration?bpm=20&offset=24:00:00&duration=1:00:00&count=999' },
+];

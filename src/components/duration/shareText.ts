@@ -1,0 +1,43 @@
+import type { Fraction } from 'fraction.js';
+import type { ValuesOf } from '@/src/data/inputs';
+import { NOTES_BY_ID, type durationInputs } from '@/src/data/modules/duration';
+import { capitalize, formatDecimal, formatSigned } from '@/src/theory/format';
+import { byCloseness, solveTempo, type TimedNote } from '@/src/theory/time/duration';
+import { noteBeats, noteName } from '@/src/theory/time/noteValue';
+import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
+import { formatTimecode } from '@/src/theory/time/timecode';
+
+/** @example '60000 × 3/2 ÷ 900 = 100' */
+export function solverWorking(durationMs: number, beats: Fraction): string {
+  return `60000 × ${beats.toFraction()} ÷ ${durationMs} = ${formatBpm(solveTempo(durationMs, beats))}`;
+}
+
+/** With tabs between columns. Beats are decimals, as a spreadsheet takes 1/3 for a date. */
+export function spreadsheetText(table: TimedNote[]): string {
+  const rows = table.map(({ note, ms, timecode }) => [
+    capitalize(noteName(note)),
+    formatDecimal(noteBeats(note).valueOf(), 6),
+    formatDecimal(ms, 3),
+    timecode,
+  ]);
+  return [['Note value', 'Beats', 'ms', 'Timecode'], ...rows]
+    .map((row) => row.join('\t'))
+    .join('\n');
+}
+
+export function durationText(inputs: ValuesOf<typeof durationInputs>, table: TimedNote[]): string {
+  const { bpm, offset, duration, count } = inputs;
+  const solved = NOTES_BY_ID[inputs.note];
+  const [closest] = byCloseness(table, duration);
+  return [
+    'Duration',
+    `♩ = ${formatExactBpm(bpm)}, from ${formatTimecode(offset)}`,
+    ...table.map(
+      ({ note, ms, timecode }) =>
+        `${capitalize(noteName(note))}: ${formatDecimal(ms, 2)} ms, ends at ${timecode}`,
+    ),
+    '',
+    `The tempo for ${count} × ${noteName(solved)} in ${duration} ms: ${solverWorking(duration, noteBeats(solved).mul(count))}`,
+    `Closest to ${duration} ms: ${noteName(closest.note)} (difference ${formatSigned(duration - closest.ms, 1)} ms)`,
+  ].join('\n');
+}

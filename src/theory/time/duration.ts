@@ -1,0 +1,53 @@
+import type { Fraction } from 'fraction.js';
+import { exactFraction } from '../exact';
+import { noteBeats, type NoteValue } from './noteValue';
+import { formatTimecode } from './timecode';
+
+const MS_PER_MINUTE = 60_000;
+
+export const STANDARD_DIVISIONS = [1, 2, 4, 8, 16, 32, 64];
+
+/** Each division plain, dotted and as a triplet. */
+export const STANDARD_NOTES: NoteValue[] = STANDARD_DIVISIONS.flatMap((division) => [
+  { division },
+  { division, dotted: true },
+  { division, tuplet: 3 },
+]);
+
+export interface TimedNote {
+  note: NoteValue;
+  ms: number;
+  /** Of the offset plus the length. */
+  timecode: string;
+}
+
+function lengthMs(beats: Fraction, bpm: number): Fraction {
+  return beats.mul(MS_PER_MINUTE).div(exactFraction(bpm));
+}
+
+export function timeNote(note: NoteValue, bpm: number, offsetMs: number): TimedNote {
+  const ms = lengthMs(noteBeats(note), bpm);
+  return {
+    note,
+    ms: ms.valueOf(),
+    timecode: formatTimecode(ms.add(exactFraction(offsetMs)).valueOf()),
+  };
+}
+
+export function durationTable(bpm: number, offsetMs: number): TimedNote[] {
+  return STANDARD_NOTES.map((note) => timeNote(note, bpm, offsetMs));
+}
+
+/** The quarter-note tempo at which `beats` quarter notes last `durationMs`. */
+export function solveTempo(durationMs: number, beats: Fraction): number {
+  return beats.mul(MS_PER_MINUTE).div(exactFraction(durationMs)).valueOf();
+}
+
+export function beatsIn(durationMs: number, bpm: number): number {
+  return (durationMs * bpm) / MS_PER_MINUTE;
+}
+
+/** The table's notes, nearest to `durationMs` first. */
+export function byCloseness(table: TimedNote[], durationMs: number): TimedNote[] {
+  return [...table].sort((a, b) => Math.abs(a.ms - durationMs) - Math.abs(b.ms - durationMs));
+}

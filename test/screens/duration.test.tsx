@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { button, choose, edit, press, type } from '../actions';
+import { launch } from '../launch';
+
+it('times each note from the offset', async () => {
+  await launch('/duration');
+  await edit('BPM', '96');
+  await edit('Offset', '01:12,500');
+  expect(button('dotted quarter, 937.5 ms, ends at 01:13.438')).toBeOnTheScreen();
+});
+
+it('copies the length of the note that was tapped', async () => {
+  const { sharing } = await launch('/duration');
+  await press(/^triplet eighth/);
+  await press('Copy 166.67 ms');
+  expect(sharing.clipboard).toBe('166.67');
+});
+
+it('copies the table as spreadsheet columns', async () => {
+  const { sharing } = await launch('/duration?bpm=97.5&offset=1:12.5');
+  await press('Copy table');
+  const rows = sharing.clipboard.split('\n').map((row) => row.split('\t'));
+  expect(rows).toHaveLength(1 + 7 * 3);
+  expect(rows[0]).toEqual(['Note value', 'Beats', 'ms', 'Timecode']);
+  expect(rows).toContainEqual(['Quarter', '1', '615.385', '01:13.115']);
+});
+
+it('solves for the tempo at which twenty quarters fill 12.4 s', async () => {
+  await launch('/duration');
+  await edit('Duration', '12.4 s');
+  await edit('Count', '20');
+  expect(screen.getByLabelText('Tempo that fits: 96.774')).toBeOnTheScreen();
+});
+
+it('uses the solved tempo unrounded', async () => {
+  await launch('/duration?duration=350');
+  await choose('Note value', 'Dotted eighth');
+  await press('Use this tempo');
+  await press('BPM');
+  expect(screen.getByDisplayValue('128 4/7')).toBeOnTheScreen();
+});
+
+it('says when the solved tempo is out of range', async () => {
+  await launch('/duration?duration=100');
+  expect(screen.getByText(/outside 20–400 BPM/)).toBeOnTheScreen();
+});
+
+it('finds the closest note value on a phone’s Solver tab', async () => {
+  await launch('/duration?bpm=96&duration=900', { device: 'iphone' });
+  await press('Solver', 'radio');
+  expect(screen.getByLabelText('Closest: dotted quarter')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Difference: −37.5 ms')).toBeOnTheScreen();
+});
+
+it('gives the duration in beats', async () => {
+  await launch('/duration?bpm=96&duration=900');
+  expect(screen.getByText('In quarter-note beats, 900 ms is 1.44.')).toBeOnTheScreen();
+});
+
+it('names the seconds in 1:75', async () => {
+  await launch('/duration');
+  await press('Offset');
+  await type('Offset', '1:75');
+  expect(screen.getByRole('alert')).toHaveTextContent('The seconds must be under 60, not 75.');
+});
+
+it('shares the inputs and the working', async () => {
+  const { sharing } = await launch('/duration?bpm=96&duration=900&note=dotted-quarter');
+  await press('Share as text');
+  expect(sharing.sharedText).toContain('♩ = 96, from 00:00.000');
+  expect(sharing.sharedText).toContain('60000 × 3/2 ÷ 900 = 100');
+});
