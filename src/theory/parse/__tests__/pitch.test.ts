@@ -1,0 +1,49 @@
+import { parseFrequency } from '../frequency';
+import { parsePitch } from '../pitch';
+
+describe('a pitch name', () => {
+  it.each([
+    ['bb3', 58],
+    ['BB3', 58],
+    ['B♭3', 58],
+    ['b flat 3', 58],
+    ['b3', 59],
+    ['Cb4', 59],
+    ['B#3', 60],
+    ['Cx4', 62],
+    ['C##4', 62],
+    ['Dbb4', 60],
+    [' f♯ 4 ', 66],
+    ['C-1', 0],
+    ['C−1', 0],
+    ['G9', 127],
+  ])('%s is MIDI %d', (text, value) => {
+    expect(parsePitch(text)).toEqual({ ok: true, value });
+  });
+
+  it.each(['J4', 'C', '4', 'C#b4', ''])('%j is unreadable', (text) => {
+    expect(parsePitch(text).message).toMatch(/Type a pitch and its octave/);
+  });
+
+  it.each(['G#9', 'Cb-1'])('%s is out of range', (text) => {
+    expect(parsePitch(text).message).toBe('Out of range. Use C-1 to G9.');
+  });
+});
+
+describe('a field that takes Hz or a pitch', () => {
+  it.each([
+    ['261,63 Hz', 261.63],
+    ['A3', { midi: 57, cents: 0 }],
+    ['D4 -31', { midi: 62, cents: -31 }],
+    ['A#4−49¢', { midi: 70, cents: -49 }],
+    ['e5 + 2 cents', { midi: 76, cents: 2 }],
+  ])('reads %s', (text, value) => {
+    expect(parseFrequency(text, 440)).toEqual({ ok: true, value });
+  });
+
+  it('gives the frequency of a pitch that is too low to hear', () => {
+    expect(parseFrequency('C-1', 440).message).toBe(
+      'Out of range: that is 8.18 Hz. Use 20 to 20,000 Hz.',
+    );
+  });
+});
