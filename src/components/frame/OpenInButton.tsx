@@ -7,15 +7,19 @@ import { Button } from '../ui/Button';
 interface Result {
   from: ModuleId;
   kind: HandoverKind;
-  /** Unrounded, as the receiving field would read it. Tones have commas between them. */
-  value: string;
+  /**
+   * Unrounded, as the receiving field would read it. Tones have commas between them. One that is
+   * slow to write out can wait for the tap.
+   */
+  value: string | (() => string);
   /** The same for people: '♩ = 133.333'. */
   summary: string;
 }
 
 /** Opens the sheet that lists where a result can go. */
-export function offerHandovers(result: Result): void {
-  router.navigate({ pathname: '/open-in', params: { ...result } });
+export function offerHandovers({ value, ...rest }: Result): void {
+  const params = { ...rest, value: typeof value === 'string' ? value : value() };
+  router.navigate({ pathname: '/open-in', params });
 }
 
 interface Props extends Result {
