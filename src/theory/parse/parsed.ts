@@ -8,3 +8,9 @@ export function accept<T>(value: T): Parsed<T> {
 export function refuse(message: string): Parsed<never> {
   return { ok: false, message };
 }
+
+/** For text that has been accepted once already, such as a saved input. */
+export function acceptedValue<T>(parsed: Parsed<T>): T {
+  if (!parsed.ok) throw new Error(parsed.message);
+  return parsed.value;
+}

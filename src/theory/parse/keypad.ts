@@ -1,0 +1,41 @@
+/** An expression being typed. A selection that starts where it ends is the cursor. */
+export interface Entry {
+  text: string;
+  selection: { start: number; end: number };
+}
+
+export function entryBetween(before: string, after = ''): Entry {
+  return { text: before + after, selection: { start: before.length, end: before.length } };
+}
+
+function around({ text, selection }: Entry): [before: string, after: string] {
+  return [text.slice(0, selection.start), text.slice(selection.end)];
+}
+
+export function typeSign(entry: Entry, sign: string): Entry {
+  const [before, after] = around(entry);
+  return sign === '×' || sign === '÷'
+    ? entryBetween(`${before.trimEnd()} ${sign} `, after.trimStart())
+    : entryBetween(before + sign, after);
+}
+
+/** In brackets, so that a power raises all of it, and multiplied by whatever it stands next to. */
+export function typeRatio(entry: Entry, ratio: string): Entry {
+  const [before, after] = around(entry);
+  const lead = /(^|[×÷*/:^(-])$/.test(before.trimEnd()) ? before : `${before.trimEnd()} × `;
+  const tail = /^[\d(]/.test(after.trimStart()) ? ` × ${after.trimStart()}` : after;
+  return entryBetween(`${lead}(${ratio})`, tail);
+}
+
+/** Deletes the selection, or else the sign before the cursor with the spaces around it. */
+export function deleteBackward(entry: Entry): Entry {
+  const [before, after] = around(entry);
+  if (entry.selection.end > entry.selection.start) return entryBetween(before, after);
+  return entryBetween(
+    [...before.trimEnd()]
+      .slice(0, -1)
+      .join('')
+      .replace(/([^×÷]) $/, '$1'),
+    after,
+  );
+}
