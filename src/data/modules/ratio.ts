@@ -1,14 +1,69 @@
+import { z } from 'zod';
+import { formatFixed } from '@/src/theory/format';
+import { accept, acceptedValue } from '@/src/theory/parse/parsed';
+import { evaluateRatio } from '@/src/theory/parse/ratio';
+import { centsOf } from '@/src/theory/pitch/ratio';
+import { abridgeRatio } from '@/src/theory/pitch/ratioText';
+import { choiceField } from '../fields/choiceField';
+import { customField } from '../fields/customField';
+import type { CustomField } from '../fields/field';
 import { frequencyField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
-export const ratioInputs = moduleInputs('ratio', {
-  root: frequencyField('Root', { midi: 57, cents: 0 }),
+export const TWELVE_FIFTHS = '(3/2)^12 ÷ 2^7';
+export const MAX_RECENT = 12;
+
+const expressionSchema = z.string().refine((text) => evaluateRatio(text).ok);
+
+const expressionField: CustomField<string> = {
+  ...customField('Expression', expressionSchema, '3/2 × 5/4'),
+  parse(text) {
+    const ratio = evaluateRatio(text);
+    return ratio.ok ? accept(text.trim()) : ratio;
+  },
+};
+
+export const formField = choiceField({
+  label: 'Form',
+  initial: 'full',
+  options: [
+    { value: 'full', label: 'Full register' },
+    { value: 'reduced', label: 'Octave-reduced' },
+  ],
 });
 
+export type RatioForm = typeof formField.initial;
+
+export const ratioInputs = moduleInputs(
+  'ratio',
+  {
+    expression: expressionField,
+    form: formField,
+    root: {
+      ...frequencyField('Root', { midi: 57, cents: 0 }),
+      help: 'The note that the ratio sounds from. It doesn’t change the result.',
+    },
+    recent: customField('Recent', z.array(expressionSchema).max(MAX_RECENT), []),
+  },
+  {
+    result({ expression }) {
+      const ratio = acceptedValue(evaluateRatio(expression));
+      return `${abridgeRatio(ratio)} is ${formatFixed(centsOf(ratio), 2)}¢`;
+    },
+  },
+);
+
 export const ratioGuide: Guide = {
-  answers: 'What do stacked just intervals come to?',
+  answers: 'What do stacked just intervals come to, exactly?',
   formula: 'cents = 1200 × log₂(ratio)',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  tips: [
+    'Multiply to go up by an interval, and divide to go down. A power, from −24 to 24, stacks it.',
+    'A power binds first: 3/2^2 is 3/4, and (3/2)^2 is 9/4.',
+    'Tap Full register or Octave-reduced to choose which one you hear and copy. The = key keeps an expression in Recent.',
+  ],
+  example: {
+    text: 'Four pure fifths, from a viola’s C to a violin’s E, overshoot the 5th harmonic by the syntonic comma, 81/80.',
+    params: { expression: '(3/2)^4 ÷ 5' },
+  },
 };

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { DyadButtons } from '@/src/components/ratio/DyadButtons';
+import { ExpressionBox } from '@/src/components/ratio/ExpressionBox';
+import { Keypad } from '@/src/components/ratio/Keypad';
+import { RatioStage } from '@/src/components/ratio/RatioStage';
+import { RatioStructure } from '@/src/components/ratio/RatioStructure';
+import { RecentList } from '@/src/components/ratio/RecentList';
+import { ResultActions } from '@/src/components/ratio/ResultActions';
+import { ResultForms } from '@/src/components/ratio/ResultForms';
+import { ratioShareText } from '@/src/components/ratio/shareText';
+import { SectionBar } from '@/src/components/ui/SectionBar';
+import { ratioInputs } from '@/src/data/modules/ratio';
+import { useInputs } from '@/src/hooks/useInputs';
+import { useKeypadLayout } from '@/src/hooks/useKeypadLayout';
+import { useLayout } from '@/src/hooks/useLayout';
+import { useRatioEntry } from '@/src/hooks/useRatioEntry';
+import { useRatioResult } from '@/src/hooks/useRatioResult';
+
+export default function RatioScreen(): ReactNode {
+  const [{ recent }, change] = useInputs(ratioInputs);
+  const entry = useRatioEntry();
+  const result = useRatioResult();
+  const { wide, compact } = useLayout();
+  const { keyHeight, recentHeight, formsAboveKeys } = useKeypadLayout();
+  const forms = <ResultForms result={result} onSelect={(form) => change({ form })} />;
+
+  return (
+    <ModuleFrame
+      moduleId="ratio"
+      shareText={() => ratioShareText(result)}
+      stage={
+        <>
+          <ExpressionBox entry={entry} />
+          <RatioStage result={result} stale={entry.trouble !== null} />
+        </>
+      }
+      controls={
+        <>
+          {wide && <RecentList expressions={recent} onPick={entry.replace} height={recentHeight} />}
+          {wide && <SectionBar title="Keypad" />}
+          {formsAboveKeys && forms}
+          <Keypad entry={entry} keyHeight={keyHeight} />
+        </>
+      }
+      results={
+        <>
+          {!formsAboveKeys && forms}
+          <ResultActions result={result} />
+        </>
+      }
+      details={
+        <>
+          {compact && <RatioStructure result={result} />}
+          {!wide && <RecentList expressions={recent} onPick={entry.replace} />}
+        </>
+      }
+      actions={<DyadButtons rootHz={result.rootHz} otherHz={result.otherHz} />}
+    />
+  );
+}

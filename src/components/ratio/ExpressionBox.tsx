@@ -1,0 +1,77 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useLayout } from '@/src/hooks/useLayout';
+import type { RatioEntry } from '@/src/hooks/useRatioEntry';
+import { colors, fonts, sizes, spacing } from '@/src/theme';
+import { Badge } from '../ui/Badge';
+import { fittedSize } from '../ui/FittedNumber';
+import { Problem } from '../ui/Problem';
+import { Text } from '../ui/Text';
+import { TextBox } from '../ui/TextBox';
+
+const BADGE_AND_MARGINS = 110;
+/** Text that is still too long at this size scrolls. */
+const SMALLEST_SIZE = 15;
+
+interface Props {
+  entry: RatioEntry;
+}
+
+export function ExpressionBox({ entry }: Props): ReactNode {
+  const { compact, stageWidth } = useLayout();
+  const box = useRef<TextInput>(null);
+  const { text, trouble } = entry;
+  const size = fittedSize(text.length, stageWidth - BADGE_AND_MARGINS, compact ? 21 : 28);
+
+  // The cursor shows where the keypad types, and only a focused box has one.
+  useEffect(() => box.current?.focus(), [text]);
+
+  return (
+    <View style={[styles.bar, !compact && styles.roomy]}>
+      <View style={styles.line}>
+        <TextBox
+          ref={box}
+          label="Expression"
+          keyboard="numbers"
+          value={text}
+          selection={entry.selection}
+          showSoftInputOnFocus={false}
+          selectTextOnFocus={false}
+          smartInsertDelete={false}
+          disableKeyboardShortcuts
+          submitBehavior="submit"
+          onChangeText={entry.type}
+          onSelectionChange={({ nativeEvent }) => entry.select(nativeEvent.selection)}
+          onSubmitEditing={entry.submit}
+          style={[styles.text, { fontSize: Math.max(SMALLEST_SIZE, size) }]}
+        />
+        {!trouble && <Badge label="Exact" color={colors.green} />}
+      </View>
+      <View style={styles.message}>
+        {trouble?.unfinished && <Text variant="caption">{trouble.message}</Text>}
+        {trouble && !trouble.unfinished && <Problem message={trouble.message} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  roomy: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: {
+    flex: 1,
+    height: sizes.touchTarget,
+    fontFamily: fonts.mono,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  // Its line is always there, so that the keys stay put when a message comes and goes.
+  message: { minHeight: 20, marginTop: -6, pointerEvents: 'none' },
+});

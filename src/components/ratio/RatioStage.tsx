@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/src/hooks/useLayout';
+import type { RatioResult } from '@/src/hooks/useRatioResult';
+import { colors, spacing } from '@/src/theme';
+import { formatFixed } from '@/src/theory/format';
+import { formatRatioDecimal } from '@/src/theory/pitch/ratioText';
+import { FittedNumber } from '../ui/FittedNumber';
+import { Stat, StatRow } from '../ui/Stat';
+import { Text } from '../ui/Text';
+import { BigFraction } from './BigFraction';
+import { PrimeFactors } from './PrimeFactors';
+import { RatioWheel } from './RatioWheel';
+
+interface Props {
+  result: RatioResult;
+  /** The text has moved on, and this is the last result that it had. */
+  stale: boolean;
+}
+
+export function RatioStage({ result, stale }: Props): ReactNode {
+  const { compact, stageWidth } = useLayout();
+  const decimal = formatRatioDecimal(result.ratio, 6);
+  const cents = formatFixed(result.cents, 2);
+
+  if (compact) {
+    const room = stageWidth - 2 * spacing.lg;
+    return (
+      <View style={[styles.compact, stale && styles.stale]}>
+        <BigFraction ratio={result.ratio} width={room * 0.58} large={false} />
+        <View style={styles.side}>
+          <SideStat label="Decimal" value={decimal} width={room * 0.4} />
+          <SideStat label="Cents" value={cents} width={room * 0.4} color={colors.teal} />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.stage, stale && styles.stale]}>
+      <View style={styles.pair}>
+        <View style={styles.fraction}>
+          <BigFraction ratio={result.ratio} width={stageWidth * 0.45} large />
+        </View>
+        <RatioWheel calculation={result.calculation} size={Math.round(stageWidth * 0.42)} />
+      </View>
+      <StatRow>
+        <Stat label="Decimal" value={decimal} />
+        <Stat label="Cents" value={cents} color={colors.teal} />
+        <PrimeFactors factors={result.primeFactors} width={stageWidth * 0.36} />
+      </StatRow>
+    </View>
+  );
+}
+
+interface SideStatProps {
+  label: string;
+  value: string;
+  width: number;
+  color?: string;
+}
+
+function SideStat({ label, value, width, color }: SideStatProps): ReactNode {
+  return (
+    <View accessible accessibilityLabel={`${label}: ${value}`} style={styles.sideStat}>
+      <FittedNumber width={width} maxSize={22} color={color}>
+        {value}
+      </FittedNumber>
+      <Text variant="label">{label}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'space-evenly', paddingTop: spacing.sm },
+  stale: { opacity: 0.6 },
+  pair: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xl },
+  fraction: { flex: 1, alignItems: 'center' },
+  compact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 140,
+    paddingHorizontal: spacing.lg,
+  },
+  side: { gap: spacing.md },
+  sideStat: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useLayout } from '@/src/hooks/useLayout';
+import type { RatioResult } from '@/src/hooks/useRatioResult';
+import { spacing } from '@/src/theme';
+import { Inset } from '../ui/Inset';
+import { SectionBar } from '../ui/SectionBar';
+import { PrimeFactors } from './PrimeFactors';
+import { RatioWheel } from './RatioWheel';
+
+const LARGEST_WHEEL = 330;
+
+interface Props {
+  result: RatioResult;
+}
+
+/** The parts of the stage that a phone has no room for above its keypad. */
+export function RatioStructure({ result }: Props): ReactNode {
+  const width = useLayout().stageWidth - 2 * spacing.lg;
+  return (
+    <>
+      <SectionBar title="In the octave" note="From C" />
+      <Inset>
+        <RatioWheel calculation={result.calculation} size={Math.min(LARGEST_WHEEL, width)} />
+        <PrimeFactors factors={result.primeFactors} width={width} />
+      </Inset>
+    </>
+  );
+}

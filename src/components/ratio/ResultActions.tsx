@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { ratioInputs } from '@/src/data/modules/ratio';
+import type { RatioResult } from '@/src/hooks/useRatioResult';
+import { useLayout } from '@/src/hooks/useLayout';
+import { useSharing } from '@/src/hooks/useSharing';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/src/theme';
+import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import { abridgeRatio, formatRatio } from '@/src/theory/pitch/ratioText';
+import { FieldCell } from '../editor/FieldCell';
+import { OpenInButton } from '../frame/OpenInButton';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+function describeSound({ rootHz, otherHz, form }: RatioResult): string {
+  if (isAudible(otherHz)) return `Sounds ${formatHz(rootHz)} Hz and ${formatHz(otherHz)} Hz.`;
+  return `Beyond hearing. Choose ${form === 'full' ? 'Octave-reduced' : 'a lower root'} to play it.`;
+}
+
+interface Props {
+  result: RatioResult;
+}
+
+/** Where the result sounds from, and the ways to take it elsewhere. */
+export function ResultActions({ result }: Props): ReactNode {
+  const { compact } = useLayout();
+  const { copy } = useSharing();
+  const summary = abridgeRatio(result.ratio);
+  const allDigits = (): string => formatRatio(result.ratio);
+
+  return (
+    <View style={!compact && styles.row}>
+      <View style={[styles.row, !compact && styles.filling]}>
+        <View style={styles.root}>
+          <FieldCell inputs={ratioInputs} name="root" />
+        </View>
+        <Text variant="caption" style={styles.filling}>
+          {describeSound(result)}
+        </Text>
+      </View>
+      <View style={[styles.buttons, !compact && styles.besideRoot]}>
+        <Button
+          label="Copy"
+          icon="copy-outline"
+          flex={1}
+          onPress={() => copy(allDigits(), summary)}
+        />
+        <OpenInButton from="ratio" kind="ratio" value={allDigits} summary={summary} flex={1} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  filling: { flex: 1 },
+  root: { flexDirection: 'row', width: 116 },
+  buttons: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+  },
+  besideRoot: { width: 290 },
+});

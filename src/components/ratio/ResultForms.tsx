@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { formField, type RatioForm } from '@/src/data/modules/ratio';
+import { useLayout } from '@/src/hooks/useLayout';
+import type { RatioResult } from '@/src/hooks/useRatioResult';
+import { colors } from '@/src/theme';
+import { formatFixed } from '@/src/theory/format';
+import { centsOf } from '@/src/theory/pitch/ratio';
+import { abridgeRatio, formatRatioDecimal } from '@/src/theory/pitch/ratioText';
+import { Icon } from '../ui/Icon';
+import { SectionBar } from '../ui/SectionBar';
+import { Table, type Column } from '../ui/Table';
+import { Text } from '../ui/Text';
+
+interface FormRow {
+  form: RatioForm;
+  label: string;
+  selected: boolean;
+  ratio: string;
+  decimal: string;
+  cents: string;
+}
+
+const COLUMNS: Column<FormRow>[] = [
+  {
+    title: 'Form',
+    width: 140,
+    cell: ({ label, selected }) => (
+      <>
+        <Text fit>{label}</Text>
+        {selected && <Icon name="checkmark" size={16} />}
+      </>
+    ),
+  },
+  { title: 'Ratio', align: 'right', cell: (row) => row.ratio },
+  {
+    title: 'Decimal',
+    width: 150,
+    align: 'right',
+    cell: (row) => row.decimal,
+    color: () => colors.textSecondary,
+  },
+  {
+    title: 'Cents',
+    width: 116,
+    align: 'right',
+    cell: (row) => row.cents,
+    color: () => colors.textSecondary,
+  },
+];
+
+interface Props {
+  result: RatioResult;
+  onSelect(form: RatioForm): void;
+}
+
+export function ResultForms({ result, onSelect }: Props): ReactNode {
+  const { compact, wide } = useLayout();
+  const rows = formField.options.map(({ value: form, label }) => ({
+    form,
+    label,
+    selected: form === result.form,
+    ratio: abridgeRatio(result.forms[form], wide ? 13 : 8),
+    decimal: formatRatioDecimal(result.forms[form], 9),
+    cents: formatFixed(centsOf(result.forms[form]), 3),
+  }));
+
+  return (
+    <>
+      {!compact && <SectionBar title="Result" note="Tap a form to show and hear it" />}
+      <Table
+        columns={compact ? COLUMNS.slice(0, 2) : COLUMNS}
+        hideHeader={compact}
+        items={rows}
+        describe={(row) => `${row.label}: ${row.ratio}, ${row.decimal}, ${row.cents} cents`}
+        isSelected={(row) => row.selected}
+        onPress={(row) => onSelect(row.form)}
+      />
+    </>
+  );
+}
