@@ -9,6 +9,8 @@ type Job<R> = Iterator<R | undefined, R>;
 interface Progress<R> {
   /** The latest result, which is the previous job's until this one has its first. */
   result: R | undefined;
+  /** The result is a previous job's: it does not answer `key`. */
+  stale: boolean;
   done: boolean;
 }
 
@@ -17,8 +19,9 @@ interface Progress<R> {
  * the screen is drawn, so a short job never shows as pending.
  */
 export function useSlicedJob<R>(key: string, startJob: () => Job<R>): Progress<R> {
-  const [result, setResult] = useState<R>();
-  const [done, setDone] = useState(false);
+  const [latest, setLatest] = useState<{ key: string; result: R }>();
+  const [finishedKey, setFinishedKey] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ error: unknown }>();
   const start = useEffectEvent(startJob);
 
   useLayoutEffect(() => {
@@ -30,15 +33,29 @@ export function useSlicedJob<R>(key: string, startJob: () => Job<R>): Progress<R
       let step: IteratorResult<R | undefined, R>;
       do {
         step = job.next();
-        if (step.value !== undefined) setResult(step.value);
+        if (step.value !== undefined) setLatest({ key, result: step.value });
       } while (!step.done && Date.now() < deadlineMs);
-      setDone(step.done === true);
-      if (!step.done) timer = setTimeout(runSlice, 0);
+      setFinishedKey(step.done ? key : null);
+      if (!step.done) timer = setTimeout(runLaterSlice, 0);
+    }
+
+    /** An error in a timer would end the app. Thrown in render, it reaches the screen's boundary. */
+    function runLaterSlice(): void {
+      try {
+        runSlice();
+      } catch (error) {
+        setFailure({ error });
+      }
     }
 
     runSlice();
     return () => clearTimeout(timer);
   }, [key]);
 
-  return { result, done };
+  if (failure) throw failure.error;
+  return {
+    result: latest?.result,
+    stale: latest !== undefined && latest.key !== key,
+    done: finishedKey === key,
+  };
 }
