@@ -34,7 +34,7 @@ export function usePlayhead(soundId: string): SharedValue<number | null> {
   useEffect(() => {
     if (!playing) return;
     function read(): void {
-      const playhead = audio.playhead();
+      const playhead = audio.soundingId() === soundId ? audio.playhead() : null;
       reading.set(playhead && { ...playhead, takenAtMs: Date.now() });
     }
     read();
@@ -46,7 +46,7 @@ export function usePlayhead(soundId: string): SharedValue<number | null> {
       reading.set(null);
       place.set(null);
     };
-  }, [playing, audio, reading, place, setActive]);
+  }, [playing, soundId, audio, reading, place, setActive]);
 
   return place;
 }
