@@ -8,10 +8,12 @@ import { SelectedPivot } from '@/src/components/tempo-modulation/SelectedPivot';
 import { tempoModulationText } from '@/src/components/tempo-modulation/shareText';
 import { TargetCells } from '@/src/components/tempo-modulation/TargetCells';
 import { Button } from '@/src/components/ui/Button';
+import { PlayButton } from '@/src/components/ui/PlayButton';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
+import { useModulationSound } from '@/src/hooks/useModulationSound';
 import { useSharing } from '@/src/hooks/useSharing';
 import { useTempoMatrix } from '@/src/hooks/useTempoMatrix';
 import { formatBpm } from '@/src/theory/time/tempo';
@@ -26,6 +28,7 @@ export default function TempoModulationScreen(): ReactNode {
   const drawn = useDeferredValue(matrix);
   const { rowIndex, columnIndex } = locatePivot(inputs.pivot, inputs.maxTuplet);
   const selected = matrix.rows[rowIndex][columnIndex];
+  const sound = useModulationSound([{ fromBpm: inputs.bpm, pivot: selected }]);
 
   function select({ row, column, bpm }: MatrixCell): void {
     change({ pivot: { row, column } });
@@ -55,6 +58,7 @@ export default function TempoModulationScreen(): ReactNode {
           <SelectedPivot
             startBpm={inputs.bpm}
             cell={selected}
+            moment={sound.moment}
             onContinue={() => change({ bpm: selected.bpm })}
           />
           {inputs.targetBpm !== null && (
@@ -69,6 +73,7 @@ export default function TempoModulationScreen(): ReactNode {
       }
       actions={
         <>
+          <PlayButton sound={sound} label="Hear it" disabled={selected.outOfRange} flex={1} />
           <Button
             label="Copy"
             icon="copy-outline"

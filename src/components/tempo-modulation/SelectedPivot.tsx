@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { LiveMoment } from '@/src/hooks/useModulationSound';
 import { colors, spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import {
@@ -24,10 +25,11 @@ const LONGEST_HEADLINE = 6;
 interface Props {
   startBpm: number;
   cell: MatrixCell;
+  moment: LiveMoment;
   onContinue(): void;
 }
 
-export function SelectedPivot({ startBpm, cell, onContinue }: Props): ReactNode {
+export function SelectedPivot({ startBpm, cell, moment, onContinue }: Props): ReactNode {
   const from = formatBpm(startBpm);
   const to = formatBpm(cell.bpm);
   const variant = from.length + to.length > LONGEST_HEADLINE ? 'figure' : 'headline';
@@ -57,7 +59,7 @@ export function SelectedPivot({ startBpm, cell, onContinue }: Props): ReactNode 
             {pivotWorking(startBpm, cell)} = {formatExactBpm(cell.bpm)}
           </Text>
         </View>
-        <PivotStrip pivot={cell} />
+        <PivotStrip pivot={cell} moment={moment} />
         <Button
           label="Continue from here"
           icon="return-down-forward"
