@@ -1,12 +1,58 @@
-import { tempoField } from '../fields/timeFields';
+import { previewPlan } from '@/src/theory/time/planner/describe';
+import { PLAN_LIMITS } from '@/src/theory/time/planner/plan';
+import { listField } from '../fields/listField';
+import { numberField } from '../fields/numberField';
+import { maxTupletField, tempoField, toleranceField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
-export const plannerInputs = moduleInputs('planner', { startBpm: tempoField('Start BPM', 64) });
+export const plannerInputs = moduleInputs(
+  'planner',
+  {
+    startBpm: tempoField('Start BPM', 64),
+    targetBpm: tempoField('Target BPM', 125),
+    viaBpms: listField(
+      {
+        ...tempoField('Via BPM', 90),
+        help: 'A step must land within the tolerance of this tempo. The path goes on from where it lands.',
+      },
+      [],
+      { min: 0, max: PLAN_LIMITS.maxSteps },
+    ),
+    maxSteps: numberField({
+      label: 'Max steps',
+      help: 'The most modulations in a whole path. Each intermediate tempo takes at least one.',
+      initial: 3,
+      min: 1,
+      max: PLAN_LIMITS.maxSteps,
+      integer: true,
+    }),
+    maxTuplet: maxTupletField,
+    tolerance: toleranceField(
+      0.5,
+      'How far a path may land from the target, and from each intermediate tempo.',
+    ),
+  },
+  { result: previewPlan },
+);
 
 export const plannerGuide: Guide = {
-  answers: 'Which modulations lead from one tempo to another?',
+  answers: 'Which metric modulations lead from one tempo to a distant one?',
   formula: 'final BPM = start × each step’s ratio',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  tips: [
+    'The closest path comes first, but the match with the fewest steps is selected: it is often the better music.',
+    'Under each rise is the marking for the score, with the old tempo’s value first.',
+    '“Hear path” plays the beat on wood and each pivot on a bell. The MIDI file holds the same bars.',
+  ],
+  example: {
+    text: 'From ♩ = 72 through 96 to 126, exactly, in two steps.',
+    params: {
+      startBpm: '72',
+      viaBpms: '96',
+      targetBpm: '126',
+      maxSteps: '3',
+      maxTuplet: '7',
+      tolerance: '0.5',
+    },
+  },
 };

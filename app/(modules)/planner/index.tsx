@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { OpenInButton } from '@/src/components/frame/OpenInButton';
+import { PathList } from '@/src/components/planner/PathList';
+import { PathStage } from '@/src/components/planner/PathStage';
+import { PlannerParameters } from '@/src/components/planner/PlannerParameters';
+import { SelectedPath } from '@/src/components/planner/SelectedPath';
+import { pathText, plannerText } from '@/src/components/planner/shareText';
+import { Button } from '@/src/components/ui/Button';
+import { PlayButton } from '@/src/components/ui/PlayButton';
+import { plannerInputs } from '@/src/data/modules/planner';
+import { useModulationSound } from '@/src/hooks/useModulationSound';
+import { usePlan } from '@/src/hooks/usePlan';
+import { useSharing } from '@/src/hooks/useSharing';
+import { useStored } from '@/src/hooks/useStored';
+import { formatBpm } from '@/src/theory/time/tempo';
+
+export default function PlannerScreen(): ReactNode {
+  const query = useStored(plannerInputs);
+  const { copy } = useSharing();
+  const { plan, selected, select } = usePlan(query);
+  const sound = useModulationSound(selected?.steps ?? []);
+  const finalBpm = selected?.finalBpm ?? query.targetBpm;
+
+  return (
+    <ModuleFrame
+      moduleId="planner"
+      shareText={selected && (() => plannerText(query, plan, selected))}
+      stage={<PathStage query={query} path={selected} moment={sound.moment} />}
+      controls={<PlannerParameters />}
+      results={<PathList plan={plan} selected={selected} sound={sound} onSelect={select} />}
+      details={selected && <SelectedPath query={query} path={selected} />}
+      actions={
+        <>
+          <PlayButton sound={sound} label="Hear path" disabled={!selected} flex={2} />
+          <Button
+            label="Copy"
+            icon="copy-outline"
+            disabled={!selected}
+            flex={1}
+            onPress={() => selected && copy(pathText(selected), 'the path')}
+          />
+          <OpenInButton
+            from="planner"
+            kind="tempo"
+            value={String(finalBpm)}
+            summary={`♩ = ${formatBpm(finalBpm)}`}
+            disabled={!selected}
+            flex={1}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useHapticTick } from '@/src/hooks/useHapticTick';
+import type { ModulationSound } from '@/src/hooks/useModulationSound';
+import { formatCount } from '@/src/theory/format';
+import type { Path, Plan } from '@/src/theory/time/planner/plan';
+import { Inset } from '../ui/Inset';
+import { SectionBar } from '../ui/SectionBar';
+import { Text } from '../ui/Text';
+import { ObstacleNotice } from './ObstacleNotice';
+import { PathCard } from './PathCard';
+
+function heading({ complete, matched, obstacle, bestBySteps }: Plan): {
+  title: string;
+  note?: string;
+} {
+  if (!complete) {
+    return { title: 'Paths', note: `Searching ${formatCount(bestBySteps.length + 1, 'step')}…` };
+  }
+  if (obstacle) return { title: 'No path' };
+  if (matched) return { title: 'Paths', note: 'Best for each number of steps' };
+  return { title: 'Closest alternatives', note: 'None within tolerance' };
+}
+
+interface Props {
+  plan: Plan;
+  selected: Path | null;
+  sound: ModulationSound;
+  onSelect(path: Path): void;
+}
+
+export function PathList({ plan, selected, sound, onSelect }: Props): ReactNode {
+  const tick = useHapticTick();
+
+  function select(path: Path): void {
+    tick();
+    onSelect(path);
+  }
+
+  return (
+    <>
+      <SectionBar {...heading(plan)} />
+      <Inset>
+        {plan.obstacle && <ObstacleNotice obstacle={plan.obstacle} />}
+        {plan.startsOnTarget && plan.paths.length > 0 && (
+          <Text variant="caption">
+            The start is already within tolerance of the target. These paths leave it, and never
+            return to exactly the same tempo.
+          </Text>
+        )}
+        {plan.paths.map((path) => (
+          <PathCard
+            key={path.id}
+            path={path}
+            selected={path === selected}
+            hasFewestSteps={path === plan.fewestSteps}
+            sound={sound}
+            onSelect={() => select(path)}
+          />
+        ))}
+      </Inset>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/src/hooks/useLayout';
+import type { LiveMoment } from '@/src/hooks/useModulationSound';
+import { spacing } from '@/src/theme';
+import { pathTempos } from '@/src/theory/time/planner/describe';
+import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
+import { formatBpm } from '@/src/theory/time/tempo';
+import { Text } from '../ui/Text';
+import { GoalLines } from './GoalLines';
+import { Staircase } from './Staircase';
+import { tempoScale } from './staircaseGeometry';
+import { markingsHeight } from './StaircaseMarkings';
+
+/** The least height, and the margins around the staircase. */
+const FRAMES = {
+  large: { minHeight: 310, top: 48, left: 124, right: spacing.xl, bottom: spacing.md },
+  small: { minHeight: 164, top: 28, left: spacing.lg, right: spacing.lg, bottom: 28 },
+};
+/** How far the fill reaches below the slowest tempo. */
+const PLINTH = 8;
+
+interface Props {
+  query: PlanQuery;
+  path: Path | null;
+  moment: LiveMoment;
+}
+
+/** The selected path against the tempos that were asked for. Its card can be far down the list. */
+export function PathStage({ query, path, moment }: Props): ReactNode {
+  const { compact, stageWidth } = useLayout();
+  const size = compact ? 'small' : 'large';
+  const { minHeight, top, right, bottom } = FRAMES[size];
+  const [height, setHeight] = useState(minHeight);
+
+  const namesGoals = !compact || path === null;
+  const { left } = namesGoals ? FRAMES.large : FRAMES.small;
+  const width = stageWidth - left - right;
+  const floor = height - bottom - (path ? markingsHeight(path.steps, size, width) : 0);
+  const tempos = path ? pathTempos(path) : [];
+  const shownBpms = [...tempos, query.startBpm, ...query.viaBpms, query.targetBpm];
+  const heightOf = tempoScale(shownBpms, top, floor - PLINTH);
+
+  return (
+    <View
+      style={[styles.stage, { minHeight }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <GoalLines
+        label={
+          path ? `Staircase of tempos: ${tempos.map(formatBpm).join(' to ')}` : 'No path to draw'
+        }
+        query={query}
+        heightOf={heightOf}
+        bounds={{ left, right: left + width, bottom: floor }}
+        named={namesGoals}
+      />
+      {path && (
+        <>
+          <View style={[styles.stairs, { left }]}>
+            <Staircase
+              path={path}
+              size={size}
+              width={width}
+              height={floor}
+              heightOf={heightOf}
+              moment={moment}
+            />
+          </View>
+          <Text
+            aria-hidden
+            variant="label"
+            style={compact ? styles.keyBelow : [styles.keyBeside, { top: floor }]}
+          >
+            Old = new
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1 },
+  stairs: { position: 'absolute', top: 0 },
+  keyBeside: { position: 'absolute', left: spacing.lg, marginTop: 20 },
+  keyBelow: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+});

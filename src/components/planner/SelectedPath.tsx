@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useSharing } from '@/src/hooks/useSharing';
+import { colors, spacing } from '@/src/theme';
+import { modulationMidi } from '@/src/theory/time/modulationMidi';
+import { formatDeviation } from '@/src/theory/time/planner/describe';
+import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
+import { formatBpm } from '@/src/theory/time/tempo';
+import { Button } from '../ui/Button';
+import { Inset } from '../ui/Inset';
+import { SectionBar } from '../ui/SectionBar';
+import { Stat } from '../ui/Stat';
+import { StepRow } from './StepRow';
+
+interface Props {
+  query: PlanQuery;
+  path: Path;
+}
+
+export function SelectedPath({ query, path }: Props): ReactNode {
+  const { shareFile } = useSharing();
+  const { steps, finalBpm, matches } = path;
+
+  function exportMidi(tap: GestureResponderEvent): void {
+    const name = `Modulation ${formatBpm(query.startBpm)} to ${formatBpm(finalBpm)}`;
+    shareFile(`${name}.mid`, modulationMidi(name, steps), tap);
+  }
+
+  return (
+    <>
+      <SectionBar title="Selected path" note={`ends on ${formatBpm(finalBpm)}`} />
+      {steps.map((step, index) => (
+        <StepRow
+          key={index}
+          number={index + 1}
+          step={step}
+          viaBpm={step.viaIndex === null ? null : query.viaBpms[step.viaIndex]}
+          reachesTarget={matches && index === steps.length - 1}
+        />
+      ))}
+      <View style={styles.totals}>
+        <Stat
+          label="BPM deviation"
+          value={formatDeviation(path)}
+          color={matches ? colors.green : colors.warning}
+        />
+        <Stat label="Overall" value={`× ${path.ratio.toFraction()}`} />
+      </View>
+      <Inset>
+        <Button label="Export MIDI tempo map" icon="musical-notes-outline" onPress={exportMidi} />
+      </Inset>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Six steps can make a ratio of fourteen digits, which needs a line of its own.
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+  },
+});

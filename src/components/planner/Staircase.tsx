@@ -1,0 +1,93 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LiveMoment } from '@/src/hooks/useModulationSound';
+import { colors, withOpacity } from '@/src/theme';
+import { pathTempos } from '@/src/theory/time/planner/describe';
+import type { Path } from '@/src/theory/time/planner/plan';
+import { Text } from '../ui/Text';
+import { treadLabel, type TempoScale } from './staircaseGeometry';
+import { StaircaseMarkings } from './StaircaseMarkings';
+import { StaircasePlayhead } from './StaircasePlayhead';
+
+const SIZES = {
+  large: { stroke: 3, fontSize: 19, labelHeight: 30 },
+  small: { stroke: 2, fontSize: 11, labelHeight: 18 },
+};
+
+interface Props {
+  path: Path;
+  size: keyof typeof SIZES;
+  width: number;
+  /** Of the stairs alone. The markings hang below. */
+  height: number;
+  heightOf: TempoScale;
+  /** Given for the selected path, which is lit and follows the sound. */
+  moment: LiveMoment | null;
+}
+
+/** A tread for each tempo, and a marking under each change. Whatever holds it puts it in words. */
+export function Staircase({ path, size, width, height, heightOf, moment }: Props): ReactNode {
+  const { stroke, fontSize, labelHeight } = SIZES[size];
+  const tempos = pathTempos(path);
+  const tops = tempos.map(heightOf);
+  const treadWidth = width / tempos.length;
+  const ink = moment ? colors.accent : colors.label;
+
+  return (
+    <View aria-hidden style={[styles.staircase, { width }]}>
+      <View style={{ height }}>
+        {tempos.map((bpm, index) => {
+          const top = tops[index];
+          const column = [styles.placed, { left: index * treadWidth, width: treadWidth }];
+          const isTarget = path.matches && index === path.steps.length;
+          return (
+            <Fragment key={index}>
+              <View style={[column, { top, bottom: 0, backgroundColor: withOpacity(ink, 0.12) }]} />
+              <View
+                style={[column, { top: top - stroke / 2, height: stroke, backgroundColor: ink }]}
+              />
+              <Text
+                variant="value"
+                color={isTarget ? colors.teal : colors.text}
+                allowFontScaling={false}
+                style={[column, styles.tempo, { top: top - labelHeight, fontSize }]}
+              >
+                {treadLabel(bpm, treadWidth, fontSize)}
+              </Text>
+            </Fragment>
+          );
+        })}
+        {path.steps.map((_, index) => {
+          const left = (index + 1) * treadWidth;
+          const top = Math.min(tops[index], tops[index + 1]) - stroke / 2;
+          const rise = Math.abs(tops[index] - tops[index + 1]) + stroke;
+          const riser = { left: left - stroke / 2, top, width: stroke, height: rise };
+          return (
+            <Fragment key={index}>
+              <View
+                style={[styles.leader, { left, top, backgroundColor: withOpacity(ink, 0.4) }]}
+              />
+              <View style={[styles.placed, riser, { backgroundColor: ink }]} />
+            </Fragment>
+          );
+        })}
+        {moment && (
+          <StaircasePlayhead
+            moment={moment}
+            tops={tops}
+            treadWidth={treadWidth}
+            diameter={stroke * 5}
+          />
+        )}
+      </View>
+      <StaircaseMarkings steps={path.steps} size={size} stairsWidth={width} moment={moment} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  staircase: { pointerEvents: 'none' },
+  placed: { position: 'absolute' },
+  tempo: { textAlign: 'center' },
+  leader: { position: 'absolute', bottom: -4, width: 1, marginLeft: -0.5 },
+});

@@ -1,0 +1,19 @@
+import { spreadApart, tempoScale, treadLabel } from '../staircaseGeometry';
+
+it('draws equal ratios as equal rises', () => {
+  const tempos = [50, 100, 200];
+
+  expect(tempos.map(tempoScale(tempos, 0, 80))).toEqual([80, 40, 0]);
+});
+
+it('centers a scale that has only one tempo', () => {
+  expect(tempoScale([90, 90], 0, 80)(90)).toBe(40);
+});
+
+it('keeps a decimal on a tempo that was rounded to fit its tread', () => {
+  expect(treadLabel(136.998, 38, 11)).toBe('137.0');
+});
+
+it('parts labels that would overlap, without passing the bottom', () => {
+  expect(spreadApart([10, 12, 98, 100], 16, 100)).toEqual([10, 26, 84, 100]);
+});

@@ -1,0 +1,44 @@
+import { formatCount } from '@/src/theory/format';
+import {
+  describePath,
+  describeStep,
+  formatDeviation,
+  stepWorking,
+} from '@/src/theory/time/planner/describe';
+import type { Path, Plan, PlanQuery } from '@/src/theory/time/planner/plan';
+import { formatExactBpm } from '@/src/theory/time/tempo';
+
+/** One path, with each step's pivot and working. */
+export function pathText(path: Path): string {
+  return [
+    describePath(path),
+    ...path.steps.map((step, index) => `${index + 1}. ${describeStep(step)}: ${stepWorking(step)}`),
+    `Overall × ${path.ratio.toFraction()}, ${deviationText(path)}`,
+  ].join('\n');
+}
+
+export function plannerText(query: PlanQuery, plan: Plan, selected: Path): string {
+  const { startBpm, targetBpm, viaBpms, maxSteps, maxTuplet, tolerance } = query;
+  const via = viaBpms.length > 0 ? `, via ${viaBpms.map(formatExactBpm).join(', then ')}` : '';
+  const others = plan.paths.filter((path) => path !== selected);
+
+  const lines = [
+    'Modulation Planner',
+    `♩ = ${formatExactBpm(startBpm)} to ♩ = ${formatExactBpm(targetBpm)}${via}`,
+    `Up to ${formatCount(maxSteps, 'step')}, tuplets up to ${maxTuplet}, ±${tolerance} BPM`,
+    '',
+    pathText(selected),
+  ];
+  if (others.length > 0) {
+    lines.push(
+      '',
+      'Other paths',
+      ...others.map((path) => `${describePath(path)}, ${deviationText(path)}`),
+    );
+  }
+  return lines.join('\n');
+}
+
+function deviationText(path: Path): string {
+  return `deviation ${formatDeviation(path)} BPM${path.matches ? '' : ' (off target)'}`;
+}

@@ -1,0 +1,34 @@
+import { formatFixed } from '@/src/theory/format';
+import { formatBpm } from '@/src/theory/time/tempo';
+
+const MONO_ADVANCE_EMS = 0.6;
+const LABEL_MARGIN = 4;
+
+/** Gives a tempo's height in a drawing, measured down from its top. */
+export type TempoScale = (bpm: number) => number;
+
+/** Logarithmic, so that equal ratios are equal rises. The fastest tempo is at `top`. */
+export function tempoScale(bpms: number[], top: number, bottom: number): TempoScale {
+  const slowest = Math.min(...bpms);
+  const span = Math.log(Math.max(...bpms) / slowest);
+  return (bpm) => bottom - (bottom - top) * (span === 0 ? 0.5 : Math.log(bpm / slowest) / span);
+}
+
+/** A tempo with as many decimals as its tread has room for. */
+export function treadLabel(bpm: number, treadWidth: number, fontSize: number): string {
+  const room = Math.floor((treadWidth - LABEL_MARGIN) / (fontSize * MONO_ADVANCE_EMS));
+  const full = formatBpm(bpm);
+  if (full.length <= room) return full;
+  return formatFixed(bpm, Math.max(0, room - `${Math.floor(bpm)}.`.length));
+}
+
+/** Moves heights, given from the top down, until they are `gap` apart and none is past `bottom`. */
+export function spreadApart(heights: number[], gap: number, bottom: number): number[] {
+  const pushedDown: number[] = [];
+  for (const height of heights) {
+    pushedDown.push(Math.max(height, (pushedDown.at(-1) ?? -Infinity) + gap));
+  }
+  return pushedDown.map((height, index) =>
+    Math.min(height, bottom - gap * (heights.length - 1 - index)),
+  );
+}
