@@ -1,5 +1,11 @@
 import { formatCount, formatDecimal } from '@/src/theory/format';
-import { formatSignature, sameMeter, usualBeatUnit, type Meter } from '@/src/theory/time/meter';
+import {
+  formatSignature,
+  pulseCount,
+  sameMeter,
+  usualBeatUnit,
+  type Meter,
+} from '@/src/theory/time/meter';
 import { defaultAccents, describeTempo, pulseSeconds } from '@/src/theory/time/metronome';
 import { choiceField, switchField } from '../fields/choiceField';
 import {
@@ -12,7 +18,7 @@ import {
 import { numberField } from '../fields/numberField';
 import { beatUnitField, tempoField } from '../fields/timeFields';
 import type { Guide } from '../guide';
-import { moduleInputs } from '../inputs';
+import { moduleInputs, type Values } from '../inputs';
 import { valuesToSetup, type MetronomeValues } from '../metronomeSetup';
 
 type Change = Partial<MetronomeValues>;
@@ -33,6 +39,12 @@ function meterConsequences(meter: Meter, before: Meter): Change {
   const keepsBeat =
     formatSignature(meter) === formatSignature(before) && beatUnit === usualBeatUnit(before);
   return keepsBeat ? { accents } : { accents, beatUnit };
+}
+
+/** Besides `meter=2+2+3/8`, a link may say `meter=7/8&groups=2+2+3`. */
+function joinGroups({ groups, ...params }: Values): Values {
+  if (groups === undefined) return params;
+  return { ...params, meter: params.meter ? `${params.meter} (${groups})` : `${groups}/8` };
 }
 
 export const metronomeInputs = moduleInputs<MetronomeValues>(
@@ -76,6 +88,12 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
       ...rampConsequences(change),
       ...(change.meter && meterConsequences(change.meter, current.meter)),
     }),
+    joinParams: joinGroups,
+    linkConflict({ accents, meter }, current) {
+      const pulses = pulseCount((meter ?? current.meter).meterGroups);
+      if (!accents || accents.length === pulses) return null;
+      return `Accents: Give one for each pulse. The bar has ${pulses}, not ${accents.length}.`;
+    },
     result(values) {
       const setup = valuesToSetup(values);
       if (setup.ramp) return `${describeTempo(setup)} in ${formatCount(setup.ramp.bars, 'bar')}`;

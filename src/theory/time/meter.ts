@@ -6,6 +6,7 @@ export const DENOMINATORS = [1, 2, 4, 8, 16, 32] as const;
 
 /** Past this, a bar has too many groupings in twos and threes to list. */
 const MOST_PULSES_LISTED = 11;
+const LONGEST_SUMMARY = 10;
 
 export interface Meter {
   /** Pulses in each group: [2, 2, 3] for 7/8. */
@@ -25,6 +26,18 @@ export function formatSignature({ meterGroups, denominator }: Meter): string {
 /** @example '2+2+3' */
 export function formatGroups(meterGroups: number[]): string {
   return meterGroups.join('+');
+}
+
+/** Short enough for a cell or a chip. @example 'None', '2+2+3', '8×4', '5×2+3', '9 groups' */
+export function summarizeGroups(meterGroups: number[]): string {
+  if (meterGroups.length === 1) return 'None';
+  const inFull = formatGroups(meterGroups);
+  const repeated = /\b(\d+)(\+\1\b){2,}/g;
+  const inRuns = inFull.replace(repeated, (run, size) => `${run.split('+').length}×${size}`);
+  return (
+    [inFull, inRuns].find(({ length }) => length <= LONGEST_SUMMARY) ??
+    `${meterGroups.length} groups`
+  );
 }
 
 /** @example '7/8 (2+2+3)', '4/4' */
@@ -52,6 +65,21 @@ function usualGroups(pulses: number, denominator: number): number[] {
 /** Eighths and shorter values go in threes if they can, and otherwise in twos and a last three. */
 export function usualMeter(pulses: number, denominator: number): Meter {
   return { meterGroups: usualGroups(pulses, denominator), denominator };
+}
+
+export function commonMeters(): Meter[] {
+  return [
+    ...[2, 3, 4, 5].map((pulses) => usualMeter(pulses, 4)),
+    ...[2, 3].map((pulses) => usualMeter(pulses, 2)),
+    ...[3, 5, 6, 7, 9, 12].map((pulses) => usualMeter(pulses, 8)),
+  ];
+}
+
+/** Groups stay as they are. A bar without any takes the usual ones, so that 6/4 becomes 3+3 eighths. */
+export function withDenominator({ meterGroups }: Meter, denominator: number): Meter {
+  return meterGroups.length > 1
+    ? { meterGroups, denominator }
+    : usualMeter(meterGroups[0], denominator);
 }
 
 export function usualBeatUnit(meter: Meter): BeatUnit {

@@ -94,10 +94,15 @@ export function pulseSeconds({ beatUnit, denominator }: MetronomeTiming, bpm: nu
   return (60 / quarterBpm(bpm, beatUnit)) * (4 / denominator);
 }
 
+/** The one tempo, or a ramp's first and last. */
+export function outerBpms({ bpm, ramp }: MetronomeTiming): number[] {
+  return ramp ? [ramp.startBpm, ramp.endBpm] : [bpm];
+}
+
 /** @example 'dotted ♩ = 66', '♩ = 60 → 132' */
-export function describeTempo({ bpm, beatUnit, ramp }: MetronomeTiming): string {
-  const tempos = ramp ? [ramp.startBpm, ramp.endBpm] : [bpm];
-  return `${noteText(BEAT_UNITS[beatUnit])} = ${tempos.map(formatBpm).join(' → ')}`;
+export function describeTempo(timing: MetronomeTiming): string {
+  const tempos = outerBpms(timing).map(formatBpm);
+  return `${noteText(BEAT_UNITS[timing.beatUnit])} = ${tempos.join(' → ')}`;
 }
 
 /** Times the bars from the start of the count-in. A ramp's first bar is `rampFromBar`. */

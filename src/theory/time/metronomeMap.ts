@@ -4,17 +4,19 @@ import {
   barBpm,
   barSlots,
   countInSlots,
+  outerBpms,
   quarterBpm,
   type BarPattern,
   type BarSlot,
   type MetronomeTiming,
 } from './metronome';
+import { formatBpm } from './tempo';
 import type { TempoMapBar } from './tempoMap';
 
 const USUAL_BARS = 64;
 
 /** A metronome never ends, but its file must. A longer ramp is followed by one bar at its end tempo. */
-export function mappedBarCount({ ramp }: MetronomeTiming): number {
+function mappedBarCount({ ramp }: MetronomeTiming): number {
   return Math.max(USUAL_BARS, ramp ? ramp.bars + 1 : 0);
 }
 
@@ -37,4 +39,10 @@ export function metronomeBars(setup: MetronomeTiming & BarPattern): TempoMapBar[
     clicks: bar < 0 ? countIn : pattern,
     marker: bar === 0 && countInBars > 0 ? 'Start' : undefined,
   }));
+}
+
+/** Fit for a file name. @example 'Metronome 7-8 at 96 to 132' */
+export function metronomeTitle(timing: MetronomeTiming): string {
+  const tempos = outerBpms(timing).map(formatBpm).join(' to ');
+  return `Metronome ${pulseCount(timing.meterGroups)}-${timing.denominator} at ${tempos}`;
 }

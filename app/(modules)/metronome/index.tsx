@@ -1,0 +1,51 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { ExportButtons } from '@/src/components/metronome/ExportButtons';
+import { MetronomeParameters } from '@/src/components/metronome/MetronomeParameters';
+import { MetronomeStage } from '@/src/components/metronome/MetronomeStage';
+import { PresetList } from '@/src/components/metronome/PresetList';
+import { RampSection } from '@/src/components/metronome/RampSection';
+import { metronomeText } from '@/src/components/metronome/shareText';
+import { Timing } from '@/src/components/metronome/Timing';
+import { Button } from '@/src/components/ui/Button';
+import { PlayButton } from '@/src/components/ui/PlayButton';
+import { useMetronome } from '@/src/hooks/useMetronome';
+
+export default function MetronomeScreen(): ReactNode {
+  const metronome = useMetronome();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <ModuleFrame
+      moduleId="metronome"
+      shareText={() => metronomeText(metronome.setup)}
+      stage={<MetronomeStage metronome={metronome} />}
+      controls={
+        <>
+          <MetronomeParameters />
+          <RampSection />
+        </>
+      }
+      details={
+        <>
+          <PresetList />
+          <Timing metronome={metronome} />
+          <ExportButtons metronome={metronome} />
+        </>
+      }
+      actions={
+        <>
+          <PlayButton sound={metronome.sound} flex={4} />
+          <Button
+            label="Save"
+            icon="bookmark-outline"
+            flex={1}
+            onPress={() => router.navigate('/metronome/save')}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import type { Metronome } from '@/src/hooks/useMetronome';
+import { useSharing } from '@/src/hooks/useSharing';
+import { BPM_RANGE, inRange } from '@/src/theory/range';
+import { quarterBpm } from '@/src/theory/time/metronome';
+import { metronomeBars, metronomeTitle } from '@/src/theory/time/metronomeMap';
+import { formatBpm } from '@/src/theory/time/tempo';
+import { tempoMapFile } from '@/src/theory/time/tempoMap';
+import { OpenInButton } from '../frame/OpenInButton';
+import { Button } from '../ui/Button';
+import { Inset } from '../ui/Inset';
+
+interface Props {
+  metronome: Metronome;
+}
+
+export function ExportButtons({ metronome: { setup, bpm } }: Props): ReactNode {
+  const { shareFile } = useSharing();
+  const quarters = quarterBpm(bpm, setup.beatUnit);
+
+  function shareMidi(tap: GestureResponderEvent): void {
+    const title = metronomeTitle(setup);
+    shareFile(`${title}.mid`, tempoMapFile(title, metronomeBars(setup)), tap);
+  }
+
+  return (
+    <Inset row>
+      <Button label="Share MIDI" icon="musical-notes-outline" flex={1} onPress={shareMidi} />
+      <OpenInButton
+        from="metronome"
+        kind="tempo"
+        value={String(quarters)}
+        summary={`♩ = ${formatBpm(quarters)}`}
+        disabled={!inRange(quarters, BPM_RANGE)}
+        flex={1}
+      />
+    </Inset>
+  );
+}
