@@ -39,6 +39,16 @@ export const seriesColors: readonly string[] = [
   '#b699ff',
 ];
 
+/** A spectrogram's levels, in even steps from the quietest to the loudest. */
+export const heatColors: readonly string[] = [
+  colors.stage,
+  '#2e0c00',
+  '#8a2d00',
+  colors.accent,
+  colors.warning,
+  '#fff0c0',
+];
+
 /** @example withOpacity(colors.accent, 0.5) */
 export function withOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);

@@ -13,11 +13,13 @@ interface Props {
   label: string;
   /** Gives it a size: a height, or a flex. */
   style: StyleProp<ViewStyle>;
+  /** For gestures and views that lie over the picture. */
+  onSize?(size: Size): void;
   /** Skia elements. They have a renderer of their own, which the app's contexts do not reach. */
   children(size: Size): ReactNode;
 }
 
-export function Drawing({ label, style, children }: Props): ReactNode {
+export function Drawing({ label, style, onSize, children }: Props): ReactNode {
   const typefaces = use(TypefacesContext);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   return (
@@ -25,7 +27,10 @@ export function Drawing({ label, style, children }: Props): ReactNode {
       accessible
       accessibilityRole="image"
       accessibilityLabel={label}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => {
+        setSize(nativeEvent.layout);
+        onSize?.(nativeEvent.layout);
+      }}
       style={style}
     >
       {size.width > 0 && size.height > 0 && (

@@ -2,7 +2,7 @@ import type { Microphone } from './audioDevice';
 import type { MicStatus, SampleListener } from './audioEngine';
 import type { AudioSession } from './audioSession';
 
-const FAILURE_MESSAGE = "Can't use the microphone. Another app may be using it.";
+export const MIC_FAILURE = "Can't use the microphone. Another app may be using it.";
 
 /** Whether the microphone is on, and who hears it. */
 export interface MicControl {
@@ -47,7 +47,7 @@ export function createMicControl(
     const fail = (): void => {
       if (!isWanted()) return;
       end('off');
-      onFailed(FAILURE_MESSAGE);
+      onFailed(MIC_FAILURE);
     };
 
     try {

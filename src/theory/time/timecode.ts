@@ -9,3 +9,9 @@ export function formatTimecode(timeMs: number): string {
   const ms = roundHalfUp(timeMs);
   return `${padded(ms / 60_000, 2)}:${padded((ms % 60_000) / 1000, 2)}.${padded(ms % 1000, 3)}`;
 }
+
+/** As a clock shows it: cut off, not rounded. @example formatClock(61_590, 1) // '1:01.5' */
+export function formatClock(timeMs: number, decimals = 0): string {
+  const [clock, thousandths] = formatTimecode(timeMs).replace(/^0/, '').split('.');
+  return decimals > 0 ? `${clock}.${thousandths.slice(0, decimals)}` : clock;
+}
