@@ -2,7 +2,7 @@ import { formatCount } from '../format';
 
 /** The just intervals and commas that have a name. The first name is the one shown. */
 export const JUST_INTERVALS: Record<string, string[] | undefined> = {
-  '1/1': ['unison'],
+  '1/1': ['unison', 'just unison'],
   '4375/4374': ['ragisma'],
   '2401/2400': ['breedsma'],
   '32805/32768': ['schisma'],
@@ -68,7 +68,7 @@ export const JUST_INTERVALS: Record<string, string[] | undefined> = {
   '11/6': ['undecimal neutral seventh'],
   '15/8': ['just major seventh'],
   '243/128': ['Pythagorean major seventh'],
-  '2/1': ['octave'],
+  '2/1': ['octave', 'just octave'],
   '9/4': ['just major ninth'],
   '12/5': ['just minor tenth'],
   '5/2': ['just major tenth'],
@@ -76,6 +76,9 @@ export const JUST_INTERVALS: Record<string, string[] | undefined> = {
   '3/1': ['just perfect twelfth', 'tritave'],
   '4/1': ['double octave'],
 };
+
+/** The major scale in semitones, which are also the white keys from C. */
+export const NATURALS = [0, 2, 4, 5, 7, 9, 11];
 
 /** The 12-TET intervals, by their number of semitones. */
 const TEMPERED_INTERVALS: [short: string, name: string][] = [
@@ -113,6 +116,10 @@ export function justIntervalName(ratio: string): string | null {
 
 /** @example temperedInterval(28) // { short: 'M3+2oct', name: '2 octaves + major third' } */
 export function temperedInterval(semitones: number): { short: string; name: string } {
+  if (semitones < 0) {
+    const upward = temperedInterval(-semitones);
+    return { short: `−${upward.short}`, name: `${upward.name} down` };
+  }
   if (semitones < TEMPERED_INTERVALS.length) {
     const [short, name] = TEMPERED_INTERVALS[semitones];
     return { short, name };

@@ -1,4 +1,5 @@
 import { Fraction } from 'fraction.js';
+import { centsToRatio } from './frequency';
 
 /**
  * For terms that are known to share no factor. The constructor would look for one anyway, which
@@ -29,6 +30,10 @@ export function log2(value: bigint): number {
 /** @example centsOf(new Fraction(3, 2)) // 701.955… */
 export function centsOf({ n, d }: Fraction): number {
   return 1200 * (log2(n) - log2(d));
+}
+
+export function transposeHz(hz: number, ratio: Fraction): number {
+  return hz * centsToRatio(centsOf(ratio));
 }
 
 /** Rounded down, and exact: a logarithm can't tell an octave from a hair less. */

@@ -1,6 +1,7 @@
 import { formatCount, formatSigned } from '../format';
 import type { Calculation, Stack } from '../parse/ratio';
 import { integersFrom } from '../range';
+import { NATURALS } from './namedIntervals';
 import { pitchClass, pitchClassName, type Spelling } from './names';
 import { centsOf, octaveReduce, octavesIn } from './ratio';
 
@@ -15,7 +16,6 @@ export interface Wheel {
   caption: string;
 }
 
-const NATURALS = [0, 2, 4, 5, 7, 9, 11];
 /** How many letters an interval spans, by its semitones: a fifth (7) goes up four. */
 const LETTER_STEPS = [0, 1, 1, 2, 2, 3, 3, 4, 5, 5, 6, 6];
 const ACCIDENTALS: Record<number, string | undefined> = { 0: '', 1: '♯', 11: '♭' };

@@ -1,0 +1,69 @@
+import type { Fraction } from 'fraction.js';
+import { formatDecimal, formatGrouped, formatRange } from '../format';
+import { centsOf } from '../pitch/ratio';
+import { abridgeRatio } from '../pitch/ratioText';
+import { inRange, type Range } from '../range';
+import { parseIntervalName } from './intervalName';
+import { parseNumber } from './number';
+import { accept, refuse, type Parsed } from './parsed';
+import { evaluateRatio } from './ratio';
+import { tidy } from './tidy';
+
+export type IntervalForm = 'name' | 'ratio' | 'cents';
+
+/** As it was typed. */
+export interface WrittenInterval {
+  form: IntervalForm;
+  text: string;
+}
+
+export interface Interval {
+  /** Negative for one that descends. */
+  cents: number;
+  /** Null unless it was given as a ratio or by a just name. */
+  ratio: Fraction | null;
+  /** In brief: '386¢', '5/4' or 'M3'. */
+  label: string;
+}
+
+/** Ten octaves, the span of hearing, either way. */
+export const INTERVAL_CENTS: Range = { min: -12_000, max: 12_000 };
+
+/** Which form the text is in. A number with no unit is cents, unless a ratio was asked for. */
+export function formOf(text: string, expected: IntervalForm): IntervalForm {
+  const plain = tidy(text).toLowerCase();
+  if (plain === '') return expected;
+  if (/\d ?(¢|c|ct|cents?)$/.test(plain)) return 'cents';
+  // An x alone multiplies.
+  if (/[a-wyz]/.test(plain)) return 'name';
+  return expected !== 'ratio' && /^[-+]?[\d., ]*$/.test(plain) ? 'cents' : 'ratio';
+}
+
+function parseCents(text: string): Parsed<Interval> {
+  const cents = parseNumber(text, { unit: '¢', ...INTERVAL_CENTS });
+  if (!cents.ok) return cents;
+  return accept({ cents: cents.value, ratio: null, label: `${formatDecimal(cents.value, 3)}¢` });
+}
+
+function parseRatio(text: string): Parsed<Interval> {
+  const ratio = evaluateRatio(text);
+  if (!ratio.ok) return ratio;
+  const cents = centsOf(ratio.value);
+  if (!inRange(cents, INTERVAL_CENTS)) {
+    return refuse(
+      `Out of range: that is ${formatGrouped(Math.round(cents))}¢. Use ${formatRange(INTERVAL_CENTS)}¢.`,
+    );
+  }
+  return accept({ cents, ratio: ratio.value, label: abridgeRatio(ratio.value, 6) });
+}
+
+function parseName(text: string): Parsed<Interval> {
+  const named = parseIntervalName(text);
+  if (!named.ok) return named;
+  if ('ratio' in named.value) return parseRatio(named.value.ratio);
+  return accept({ cents: named.value.cents, ratio: null, label: named.value.short });
+}
+
+export function parseInterval({ form, text }: WrittenInterval): Parsed<Interval> {
+  return { name: parseName, ratio: parseRatio, cents: parseCents }[form](text);
+}
