@@ -3,8 +3,8 @@ import { ratioInputs, type RatioForm } from '@/src/data/modules/ratio';
 import { acceptedValue } from '@/src/theory/parse/parsed';
 import { evaluateExpression, type Calculation } from '@/src/theory/parse/ratio';
 import { lowerByOctaves, type PrimePower } from '@/src/theory/pitch/factors';
-import { centsToRatio, frequencyToHz } from '@/src/theory/pitch/frequency';
-import { centsOf, octaveReduce, octavesIn } from '@/src/theory/pitch/ratio';
+import { frequencyToHz } from '@/src/theory/pitch/frequency';
+import { centsOf, octaveReduce, octavesIn, transposeHz } from '@/src/theory/pitch/ratio';
 import { usePitchReference } from './usePitchReference';
 import { useStored } from './useStored';
 
@@ -27,7 +27,6 @@ export function useRatioResult(): RatioResult {
   const rootHz = frequencyToHz(root, usePitchReference().a4Hz);
   const calculation = acceptedValue(evaluateExpression(expression));
   const forms = { full: calculation.ratio, reduced: octaveReduce(calculation.ratio) };
-  const cents = centsOf(forms[form]);
   const octaves = form === 'reduced' ? octavesIn(forms.full) : 0;
   return {
     expression,
@@ -35,9 +34,9 @@ export function useRatioResult(): RatioResult {
     forms,
     form,
     ratio: forms[form],
-    cents,
+    cents: centsOf(forms[form]),
     primeFactors: calculation.primeFactors && lowerByOctaves(calculation.primeFactors, octaves),
     rootHz,
-    otherHz: rootHz * centsToRatio(cents),
+    otherHz: transposeHz(rootHz, forms[form]),
   };
 }

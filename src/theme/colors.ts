@@ -23,6 +23,7 @@ export const colors = {
   accentTint: '#2b1606',
   teal: '#00ffcc',
   tealTint: '#04261f',
+  tealShade: '#011511',
   green: '#22c55e',
   greenTint: '#0a2412',
   warning: '#ffaa00',

@@ -1,14 +1,66 @@
+import { z } from 'zod';
+import { formatFixed } from '@/src/theory/format';
+import { parseInterval } from '@/src/theory/parse/interval';
+import { acceptedValue } from '@/src/theory/parse/parsed';
+import { frequencyToHz, type Pitch } from '@/src/theory/pitch/frequency';
+import { studyInterval } from '@/src/theory/pitch/intervalStudy';
+import { PRIME_LIMITS } from '@/src/theory/pitch/justRatios';
+import { centsOf } from '@/src/theory/pitch/ratio';
+import { abridgeRatio } from '@/src/theory/pitch/ratioText';
+import { beatsAgainstTempered } from '@/src/theory/pitch/tempered';
+import { choiceField } from '../fields/choiceField';
+import { customField } from '../fields/customField';
+import { intervalFields } from '../fields/intervalFields';
+import { optionalField } from '../fields/optionalField';
 import { frequencyField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
-export const intervalInputs = moduleInputs('interval', {
-  root: frequencyField('Root', { midi: 57, cents: 0 }),
-});
+/** A3. Intervals also sound from here while there is no root. */
+export const USUAL_ROOT: Pitch = { midi: 57, cents: 0 };
+
+export const intervalInputs = moduleInputs(
+  'interval',
+  {
+    interval: intervalFields.cents,
+    primeLimit: choiceField({
+      label: 'Prime limit',
+      help: 'The largest prime that a ratio may use. 3 gives Pythagorean tuning, 5 pure thirds and 7 the harmonic seventh.',
+      initial: 7,
+      options: PRIME_LIMITS.map((value) => ({ value, label: String(value) })),
+    }),
+    root: {
+      ...optionalField(frequencyField('Root', USUAL_ROOT), USUAL_ROOT),
+      help: 'The note that the interval is measured from. With none, it sounds from A3 and beats aren’t counted.',
+    },
+    chosenRatio: customField('Chosen ratio', z.string().nullable(), null),
+  },
+  {
+    consequences: (change) =>
+      'interval' in change || 'primeLimit' in change ? { chosenRatio: null } : {},
+    result({ interval, primeLimit, root, chosenRatio }, { a4Hz }) {
+      const { selected } = studyInterval(
+        acceptedValue(parseInterval(interval)),
+        primeLimit,
+        chosenRatio,
+      );
+      const size = `${abridgeRatio(selected)} is ${formatFixed(centsOf(selected), 2)}¢`;
+      const beats = root !== null && beatsAgainstTempered(frequencyToHz(root, a4Hz), selected);
+      return beats ? `${size} · beats ${formatFixed(beats.beatHz, 2)} Hz` : size;
+    },
+  },
+);
 
 export const intervalGuide: Guide = {
-  answers: 'Which just ratios lie near an interval?',
-  formula: 'cents = 1200 × log₂(ratio)',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  answers: 'Which just ratios lie near an interval, and how fast does its tempered version beat?',
+  formula: 'beats = q × root × |p/q − 12-TET ratio|',
+  tips: [
+    'A name is tempered unless it says otherwise: “major third” and M3 are 400 cents, and “just major third” is 5/4.',
+    'Closest has the smallest errors. Simplest has the smallest numbers within 20 cents, which the ear can tune. Tap a ratio to select it.',
+    'In the ratio p/q, partial p of the root meets partial q of the other note. Tempering pulls them apart, and they beat.',
+  ],
+  example: {
+    text: 'A piano tuner sets the fifth A3–E4 narrow, so that it beats three times in four seconds.',
+    params: { interval: 'P5', primeLimit: '5', root: 'A3' },
+  },
 };

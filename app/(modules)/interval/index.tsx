@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { BeatsSection } from '@/src/components/interval/BeatsSection';
+import { CandidateLists } from '@/src/components/interval/CandidateLists';
+import { IntervalControls } from '@/src/components/interval/IntervalControls';
+import { IntervalStage } from '@/src/components/interval/IntervalStage';
+import { RatioActions } from '@/src/components/interval/RatioActions';
+import { intervalShareText } from '@/src/components/interval/shareText';
+import { TemperedNeighbors } from '@/src/components/interval/TemperedNeighbors';
+import { DyadButtons } from '@/src/components/ratio/DyadButtons';
+import { useIntervalStudy } from '@/src/hooks/useIntervalStudy';
+import { transposeHz } from '@/src/theory/pitch/ratio';
+
+export default function IntervalScreen(): ReactNode {
+  const { study, form, rootHz, hasRoot, select } = useIntervalStudy();
+  const { interval, selected } = study;
+  const beatingRootHz = hasRoot ? rootHz : null;
+
+  return (
+    <ModuleFrame
+      moduleId="interval"
+      shareText={() => intervalShareText(study, beatingRootHz)}
+      stage={<IntervalStage study={study} rootHz={rootHz} />}
+      controls={<IntervalControls form={form} label={interval.label} />}
+      results={<CandidateLists study={study} rootHz={rootHz} onSelect={select} />}
+      details={
+        <>
+          <TemperedNeighbors cents={interval.cents} rootHz={rootHz} />
+          <BeatsSection ratio={selected} rootHz={beatingRootHz} />
+          <RatioActions ratio={selected} rootHz={rootHz} />
+        </>
+      }
+      actions={<DyadButtons rootHz={rootHz} otherHz={transposeHz(rootHz, selected)} />}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { INTERVAL_FORMS } from '@/src/data/fields/intervalFields';
+import { intervalInputs } from '@/src/data/modules/interval';
+import { useLayout } from '@/src/hooks/useLayout';
+import { typography } from '@/src/theme';
+import type { IntervalForm } from '@/src/theory/parse/interval';
+import { FieldCell } from '../editor/FieldCell';
+import { FittedNumber } from '../ui/FittedNumber';
+import { Inset } from '../ui/Inset';
+import { SectionBar } from '../ui/SectionBar';
+import { Segments } from '../ui/Segments';
+import { ValueCell, ValueGrid } from '../ui/ValueGrid';
+
+/** A cell's room on the narrowest phone. */
+const CELL_WIDTH = 102;
+
+function enterBy(form: IntervalForm): void {
+  router.navigate({ pathname: '/interval/enter', params: { form } });
+}
+
+interface Props {
+  form: IntervalForm;
+  label: string;
+}
+
+export function IntervalControls({ form, label }: Props): ReactNode {
+  const { wide } = useLayout();
+  return (
+    <>
+      {wide && (
+        <>
+          <SectionBar title="Enter by" />
+          <Inset>
+            <Segments label="Enter by" options={INTERVAL_FORMS} value={form} onChange={enterBy} />
+          </Inset>
+        </>
+      )}
+      <ValueGrid>
+        <ValueCell
+          label="Interval"
+          value={label}
+          picture={
+            <FittedNumber width={CELL_WIDTH} maxSize={typography.value.fontSize}>
+              {label}
+            </FittedNumber>
+          }
+          onPress={() => enterBy(form)}
+        />
+        <FieldCell inputs={intervalInputs} name="primeLimit" />
+        <FieldCell inputs={intervalInputs} name="root" />
+      </ValueGrid>
+    </>
+  );
+}

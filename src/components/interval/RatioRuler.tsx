@@ -1,0 +1,128 @@
+import { Circle, Line, Path, Rect, vec } from '@shopify/react-native-skia';
+import type { Fraction } from 'fraction.js';
+import { Fragment, type ReactNode } from 'react';
+import { colors } from '@/src/theme';
+import { formatFixed } from '@/src/theory/format';
+import { centsOf } from '@/src/theory/pitch/ratio';
+import { abridgeRatio } from '@/src/theory/pitch/ratioText';
+import { placeLabels, roundTicks } from '@/src/theory/pitch/rulerLayout';
+import type { Range } from '@/src/theory/range';
+import { DrawnText } from '../drawing/DrawnText';
+import { Ruler } from '../drawing/Ruler';
+import { MONO_ADVANCE } from '../ui/FittedNumber';
+
+const LABEL_SIZE = 12;
+const SELECTED_SIZE = 16;
+const SHORTEST_STEM = 22;
+const TALLEST_ROW = 34;
+/** From a pin's head up to its label's baseline. */
+const LABEL_LIFT = 9;
+const TICK_LABEL = { characterWidth: 7, gap: 22 };
+
+export interface CentsScale {
+  range: Range;
+  xOf(cents: number): number;
+}
+
+interface Props {
+  scale: CentsScale;
+  ratios: Fraction[];
+  selected: Fraction;
+  /** Where the pointer stands. */
+  cents: number;
+  /** The room for the pins: the drawing's width, from `top` down to the ruler at `y`. */
+  width: number;
+  top: number;
+  y: number;
+  /** Where other lines stand, for labels to keep clear of. */
+  posts: number[];
+  color: string;
+  background: string;
+}
+
+/** Part of a `Drawing`: a cents ruler with a labeled pin for each ratio, the selected one tallest. */
+export function RatioRuler(props: Props): ReactNode {
+  const { scale, ratios, selected, cents, width, top, y, posts, color, background } = props;
+  const { range, xOf } = scale;
+
+  const pins = ratios.map((ratio) => {
+    const text = abridgeRatio(ratio, 6);
+    const isSelected = ratio.equals(selected);
+    const size = isSelected ? SELECTED_SIZE : LABEL_SIZE;
+    return {
+      text,
+      isSelected,
+      size,
+      x: xOf(centsOf(ratio)),
+      width: text.length * size * MONO_ADVANCE,
+    };
+  });
+  const tallest = pins.filter((pin) => pin.isSelected);
+  const others = pins.filter((pin) => !pin.isSelected).reverse();
+  const lower = placeLabels(others, [...posts, ...tallest.map(({ x }) => x)], width);
+  const topRow = Math.max(0, ...lower.map(({ row }) => row)) + 1;
+  const rowHeight = Math.min(
+    TALLEST_ROW,
+    (y - top - SHORTEST_STEM - LABEL_LIFT - SELECTED_SIZE) / topRow,
+  );
+  const placed = [
+    ...lower.map((pin) => ({ ...pin, headY: y - SHORTEST_STEM - pin.row * rowHeight })),
+    ...placeLabels(tallest, posts, width).map((pin) => ({
+      ...pin,
+      headY: top + SELECTED_SIZE + LABEL_LIFT,
+    })),
+  ];
+
+  const centsPerPoint = (range.max - range.min) / (xOf(range.max) - xOf(range.min));
+  const longestLabel = formatFixed(
+    -Math.abs(cents),
+    roundTicks(TICK_LABEL.gap * centsPerPoint).decimals,
+  );
+  const labelRoom = longestLabel.length * TICK_LABEL.characterWidth + TICK_LABEL.gap;
+  const { decimals, ...ticks } = roundTicks(labelRoom * centsPerPoint);
+
+  return (
+    <>
+      <Line
+        p1={vec(xOf(range.min), y)}
+        p2={vec(xOf(range.max), y)}
+        color={colors.line}
+        strokeWidth={1}
+      />
+      <Ruler {...scale} {...ticks} y={y} format={(value) => formatFixed(value, decimals)} />
+      <Path path={`M ${xOf(cents)} ${y} l 5 8 h -10 z`} color={colors.text} />
+      {placed.map(({ text, x, headY, isSelected }) => (
+        <Fragment key={text}>
+          <Line
+            p1={vec(x, y)}
+            p2={vec(x, headY)}
+            color={color}
+            strokeWidth={isSelected ? 2.5 : 1.25}
+          />
+          <Circle cx={x} cy={headY} r={isSelected ? 5.5 : 3.5} color={color} />
+        </Fragment>
+      ))}
+      {/* Last, and each on a patch of background, so that a stem that must cross one passes behind. */}
+      {placed.map((pin) => (
+        <Fragment key={pin.text}>
+          <Rect
+            x={pin.left}
+            y={pin.headY - LABEL_LIFT - pin.size + 1}
+            width={pin.width}
+            height={pin.size + 1}
+            color={background}
+          />
+          <DrawnText
+            text={pin.text}
+            x={pin.left}
+            baseline={pin.headY - LABEL_LIFT}
+            size={pin.size}
+            color={color}
+            align="left"
+            face={pin.isSelected ? 'monoBold' : 'mono'}
+          />
+        </Fragment>
+      ))}
+    </>
+  );
+}
