@@ -6,8 +6,10 @@ import { writeNotes } from '@/src/theory/pitch/staff';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { fitStaff } from './staffGeometry';
-import { CLEF_SPACES, StaffLines } from './StaffLines';
+import { CLEF_SPACES, ClosingBarline, StaffLines } from './StaffLines';
 import { StaffNotehead, type Notehead } from './StaffNotehead';
+
+const TAG_HEIGHT = 20;
 
 export interface StaffNote {
   midi: number;
@@ -41,7 +43,8 @@ export function GrandStaff(props: Props): ReactNode {
     notes.map((note) => note.midi),
     spelling,
   );
-  const staff = fitStaff(written, height, space);
+  const hasTags = notes.some((note) => note.tag !== undefined);
+  const staff = fitStaff(written, height, space, hasTags ? TAG_HEIGHT : 0);
 
   return (
     <View style={[styles.staff, { minHeight: height }]}>
@@ -58,8 +61,9 @@ export function GrandStaff(props: Props): ReactNode {
             accessibilityLabel={note.label}
             accessibilityState={{ selected: note.selected }}
             onPress={note.onPress}
-            style={[styles.column, { width: minColumnWidth }, note.selected && styles.selected]}
+            style={[styles.column, { width: minColumnWidth }]}
           >
+            {note.selected && <View style={styles.band} />}
             <View style={{ height }}>
               <StaffNotehead {...written[index]} staff={staff} head={head} color={note.color} />
             </View>
@@ -71,6 +75,8 @@ export function GrandStaff(props: Props): ReactNode {
             {note.caption}
           </Touchable>
         ))}
+        {/* It scrolls with the notes, so a staff that is open at the right has more to show. */}
+        <ClosingBarline {...staff} />
       </ScrollView>
     </View>
   );
@@ -83,8 +89,15 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     paddingBottom: spacing.xs,
-    borderRadius: spacing.sm,
   },
-  selected: { backgroundColor: withOpacity(colors.accent, 0.15) },
+  band: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 1.5,
+    right: 1.5,
+    borderRadius: spacing.sm,
+    backgroundColor: withOpacity(colors.accent, 0.15),
+  },
   tag: { position: 'absolute', top: spacing.xs },
 });

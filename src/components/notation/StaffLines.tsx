@@ -24,7 +24,7 @@ export function StaffLines({ space, yOf }: StaffGeometry): ReactNode {
       {LINE_STEPS.map((step) => (
         <View key={step} style={[styles.line, { left, top: yOf(step) - 0.5 }]} />
       ))}
-      <View style={[styles.barlines, { left, top, height: bottom - top }]} />
+      <View style={[styles.barline, { left, top, height: bottom - top }]} />
       <MusicGlyph
         glyph={GLYPHS.brace}
         left={0}
@@ -38,13 +38,13 @@ export function StaffLines({ space, yOf }: StaffGeometry): ReactNode {
   );
 }
 
+/** Ends the staff at its parent's right edge. */
+export function ClosingBarline({ yOf }: StaffGeometry): ReactNode {
+  const top = yOf(STAFF_STEPS.max);
+  return <View style={[styles.barline, { right: 0, top, height: yOf(STAFF_STEPS.min) - top }]} />;
+}
+
 const styles = StyleSheet.create({
   line: { position: 'absolute', right: 0, height: 1, backgroundColor: colors.line },
-  barlines: {
-    position: 'absolute',
-    right: 0,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.line,
-  },
+  barline: { position: 'absolute', width: 1, backgroundColor: colors.line },
 });

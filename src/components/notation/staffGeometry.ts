@@ -15,8 +15,13 @@ function spacesAboveMiddleC(step: number): number {
   return step / 2 - (step < 0 ? EXTRA_GAP_BETWEEN_STAVES : 0);
 }
 
-/** The largest grand staff, up to `maxSpace`, that holds these notes within `height`. */
-export function fitStaff(notes: WrittenNote[], height: number, maxSpace: number): StaffGeometry {
+/** The largest grand staff, up to `maxSpace`, that holds these notes within `height`, below `headroom`. */
+export function fitStaff(
+  notes: WrittenNote[],
+  height: number,
+  maxSpace: number,
+  headroom = 0,
+): StaffGeometry {
   const outerLines = [STAFF_STEPS.min, STAFF_STEPS.max].map((step) => ({ step, ottava: 0 }));
   const reaches = [...outerLines, ...notes].flatMap(({ step, ottava }) => {
     const room = ottava === 0 ? ROOM_FOR_ACCIDENTAL : ROOM_FOR_OTTAVA;
@@ -24,9 +29,10 @@ export function fitStaff(notes: WrittenNote[], height: number, maxSpace: number)
   });
   const top = Math.max(...reaches);
   const bottom = Math.min(...reaches);
-  const space = Math.min(maxSpace, height / (top - bottom));
+  const space = Math.min(maxSpace, (height - headroom) / (top - bottom));
   return {
     space,
-    yOf: (step) => height / 2 + ((top + bottom) / 2 - spacesAboveMiddleC(step)) * space,
+    yOf: (step) =>
+      (height + headroom) / 2 + ((top + bottom) / 2 - spacesAboveMiddleC(step)) * space,
   };
 }
