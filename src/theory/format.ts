@@ -51,6 +51,11 @@ export function formatList(items: (string | number)[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
+/** Lets a long proportion wrap after its colons, and so never inside a number. */
+export function breakingAtColons(proportion: string): string {
+  return proportion.replace(/:/g, ':\u200B');
+}
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

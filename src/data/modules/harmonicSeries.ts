@@ -1,14 +1,95 @@
+import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
+import { partialHz, type Family, type SeriesMode } from '@/src/theory/pitch/harmonicSeries';
+import { detunedName } from '@/src/theory/pitch/names';
+import type { Range } from '@/src/theory/range';
+import { choiceField } from '../fields/choiceField';
+import type { Option } from '../fields/field';
+import { listField } from '../fields/listField';
+import { numberField } from '../fields/numberField';
 import { frequencyField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
-export const harmonicSeriesInputs = moduleInputs('harmonic-series', {
-  fundamental: frequencyField('Fundamental', { midi: 28, cents: 0 }),
-});
+const PARTIAL_NUMBERS: Range = { min: 1, max: 64 };
+
+export const SERIES_MODES: Option<SeriesMode>[] = [
+  { value: 'harmonic', label: 'Harmonic', detail: 'Upward: the fundamental × 1, 2, 3…' },
+  { value: 'subharmonic', label: 'Subharmonic', detail: 'Downward: the fundamental ÷ 1, 2, 3…' },
+];
+
+export const FAMILIES: Family[] = ['octaves', 'fifths', 'triad', 'seventh'];
+
+export function familyName(family: Family, mode: SeriesMode): string {
+  const names = {
+    none: 'None',
+    octaves: 'Octaves',
+    fifths: 'Fifths',
+    triad: mode === 'harmonic' ? 'Major triad' : 'Minor triad',
+    seventh: '7th family',
+  };
+  return names[family];
+}
+
+export const harmonicSeriesInputs = moduleInputs(
+  'harmonic-series',
+  {
+    fundamental: {
+      ...frequencyField('Fundamental', { midi: 28, cents: 0 }),
+      help: 'Partial 1. A subharmonic series falls from it, so start that one high.',
+      presets: ['E1', 'C2', 'A2', 'C4', 'C7'],
+    },
+    mode: choiceField({ label: 'Series', initial: 'harmonic', options: SERIES_MODES }),
+    partials: numberField({
+      label: 'Partials',
+      help: 'How many to list, counting the fundamental.',
+      initial: 16,
+      ...PARTIAL_NUMBERS,
+      integer: true,
+      presets: [8, 16, 24, 32, 64],
+    }),
+    family: choiceField<Family>({
+      label: 'Family',
+      initial: 'none',
+      options: (['none', ...FAMILIES] as const).map((value) => ({
+        value,
+        label: familyName(value, 'harmonic'),
+      })),
+    }),
+    // Lowering the count leaves this alone: typing 32 passes through 3 on the way.
+    selected: listField(
+      numberField({ label: 'Selected partials', initial: 1, ...PARTIAL_NUMBERS, integer: true }),
+      [4, 5, 6, 7],
+      { min: 0, max: PARTIAL_NUMBERS.max },
+    ),
+  },
+  {
+    consequences: ({ selected = [] }, { partials }) => ({
+      partials: Math.max(partials, ...selected),
+    }),
+    result({ fundamental, mode, partials }, reference) {
+      const lastHz = partialHz(frequencyToHz(fundamental, reference.a4Hz), mode, partials);
+      return `Partial ${partials} is ${formatHz(lastHz)} Hz, ${detunedName(lastHz, reference)}`;
+    },
+  },
+);
 
 export const harmonicSeriesGuide: Guide = {
-  answers: 'Which pitches are a fundamental’s partials?',
-  formula: 'partial n = fundamental × n',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  answers:
+    'Which pitches are a fundamental’s partials, and how far is each from equal temperament?',
+  formula: 'harmonic n = fundamental × n\nsubharmonic n = fundamental ÷ n',
+  tips: [
+    'Tap a note on the staff to hear it. Tap rows to select a chord.',
+    '“Open in…” takes two to six selected partials to Spectral, and a single one to Frequency & Pitch.',
+    'Partials outside 20 to 20,000 Hz stay in the table, dimmed, and do not sound.',
+  ],
+  example: {
+    text: 'Partials 7, 9, 11 and 13 of E1 are D4 −31, F♯4 +4, A♯4 −49 and C5 +41.',
+    params: {
+      fundamental: 'E1',
+      mode: 'harmonic',
+      partials: '16',
+      family: 'none',
+      selected: '7,9,11,13',
+    },
+  },
 };

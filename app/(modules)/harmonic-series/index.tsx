@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { OpenTonesButton } from '@/src/components/frame/OpenTonesButton';
+import { PartialsTable } from '@/src/components/harmonic-series/PartialsTable';
+import { PartialsBar, Selection } from '@/src/components/harmonic-series/Selection';
+import { SeriesControls } from '@/src/components/harmonic-series/SeriesControls';
+import { SeriesStaff } from '@/src/components/harmonic-series/SeriesStaff';
+import { harmonicSeriesText } from '@/src/components/harmonic-series/shareText';
+import { Button } from '@/src/components/ui/Button';
+import { PlayButton } from '@/src/components/ui/PlayButton';
+import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
+import { useHarmonicSeries } from '@/src/hooks/useHarmonicSeries';
+import { useInputs } from '@/src/hooks/useInputs';
+import { useLayout } from '@/src/hooks/useLayout';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useTones } from '@/src/hooks/useSound';
+import { chord } from '@/src/theory/pitch/tones';
+
+export default function HarmonicSeriesScreen(): ReactNode {
+  const [{ mode, family, selected }, change] = useInputs(harmonicSeriesInputs);
+  const { series, selection, toggle } = useHarmonicSeries();
+  const reference = usePitchReference();
+  const { wide, compact } = useLayout();
+  const selectedHz = selection.map(({ hz }) => hz);
+  const tones = chord(selectedHz);
+  const sound = useTones('harmonic-series/selected', tones, 'sine');
+
+  return (
+    <ModuleFrame
+      moduleId="harmonic-series"
+      shareText={() => harmonicSeriesText(series, selection, mode, reference)}
+      stage={<SeriesStaff series={series} family={family} selected={selected} />}
+      controls={<SeriesControls />}
+      results={
+        <>
+          {!wide && <PartialsBar selection={selection} mode={mode} />}
+          <PartialsTable series={series} family={family} selected={selected} onToggle={toggle} />
+        </>
+      }
+      details={
+        <Selection
+          series={series}
+          selection={selection}
+          mode={mode}
+          family={family}
+          onSelect={(numbers) => change({ selected: numbers })}
+        />
+      }
+      actions={
+        <>
+          <PlayButton
+            sound={sound}
+            label={`Play selected (${tones.length})`}
+            disabled={tones.length === 0}
+            flex={2}
+          />
+          <Button
+            label="Clear"
+            disabled={selection.length === 0}
+            flex={1}
+            onPress={() => change({ selected: [] })}
+          />
+          <OpenTonesButton
+            from="harmonic-series"
+            tonesHz={selection.length > 0 ? selectedHz : [series[0].hz]}
+            iconOnly={compact}
+            flex={0.5}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '@/src/theory/format';
+import {
+  isInFamily,
+  type Family,
+  type SeriesMode,
+  type SeriesPartial,
+} from '@/src/theory/pitch/harmonicSeries';
+import { seriesChord } from '@/src/theory/pitch/seriesChord';
+import { Button } from '../ui/Button';
+import { Hint } from '../ui/Hint';
+import { Inset } from '../ui/Inset';
+import { SectionBar } from '../ui/SectionBar';
+import { SelectedChord } from './SelectedChord';
+
+const MOST_IN_A_BAR = 5;
+
+interface BarProps {
+  selection: SeriesPartial[];
+  mode: SeriesMode;
+}
+
+/** Over the table in a narrow window, where the selection's own section lies far below. */
+export function PartialsBar({ selection, mode }: BarProps): ReactNode {
+  if (selection.length === 0) return <SectionBar title="Partials" note="Tap rows to select" />;
+  const { proportion } = seriesChord(
+    selection.map(({ number }) => number),
+    mode,
+  );
+  const count = `${selection.length} selected`;
+  return (
+    <SectionBar
+      title="Partials"
+      note={selection.length > MOST_IN_A_BAR ? count : `${count} · ${proportion}`}
+    />
+  );
+}
+
+interface Props extends BarProps {
+  series: SeriesPartial[];
+  family: Family;
+  onSelect(numbers: number[]): void;
+}
+
+export function Selection({ series, selection, mode, family, onSelect }: Props): ReactNode {
+  const numbers = series.map(({ number }) => number);
+  const highlighted = numbers.filter((number) => isInFamily(number, family));
+  return (
+    <>
+      <SectionBar title="Selected" note={formatCount(selection.length, 'partial')} />
+      {selection.length === 0 ? (
+        <Hint>Tap rows of the table to build a chord.</Hint>
+      ) : (
+        <Inset>
+          <SelectedChord selection={selection} mode={mode} />
+        </Inset>
+      )}
+      <View style={styles.shortcuts}>
+        <Button label="Select all" look="plain" flex={1} onPress={() => onSelect(numbers)} />
+        <Button
+          label="Select highlighted"
+          look="plain"
+          disabled={highlighted.length === 0}
+          flex={1}
+          onPress={() => onSelect(highlighted)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row' },
+});

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/src/hooks/useLayout';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useStrike } from '@/src/hooks/useStrike';
+import { colors, spacing } from '@/src/theme';
+import { formatSigned } from '@/src/theory/format';
+import { isAudible } from '@/src/theory/pitch/frequency';
+import { isInFamily, type Family, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
+import { pitchName } from '@/src/theory/pitch/names';
+import { GrandStaff, type StaffNote } from '../notation/GrandStaff';
+import { Text } from '../ui/Text';
+import { centsColor, describePartial } from './partialLook';
+
+interface Props {
+  series: SeriesPartial[];
+  family: Family;
+  selected: number[];
+}
+
+export function SeriesStaff({ series, family, selected }: Props): ReactNode {
+  const { compact } = useLayout();
+  const reference = usePitchReference();
+  const strike = useStrike();
+
+  function toNote(partial: SeriesPartial): StaffNote {
+    const { number, hz, midi, cents } = partial;
+    const highlighted = isInFamily(number, family);
+    const color = highlighted ? colors.accent : colors.text;
+    const name = compact ? null : pitchName(midi, reference.spelling);
+    return {
+      midi,
+      color,
+      label: `Play ${describePartial(partial, highlighted, reference)}`,
+      selected: selected.includes(number),
+      onPress: () => strike(hz),
+      caption: <Caption number={number} name={name} cents={cents} color={color} />,
+    };
+  }
+
+  return (
+    <View style={styles.stage}>
+      <GrandStaff
+        notes={series.filter(({ hz }) => isAudible(hz)).map(toNote)}
+        height={compact ? 156 : 250}
+        space={compact ? 9 : 13}
+      />
+    </View>
+  );
+}
+
+interface CaptionProps {
+  number: number;
+  name: string | null;
+  cents: number;
+  color: string;
+}
+
+function Caption({ number, name, cents, color }: CaptionProps): ReactNode {
+  return (
+    <View style={styles.caption}>
+      <Text variant="number" color={color}>
+        {number}
+      </Text>
+      {name !== null && <Text variant="smallNumber">{name}</Text>}
+      <Text variant="smallNumber" color={centsColor(cents)}>
+        {formatSigned(cents, 0)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm },
+  caption: { alignItems: 'center', gap: 3 },
+});

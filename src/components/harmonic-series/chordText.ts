@@ -1,0 +1,22 @@
+import { formatFixed } from '@/src/theory/format';
+import type { SeriesMode, SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
+
+/** @example describeSteps(['5/4', '6/5'], 'harmonic') // 'Up 5/4, 6/5' */
+export function describeSteps(steps: string[], mode: SeriesMode): string {
+  return `${mode === 'harmonic' ? 'Up' : 'Down'} ${steps.join(', ')}`;
+}
+
+function tenthsOff(cents: number): number {
+  return Math.round(Math.abs(cents) * 10);
+}
+
+/** Names the partial that a player must bend the most. There must be at least one. */
+export function describeTuning(partials: SeriesPartial[]): string {
+  const { number, cents } = partials.reduce((furthest, partial) =>
+    tenthsOff(partial.cents) > tenthsOff(furthest.cents) ? partial : furthest,
+  );
+  const distance = formatFixed(Math.abs(cents), 1);
+  return tenthsOff(cents) === 0
+    ? 'In tune with 12-TET.'
+    : `Partial ${number} lies ${distance}¢ ${cents < 0 ? 'below' : 'above'} 12-TET.`;
+}
