@@ -1,3 +1,6 @@
+import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
+import { impliedFundamentals } from '@/src/theory/pitch/impliedFundamental';
+import { detunedName } from '@/src/theory/pitch/names';
 import type { Range } from '@/src/theory/range';
 import { listField } from '../fields/listField';
 import { frequencyField } from '../fields/pitchFields';
@@ -6,13 +9,31 @@ import { moduleInputs } from '../inputs';
 
 export const TONE_COUNT: Range = { min: 2, max: 6 };
 
-export const spectralInputs = moduleInputs('spectral', {
-  tones: listField(frequencyField('Tone', 440), [440, 550, 660], TONE_COUNT),
-});
+export const toneField = frequencyField('Tone', 440);
+
+export const spectralInputs = moduleInputs(
+  'spectral',
+  { tones: { ...listField(toneField, [440, 550, 660], TONE_COUNT), label: 'Tones' } },
+  {
+    result({ tones }, reference) {
+      const [first] = impliedFundamentals(tones.map((tone) => frequencyToHz(tone, reference.a4Hz)));
+      return first
+        ? `Fundamental ${formatHz(first.hz)} Hz, ${detunedName(first.hz, reference)}`
+        : 'No implied fundamental';
+    },
+  },
+);
 
 export const spectralGuide: Guide = {
-  answers: 'Which tones arise when these sound together?',
-  formula: 'a + b, b − a, 2a − b, 2b − a',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  answers: 'Which tones arise when these sound together, and which bass note do they imply?',
+  formula: 'sum = a + b\ndifference (Tartini) = b − a\nsecond order = 2a − b, 2b − a',
+  tips: [
+    'A combination tone is reinforced when another one, or an input, lies within 10 cents of it.',
+    'The implied fundamental is the highest note from 20 Hz up with a partial within 10 cents of every input.',
+    'Tap a note on the staff to hear it. Tap a row to open its frequency in another module.',
+  ],
+  example: {
+    text: 'A tempered C major triad implies C2, but its thirds give difference tones 67 cents above and 82 below it.',
+    params: { tones: 'C4,E4,G4' },
+  },
 };

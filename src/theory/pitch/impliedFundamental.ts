@@ -26,6 +26,9 @@ const FIT_RATIO = centsToRatio(FIT_CENTS);
 /** The search lands exactly on the edge of a tone's tolerance, where rounding must not lose it. */
 const ROUNDING = 1e-9;
 
+/** From here up, harmonics lie so close that a tone can be within tolerance of several. */
+const FIRST_CROWDED_HARMONIC = 87;
+
 const MAX_FUNDAMENTALS = 5;
 const MIN_SHARE_OF_PEAKS = 0.7;
 const MIN_SHARE_OF_AMPLITUDE = 0.8;
@@ -67,6 +70,15 @@ function bestFitHz(tonesHz: number[], harmonics: (number | null)[]): number {
   return estimates[0] * centsToRatio(totalCents / estimates.length);
 }
 
+/** The harmonic numbers that a sharp fundamental picks. Among several, the nearest to the best fit. */
+function harmonicsUnder(sharpHz: number, tonesHz: number[]): number[] {
+  const harmonics = tonesHz.map((toneHz) => harmonicUpTo(toneHz, sharpHz));
+  const fitHz = bestFitHz(tonesHz, harmonics);
+  return harmonics.map((harmonic, index) =>
+    harmonic < FIRST_CROWDED_HARMONIC ? harmonic : Math.round(tonesHz[index] / fitHz),
+  );
+}
+
 /**
  * The highest fundamentals from 20 Hz up that have a harmonic within 10 cents of every tone.
  *
@@ -74,18 +86,18 @@ function bestFitHz(tonesHz: number[], harmonics: (number | null)[]): number {
  */
 export function impliedFundamentals(tonesHz: number[]): ImpliedFundamental[] {
   if (tonesHz.length === 0) return [];
-  const topHz = Math.min(...tonesHz) * FIT_RATIO;
+  const lowestHz = Math.min(...tonesHz);
   const fitEveryTone = (hz: number): number =>
     Math.min(...tonesHz.map((toneHz) => highestFitHz(toneHz, hz)));
 
   const found: ImpliedFundamental[] = [];
   let lowestHarmonic = 1;
   while (found.length < MAX_FUNDAMENTALS) {
-    const sharpHz = descend(topHz / lowestHarmonic, fitEveryTone);
+    const sharpHz = descend((lowestHz * FIT_RATIO) / lowestHarmonic, fitEveryTone);
     if (sharpHz === null) break;
-    const harmonics = tonesHz.map((toneHz) => harmonicUpTo(toneHz, sharpHz));
+    const harmonics = harmonicsUnder(sharpHz, tonesHz);
     found.push({ hz: bestFitHz(tonesHz, harmonics), harmonics });
-    lowestHarmonic = Math.min(...harmonics) + 1;
+    lowestHarmonic = harmonicUpTo(lowestHz, sharpHz) + 1;
   }
   return found;
 }

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { colors } from '@/src/theme';
+import { breakingAtColons, formatFixed } from '@/src/theory/format';
+import { formatHz } from '@/src/theory/pitch/frequency';
+import type { ImpliedFundamental } from '@/src/theory/pitch/impliedFundamental';
+import { PitchLabel } from '../notation/PitchLabel';
+import type { Column } from '../ui/Table';
+import { Text } from '../ui/Text';
+import { ToneTable } from './ToneTable';
+import { describeFundamental } from './toneText';
+
+const COLUMNS: Column<ImpliedFundamental>[] = [
+  { title: 'Hz', width: 68, cell: ({ hz }) => formatFixed(hz, 2) },
+  { title: 'Pitch', width: 68, cell: ({ hz }) => <PitchLabel hz={hz} /> },
+  {
+    title: 'Partials',
+    align: 'right',
+    cell: ({ harmonics }) => (
+      <Text variant="number" color={colors.textSecondary} style={styles.harmonics}>
+        {breakingAtColons(harmonics.join(':'))}
+      </Text>
+    ),
+  },
+];
+
+interface Props {
+  fundamentals: ImpliedFundamental[];
+}
+
+export function FundamentalsTable({ fundamentals }: Props): ReactNode {
+  const reference = usePitchReference();
+  return (
+    <ToneTable
+      columns={COLUMNS}
+      items={fundamentals}
+      describe={(fundamental) => `Fundamental ${describeFundamental(fundamental, reference)}`}
+      nameOf={({ hz }) => `fundamental ${formatHz(hz)} Hz`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  harmonics: { flexShrink: 1, textAlign: 'right' },
+});

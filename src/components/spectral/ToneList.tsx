@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TONE_COUNT, toneField } from '@/src/data/modules/spectral';
+import { useInputTones } from '@/src/hooks/useInputTones';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { colors, spacing, withOpacity } from '@/src/theme';
+import { toneLetter } from '@/src/theory/pitch/combinationTones';
+import { formatHz } from '@/src/theory/pitch/frequency';
+import { describeFrequency, detunedName } from '@/src/theory/pitch/names';
+import { AddRow } from '../ui/AddRow';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { SectionBar } from '../ui/SectionBar';
+import { Text } from '../ui/Text';
+
+/** The inputs in the side panel: each as it was typed, and beside it the other way to tell it. */
+export function ToneList(): ReactNode {
+  const { tones, tonesHz, canAdd, canRemove, edit, add, remove } = useInputTones();
+  const reference = usePitchReference();
+  return (
+    <>
+      <SectionBar title="Input tones" note={`${tones.length} of ${TONE_COUNT.max}`} />
+      {tones.map((tone, index) => {
+        const letter = toneLetter(index);
+        const hz = tonesHz[index];
+        return (
+          <Row
+            key={letter}
+            label={`Tone ${letter}, ${describeFrequency(hz, reference)}`}
+            onPress={() => edit(index)}
+            accessory={
+              <IconButton
+                icon="remove-circle-outline"
+                label={`Remove tone ${letter}`}
+                color={colors.label}
+                size={22}
+                disabled={!canRemove}
+                onPress={() => remove(index)}
+              />
+            }
+          >
+            <View style={styles.letter}>
+              <Text variant="number" color={colors.accent}>
+                {letter}
+              </Text>
+            </View>
+            <Text variant="value" fit style={styles.value}>
+              {toneField.format(tone, reference)}
+            </Text>
+            <Text variant="number" color={colors.textSecondary}>
+              {typeof tone === 'number' ? detunedName(hz, reference, 1) : `${formatHz(hz)} Hz`}
+            </Text>
+          </Row>
+        );
+      })}
+      {canAdd && <AddRow label="Add a tone" onPress={add} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  letter: {
+    width: 28,
+    height: 28,
+    marginVertical: spacing.sm,
+    marginRight: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+    backgroundColor: withOpacity(colors.accent, 0.2),
+  },
+  value: { flex: 1 },
+});

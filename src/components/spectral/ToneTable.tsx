@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { formatRange } from '@/src/theory/format';
+import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import { HZ_RANGE } from '@/src/theory/range';
+import { offerHandovers } from '../frame/OpenInButton';
+import { Table, type Column } from '../ui/Table';
+import { showError } from '../ui/Toasts';
+import { PlayToneButton } from './PlayToneButton';
+
+export function offerFrequency(hz: number): void {
+  const summary = `${formatHz(hz)} Hz`;
+  if (isAudible(hz))
+    offerHandovers({ from: 'spectral', kind: 'frequency', value: String(hz), summary });
+  else showError(`${summary} lies outside ${formatRange(HZ_RANGE)} Hz.`);
+}
+
+interface Props<T> {
+  columns: Column<T>[];
+  items: T[];
+  describe(item: T): string;
+  /** Tells its play button from every other on the screen. */
+  nameOf(item: T): string;
+  hideHeader?: boolean;
+}
+
+/** A table of frequencies. Each has a play button, and a tap offers it to other modules. */
+export function ToneTable<T extends { hz: number }>({ nameOf, ...table }: Props<T>): ReactNode {
+  return (
+    <Table
+      {...table}
+      isDimmed={({ hz }) => !isAudible(hz)}
+      onPress={({ hz }) => offerFrequency(hz)}
+      accessory={(item) => <PlayToneButton hz={item.hz} subject={nameOf(item)} />}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { openEditor } from '@/src/components/navigation/routes';
+import { spectralInputs, TONE_COUNT } from '@/src/data/modules/spectral';
+import { suggestedToneHz } from '@/src/theory/pitch/combinationTones';
+import { frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
+import { useInputs } from './useInputs';
+import { usePitchReference } from './usePitchReference';
+
+interface InputTones {
+  tones: Frequency[];
+  tonesHz: number[];
+  canAdd: boolean;
+  canRemove: boolean;
+  edit(index: number): void;
+  /** Adds a likely tone, and opens it for editing. */
+  add(): void;
+  remove(index: number): void;
+}
+
+function edit(index: number): void {
+  openEditor(spectralInputs, 'tones', index);
+}
+
+/** The tones that Spectral combines. */
+export function useInputTones(): InputTones {
+  const [{ tones }, change] = useInputs(spectralInputs);
+  const { a4Hz } = usePitchReference();
+  const tonesHz = tones.map((tone) => frequencyToHz(tone, a4Hz));
+
+  function add(): void {
+    change({ tones: [...tones, suggestedToneHz(tonesHz)] });
+    edit(tones.length);
+  }
+
+  return {
+    tones,
+    tonesHz,
+    canAdd: tones.length < TONE_COUNT.max,
+    canRemove: tones.length > TONE_COUNT.min,
+    edit,
+    add,
+    remove: (index) => change({ tones: tones.filter((_, at) => at !== index) }),
+  };
+}

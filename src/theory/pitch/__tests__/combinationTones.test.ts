@@ -1,0 +1,99 @@
+import { integersFrom } from '../../range';
+import { combinationTones, spectrumOf, suggestedToneHz } from '../combinationTones';
+import { midiToHz } from '../frequency';
+
+function hzOfKind(inputsHz: number[], kind: string) {
+  return combinationTones(inputsHz)
+    .filter((tone) => tone.kind === kind)
+    .map(({ hz }) => hz)
+    .sort((a, b) => a - b);
+}
+
+function spectrum(inputsHz: number[], fundamentalHz?: number) {
+  return spectrumOf(inputsHz, combinationTones(inputsHz), fundamentalHz);
+}
+
+function reinforcedHz(inputsHz: number[]) {
+  return spectrum(inputsHz)
+    .filter((pitch) => pitch.reinforced)
+    .map(({ hz }) => hz);
+}
+
+describe.each([
+  { inputsHz: [400, 500], sum: [900], difference: [100], secondOrder: [300, 600], reinforced: [] },
+  {
+    inputsHz: [440, 660],
+    sum: [1100],
+    difference: [220],
+    secondOrder: [220, 880],
+    reinforced: [220],
+  },
+  {
+    inputsHz: [400, 500, 600],
+    sum: [900, 1000, 1100],
+    difference: [100, 100, 200],
+    secondOrder: [200, 300, 400, 600, 700, 800],
+    reinforced: [100, 200, 400, 600],
+  },
+])('the chord $inputsHz', ({ inputsHz, sum, difference, secondOrder, reinforced }) => {
+  it('has a sum, a difference and two second-order tones for each pair', () => {
+    expect(hzOfKind(inputsHz, 'sum')).toEqual(sum);
+    expect(hzOfKind(inputsHz, 'difference')).toEqual(difference);
+    expect(hzOfKind(inputsHz, 'secondOrder')).toEqual(secondOrder);
+  });
+
+  it('is reinforced where tones meet each other or an input', () => {
+    expect(reinforcedHz(inputsHz)).toEqual(reinforced);
+  });
+});
+
+describe('combinationTones', () => {
+  it('names a difference with the higher tone first', () => {
+    expect(combinationTones([500, 400])[0]).toMatchObject({ source: 'a−b', hz: 100 });
+  });
+
+  it('drops a second-order tone below zero', () => {
+    expect(hzOfKind([100, 500], 'secondOrder')).toEqual([900]);
+  });
+
+  it('drops the zero that any tempered octave leaves', () => {
+    const octaves = integersFrom(21, 96).map((midi) => [
+      midiToHz(midi, 442),
+      midiToHz(midi + 12, 442),
+    ]);
+    expect(octaves.filter((inputsHz) => hzOfKind(inputsHz, 'secondOrder').length !== 1)).toEqual(
+      [],
+    );
+  });
+
+  it('reinforces tones 9.4 cents apart, but not 11', () => {
+    expect(reinforcedHz([440, 660.6])).toHaveLength(2);
+    expect(reinforcedHz([440, 660.7])).toHaveLength(0);
+  });
+});
+
+describe('spectrumOf', () => {
+  it('gives tones within a cent of an input that input’s notehead', () => {
+    expect(spectrum([400, 800.1])).toContainEqual(
+      expect.objectContaining({
+        hz: 400,
+        inputLetters: ['a'],
+        tones: [expect.objectContaining({ source: 'b−a' })],
+      }),
+    );
+  });
+
+  it('adds a notehead for a fundamental that no tone sounds', () => {
+    expect(spectrum([500, 700], 100)[0]).toMatchObject({ hz: 100, isFundamental: true, tones: [] });
+  });
+});
+
+describe('suggestedToneHz', () => {
+  it('continues the spacing at the top of the chord', () => {
+    expect(suggestedToneHz([660, 440, 550])).toBe(770);
+  });
+
+  it('stays within hearing', () => {
+    expect(suggestedToneHz([10_000, 18_000])).toBe(14_000);
+  });
+});
