@@ -1,12 +1,103 @@
+import { formatSigned } from '@/src/theory/format';
+import { pitchClassName } from '@/src/theory/pitch/names';
+import { integersFrom } from '@/src/theory/range';
+import { choiceField, switchField } from '../fields/choiceField';
+import { numberField } from '../fields/numberField';
 import { a4Field } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
+import { INSTRUMENTS, TUNINGS } from '../instruments';
+import { temperamentField } from '../temperaments';
+import { chosenTuning, tunerSetup, whereA4Lands, type TunerState } from '../tunerState';
 
-export const tunerInputs = moduleInputs('tuner', { a4Hz: { ...a4Field, follows: 'a4Hz' } });
+function bothNames(root: number): string {
+  return [...new Set([pitchClassName(root, 'sharps'), pitchClassName(root, 'flats')])].join('/');
+}
+
+export const tunerViewField = choiceField({
+  label: 'View',
+  initial: 'meter',
+  options: [
+    { value: 'meter', label: 'Meter' },
+    { value: 'strobe', label: 'Strobe' },
+  ],
+});
+
+export const tunerInputs = moduleInputs<TunerState>(
+  'tuner',
+  {
+    instrumentId: choiceField({
+      label: 'Instrument',
+      help: 'Chromatic aims at the nearest note, and an instrument at its nearest string.',
+      initial: 'chromatic',
+      options: INSTRUMENTS.map(({ id, name }) => ({ value: id, label: name })),
+    }),
+    tuningId: choiceField({
+      label: 'Tuning',
+      initial: TUNINGS[0].id,
+      options: TUNINGS.map(({ id }) => ({ value: id, label: id })),
+    }),
+    transpose: numberField({
+      label: 'Transpose',
+      help: 'Moves every string by this many semitones, as a capo or a lower tuning does.',
+      initial: 0,
+      min: -12,
+      max: 12,
+      integer: true,
+      presets: [-2, -1, 0, 1, 2],
+      format: (semitones) => formatSigned(semitones, 0),
+    }),
+    temperamentId: { ...temperamentField, follows: 'defaultTemperamentId' },
+    temperamentRoot: choiceField({
+      label: 'Root',
+      help: 'The note that the temperament is built on. It keeps its equal-tempered pitch.',
+      initial: 0,
+      options: integersFrom(0, 11).map((root) => ({ value: root, label: bothNames(root) })),
+    }),
+    toleranceCents: numberField({
+      label: 'Tolerance',
+      help: 'How near its target a note must be to count as in tune.',
+      initial: 3,
+      min: 1,
+      max: 20,
+      unit: '¢',
+      presets: [1, 2, 3, 5, 10],
+      format: (cents) => `±${cents}¢`,
+    }),
+    view: tunerViewField,
+    a4Hz: { ...a4Field, follows: 'a4Hz' },
+    holdA4: switchField('Hold A4', false),
+  },
+  {
+    consequences(change, current) {
+      const picked = TUNINGS.find(({ id }) => id === change.tuningId);
+      const { id, instrumentId } = picked ?? chosenTuning({ ...current, ...change });
+      return { instrumentId, tuningId: id };
+    },
+    result(state, { spelling }) {
+      const { intonation, strings } = tunerSetup(state, spelling);
+      return `${strings.map(({ name }) => name).join(' ')}\n${whereA4Lands(intonation)}`.trim();
+    },
+  },
+);
 
 export const tunerGuide: Guide = {
-  answers: 'How far is this note from its target?',
+  answers: 'How far is the note that I am playing from where it should be?',
   formula: 'cents = 1200 × log₂(heard ÷ target)',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  tips: [
+    'A historical temperament moves A. Turn on “Hold A4” to keep it at the reference.',
+    'Tap a string to hear it, and again to stop. The tuner does not read while it sounds.',
+    'The strobe drifts left when flat, right when sharp, and stands still in tune.',
+  ],
+  example: {
+    text: 'A baroque cello in Vallotti, with A4 held at 415 Hz.',
+    params: {
+      tuningId: 'cello-standard',
+      transpose: '0',
+      temperamentId: 'vallotti',
+      temperamentRoot: '0',
+      a4Hz: '415',
+      holdA4: 'on',
+    },
+  },
 };

@@ -10,7 +10,7 @@ export interface Pitch {
 /** As the user gave it: in Hz, which stay put, or as a pitch, which moves with A4. */
 export type Frequency = number | Pitch;
 
-const A4_MIDI = 69;
+export const A4_MIDI = 69;
 
 /** @example hzToMidi(450, 440) // 69.389… */
 export function hzToMidi(hz: number, a4Hz: number): number {
