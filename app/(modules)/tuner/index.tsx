@@ -1,0 +1,50 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { ReferenceButton } from '@/src/components/tuner/ReferenceButton';
+import { tunerText } from '@/src/components/tuner/shareText';
+import { Trace } from '@/src/components/tuner/Trace';
+import { TunerControls } from '@/src/components/tuner/TunerControls';
+import { TunerStage } from '@/src/components/tuner/TunerStage';
+import { Button } from '@/src/components/ui/Button';
+import { tunerInputs } from '@/src/data/modules/tuner';
+import { tunerSetup } from '@/src/data/tunerState';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useReferenceTone } from '@/src/hooks/useReferenceTone';
+import { useStored } from '@/src/hooks/useStored';
+import { useTunerMic } from '@/src/hooks/useTunerMic';
+import { useTunerMotion } from '@/src/hooks/useTunerMotion';
+
+export default function TunerScreen(): ReactNode {
+  const state = useStored(tunerInputs);
+  const { spelling } = usePitchReference();
+  const setup = tunerSetup(state, spelling);
+  const { status, inUse, listener, toggle } = useTunerMic();
+  const motion = useTunerMotion(listener, setup);
+  const tone = useReferenceTone();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <ModuleFrame
+      moduleId="tuner"
+      shareText={() => tunerText(state, setup, listener.latest().hz)}
+      stage={
+        <TunerStage status={status} listener={listener} setup={setup} motion={motion} tone={tone} />
+      }
+      controls={<TunerControls setup={setup} />}
+      details={<Trace toleranceCents={state.toleranceCents} motion={motion} />}
+      actions={
+        <>
+          <Button
+            label={inUse ? 'Stop listening' : 'Start listening'}
+            icon={inUse ? 'mic-off-outline' : 'mic-outline'}
+            look="primary"
+            flex={2}
+            onPress={toggle}
+          />
+          <ReferenceButton listener={listener} setup={setup} tone={tone} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import {
+  Group,
+  Path,
+  Points,
+  rect,
+  Skia,
+  vec,
+  type SkPath,
+  type SkPoint,
+} from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import {
+  clamp,
+  useDerivedValue,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import type { TunerMotion } from '@/src/hooks/useTunerMotion';
+import { colors } from '@/src/theme';
+import { formatSigned } from '@/src/theory/format';
+import { integersFrom } from '@/src/theory/range';
+import type { Size } from '../drawing/Drawing';
+import { DrawnText } from '../drawing/DrawnText';
+
+const FULL_SCALE_CENTS = 50;
+const FULL_SCALE_RADIANS = 1;
+const RADIANS_PER_CENT = FULL_SCALE_RADIANS / FULL_SCALE_CENTS;
+const LABEL_ROOM = 34;
+const ALL_TICKS = integersFrom(-FULL_SCALE_CENTS, FULL_SCALE_CENTS);
+const LABELED_TICKS = ALL_TICKS.filter((cents) => cents % 10 === 0);
+
+/** From the needle's pivot. */
+function pointAt(cents: number, radius: number): SkPoint {
+  return vec(
+    radius * Math.sin(cents * RADIANS_PER_CENT),
+    -radius * Math.cos(cents * RADIANS_PER_CENT),
+  );
+}
+
+function arc(reachCents: number, radius: number): SkPath {
+  const degrees = (reachCents * RADIANS_PER_CENT * 180) / Math.PI;
+  const circle = rect(-radius, -radius, 2 * radius, 2 * radius);
+  return Skia.PathBuilder.Make()
+    .addArc(circle, -90 - degrees, 2 * degrees)
+    .build();
+}
+
+interface Props extends Size {
+  toleranceCents: number;
+  motion: SharedValue<TunerMotion>;
+}
+
+export function Meter({ width, height, toleranceCents, motion }: Props): ReactNode {
+  const radius = Math.min(
+    (width / 2 - LABEL_ROOM) / Math.sin(FULL_SCALE_RADIANS),
+    (height - LABEL_ROOM) * 1.9,
+  );
+  const ticks = (list: number[], inner: number): SkPoint[] =>
+    list.flatMap((cents) => [pointAt(cents, radius * inner), pointAt(cents, radius * 0.975)]);
+
+  return (
+    <Group transform={[{ translateX: width / 2 }, { translateY: LABEL_ROOM + radius }]}>
+      <Group style="stroke">
+        <Path path={arc(FULL_SCALE_CENTS, radius)} color={colors.border} strokeWidth={2} />
+        <Path
+          path={arc(toleranceCents, radius * 0.92)}
+          color={colors.greenTint}
+          strokeWidth={radius * 0.16}
+        />
+        <Path
+          path={arc(toleranceCents, radius)}
+          color={colors.green}
+          strokeWidth={4}
+          strokeCap="round"
+        />
+      </Group>
+      <Points mode="lines" points={ticks(ALL_TICKS, 0.94)} color={colors.line} strokeWidth={1} />
+      <Points
+        mode="lines"
+        points={ticks(LABELED_TICKS, 0.89)}
+        color={colors.engraving}
+        strokeWidth={2.5}
+      />
+      {LABELED_TICKS.map((cents) => {
+        const { x, y } = pointAt(cents, radius + 20);
+        const color = cents === 0 ? colors.green : colors.label;
+        return (
+          <DrawnText
+            key={cents}
+            text={formatSigned(cents, 0)}
+            x={x}
+            baseline={y + 5}
+            size={13}
+            color={color}
+          />
+        );
+      })}
+      <Needle radius={radius} motion={motion} />
+    </Group>
+  );
+}
+
+interface NeedleProps {
+  radius: number;
+  motion: SharedValue<TunerMotion>;
+}
+
+function Needle({ radius, motion }: NeedleProps): ReactNode {
+  const cents = useDerivedValue(() =>
+    withSpring(clamp(motion.get().cents, -FULL_SCALE_CENTS, FULL_SCALE_CENTS), {
+      duration: 150,
+      dampingRatio: 1,
+    }),
+  );
+  const transform = useDerivedValue(() => [{ rotate: cents.get() * RADIANS_PER_CENT }]);
+  const opacity = useDerivedValue(() => withTiming<number>(motion.get().live ? 1 : 0.25));
+  const [base, tip] = [-radius / 2, -radius * 0.98];
+  return (
+    <Group transform={transform} opacity={opacity}>
+      <Path path={`M -4 ${base} L -1 ${tip} H 1 L 4 ${base} Z`} color={colors.text} />
+    </Group>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useHeardTarget } from '@/src/hooks/useHeardTarget';
+import type { ReferenceTone } from '@/src/hooks/useReferenceTone';
+import type { PitchListener } from '@/src/services/audio/pitchListener';
+import { A4_MIDI } from '@/src/theory/pitch/frequency';
+import { temperedNote } from '@/src/theory/pitch/temperament';
+import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
+import { PlayButton } from '../ui/PlayButton';
+
+interface Props {
+  listener: PitchListener;
+  setup: TunerSetup;
+  tone: ReferenceTone;
+}
+
+/** Plays the last note's target. Before any note, that is the first string, or A4. */
+export function ReferenceButton({ listener, setup, tone }: Props): ReactNode {
+  const heard = useHeardTarget(listener, setup);
+  const stringIndex = heard.stringIndex ?? 0;
+  const { midi, name } =
+    setup.strings.at(stringIndex) ?? temperedNote(heard.midi ?? A4_MIDI, setup.intonation);
+  const playing = tone.sounding !== null;
+  const toggle = playing ? tone.stop : () => tone.play({ stringIndex, midi });
+  return (
+    <PlayButton sound={{ playing, toggle }} label={`Play ${name}`} look="secondary" flex={1} />
+  );
+}

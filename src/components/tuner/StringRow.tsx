@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHeardTarget } from '@/src/hooks/useHeardTarget';
+import { useLayout } from '@/src/hooks/useLayout';
+import type { ReferenceTone } from '@/src/hooks/useReferenceTone';
+import type { PitchListener } from '@/src/services/audio/pitchListener';
+import { colors, sizes, spacing, withOpacity } from '@/src/theme';
+import { formatFixed } from '@/src/theory/format';
+import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  listener: PitchListener;
+  setup: TunerSetup;
+  tone: ReferenceTone;
+}
+
+export function StringRow({ listener, setup, tone }: Props): ReactNode {
+  const { compact } = useLayout();
+  const heard = useHeardTarget(listener, setup);
+  const litColor = heard.inTune ? colors.green : colors.accent;
+  const lowestHz = Math.min(...setup.strings.map(({ hz }) => hz));
+
+  return (
+    <View style={[styles.row, { gap: compact ? spacing.xs : spacing.md }]}>
+      {setup.strings.map(({ midi, name, hz }, stringIndex) => {
+        const title = `String ${setup.strings.length - stringIndex}`;
+        const lit = stringIndex === heard.stringIndex;
+        const sounding = stringIndex === tone.sounding?.stringIndex;
+        return (
+          <Touchable
+            key={stringIndex}
+            accessibilityLabel={`${title}, ${name}, ${formatFixed(hz, 2)} Hz`}
+            accessibilityHint={sounding ? 'Stops its tone' : 'Plays its tone'}
+            accessibilityState={{ selected: lit }}
+            onPress={() => (sounding ? tone.stop() : tone.play({ stringIndex, midi }))}
+            style={[
+              styles.string,
+              lit && { borderColor: litColor, backgroundColor: withOpacity(litColor, 0.15) },
+            ]}
+          >
+            {!compact && <Text variant="label">{title}</Text>}
+            <Text variant={compact ? 'value' : 'figure'} color={lit ? litColor : undefined} fit>
+              {name}
+            </Text>
+            <Text variant="smallNumber" fit>
+              {formatFixed(hz, 2)}
+            </Text>
+            <View style={styles.foot}>
+              {sounding ? (
+                <Icon name="volume-high" size={14} />
+              ) : (
+                <View
+                  style={[
+                    styles.gauge,
+                    {
+                      height: 1 + (3 * lowestHz) / hz,
+                      backgroundColor: lit ? litColor : colors.line,
+                    },
+                  ]}
+                />
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  string: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    minWidth: sizes.touchTarget,
+    maxWidth: 160,
+    paddingVertical: spacing.sm,
+    borderRadius: sizes.radius,
+    borderWidth: 1.5,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  foot: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', height: 14 },
+  gauge: { width: '60%', borderRadius: 2 },
+});

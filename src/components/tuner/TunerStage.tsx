@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { tunerInputs, tunerViewField } from '@/src/data/modules/tuner';
+import { whereA4Lands } from '@/src/data/tunerState';
+import { useInputs } from '@/src/hooks/useInputs';
+import { useLayout } from '@/src/hooks/useLayout';
+import type { ReferenceTone } from '@/src/hooks/useReferenceTone';
+import type { TunerMotion } from '@/src/hooks/useTunerMotion';
+import type { MicStatus } from '@/src/services/audio/audioEngine';
+import type { PitchListener } from '@/src/services/audio/pitchListener';
+import { colors, spacing } from '@/src/theme';
+import { A4_MIDI } from '@/src/theory/pitch/frequency';
+import { temperedNote } from '@/src/theory/pitch/temperament';
+import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
+import { Drawing } from '../drawing/Drawing';
+import { LevelMeter } from '../microphone/LevelMeter';
+import { MicNotice } from '../microphone/MicNotice';
+import { Icon } from '../ui/Icon';
+import { Segments } from '../ui/Segments';
+import { Text } from '../ui/Text';
+import { Meter } from './Meter';
+import { Readout } from './Readout';
+import { StringRow } from './StringRow';
+import { Strobe } from './Strobe';
+
+const PROMPTS: Record<MicStatus, string> = {
+  off: 'The microphone is off',
+  denied: 'The microphone is off',
+  starting: 'Starting the microphone…',
+  on: 'Play a note',
+};
+
+interface Props {
+  status: MicStatus;
+  listener: PitchListener;
+  setup: TunerSetup;
+  motion: SharedValue<TunerMotion>;
+  tone: ReferenceTone;
+}
+
+export function TunerStage({ status, listener, setup, motion, tone }: Props): ReactNode {
+  const [{ view, a4Hz, toleranceCents }, change] = useInputs(tunerInputs);
+  const { compact } = useLayout();
+  const levelDb = useDerivedValue(() => motion.get().levelDb);
+  const listening = status === 'on';
+  const a4HasMoved = temperedNote(A4_MIDI, setup.intonation).hz !== a4Hz;
+
+  return (
+    <View style={[styles.stage, !compact && styles.roomy]}>
+      <View style={styles.top}>
+        <View
+          accessible
+          accessibilityLabel={`Microphone ${listening ? 'on' : 'off'}`}
+          style={styles.input}
+        >
+          <Icon
+            name={listening ? 'mic-outline' : 'mic-off-outline'}
+            color={listening ? colors.green : colors.label}
+          />
+          <LevelMeter levelDb={levelDb} />
+          {listening && !compact && <Text variant="caption">Listening</Text>}
+        </View>
+        <View style={styles.views}>
+          <Segments
+            label="View"
+            options={tunerViewField.options}
+            value={view}
+            onChange={(next) => change({ view: next })}
+          />
+        </View>
+      </View>
+
+      {status === 'denied' ? (
+        <MicNotice meanwhile="Reference tones still play." />
+      ) : (
+        <Drawing
+          label={`Tuning ${view}, in tune within ${toleranceCents} cents. The reading follows`}
+          style={[styles.display, { height: compact ? 132 : 244 }]}
+        >
+          {({ width, height }) =>
+            view === 'meter' ? (
+              <Meter
+                width={width}
+                height={height}
+                toleranceCents={toleranceCents}
+                motion={motion}
+              />
+            ) : (
+              <Strobe width={width} height={height} motion={motion} />
+            )
+          }
+        </Drawing>
+      )}
+      {a4HasMoved && (
+        <Text variant="caption" color={colors.warning} style={styles.centered}>
+          {whereA4Lands(setup.intonation)}, not {a4Hz}
+        </Text>
+      )}
+
+      <Readout
+        listener={listener}
+        setup={setup}
+        prompt={
+          listening && tone.sounding ? 'Waiting for the reference tone to stop' : PROMPTS[status]
+        }
+      />
+      {setup.strings.length > 0 && <StringRow listener={listener} setup={setup} tone={tone} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  roomy: { gap: spacing.xl, paddingHorizontal: spacing.xl },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  views: { width: 190 },
+  display: { flexGrow: 1, maxHeight: 320 },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,143 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { button, choose, edit, goBack, press } from '../actions';
+import { launch } from '../launch';
+import { keepQuiet, playNote } from '../microphone';
+
+const GUITAR = '/tuner?instrumentId=guitar';
+
+async function listening(url = '/tuner') {
+  const app = await launch(url);
+  await press('Start listening');
+  return app;
+}
+
+function moveApp(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
+describe('the reading', () => {
+  it('gives the note, how far off it is, and which way', async () => {
+    const { audio } = await listening();
+    playNote(audio, 372);
+    expect(screen.getByLabelText('Note: F♯4')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Cents: +9.4')).toBeOnTheScreen();
+    expect(screen.getByText('Sharp')).toBeOnTheScreen();
+  });
+
+  it('lights the nearest string', async () => {
+    const { audio } = await listening(GUITAR);
+    playNote(audio, 108);
+    expect(button('String 5, A2, 110.00 Hz')).toBeSelected();
+  });
+
+  it('is never invented from silence', async () => {
+    const { audio } = await listening();
+    keepQuiet(audio);
+    expect(screen.getByLabelText('Note: none')).toBeOnTheScreen();
+  });
+
+  it('stops saying “In tune” when the note ends', async () => {
+    const { audio } = await listening('/tuner?view=strobe');
+    playNote(audio, 440);
+    keepQuiet(audio);
+    expect(screen.queryByText('In tune')).toBeNull();
+  });
+
+  it('leaves the rest of the screen undrawn while a note goes on', async () => {
+    const { audio } = await listening(GUITAR);
+    playNote(audio, 108);
+    const before = screen.getAllByRole('button').map((element) => element.props);
+    playNote(audio, 108.5);
+    expect(
+      screen.getAllByRole('button').filter((element, index) => element.props !== before[index]),
+    ).toHaveLength(0);
+  });
+
+  it('is shared with the settings', async () => {
+    const { audio, sharing } = await listening(
+      '/tuner?instrumentId=cello&temperamentId=vallotti&a4Hz=415&holdA4=on',
+    );
+    playNote(audio, 207.5);
+    await press('Share as text');
+    expect(sharing.sharedText).toContain('Tuner: Cello\nVallotti on C, ±3¢');
+    expect(sharing.sharedText).toContain('Last reading: A3 at 207.50 Hz, in tune');
+  });
+});
+
+describe('a temperament', () => {
+  it('says by the needle that A4 has moved', async () => {
+    await launch('/tuner');
+    await choose('Temperament', /^Werckmeister III/);
+    expect(screen.getByText('A4 lands on 437.03 Hz, not 440')).toBeOnTheScreen();
+  });
+
+  it('keeps A4 at the reference when it is held', async () => {
+    await launch('/tuner?temperamentId=werckmeister-3');
+    fireEvent(screen.getByRole('switch', { name: 'Hold A4' }), 'valueChange', true);
+    expect(screen.getByText('A4 lands on 440.00 Hz')).toBeOnTheScreen();
+  });
+});
+
+describe('a reference tone', () => {
+  it('has harmonics', async () => {
+    const { audio } = await launch('/tuner?instrumentId=bass');
+    await press(/^String 3, A1/);
+    expect([audio.timbre(), audio.tonesHz()]).toEqual(['rich', [55]]);
+  });
+
+  it('follows the transposition and A4 while it sounds', async () => {
+    const { audio } = await launch(GUITAR);
+    await press(/^String 5/);
+    await edit('Transpose', '12');
+    await edit('Reference A4', '415');
+    expect(audio.tonesHz()).toEqual([207.5]);
+  });
+
+  it('is not read as the player’s note, nor is its echo', async () => {
+    const { audio } = await listening();
+    await press('Play A4');
+    playNote(audio, 440);
+    await press('Stop');
+    playNote(audio, 440);
+    expect(screen.getByLabelText('Note: none')).toBeOnTheScreen();
+  });
+
+  it('still plays when the microphone is refused', async () => {
+    const { audio } = await launch('/tuner');
+    audio.denyMic();
+    await press('Start listening');
+    await press('Play A4');
+    expect(button('Open system settings')).toBeOnTheScreen();
+    expect(audio.tonesHz()).toEqual([440]);
+  });
+});
+
+describe('the microphone', () => {
+  it('is off until it is tapped', async () => {
+    const { audio } = await launch('/tuner');
+    expect(audio.micStatus()).toBe('off');
+  });
+
+  it('stays off if the screen was left while it was starting', async () => {
+    const { audio } = await launch('/tuner');
+    audio.holdMic();
+    await press('Start listening');
+    await goBack();
+    act(audio.allowMic);
+    expect(audio.micStatus()).toBe('off');
+  });
+
+  it('goes off in the background, and stays off on return', async () => {
+    const { audio } = await listening();
+    moveApp('background');
+    moveApp('active');
+    expect(audio.micStatus()).toBe('off');
+  });
+
+  it('stays on under a system prompt', async () => {
+    const { audio } = await listening();
+    moveApp('inactive');
+    expect(audio.micStatus()).toBe('on');
+  });
+});
