@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { HandoverKind } from '@/src/data/handovers';
 import type { ModuleId } from '@/src/data/modules';
-import { Button } from '../ui/Button';
+import { Button, type ButtonLook } from '../ui/Button';
 
 interface Result {
   from: ModuleId;
@@ -24,16 +24,18 @@ export function offerHandovers({ value, ...rest }: Result): void {
 
 interface Props extends Result {
   iconOnly?: boolean;
+  look?: ButtonLook;
   disabled?: boolean;
   flex?: number;
 }
 
-export function OpenInButton({ iconOnly, disabled, flex, ...result }: Props): ReactNode {
+export function OpenInButton({ iconOnly, look, disabled, flex, ...result }: Props): ReactNode {
   return (
     <Button
       label="Open in…"
       icon="open-outline"
       iconOnly={iconOnly}
+      look={look}
       disabled={disabled}
       flex={flex}
       onPress={() => offerHandovers(result)}

@@ -4,7 +4,7 @@ import { TONE_COUNT } from '@/src/data/modules/spectral';
 import { formatRange } from '@/src/theory/format';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
 import { HZ_RANGE } from '@/src/theory/range';
-import { Button } from '../ui/Button';
+import { Button, type ButtonLook } from '../ui/Button';
 import { showError } from '../ui/Toasts';
 import { OpenInButton } from './OpenInButton';
 
@@ -22,6 +22,7 @@ interface Props {
   from: ModuleId;
   tonesHz: number[];
   iconOnly?: boolean;
+  look?: ButtonLook;
   flex?: number;
 }
 
