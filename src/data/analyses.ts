@@ -1,9 +1,20 @@
 import { z } from 'zod';
-import { nameSchema } from './recordName';
+import { MAX_NAME_LENGTH, nameSchema, parseName } from './recordName';
 import { recordsSlot } from './slot';
 
 export const FFT_SIZE = 4096;
 export const HOP_SIZE = 512;
+export const MAX_IMPORT_MINUTES = 30;
+export const MAX_RECORDING_MINUTES = 10;
+
+/** The help sheet's sound. Its id is fixed, so that loading it twice saves it once. */
+export const EXAMPLE = {
+  id: '5e59c1a0-0220-4440-8660-088011001320',
+  name: 'Sawtooth, 220 Hz',
+  hz: 220,
+  sampleRate: 44_100,
+  seconds: 2,
+};
 
 const analysisSchema = z.object({
   id: z.uuid(),
@@ -23,3 +34,24 @@ export type Analysis = z.infer<typeof analysisSchema>;
 
 /** The newest comes first. */
 export const savedAnalyses = recordsSlot('analyses', analysisSchema);
+
+/** @example nameFromFile('Cello phrase.WAV') // 'Cello phrase' */
+export function nameFromFile(fileName: string): string {
+  const letters = Array.from(
+    fileName
+      .replace(/\.[a-z]\w{1,3}$/i, '')
+      .trim()
+      .normalize(),
+  );
+  const isTooLong = letters.length > MAX_NAME_LENGTH;
+  const name = parseName(
+    (isTooLong ? [...letters.slice(0, MAX_NAME_LENGTH - 1), '…'] : letters).join(''),
+  );
+  return name.ok ? name.value : 'Untitled';
+}
+
+/** @example nextRecordingName([]) // 'Recording 1' */
+export function nextRecordingName(analyses: Analysis[]): string {
+  const numbers = analyses.map(({ name }) => Number(/^Recording (\d{1,6})$/.exec(name)?.[1] ?? 0));
+  return `Recording ${Math.max(0, ...numbers) + 1}`;
+}

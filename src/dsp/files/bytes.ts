@@ -11,3 +11,14 @@ export function bytesOf(content: Uint8Array): Bytes {
     read: (offset, length) => new Uint8Array(content.subarray(offset, offset + length)),
   };
 }
+
+export function textAt(file: Bytes, offset: number, length: number): string {
+  return String.fromCharCode(...file.read(offset, length));
+}
+
+/** Past the end of the file every field reads as zero, so a cut-off header is merely a wrong one. */
+export function fieldsAt(file: Bytes, offset: number, length: number): DataView {
+  const padded = new Uint8Array(length);
+  padded.set(file.read(offset, length));
+  return new DataView(padded.buffer);
+}
