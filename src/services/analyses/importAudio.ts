@@ -1,0 +1,134 @@
+import { FFT_SIZE, HOP_SIZE, savedAnalyses, type Analysis } from '@/src/data/analyses';
+import { audioFormat } from '@/src/dsp/files/audioFormat';
+import { durationMs } from '@/src/dsp/files/monoAudio';
+import { WAV_BYTES_PER_FRAME } from '@/src/dsp/files/writeWav';
+import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
+import type { Services } from '../services';
+import { writeAnalysisAudio } from './analysisFolder';
+import { INCOMING_FOLDER, type AudioFiles } from './audioFiles';
+import { readAudio, UNREADABLE } from './readAudio';
+
+export const DISK_FULL = 'There isn’t enough storage on this device. Free some up and try again.';
+const NOT_SAVED = 'Couldn’t save this analysis. Try again.';
+
+/** With less than this left, a failure is put down to the disk. */
+const NEARLY_FULL_BYTES = 1e6;
+
+/** A picked file, a recording or the example. */
+export interface AudioSource {
+  id: string;
+  type: Analysis['sourceType'];
+  /** Leaves a file at `path`, and gives the analysis's name. Null if the user backed out. */
+  deliver(path: string): Promise<Parsed<string> | null>;
+}
+
+export interface ImportProgress {
+  name: string;
+  /** From 0 to 1. Null while the decoder works, since it tells nothing. */
+  share: number | null;
+}
+
+interface ImportControl {
+  signal: AbortSignal;
+  onProgress(progress: ImportProgress): void;
+}
+
+/** Null if it was canceled. */
+export type ImportResult = Parsed<Analysis> | null;
+
+function whenAborted(signal: AbortSignal): Promise<null> {
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
+}
+
+async function prepare(
+  files: AudioFiles,
+  folder: string,
+  source: AudioSource,
+  { signal, onProgress }: ImportControl,
+): Promise<ImportResult> {
+  const name = await source.deliver(`${folder}/original`);
+  if (!name?.ok) return name;
+  if (signal.aborted) return null;
+  onProgress({ name: name.value, share: null });
+
+  const file = files.open(`${folder}/original`);
+  const format = file && audioFormat(file);
+  if (!format) return refuse(UNREADABLE);
+  // The decoder and the player both go by the extension, so it comes from what the file holds.
+  const copyName = `original.${format.extension}`;
+  files.move(`${folder}/original`, `${folder}/${copyName}`);
+
+  // The decoder cannot be stopped, only left to finish unheard.
+  const reading = readAudio(files, `${folder}/${copyName}`, format);
+  const audio = await Promise.race([reading, whenAborted(signal)]);
+  if (!audio?.ok) return audio;
+  if (audio.value.frameCount * WAV_BYTES_PER_FRAME > files.freeBytes()) return refuse(DISK_FULL);
+
+  for (const share of writeAnalysisAudio(files, folder, audio.value)) {
+    onProgress({ name: name.value, share });
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (signal.aborted) return null;
+  }
+
+  return accept({
+    id: source.id,
+    name: name.value,
+    sourceType: source.type,
+    audioUri: `${source.id}/${copyName}`,
+    sampleRate: audio.value.sampleRate,
+    durationMs: durationMs(audio.value),
+    fftSize: FFT_SIZE,
+    hopSize: HOP_SIZE,
+    createdAt: new Date().toISOString(),
+  });
+}
+
+type Shelves = Pick<Services, 'audioFiles' | 'store'>;
+
+/**
+ * The record goes first. If the app is killed in between, that leaves a record that the user can
+ * delete, and not audio that nothing lists.
+ */
+async function save(
+  { audioFiles, store }: Shelves,
+  folder: string,
+  analysis: Analysis,
+): Promise<Parsed<Analysis>> {
+  const others = (): Analysis[] => store.get(savedAnalyses).filter(({ id }) => id !== analysis.id);
+  try {
+    if (!(await store.set(savedAnalyses, [analysis, ...others()]))) throw new Error(NOT_SAVED);
+    // The example always has the same id, and its folder can outlive a corrupt record.
+    audioFiles.remove(analysis.id);
+    audioFiles.move(folder, analysis.id);
+    return accept(analysis);
+  } catch {
+    await store.set(savedAnalyses, others());
+    return refuse(NOT_SAVED);
+  }
+}
+
+function discard(files: AudioFiles, folder: string): void {
+  try {
+    files.remove(folder);
+  } catch {
+    // It is deleted at the next start.
+  }
+}
+
+/** Saves the source as an analysis. If it is refused or canceled, no record and no file is left. */
+export async function importAudio(
+  services: Shelves,
+  source: AudioSource,
+  control: ImportControl,
+): Promise<ImportResult> {
+  const { audioFiles } = services;
+  const folder = `${INCOMING_FOLDER}/${source.id}`;
+  try {
+    const prepared = await prepare(audioFiles, folder, source, control);
+    return prepared?.ok ? await save(services, folder, prepared.value) : prepared;
+  } catch {
+    return refuse(audioFiles.freeBytes() < NEARLY_FULL_BYTES ? DISK_FULL : UNREADABLE);
+  } finally {
+    discard(audioFiles, folder);
+  }
+}
