@@ -1,11 +1,48 @@
+import { z } from 'zod';
+import { accept, refuse } from '@/src/theory/parse/parsed';
+import { EXAMPLE, MAX_IMPORT_MINUTES } from '../analyses';
+import { customField } from '../fields/customField';
+import type { CustomField } from '../fields/field';
+import { numberField } from '../fields/numberField';
+import { optionalField } from '../fields/optionalField';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
-export const spectrogramInputs = moduleInputs('spectrogram', {});
+/** The id of the one that is open. No one knows an id, so a link can name only the example. */
+const analysisField: CustomField<string | null> = {
+  ...customField('Analysis', z.uuid().nullable(), null),
+  parse: (text) => (text === 'example' ? accept(EXAMPLE.id) : refuse('Use “example”.')),
+};
+
+const cursorField = numberField({
+  label: 'Cursor',
+  unit: 'ms',
+  initial: 0,
+  min: 0,
+  // A file may run a little over the limit.
+  max: MAX_IMPORT_MINUTES * 60_000 + 1000,
+});
+
+export const spectrogramInputs = moduleInputs(
+  'spectrogram',
+  { analysis: analysisField, cursorMs: optionalField(cursorField, null) },
+  {
+    consequences: ({ analysis }, current) =>
+      analysis === undefined || analysis === current.analysis ? {} : { cursorMs: null },
+  },
+);
 
 export const spectrogramGuide: Guide = {
-  answers: 'Which partials sound at this moment of a recording?',
+  answers: 'Which partials sound at this moment of a recording, and what is their fundamental?',
   formula: 'FFT of 4,096 samples, every 512',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  tips: [
+    'Import WAV, AIFF, FLAC, MP3 or M4A of up to 30 minutes, or record for up to 10.',
+    'Pinch sideways to zoom in time, and up and down to zoom in pitch.',
+    'Tap a note on the staff to hear it. Select rows to hear them together, or to open them in Spectral.',
+    'A reading covers about a tenth of a second. Partials less than about 30 Hz apart blur into one, so the lowest notes read best from their upper partials.',
+  ],
+  example: {
+    text: 'A 220 Hz sawtooth has every harmonic: 220, 440, 660 Hz and on up. Together they imply A3.',
+    params: { analysis: 'example', cursorMs: '1000' },
+  },
 };

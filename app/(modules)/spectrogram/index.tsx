@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { MicNotice } from '@/src/components/microphone/MicNotice';
+import { ActivityStage } from '@/src/components/spectrogram/ActivityStage';
+import { AnalysisList } from '@/src/components/spectrogram/AnalysisList';
+import { AnalysisPanel } from '@/src/components/spectrogram/AnalysisPanel';
+import { AnalysisStage } from '@/src/components/spectrogram/AnalysisStage';
+import { EmptyStage } from '@/src/components/spectrogram/EmptyStage';
+import { spectrogramText } from '@/src/components/spectrogram/shareText';
+import { SpectrogramActions } from '@/src/components/spectrogram/SpectrogramActions';
+import { SpectrogramBar } from '@/src/components/spectrogram/SpectrogramBar';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { SectionBar } from '@/src/components/ui/SectionBar';
+import { useAnalyses, useAnalysisAudio } from '@/src/hooks/useAnalyses';
+import { useAudioImport } from '@/src/hooks/useAudioImport';
+import { useCursor } from '@/src/hooks/useCursor';
+import { useFilePlayback } from '@/src/hooks/useFilePlayback';
+import { useLayout } from '@/src/hooks/useLayout';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+
+export default function SpectrogramScreen(): ReactNode {
+  const { compact } = useLayout();
+  const reference = usePitchReference();
+  const intake = useAudioImport();
+  const { activity, micDenied } = intake;
+  const { current } = useAnalyses();
+  const analysis = activity.kind === 'idle' ? current : undefined;
+  const audio = useAnalysisAudio(analysis);
+  const cursor = useCursor(audio?.samples);
+  const playback = useFilePlayback(analysis);
+  const { moment } = cursor;
+
+  function renderStage(): ReactNode {
+    if (activity.kind !== 'idle') return <ActivityStage activity={activity} />;
+    if (!analysis || !audio) return <EmptyStage missing={analysis} />;
+    return (
+      <AnalysisStage
+        key={analysis.id}
+        analysis={analysis}
+        audio={audio}
+        cursorMs={moment?.timeMs ?? null}
+        markedHz={cursor.markedHz}
+        playheadMs={playback.playing ? playback.playheadMs : null}
+        onSetCursor={cursor.moveTo}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SpectrogramBar analysisName={analysis?.name} />
+      <ModuleFrame
+        moduleId="spectrogram"
+        shareText={analysis && moment ? () => spectrogramText(analysis, moment, reference) : null}
+        headerButtons={
+          <IconButton
+            icon="folder-open-outline"
+            label="Saved analyses"
+            onPress={() => router.navigate('/spectrogram/analyses')}
+          />
+        }
+        stage={renderStage()}
+        stageHeight={compact ? 330 : 560}
+        controls={micDenied && <MicNotice meanwhile="You can still import a file." />}
+        details={
+          analysis && audio ? (
+            <AnalysisPanel analysis={analysis} cursor={cursor} />
+          ) : (
+            <>
+              <SectionBar title="Saved analyses" />
+              <AnalysisList />
+            </>
+          )
+        }
+        actions={
+          <SpectrogramActions intake={intake} playback={playback} canPlay={audio !== null} />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
+import { useAnalyses } from '@/src/hooks/useAnalyses';
+import { colors } from '@/src/theme';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { StageMessage } from './StageMessage';
+
+interface Props {
+  /** The analysis that is open, if its audio is gone. */
+  missing: Analysis | undefined;
+}
+
+export function EmptyStage({ missing }: Props): ReactNode {
+  const { remove } = useAnalyses();
+  return missing ? (
+    <StageMessage
+      figure={<Icon name="alert-circle-outline" size={48} color={colors.warning} />}
+      title="The audio is gone"
+      detail={`“${missing.name}” is no longer on this device. Import it again to analyze it.`}
+    >
+      <Button
+        label="Delete this analysis"
+        icon="trash-outline"
+        look="plain"
+        onPress={() => remove(missing.id)}
+      />
+    </StageMessage>
+  ) : (
+    <StageMessage
+      figure={<Icon name="pulse" size={48} />}
+      title="See inside a sound"
+      detail={`Record one, or import a WAV, AIFF, FLAC, MP3 or M4A file of up to ${MAX_IMPORT_MINUTES} minutes.`}
+    />
+  );
+}

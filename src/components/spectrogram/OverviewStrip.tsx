@@ -1,0 +1,141 @@
+import { Group, Path, Rect, RoundedRect, Skia, type SkPath } from '@shopify/react-native-skia';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp, useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { peaksOf } from '@/src/dsp/spectrum/overview';
+import { centered, shareOf, spanOf, valueAt } from '@/src/dsp/spectrum/viewport';
+import type { ViewportState } from '@/src/hooks/useViewport';
+import { colors, sizes } from '@/src/theme';
+import { formatTimecode } from '@/src/theory/time/timecode';
+import { Drawing } from '../drawing/Drawing';
+
+const HEIGHT = sizes.touchTarget;
+const BAR = { width: 2, spacing: 4, maxHeight: 32 };
+const MIN_FRAME_WIDTH = 10;
+/** VoiceOver crosses the view in this many swipes, so zooming in makes its steps finer. */
+const STEPS_PER_VIEW = 40;
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function barsPath(overview: Float32Array, width: number): SkPath {
+  const peaks = peaksOf(overview, (overview.length * BAR.spacing) / width);
+  const loudest = Math.max(...peaks) || 1;
+  const bars = Skia.PathBuilder.Make();
+  peaks.forEach((peak, index) => {
+    const height = Math.max(BAR.width, (BAR.maxHeight * peak) / loudest);
+    bars.addRect(Skia.XYWHRect(index * BAR.spacing + 1, (HEIGHT - height) / 2, BAR.width, height));
+  });
+  return bars.build();
+}
+
+interface Props {
+  overview: Float32Array;
+  viewport: ViewportState;
+  cursorMs: number | null;
+  onSetCursor(timeMs: number): void;
+}
+
+/** The whole file's loudness, with a frame around what is in view. A touch goes to that moment. */
+export function OverviewStrip({ overview, viewport, cursorMs, onSetCursor }: Props): ReactNode {
+  const { live, limits } = viewport;
+  const whole = limits.timeMs;
+  const [width, setWidth] = useState(0);
+  const cursorX = cursorMs === null ? null : width * shareOf(cursorMs, whole);
+
+  function lookAt(timeMs: number): number {
+    'worklet';
+    live.set({ ...live.get(), timeMs: centered(live.get().timeMs, timeMs, whole) });
+    return clamp(timeMs, whole.min, whole.max);
+  }
+
+  const scrub = Gesture.Pan()
+    .withTestId('overview-scrub')
+    .minDistance(0)
+    .onChange(({ x }) => lookAt(valueAt(x / width, whole)))
+    .onFinalize(({ x }) => scheduleOnRN(onSetCursor, lookAt(valueAt(x / width, whole))));
+
+  function step(direction: 1 | -1): void {
+    const inView = live.get().timeMs;
+    onSetCursor(lookAt((cursorMs ?? inView.min) + (direction * spanOf(inView)) / STEPS_PER_VIEW));
+  }
+
+  return (
+    <GestureDetector gesture={scrub}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityLabel="Cursor"
+        aria-valuetext={cursorMs === null ? 'Not set' : formatTimecode(cursorMs)}
+        accessibilityActions={ADJUSTMENTS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          step(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        style={styles.strip}
+      >
+        <Drawing
+          label="The loudness of the whole file"
+          style={styles.drawing}
+          onSize={(size) => setWidth(size.width)}
+        >
+          {(size) => {
+            const bars = barsPath(overview, size.width);
+            return (
+              <>
+                <Path path={bars} color={colors.line} />
+                {cursorX !== null && (
+                  <>
+                    <Group clip={Skia.XYWHRect(0, 0, cursorX, HEIGHT)}>
+                      <Path path={bars} color={colors.accent} />
+                    </Group>
+                    <Rect
+                      x={cursorX - 0.75}
+                      y={0}
+                      width={1.5}
+                      height={HEIGHT}
+                      color={colors.text}
+                    />
+                  </>
+                )}
+                <ViewFrame live={live} limits={limits} width={size.width} />
+              </>
+            );
+          }}
+        </Drawing>
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface FrameProps extends Omit<ViewportState, 'recent'> {
+  width: number;
+}
+
+function ViewFrame({ live, limits, width }: FrameProps): ReactNode {
+  const whole = limits.timeMs;
+  const frameWidth = useDerivedValue(() =>
+    Math.max(MIN_FRAME_WIDTH, (width * spanOf(live.get().timeMs)) / spanOf(whole)),
+  );
+  const x = useDerivedValue(
+    () => width * shareOf(valueAt(0.5, live.get().timeMs), whole) - frameWidth.get() / 2,
+  );
+  const opacity = useDerivedValue(() => (frameWidth.get() < width - 1 ? 1 : 0));
+  return (
+    <RoundedRect
+      x={x}
+      y={1}
+      width={frameWidth}
+      height={HEIGHT - 2}
+      r={4}
+      opacity={opacity}
+      color={colors.teal}
+      style="stroke"
+      strokeWidth={1.5}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flex: 1, borderRadius: sizes.smallRadius, backgroundColor: colors.well },
+  drawing: { height: HEIGHT },
+});

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SILENCE_DB } from '@/src/dsp/spectrum/findPartials';
+import type { PartialPeak } from '@/src/dsp/spectrum/moment';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { colors } from '@/src/theme';
+import { formatFixed, formatSigned } from '@/src/theory/format';
+import { Icon } from '../ui/Icon';
+import { GUTTER, Table, type Column } from '../ui/Table';
+import { Text } from '../ui/Text';
+import { Gauge } from './Gauge';
+import { describePartial } from './shareText';
+
+export const STRAY_MARK = '×';
+
+export function partialColor({ isStray }: PartialPeak): string {
+  return isStray ? colors.textDimmed : colors.teal;
+}
+
+const secondary = (): string => colors.textSecondary;
+
+const COLUMNS: Column<PartialPeak>[] = [
+  {
+    title: '#',
+    width: 25,
+    cell: ({ harmonic, isStray }) => String(harmonic ?? (isStray ? STRAY_MARK : '–')),
+    color: secondary,
+  },
+  { title: 'Hz', width: 60, align: 'right', cell: ({ hz }) => formatFixed(hz, 1) },
+  GUTTER,
+  { title: 'Pitch', width: 38, cell: ({ pitchName }) => pitchName, color: partialColor },
+  {
+    title: 'Cents',
+    width: 39,
+    align: 'right',
+    cell: ({ cents }) => formatSigned(cents, 0),
+    color: secondary,
+  },
+  {
+    title: 'Level dB',
+    align: 'right',
+    cell: ({ magnitudeDb, isStray }) => (
+      <>
+        <Gauge share={1 - magnitudeDb / SILENCE_DB} color={isStray ? colors.line : colors.accent} />
+        <Text variant="smallNumber" style={styles.level}>
+          {formatFixed(magnitudeDb, 1)}
+        </Text>
+      </>
+    ),
+  },
+];
+
+interface Props {
+  partials: PartialPeak[];
+  selectedHz: number[];
+  onToggle(hz: number): void;
+}
+
+export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactNode {
+  const reference = usePitchReference();
+  const isSelected = ({ hz }: PartialPeak): boolean => selectedHz.includes(hz);
+  const checks: Column<PartialPeak> = {
+    title: '',
+    width: 20,
+    cell: (partial) =>
+      isSelected(partial) ? (
+        <Icon name="checkmark-circle-outline" />
+      ) : (
+        <Icon name="ellipse-outline" color={colors.label} />
+      ),
+  };
+  return (
+    <Table
+      columns={[checks, ...COLUMNS]}
+      items={partials}
+      describe={(partial) => describePartial(partial, reference)}
+      isSelected={isSelected}
+      isDimmed={({ isStray }) => isStray}
+      onPress={({ hz }) => onToggle(hz)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  level: { minWidth: 36, textAlign: 'right' },
+});

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { rowToHz } from '@/src/dsp/spectrum/column';
+import { colorRangeDb } from '@/src/dsp/spectrum/overview';
+import { createPainter, gridFor } from '@/src/dsp/spectrum/picture';
+import type { Viewport } from '@/src/dsp/spectrum/viewport';
+import { useLayout } from '@/src/hooks/useLayout';
+import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { usePlotGestures } from '@/src/hooks/usePlotGestures';
+import { useSlicedJob } from '@/src/hooks/useSlicedJob';
+import type { ViewportState } from '@/src/hooks/useViewport';
+import type { AnalysisAudio } from '@/src/services/analyses/analysisFolder';
+import { formatRange } from '@/src/theory/format';
+import { formatTimecode } from '@/src/theory/time/timecode';
+import { Drawing } from '../drawing/Drawing';
+import { Axes } from './Axes';
+import { CursorFlag, CursorLine } from './Cursor';
+import { HeatMap } from './HeatMap';
+import { Playhead } from './Playhead';
+import { plotMargins } from './plot';
+
+function describe({ timeMs, rows }: Viewport): string {
+  const hz = { min: Math.round(rowToHz(rows.min) * 10) / 10, max: Math.round(rowToHz(rows.max)) };
+  return `Spectrogram from ${formatTimecode(timeMs.min)} to ${formatTimecode(timeMs.max)}, ${formatRange(hz)} Hz`;
+}
+
+interface Props {
+  audio: AnalysisAudio;
+  viewport: ViewportState;
+  cursorMs: number | null;
+  markedHz: number[];
+  /** Null unless the file is playing. */
+  playheadMs: SharedValue<number> | null;
+  onSetCursor(timeMs: number): void;
+}
+
+export function SpectrogramPlot(props: Props): ReactNode {
+  const { audio, viewport, cursorMs, markedHz, playheadMs, onSetCursor } = props;
+  const { live, recent, limits } = viewport;
+  const { compact, stageWidth } = useLayout();
+  const { a4Hz } = usePitchReference();
+  const [size, setSize] = useState({ width: stageWidth, height: 0 });
+  const [paint] = useState(() => createPainter(audio.samples));
+
+  const { left, right, top, bottom } = plotMargins(compact);
+  const area = {
+    x: left,
+    y: top,
+    width: size.width - left - right,
+    height: size.height - top - bottom,
+  };
+  const plot = { area, view: live };
+  const gestures = usePlotGestures(plot, limits, onSetCursor);
+  const grid = gridFor(recent.timeMs, area.width, audio.samples.sampleRate);
+  const { result: picture } = useSlicedJob(JSON.stringify(grid), () => paint(grid));
+
+  return (
+    <GestureDetector gesture={gestures}>
+      <View style={styles.filling}>
+        <Drawing label={describe(recent)} style={styles.filling} onSize={setSize}>
+          {() => (
+            <>
+              {picture && (
+                // Keyed, so that a new picture is never drawn for a frame in the old one's place.
+                <HeatMap
+                  key={JSON.stringify(picture.timeMs)}
+                  plot={plot}
+                  picture={picture}
+                  rangeDb={colorRangeDb(audio.overview)}
+                />
+              )}
+              <Axes plot={plot} recent={recent} a4Hz={a4Hz} showsHz={!compact} />
+              {cursorMs !== null && (
+                <CursorLine key={cursorMs} plot={plot} timeMs={cursorMs} markedHz={markedHz} />
+              )}
+            </>
+          )}
+        </Drawing>
+        {playheadMs && <Playhead plot={plot} limits={limits} timeMs={playheadMs} />}
+        {cursorMs !== null && <CursorFlag plot={plot} timeMs={cursorMs} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  filling: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { spectrogramInputs } from '@/src/data/modules/spectrogram';
+import { durationMs, type MonoAudio } from '@/src/dsp/files/monoAudio';
+import { strongest } from '@/src/dsp/spectrum/findPartials';
+import { readMoment, type Moment } from '@/src/dsp/spectrum/moment';
+import { useHapticTick } from './useHapticTick';
+import { useInputs } from './useInputs';
+import { usePitchReference } from './usePitchReference';
+
+/** More dots than this would hide the picture under them. */
+const MARKED_COUNT = 8;
+
+export interface Cursor {
+  /** Null until the cursor is set somewhere in the file. */
+  moment: Moment | null;
+  /** Only a link can put it there. */
+  isPastEnd: boolean;
+  /** The partials that the user has chosen, lowest first. Moving the cursor clears them. */
+  selectedHz: number[];
+  /** Those, or else the strongest few. */
+  markedHz: number[];
+  moveTo(timeMs: number): void;
+  toggle(hz: number): void;
+}
+
+function useMoment(audio: MonoAudio | undefined, timeMs: number | null): Moment | null {
+  const reference = usePitchReference();
+  return audio && timeMs !== null ? readMoment(audio, timeMs, reference) : null;
+}
+
+/** The spectrogram's cursor, and what sounds under it. */
+export function useCursor(audio: MonoAudio | undefined): Cursor {
+  const [{ cursorMs }, change] = useInputs(spectrogramInputs);
+  const [pickedHz, setPickedHz] = useState<number[]>([]);
+  const tick = useHapticTick();
+  const isPastEnd = audio !== undefined && cursorMs !== null && cursorMs > durationMs(audio);
+  const moment = useMoment(audio, isPastEnd ? null : cursorMs);
+
+  const partials = moment?.partials ?? [];
+  const selected = partials.filter(({ hz }) => pickedHz.includes(hz));
+  const marked = selected.length > 0 ? selected : strongest(partials, MARKED_COUNT);
+
+  return {
+    moment,
+    isPastEnd,
+    selectedHz: selected.map(({ hz }) => hz),
+    markedHz: marked.map(({ hz }) => hz),
+    moveTo(timeMs) {
+      tick();
+      setPickedHz([]);
+      // Whole milliseconds, so that the time shown is the time read.
+      change({ cursorMs: Math.floor(timeMs) });
+    },
+    toggle(hz) {
+      tick();
+      setPickedHz((all) => (all.includes(hz) ? all.filter((each) => each !== hz) : [...all, hz]));
+    },
+  };
+}
