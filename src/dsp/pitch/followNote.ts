@@ -1,78 +1,96 @@
-import { centsBetween } from '@/src/theory/pitch/frequency';
-import type { Period } from './periods';
+import type { Choice } from './choosePeriod';
+import { bestNear, isSameNote, type Period } from './periods';
+
+/** What one frame offers. */
+interface Evidence {
+  periods: Period[];
+  choice: Choice | undefined;
+  levelDb: number;
+}
+
+interface PastFrame extends Evidence {
+  held: Period | undefined;
+}
+
+interface Note {
+  period: Period;
+  isNew: boolean;
+}
 
 /** A note this clean is believed at once. Any other must show in two frames running. */
 const CERTAIN_MISFIT = 0.05;
-const START_MISFIT = 0.2;
-/** A note that has started is followed further into the noise. */
-const KEEP_MISFIT = 0.4;
+/** A note that has started is followed until the noise is as loud as it is. */
+const KEEP_MISFIT = 0.5;
 
-/** How much worse than the best a shorter period may fit, and still be taken for the note. */
-const SHORTER_MARGIN = 0.1;
 /** A shorter period replaces the held one if its misfit is at most this many times as large… */
 const RISE_RATIO = 1.2;
 /** …give or take the error of interpolation. */
-const RISE_MARGIN = 0.002;
+const RISE_MARGIN = 0.0001;
 /** A longer period replaces the held one only with this share of its misfit. */
 const FALL_RATIO = 1 / 3;
 
-const SAME_NOTE_CENTS = 80;
+/** A rise in level that only a new note makes. */
+const ATTACK_DB = 6;
+/** No fundamental fades fast enough to shrink its harmonic's misfit this much in `CHANGE_FRAMES`. */
+const SUDDEN_RATIO = 1 / 100;
+/** Windows overlap, so this many frames part the last before a change from the first after it. */
+const CHANGE_FRAMES = 3;
 
-function isSameNote(a: Period, b: Period): boolean {
-  return Math.abs(centsBetween(a.lag, b.lag)) < SAME_NOTE_CENTS;
-}
-
-function bestFit(periods: Period[]): Period | undefined {
-  return periods.reduce((best, next) => (next.misfit < best.misfit ? next : best), periods[0]);
-}
-
-/**
- * Every multiple of a period is a period too, so the note is the shortest that fits nearly as
- * well as the best: McLeod and Wyvill, "A Smarter Way to Find Pitch" (2005).
- */
-function shortestGoodFit(periods: Period[]): Period | undefined {
-  const best = bestFit(periods);
-  const first = best && periods.find(({ misfit }) => misfit <= best.misfit + SHORTER_MARGIN);
-  // A high partial puts ripples on the flanks of the true peak.
-  return first && bestFit(periods.filter((period) => isSameNote(period, first)));
-}
-
-function replaces(rival: Period, held: Period): boolean {
-  if (isSameNote(rival, held)) return false;
+function fitsBetter(rival: Period, held: Period): boolean {
   return rival.lag < held.lag
     ? rival.misfit <= held.misfit * RISE_RATIO + RISE_MARGIN
     : rival.misfit <= held.misfit * FALL_RATIO;
 }
 
-export interface Note {
-  period: Period;
-  isNew: boolean;
+function findSounding(periods: Period[], { lag }: Period): Period | undefined {
+  const period = bestNear(periods, lag);
+  return period && period.misfit <= KEEP_MISFIT ? period : undefined;
+}
+
+function isSudden(rival: Period, now: Evidence, earlier: Evidence): boolean {
+  if (now.levelDb > earlier.levelDb + ATTACK_DB) return true;
+  const before = findSounding(earlier.periods, rival);
+  return !before || rival.misfit < before.misfit * SUDDEN_RATIO;
 }
 
 /**
- * Picks each frame's period, favoring the note that is already sounding. A string's fundamental
- * often fades first, and a frame judged alone would then jump an octave.
+ * Settles each frame's period, favoring the note that is already sounding. A string's fundamental
+ * often fades first, and a frame judged alone would then jump an octave. That harmonic takes over
+ * by degrees, whereas a new note arrives all at once.
  */
-export function createNoteFollower(): (periods: Period[], isAttack: boolean) => Note | null {
+export function createNoteFollower(): (evidence: Evidence) => Note | null {
+  let past: PastFrame[] = [];
   let held: Period | undefined;
   let awaited: Period | undefined;
+  let ringing: Period | undefined;
 
-  return (periods, isAttack) => {
-    const previous = held;
-    const kept =
-      previous &&
-      bestFit(periods.filter((next) => next.misfit <= KEEP_MISFIT && isSameNote(next, previous)));
-    const rival = shortestGoodFit(periods);
-    const challenges =
-      rival !== undefined &&
-      rival.misfit <= START_MISFIT &&
-      (!kept || (isAttack && !isSameNote(rival, kept)) || replaces(rival, kept));
-    const wins =
-      challenges &&
-      (rival.misfit <= CERTAIN_MISFIT || (awaited !== undefined && isSameNote(rival, awaited)));
+  /** The last string, ringing on under a note an octave or a twelfth up, is not its fundamental. */
+  function propose({ shortest, weakFundamental }: Choice, earlier?: PastFrame): Period {
+    if (earlier && !findSounding(earlier.periods, shortest)) ringing = earlier.held;
+    if (!weakFundamental) return shortest;
+    return ringing && isSameNote(weakFundamental.lag, ringing.lag) ? shortest : weakFundamental;
+  }
 
-    awaited = challenges ? rival : undefined;
-    held = wins ? rival : kept;
-    return held ? { period: held, isNew: wins } : null;
+  function findRival(now: Evidence, kept: Period | undefined): Period | undefined {
+    const [earlier] = past;
+    const rival = now.choice && propose(now.choice, earlier);
+    if (!rival || !kept) return rival;
+    if (isSameNote(rival.lag, kept.lag)) return undefined;
+    return isSudden(rival, now, earlier) || fitsBetter(rival, kept) ? rival : undefined;
+  }
+
+  function isConfirmed({ lag, misfit }: Period): boolean {
+    return misfit <= CERTAIN_MISFIT || (awaited !== undefined && isSameNote(lag, awaited.lag));
+  }
+
+  return (now) => {
+    const kept = held && findSounding(now.periods, held);
+    const rival = findRival(now, kept);
+    const isNew = rival !== undefined && isConfirmed(rival);
+
+    held = isNew ? rival : kept;
+    awaited = rival;
+    past = [...past, { ...now, held }].slice(-CHANGE_FRAMES);
+    return held ? { period: held, isNew } : null;
   };
 }

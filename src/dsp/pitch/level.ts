@@ -1,5 +1,5 @@
 /** Stands for digital silence, so that a level is always a finite number. */
-const FLOOR_DB = -120;
+export const FLOOR_DB = -120;
 
 /** RMS level relative to full scale, leaving out any DC offset. A full-scale sine is −3 dB. */
 export function levelDb(samples: Float32Array | Float64Array): number {

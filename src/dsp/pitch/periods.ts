@@ -1,3 +1,5 @@
+import { centsToRatio } from '@/src/theory/pitch/frequency';
+
 /** A lag at which the signal nearly repeats. */
 export interface Period {
   /** In samples, with a fraction. */
@@ -15,6 +17,8 @@ interface Peak {
 const LOWEST_PEAK = 0.2;
 /** A multiple of the period is trusted while it keeps this share of the first peak's height. */
 const MULTIPLE_HOLDS = 0.85;
+/** As far as a singer's vibrato moves from one frame to the next. */
+const SAME_NOTE_RATIO = centsToRatio(150);
 
 const SINC_REACH = 12;
 /** One side of a Hann-windowed sinc that reads midway between two lags. */
@@ -96,4 +100,16 @@ export function refineLag(correlation: Float64Array, period: Period): number {
     lag = peak.lag / multiple;
   }
   return lag;
+}
+
+export function isSameNote(lag: number, otherLag: number): boolean {
+  return lag < otherLag * SAME_NOTE_RATIO && otherLag < lag * SAME_NOTE_RATIO;
+}
+
+export function bestFit(periods: Period[]): Period | undefined {
+  return periods.reduce((best, next) => (next.misfit < best.misfit ? next : best), periods[0]);
+}
+
+export function bestNear(periods: Period[], lag: number): Period | undefined {
+  return bestFit(periods.filter((period) => isSameNote(period.lag, lag)));
 }

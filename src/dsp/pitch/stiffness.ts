@@ -1,41 +1,60 @@
-import { centsToRatio } from '@/src/theory/pitch/frequency';
-import { createPartialMeter } from './measurePartial';
+import { centsBetween, centsToRatio } from '@/src/theory/pitch/frequency';
+import type { PartialMeter, PartialOffset } from './partials';
 
+/** How far a string's fundamental may be expected to lie from its period, before any evidence. */
 const TYPICAL_CENTS = 10;
+/** How far that gap moves in a frame, as the upper partials fade. */
 const DRIFT_CENTS = 0.3;
-const HUM_BELOW_HZ = 200;
-const CORROBORATION = 2;
-const PASSES = 2;
+/** One window cannot tell a fundamental below this from mains hum at 50 or 60 Hz. */
+const NEAR_HUM_HZ = 72;
 
+/**
+ * A stiff string's partials are sharp of its harmonics, so its period reads sharp: Fletcher,
+ * "Normal Vibration Frequencies of a Stiff Piano String" (1964). The fundamental alone is true but
+ * noisy. So the period moves the reading, and a Kalman filter follows the gap between the two,
+ * believing each frame as far as the fundamental is steady in it. Gives the frequency in Hz.
+ */
 export function createStiffnessCorrector(
-  sampleCount: number,
   sampleRate: number,
-): (samples: Float64Array, lag: number, isNewNote: boolean) => number {
-  const measurePartial = createPartialMeter(sampleCount);
-  let cents = 0;
+): (lag: number, isNewNote: boolean, measure: PartialMeter) => number {
+  let gapCents = 0;
   let variance = 0;
+  let previousLag = 0;
 
-  return (samples, lag, isNewNote) => {
+  function measureGap(
+    lag: number,
+    guessCents: number,
+    measure: PartialMeter,
+  ): PartialOffset | null {
+    const guessLag = lag / centsToRatio(guessCents);
+    const first = measure(guessLag, 1);
+    if (!first) return null;
+    const cents = guessCents + first.cents;
+    const second = sampleRate / lag < NEAR_HUM_HZ ? measure(guessLag, 2) : null;
+    if (!second) return { ...first, cents };
+    // Stiffness leaves the second partial with at least half the gap. Hum pulls the first alone.
+    const limit = 2 * (guessCents + second.cents);
+    return { ...first, cents: Math.min(Math.max(cents, Math.min(0, limit)), Math.max(0, limit)) };
+  }
+
+  return (lag, isNewNote, measure) => {
     if (isNewNote) {
-      cents = 0;
+      gapCents = 0;
       variance = TYPICAL_CENTS ** 2;
+    } else {
+      // When the period moves, it may be the gap that moved and not the pitch.
+      variance += DRIFT_CENTS ** 2 + centsBetween(previousLag, lag) ** 2;
     }
-    variance += DRIFT_CENTS ** 2;
-    let guess = cents;
-    if (isNewNote && PASSES > 1) guess = measurePartial(samples, lag, 1)?.cents ?? 0;
-    const guessLag = lag / centsToRatio(guess);
-    const first = measurePartial(samples, guessLag, 1);
-    if (first) {
-      let measured = guess + first.cents;
-      if (sampleRate / lag < HUM_BELOW_HZ) {
-        const second = measurePartial(samples, guessLag, 2);
-        if (second)
-          measured = [0, measured, CORROBORATION * (guess + second.cents)].sort((a, b) => a - b)[1];
-      }
-      const gain = variance / (variance + first.doubtCents ** 2);
-      cents += gain * (measured - cents);
-      variance *= 1 - gain;
+    previousLag = lag;
+
+    // The other partials cancel best around the true fundamental, so a new note looks twice.
+    const guessCents = isNewNote ? (measure(lag, 1)?.cents ?? 0) : gapCents;
+    const gap = measureGap(lag, guessCents, measure);
+    if (gap) {
+      const trust = variance / (variance + gap.doubtCents ** 2);
+      gapCents += trust * (gap.cents - gapCents);
+      variance *= 1 - trust;
     }
-    return (sampleRate / lag) * centsToRatio(cents);
+    return (sampleRate / lag) * centsToRatio(gapCents);
   };
 }

@@ -1,0 +1,84 @@
+import { gcd } from '@/src/theory/exact';
+import type { PartialMeter } from './partials';
+import { bestFit, bestNear, type Period } from './periods';
+
+export interface Choice {
+  shortest: Period;
+  /** A longer period, if `shortest` looks like no more than its loudest harmonic. */
+  weakFundamental: Period | undefined;
+}
+
+/** Three quarters of the signal must repeat for a note to start. */
+const START_MISFIT = 0.25;
+/** How much worse than the best a shorter period may fit, and still be taken for the note. */
+const SHORTER_MARGIN = 0.1;
+
+/** The harmonics that can be loud enough to pass for the note. */
+const LOUD_HARMONICS = [2, 3, 4];
+/** A weak fundamental's period leaves at most this share of its loud harmonic's misfit… */
+const WEAK_RATIO = 1 / 4;
+/** …and explains at least this much more of the signal, as a partial 20 dB down would. */
+const WEAK_GAIN = 0.015;
+
+/** A note and mains hum repeat together near the hum's frequency, which is at most 120 Hz. */
+const PHANTOM_BELOW_HZ = 140;
+/** Enough to reach two partials of A0 that a phone's microphone can hear. */
+const HARMONICS_SEARCHED = 8;
+/** A partial further than this from a harmonic belongs to some other sound. */
+const IN_LINE_CENTS = 25;
+
+/**
+ * Every multiple of a period is a period too, so the note is the shortest that fits nearly as
+ * well as the best: McLeod and Wyvill, "A Smarter Way to Find Pitch" (2005).
+ */
+function shortestGoodFit(periods: Period[]): Period | undefined {
+  const best = bestFit(periods);
+  const first = best && periods.find(({ misfit }) => misfit <= best.misfit + SHORTER_MARGIN);
+  // A high partial puts ripples on the flanks of the true peak.
+  return first && bestNear(periods, first.lag);
+}
+
+function sounds(period: Period, harmonic: number, measure: PartialMeter): boolean {
+  const partial = measure(period.lag, harmonic);
+  return partial !== null && Math.abs(partial.cents) < IN_LINE_CENTS;
+}
+
+/**
+ * A2 over 60 Hz hum repeats best at 55 Hz, where nothing sounds. Such a phantom gives itself away
+ * by having only every second harmonic, or every third, and so on.
+ */
+function isPhantom(period: Period, periods: Period[], measure: PartialMeter): boolean {
+  let spacing = 0;
+  for (let harmonic = 1; harmonic <= HARMONICS_SEARCHED && spacing !== 1; harmonic += 1) {
+    if (sounds(period, harmonic, measure)) spacing = gcd(harmonic, spacing);
+  }
+  if (spacing > 0) return spacing > 1;
+  // With no steady harmonic, either the true note lies above them all or this one has a vibrato.
+  return periods.some(({ lag }) => lag < period.lag / HARMONICS_SEARCHED);
+}
+
+function findWeakFundamental(
+  loud: Period,
+  periods: Period[],
+  measure: PartialMeter,
+): Period | undefined {
+  const maxMisfit = Math.min(loud.misfit * WEAK_RATIO, loud.misfit - WEAK_GAIN);
+  return LOUD_HARMONICS.map((harmonic) => bestNear(periods, harmonic * loud.lag)).find(
+    (period) => period && period.misfit <= maxMisfit && sounds(period, 1, measure),
+  );
+}
+
+/** The note that one frame suggests when it is judged alone, if it is clear enough to start. */
+export function choosePeriod(
+  periods: Period[],
+  sampleRate: number,
+  measure: PartialMeter,
+): Choice | undefined {
+  const shortest = shortestGoodFit(periods);
+  if (!shortest || shortest.misfit > START_MISFIT) return undefined;
+  if (sampleRate / shortest.lag < PHANTOM_BELOW_HZ && isPhantom(shortest, periods, measure)) {
+    const higher = periods.filter(({ lag }) => Math.round(shortest.lag / lag) >= 2);
+    return choosePeriod(higher, sampleRate, measure);
+  }
+  return { shortest, weakFundamental: findWeakFundamental(shortest, periods, measure) };
+}

@@ -1,0 +1,132 @@
+import { ratioToCents } from '@/src/theory/pitch/frequency';
+
+export interface PartialOffset {
+  /** How far the partial lies from where it was looked for. */
+  cents: number;
+  /** A cautious guess at the error of `cents`. */
+  doubtCents: number;
+}
+
+/** Looks for a partial at a harmonic of the period `lag`. Null if nothing steady sounds there. */
+export type PartialMeter = (lag: number, harmonic: number) => PartialOffset | null;
+
+interface Sums {
+  real: Float64Array;
+  imaginary: Float64Array;
+}
+
+const BLOCK_COUNT = 12;
+/** A block's share of the window, before it is rounded to whole periods. */
+const BLOCK_SHARE = 0.2;
+/** The most that a block's fade takes of the remaining window. The blocks spread over the rest. */
+const FADE_SHARE = 0.7;
+/** This far below the whole signal, what is left of a partial may be leakage from the others. */
+const FAINTEST_DB = -45;
+/** A partial that strays further than this from a steady decay, in radians, is only noise. */
+const MAX_WOBBLE = 0.2;
+/** Anything further off is some other sound. */
+const MAX_CENTS = 100;
+/** Most of a slow beat passes for a change of pitch, and only the rest shows as wobble. */
+const DOUBT_PER_WOBBLE = 10;
+
+/**
+ * Turns the samples back one cycle every `lag`, so that a partial with that period stands still.
+ * They are summed twice over, after which any block takes four look-ups.
+ */
+function demodulateInto(sums: Sums, samples: Float64Array, lag: number): void {
+  const { length } = samples;
+  const { real, imaginary } = sums;
+  const stepCos = Math.cos((2 * Math.PI) / lag);
+  const stepSin = Math.sin((2 * Math.PI) / lag);
+  let cos = 1;
+  let sin = 0;
+  let realSum = 0;
+  let imaginarySum = 0;
+  for (let index = 0; index < length; index += 1) {
+    realSum += samples[index] * cos;
+    imaginarySum -= samples[index] * sin;
+    real[index + 1] = real[index] + realSum;
+    imaginary[index + 1] = imaginary[index] + imaginarySum;
+    const nextCos = cos * stepCos - sin * stepSin;
+    sin = sin * stepCos + cos * stepSin;
+    cos = nextCos;
+  }
+}
+
+function valueAt(values: Float64Array, position: number): number {
+  const index = Math.floor(position);
+  return values[index] + (position - index) * (values[index + 1] - values[index]);
+}
+
+/** The sum of a block that fades in from `start` and fades out from `end`. */
+function blockSum(sums: Float64Array, start: number, end: number, fade: number): number {
+  const upTo = (edge: number): number => valueAt(sums, edge + fade) - valueAt(sums, edge);
+  return upTo(end) - upTo(start);
+}
+
+function unwrap(phase: number, previous: number): number {
+  return phase - 2 * Math.PI * Math.round((phase - previous) / (2 * Math.PI));
+}
+
+/** The least-squares line through evenly spaced values, and the RMS that it leaves over. */
+function fitLine(values: number[]): { mean: number; rise: number; residual: number } {
+  const sum = (term: (value: number, x: number) => number): number =>
+    values.reduce((total, value, at) => total + term(value, at / (values.length - 1) - 0.5), 0);
+  const mean = sum((value) => value) / values.length;
+  const rise = sum((value, x) => value * x) / sum((_, x) => x * x);
+  const squares = sum((value, x) => (value - mean - rise * x) ** 2);
+  return { mean, rise, residual: Math.sqrt(squares / values.length) };
+}
+
+/** Follows a demodulated partial through overlapping blocks, from the first sample to the last. */
+function readOffset(
+  sums: Sums,
+  lag: number,
+  harmonic: number,
+  signalDb: number,
+): PartialOffset | null {
+  const lastSample = sums.real.length - 2;
+  const blockLength = lag * Math.max(1, Math.round((BLOCK_SHARE * lastSample) / lag));
+  const fade = Math.min(blockLength, FADE_SHARE * (lastSample - blockLength));
+  const lastStart = lastSample - blockLength - fade;
+
+  const phases: number[] = [];
+  const logAmplitudes: number[] = [];
+  for (let block = 0; block < BLOCK_COUNT; block += 1) {
+    const start = (lastStart * block) / (BLOCK_COUNT - 1);
+    const real = blockSum(sums.real, start, start + blockLength, fade);
+    const imaginary = blockSum(sums.imaginary, start, start + blockLength, fade);
+    phases.push(unwrap(Math.atan2(imaginary, real), block > 0 ? phases[block - 1] : 0));
+    logAmplitudes.push(Math.log(Math.hypot(real, imaginary) / (blockLength * fade)));
+  }
+
+  const phase = fitLine(phases);
+  const amplitude = fitLine(logAmplitudes);
+  const partialDb = 20 * Math.log10(Math.SQRT2 * Math.exp(amplitude.mean));
+  if (partialDb < signalDb + FAINTEST_DB) return null;
+
+  const wobble = Math.hypot(phase.residual, amplitude.residual);
+  const nominalRise = (2 * Math.PI * harmonic * lastStart) / lag;
+  const cents = ratioToCents(1 + phase.rise / nominalRise);
+  const doubtCents = ratioToCents(1 + (DOUBT_PER_WOBBLE * wobble) / nominalRise);
+  return wobble < MAX_WOBBLE && Math.abs(cents) < MAX_CENTS ? { cents, doubtCents } : null;
+}
+
+/**
+ * Gives a window's meter, which measures a partial by how its phase advances. Each block is a
+ * whole number of periods long, and so cancels the other partials even at A0, where they are too
+ * close for an FFT to part: Moorer, "The Heterodyne Filter as a Tool for Analysis of Transient
+ * Waveforms" (1973).
+ */
+export function createPartialMeters(
+  sampleCount: number,
+): (samples: Float64Array, signalDb: number) => PartialMeter {
+  const sums = {
+    real: new Float64Array(sampleCount + 1),
+    imaginary: new Float64Array(sampleCount + 1),
+  };
+  return (samples, signalDb) => (lag, harmonic) => {
+    demodulateInto(sums, samples, lag / harmonic);
+    return readOffset(sums, lag, harmonic, signalDb);
+  };
+}
