@@ -21,10 +21,13 @@ export function useLinkedInputs(inputs: Inputs): void {
       : change.message;
     if (problem) showError(`Nothing was changed. ${problem}`);
     else if (change.ok) changeInputs(store, inputs, change.value);
-    navigation.replaceParams({});
   });
 
   useLayoutEffect(() => {
-    if (Object.keys(params ?? {}).length > 0) takeLink();
-  }, [params]);
+    if (Object.keys(params ?? {}).length === 0) return;
+    takeLink();
+    // A navigator that is still mounting would put its first state back, with the values in it.
+    const timer = setTimeout(() => navigation.replaceParams({}));
+    return () => clearTimeout(timer);
+  }, [navigation, params]);
 }
