@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/src/components/home/Logo';
 import { ModuleGroup } from '@/src/components/home/ModuleGroup';
+import { TrialBanner } from '@/src/components/home/TrialBanner';
+import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { MODULE_GROUPS, MODULES } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
@@ -10,7 +13,8 @@ import { spacing } from '@/src/theme';
 
 export default function HomeScreen(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const margin = useLayout().compact ? spacing.lg : spacing.xl;
+  const { compact } = useLayout();
+  const margin = compact ? spacing.lg : spacing.xl;
   return (
     <ScrollView
       style={{ marginTop: top }}
@@ -19,11 +23,20 @@ export default function HomeScreen(): ReactNode {
         { gap: margin, paddingHorizontal: margin, paddingBottom: Math.max(bottom, margin) },
       ]}
     >
-      <View style={styles.brand}>
-        <Logo size={38} />
-        <Text variant="largeTitle" accessibilityRole="header">
-          Sesqui
-        </Text>
+      <View style={styles.header}>
+        <View style={styles.brand}>
+          <Logo size={38} />
+          <Text variant="largeTitle" accessibilityRole="header" style={styles.name}>
+            Sesqui
+          </Text>
+          {!compact && <TrialBanner />}
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => router.navigate('/settings')}
+          />
+        </View>
+        {compact && <TrialBanner />}
       </View>
       {MODULE_GROUPS.map((group) => (
         <ModuleGroup
@@ -38,5 +51,7 @@ export default function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.md },
+  header: { gap: spacing.xs },
+  name: { flexGrow: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

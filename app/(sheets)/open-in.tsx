@@ -1,14 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleRow } from '@/src/components/home/ModuleRow';
-import { moduleHref } from '@/src/components/navigation/routes';
 import { Hint } from '@/src/components/ui/Hint';
 import { Sheet } from '@/src/components/ui/Sheet';
+import { canOpen } from '@/src/data/entitlement';
 import { HANDOVERS } from '@/src/data/handovers';
 import { moduleById } from '@/src/data/modules';
+import { useEntitlement } from '@/src/hooks/useEntitlement';
+import { useModuleHref } from '@/src/hooks/useModuleHref';
 
 export default function OpenInSheet(): ReactNode {
   const { from, kind, value, summary } = useLocalSearchParams<Record<string, string>>();
+  const entitlement = useEntitlement();
+  const moduleHref = useModuleHref();
   const handovers = HANDOVERS.filter((handover) => handover.kind === kind && handover.to !== from);
   return (
     <Sheet title="Open in…">
@@ -17,6 +21,7 @@ export default function OpenInSheet(): ReactNode {
         <ModuleRow
           key={to}
           module={moduleById(to)}
+          locked={!canOpen(moduleById(to), entitlement)}
           onPress={() => router.replace(moduleHref(to, params(value)))}
         />
       ))}

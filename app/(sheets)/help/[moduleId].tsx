@@ -1,16 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
-import { moduleHref } from '@/src/components/navigation/routes';
 import { Button } from '@/src/components/ui/Button';
 import { Inset } from '@/src/components/ui/Inset';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
 import { findModule } from '@/src/data/modules';
+import { useModuleHref } from '@/src/hooks/useModuleHref';
 import { colors } from '@/src/theme';
 
 export default function HelpSheet(): ReactNode {
   const module = findModule(useLocalSearchParams().moduleId);
+  const moduleHref = useModuleHref();
   if (!module) return <BrokenLink />;
 
   const { answers, formula, tips, example } = module.guide;

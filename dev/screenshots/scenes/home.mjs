@@ -1,4 +1,4 @@
 export const scenes = [
-  { name: 'home', path: '/' },
+  { name: 'home', path: '/', install: 'fresh' },
   { name: 'broken-link', path: '/no-such-screen' },
 ];

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { canOpen } from '@/src/data/entitlement';
 import type { Module } from '@/src/data/modules';
+import { useEntitlement } from '@/src/hooks/useEntitlement';
+import { useModuleHref } from '@/src/hooks/useModuleHref';
 import { colors, sizes, spacing } from '@/src/theme';
-import { moduleHref } from '../navigation/routes';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { LockBadge } from './LockBadge';
 import { ModuleArt } from './ModuleArt';
 
 /** The drawing stands over the words, beside them, or small over the name alone. */
@@ -17,10 +20,12 @@ interface Props {
 }
 
 export function ModuleTile({ module, shape }: Props): ReactNode {
+  const locked = !canOpen(module, useEntitlement());
+  const moduleHref = useModuleHref();
   const small = shape === 'small';
   return (
     <Touchable
-      accessibilityLabel={module.name}
+      accessibilityLabel={locked ? `${module.name}, locked` : module.name}
       accessibilityHint={module.blurb}
       onPress={() => router.navigate(moduleHref(module.id))}
       style={[styles.tile, styles[shape]]}
@@ -29,11 +34,17 @@ export function ModuleTile({ module, shape }: Props): ReactNode {
         <ModuleArt moduleId={module.id} width={small ? 72 : 130} />
       </View>
       <View style={styles.words}>
-        <Text variant={small ? 'control' : 'title'} color={colors.text} fit>
+        <Text
+          variant={small ? 'control' : 'title'}
+          color={colors.text}
+          fit
+          numberOfLines={module.name.includes(' ') ? 2 : 1}
+        >
           {module.name}
         </Text>
         {!small && <Text variant="caption">{module.blurb}</Text>}
       </View>
+      {locked && <LockBadge style={small ? styles.tightCorner : styles.corner} />}
     </Touchable>
   );
 }
@@ -44,5 +55,7 @@ const styles = StyleSheet.create({
   broad: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
   small: { justifyContent: 'space-evenly', gap: spacing.xs, minHeight: 100, padding: 10 },
   centeredArt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  corner: { position: 'absolute', top: spacing.md, right: spacing.md },
+  tightCorner: { position: 'absolute', top: 6, right: 6 },
   words: { flexShrink: 1, gap: 2 },
 });

@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
-import { DarkTheme, ThemeProvider, type NavigationState } from 'expo-router/react-navigation';
-import { useRef, type ComponentProps, type ReactNode } from 'react';
+import { DarkTheme, ThemeProvider } from 'expo-router/react-navigation';
+import { type ComponentProps, type ReactNode } from 'react';
 import { useServices } from '@/src/context/services';
 import { MODULES } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
+import { useStackRules } from '@/src/hooks/useStackRules';
 import { colors } from '@/src/theme';
+import { AccessGate } from './AccessGate';
 import { isSheet } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
+import { PAYWALL_ROUTE } from './stackRules';
 
 type ScreenOptions = Extract<ComponentProps<typeof Stack>['screenOptions'], { title?: string }>;
 
@@ -24,19 +27,21 @@ const theme = {
 function screenOptions(routeName: string): ScreenOptions {
   return {
     title: MODULES.find(({ id }) => routeName === `(modules)/${id}/index`)?.title,
+    // Left unset, a screen that follows a sheet is presented as a modal, with no Back button.
+    presentation: 'card',
     headerTintColor: colors.accent,
     headerTitleAlign: 'center',
     headerTitleStyle: { color: colors.text, fontSize: 17, fontWeight: '600' },
   };
 }
 
-function sheetOptions(compact: boolean): ScreenOptions {
+function sheetOptions(routeName: string, compact: boolean): ScreenOptions {
   return {
     presentation: 'formSheet',
     headerShown: false,
     sheetGrabberVisible: compact,
     // On a phone the result stays in view above the sheet. An iPad's sheet floats at its own size.
-    sheetAllowedDetents: compact ? [0.55, 1] : [1],
+    sheetAllowedDetents: compact && routeName !== PAYWALL_ROUTE ? [0.55, 1] : [1],
     contentStyle: { backgroundColor: colors.surface },
   };
 }
@@ -44,31 +49,25 @@ function sheetOptions(compact: boolean): ScreenOptions {
 export function AppStack(): ReactNode {
   const { audio } = useServices();
   const { compact } = useLayout();
-  const screenKey = useRef<string>(undefined);
 
   function silence(): void {
     audio.stop();
     audio.stopMic();
   }
 
-  /** A sheet blurs its screen, so stopping on blur would stop the metronome at each edit. */
-  function silenceOnLeaving({ routes }: NavigationState): void {
-    const key = routes.findLast((route) => !isSheet(route.name))?.key;
-    if (key === screenKey.current) return;
-    screenKey.current = key;
-    silence();
-  }
+  useStackRules(silence);
 
   return (
     <ThemeProvider value={theme}>
       <Stack
         screenOptions={({ route }) =>
-          isSheet(route.name) ? sheetOptions(compact) : screenOptions(route.name)
+          isSheet(route.name) ? sheetOptions(route.name, compact) : screenOptions(route.name)
         }
-        screenLayout={({ children }) => (
-          <ScreenBoundary onError={silence}>{children}</ScreenBoundary>
+        screenLayout={({ children, route }) => (
+          <AccessGate route={route}>
+            <ScreenBoundary onError={silence}>{children}</ScreenBoundary>
+          </AccessGate>
         )}
-        screenListeners={{ state: ({ data }) => silenceOnLeaving(data.state) }}
       >
         <Stack.Screen name="index" options={{ title: 'Sesqui', headerShown: false }} />
       </Stack>

@@ -1,10 +1,23 @@
 import { router, type Href } from 'expo-router';
 import type { Inputs, Values } from '@/src/data/inputs';
 import type { LinkParams } from '@/src/data/link';
-import type { ModuleId } from '@/src/data/modules';
+import { findModule, type Module, type ModuleId } from '@/src/data/modules';
 
 export function moduleHref(id: ModuleId, params?: LinkParams): Href {
   return { pathname: `/${id}`, params } as Href;
+}
+
+/** The paywall, which opens the module with `params` once it is unlocked. */
+export function paywallHref(id: ModuleId, params?: LinkParams): Href {
+  return { pathname: '/paywall', params: { ...params, next: id } };
+}
+
+/** The module that a route shows or edits: its screen, its own sheets, and the edit sheet. */
+export function moduleOfRoute(route: { name: string; params?: object }): Module | undefined {
+  const { name, params = {} } = route;
+  const [group, folder] = name.split('/');
+  if (group === '(modules)') return findModule(folder);
+  return folder === 'edit' && 'owner' in params ? findModule(params.owner) : undefined;
 }
 
 /** Opens the edit sheet on a field, or on one item of a list field. */

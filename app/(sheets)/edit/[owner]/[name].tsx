@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { InputSheet } from '@/src/components/editor/InputSheet';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
+import { moduleOfRoute } from '@/src/components/navigation/routes';
 import type { Inputs } from '@/src/data/inputs';
-import { findModule } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
 
 export default function EditSheet(): ReactNode {
@@ -12,7 +13,7 @@ export default function EditSheet(): ReactNode {
     name: string;
     index?: string;
   }>();
-  const inputs: Inputs | undefined =
-    owner === appSettings.key ? appSettings : findModule(owner)?.inputs;
+  const module = moduleOfRoute(useRoute());
+  const inputs: Inputs | undefined = owner === appSettings.key ? appSettings : module?.inputs;
   return inputs ? <InputSheet inputs={inputs} name={name} index={Number(index)} /> : <BrokenLink />;
 }

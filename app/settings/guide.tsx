@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ModuleRow } from '@/src/components/home/ModuleRow';
+import { SettingsGroup } from '@/src/components/settings/SettingsGroup';
+import { SettingsPage } from '@/src/components/settings/SettingsPage';
+import { MODULE_GROUPS, MODULES, type ModuleId } from '@/src/data/modules';
+
+function openHelp(moduleId: ModuleId): void {
+  router.navigate({ pathname: '/help/[moduleId]', params: { moduleId } });
+}
+
+export default function GuideScreen(): ReactNode {
+  return (
+    <SettingsPage title="User guide">
+      {MODULE_GROUPS.map((group) => (
+        <SettingsGroup key={group} title={group}>
+          {MODULES.filter((module) => module.group === group).map((module) => (
+            <ModuleRow key={module.id} module={module} onPress={() => openHelp(module.id)} />
+          ))}
+        </SettingsGroup>
+      ))}
+    </SettingsPage>
+  );
+}

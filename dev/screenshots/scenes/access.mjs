@@ -1,0 +1,19 @@
+import { press } from '../actions.mjs';
+
+async function buyOffline(page) {
+  await page.evaluate(() => (globalThis.sesqui.billing.mode = 'offline'));
+  await press(page, 'Unlock forever · $14.99');
+}
+
+export const scenes = [
+  { name: 'paywall', path: '/', install: 'fresh', act: (page) => press(page, 'Ratio, locked') },
+  { name: 'paywall-offline', path: '/paywall', install: { trialDaysUsed: 8 }, act: buyOffline },
+  { name: 'settings', path: '/settings', install: { trialDaysUsed: 2 } },
+  {
+    name: 'settings-delete',
+    path: '/settings',
+    act: (page) => press(page, 'Delete all saved data'),
+  },
+  { name: 'settings-guide', path: '/settings/guide' },
+  { name: 'settings-acknowledgements', path: '/settings/acknowledgements' },
+];

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TRIAL_DAYS, trialDaysLeft, type Entitlement } from '@/src/data/entitlement';
+import { spacing } from '@/src/theme';
+import { formatCount } from '@/src/theory/format';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { FREE_MODULES_STAY, PAID_MODULE_COUNT, trialEndDate } from './wording';
+
+interface Term {
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+const LOCKS_AGAIN: Term = {
+  icon: 'lock-closed-outline',
+  title: `Afterward these ${PAID_MODULE_COUNT} lock again`,
+  detail: FREE_MODULES_STAY,
+};
+
+function termsFor(entitlement: Entitlement): Term[] {
+  const daysLeft = trialDaysLeft(entitlement);
+  if (entitlement.trialStartedAt === null) {
+    const detail = `The trial simply ends after ${TRIAL_DAYS} days.`;
+    return [{ icon: 'calendar-outline', title: 'No automatic charge', detail }, LOCKS_AGAIN];
+  }
+  if (daysLeft > 0) {
+    const title = `${formatCount(daysLeft, 'day')} left, and no automatic charge`;
+    const detail = `The trial simply ends on ${trialEndDate(entitlement)}.`;
+    return [{ icon: 'calendar-outline', title, detail }, LOCKS_AGAIN];
+  }
+  return [
+    { icon: 'lock-closed-outline', title: 'Your free trial has ended', detail: FREE_MODULES_STAY },
+    {
+      icon: 'folder-outline',
+      title: 'Your work is kept',
+      detail: 'Each module opens again as you left it.',
+    },
+  ];
+}
+
+interface Props {
+  entitlement: Entitlement;
+}
+
+/** What the trial means, said before it starts and after. */
+export function Terms({ entitlement }: Props): ReactNode {
+  return (
+    <View style={styles.terms}>
+      {termsFor(entitlement).map(({ icon, title, detail }) => (
+        <View key={title} accessible accessibilityLabel={`${title}. ${detail}`} style={styles.term}>
+          <Icon name={icon} size={18} />
+          <View style={styles.words}>
+            <Text variant="strong">{title}</Text>
+            <Text variant="caption">{detail}</Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  term: { flexDirection: 'row', gap: spacing.md },
+  words: { flex: 1 },
+});

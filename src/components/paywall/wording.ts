@@ -1,0 +1,14 @@
+import { trialLeftMs, type Entitlement } from '@/src/data/entitlement';
+import { MODULES } from '@/src/data/modules';
+
+const FREE_NAMES = MODULES.filter(({ free }) => free).map(({ name }) => name);
+
+export const PAID_MODULE_COUNT = MODULES.length - FREE_NAMES.length;
+
+export const FREE_MODULES_STAY = `${FREE_NAMES.slice(0, -1).join(', ')} and ${FREE_NAMES.at(-1)} stay free.`;
+
+/** By the device's own calendar. @example 'January 12' */
+export function trialEndDate(entitlement: Entitlement): string {
+  const end = new Date(entitlement.deviceClockAt + trialLeftMs(entitlement));
+  return end.toLocaleDateString('en-US', { month: 'long', day: 'numeric' });
+}

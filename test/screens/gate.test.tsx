@@ -1,0 +1,195 @@
+import { act, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import { DAY_MS } from '@/src/data/entitlement';
+import { durationGuide, durationInputs } from '@/src/data/modules/duration';
+import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
+import { edit, followLink, goBack, press, settle } from '../actions';
+import { launch } from '../launch';
+
+const TRIAL = 'Start 7-day free trial';
+const LAST_SECONDS = { install: { trialDaysUsed: 7 - 5000 / DAY_MS } };
+
+const listenForLinks = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
+
+/** As iOS delivers a link from another app, which takes another path than the router's own. */
+async function receiveLink(url) {
+  const [, onLink] = listenForLinks.mock.lastCall;
+  await act(() => onLink({ url }));
+  await settle();
+}
+
+async function returnToForeground() {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  act(() => listeners.forEach(([, listener]) => listener('active')));
+  await settle();
+}
+
+/** The routes that are open, from Home up, by their short names. */
+function stack() {
+  const [root] = screen.getRouterState().routes;
+  return root.state.routes.map(({ name }) => name.replace(/\(\w+\)\/|\/index|\/\[\w+\]/g, ''));
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+describe('a link into a locked module', () => {
+  it('shows the paywall and leaves the saved inputs alone', async () => {
+    const { store } = await launch('/duration?bpm=97.5', { install: 'fresh' });
+
+    expect(stack()).toEqual(['index', 'paywall']);
+    expect(store.get(durationInputs).bpm).toBe(120);
+  });
+
+  it('arrives with its values once the trial starts', async () => {
+    const { store } = await launch('/frequency-pitch', { install: 'fresh' });
+    await receiveLink('sesqui://duration?bpm=97.5');
+    await press(TRIAL);
+
+    expect(stack()).toEqual(['index', 'frequency-pitch', 'duration']);
+    expect(store.get(durationInputs).bpm).toBe(97.5);
+  });
+
+  it('leaves the user where they were if they close the paywall', async () => {
+    await launch('/frequency-pitch', { install: 'fresh' });
+    await receiveLink('sesqui://duration');
+    await press('Close');
+
+    expect(stack()).toEqual(['index', 'frequency-pitch']);
+  });
+
+  it.each(['/edit/duration/bpm', '/ratio/digits'])(
+    'shows the paywall in place of the sheet %s',
+    async (url) => {
+      await launch(url, { install: 'fresh' });
+
+      expect(stack()).toEqual(['index', 'paywall']);
+    },
+  );
+
+  it('redirects a paywall that is already open', async () => {
+    await launch('/ratio', { install: 'fresh' });
+    await receiveLink('sesqui://duration');
+    await press(TRIAL);
+
+    expect(stack()).toEqual(['index', 'duration']);
+  });
+
+  it('goes nowhere from a paywall whose next module does not exist', async () => {
+    await launch('/paywall?next=nonsense', { install: 'fresh' });
+    await press(TRIAL);
+
+    expect(stack()).toEqual(['index']);
+  });
+});
+
+it('carries a tempo through the paywall with "Open in…", and Back returns', async () => {
+  const { store } = await launch('/tempo-modulation?bpm=90', { install: 'fresh' });
+  await press(/^quarter to triplet quarter/);
+  await press('Open in…');
+  await press('Duration, locked');
+  await press(TRIAL);
+  expect(store.get(durationInputs).bpm).toBe(135);
+
+  await goBack();
+  expect(screen).toHavePathname('/tempo-modulation');
+});
+
+it('carries a help example through the paywall, and Back returns', async () => {
+  const { store } = await launch('/settings/guide', { install: 'fresh' });
+  await press('Duration');
+  await press('Load this example');
+  await press(TRIAL);
+  expect(store.get(durationInputs).bpm).toBe(Number(durationGuide.example.params.bpm));
+
+  await goBack();
+  expect(screen).toHavePathname('/settings/guide');
+});
+
+describe('a link that arrives while a sheet is open', () => {
+  it('closes the sheet and opens its screen', async () => {
+    await launch('/ratio', { install: 'fresh' });
+    await receiveLink('sesqui://frequency-pitch');
+
+    expect(stack()).toEqual(['index', 'frequency-pitch']);
+  });
+
+  it('changes the screen under the sheet if it is for that screen', async () => {
+    const { store } = await launch('/tempo-modulation');
+    await press('Start BPM');
+    await receiveLink('sesqui://tempo-modulation?bpm=72');
+
+    expect(stack()).toEqual(['index', 'tempo-modulation']);
+    expect(store.get(tempoModulationInputs).bpm).toBe(72);
+  });
+});
+
+it('returns to Home on a link to the app itself', async () => {
+  await launch('/frequency-pitch');
+  await receiveLink('sesqui:///');
+
+  expect(stack()).toEqual(['index']);
+});
+
+describe('when the trial ends', () => {
+  it('the paywall takes the place of a paid module and its sheet', async () => {
+    await launch('/duration', LAST_SECONDS);
+    await followLink('/edit/duration/bpm');
+    await settle(5000);
+
+    expect(stack()).toEqual(['index', 'paywall']);
+  });
+
+  it('a purchase leads back into the module', async () => {
+    await launch('/duration', LAST_SECONDS);
+    await press('Help');
+    await settle(5000);
+    await press(/^Unlock forever/);
+
+    expect(stack()).toEqual(['index', 'duration']);
+  });
+
+  it('a purchase keeps what was edited since the link that opened the module', async () => {
+    const { store } = await launch('/duration?bpm=97.5', LAST_SECONDS);
+    await edit('BPM', '60');
+    await settle(5000);
+    await press(/^Unlock forever/);
+
+    expect(store.get(durationInputs).bpm).toBe(60);
+  });
+
+  it('a paid module’s sound stops', async () => {
+    const { audio } = await launch('/ratio', LAST_SECONDS);
+    act(() => audio.playTone(440, 'ratio', 'rich'));
+    await settle(4000);
+    expect(audio.soundingId()).toBe('ratio');
+
+    await settle(1000);
+    expect(audio.soundingId()).toBeNull();
+  });
+
+  it('a free module plays on, and the paid one behind it closes', async () => {
+    const { audio } = await launch('/ratio', LAST_SECONDS);
+    await followLink('/frequency-pitch');
+    await press('Play');
+    await settle(5000);
+
+    expect(stack()).toEqual(['index', 'frequency-pitch']);
+    expect(audio.tonesHz()).toEqual([440]);
+  });
+
+  it('with the app suspended, it locks on the return', async () => {
+    await launch('/ratio', { install: { trialDaysUsed: 2 } });
+    jest.setSystemTime(Date.now() + 6 * DAY_MS);
+    await returnToForeground();
+
+    expect(stack()).toEqual(['index', 'paywall']);
+  });
+});
+
+it('locks an open module when the store reports a refund', async () => {
+  const { billing } = await launch('/ratio');
+  act(billing.refund);
+  await settle();
+
+  expect(stack()).toEqual(['index', 'paywall']);
+});

@@ -1,0 +1,202 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { createFakeBilling } from '@/dev/billing.fake';
+import { button, goBack, press, settle } from '../actions';
+import { launch } from '../launch';
+
+const TRIAL = 'Start 7-day free trial';
+const BUY = /^Unlock forever/;
+const RESTORE = 'Restore purchases';
+const UNAVAILABLE = 'Store unavailable, try again';
+
+const lockedTiles = () => screen.queryAllByRole('button', { name: /, locked$/ });
+
+async function openPaywall(store = {}) {
+  const services = await launch('/', { install: 'fresh' });
+  Object.assign(services.billing, store);
+  await press('Ratio, locked');
+  return services;
+}
+
+test('1. On a fresh install Ratio shows the paywall, and the trial opens it and every tile', async () => {
+  await launch('/', { install: 'fresh' });
+  expect(lockedTiles()).toHaveLength(10);
+
+  await press('Ratio, locked');
+  await press(TRIAL);
+  expect(screen).toHavePathname('/ratio');
+
+  await goBack();
+  expect(screen).toHavePathname('/');
+  expect(lockedTiles()).toHaveLength(0);
+});
+
+test('2. Eight days into the trial, Spectral shows the paywall without the trial button', async () => {
+  await launch('/', { install: { trialDaysUsed: 8 } });
+  await press('Spectral, locked');
+
+  expect(button(BUY)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: TRIAL })).toBeNull();
+});
+
+it('marks the module that was asked for', async () => {
+  await openPaywall();
+
+  expect(screen.getByLabelText('Ratio')).toBeSelected();
+});
+
+it('shows the price that the store gives', async () => {
+  await openPaywall({ price: '17,99 €' });
+
+  expect(button('Unlock forever · 17,99 €')).toBeEnabled();
+});
+
+it('opens the module after a purchase, with Home behind it', async () => {
+  await openPaywall();
+  await press(BUY);
+  expect(screen).toHavePathname('/ratio');
+
+  await goBack();
+  expect(screen).toHavePathname('/');
+});
+
+it('opens the module after a restore', async () => {
+  await openPaywall({ unlocked: true });
+  await press(RESTORE);
+
+  expect(screen).toHavePathname('/ratio');
+});
+
+it('opens a paid module at an offline launch after a purchase', async () => {
+  const { keychain } = await openPaywall();
+  await press(BUY);
+  screen.unmount();
+  await launch('/ratio', { keychain, billing: createFakeBilling({ mode: 'offline' }) });
+
+  expect(screen).toHavePathname('/ratio');
+});
+
+it.each([
+  ['offline', BUY, UNAVAILABLE],
+  ['offline', RESTORE, UNAVAILABLE],
+  ['refuse', BUY, /refused/],
+  ['cancel', BUY, /Canceled/],
+  ['pending', BUY, /Approval pending/],
+  ['ok', RESTORE, /No purchase to restore/],
+])('with the store in mode %s, %s says %s and changes nothing', async (mode, label, message) => {
+  const { access, billing } = await openPaywall();
+  billing.mode = mode;
+  await press(label);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(access.entitlement().status).toBe('free');
+});
+
+it('opens the module when a pending purchase is approved', async () => {
+  const { billing } = await openPaywall({ mode: 'pending' });
+  await press(BUY);
+  act(billing.approve);
+  await settle();
+
+  expect(screen).toHavePathname('/ratio');
+});
+
+it('starts the trial when the price did not load', async () => {
+  await openPaywall({ mode: 'offline' });
+  expect(screen.getByRole('alert')).toHaveTextContent(UNAVAILABLE);
+
+  await press(TRIAL);
+  expect(screen).toHavePathname('/ratio');
+});
+
+it('sells the unlock once an offline store is back', async () => {
+  const { billing } = await openPaywall({ mode: 'offline' });
+  billing.mode = 'ok';
+  await press(BUY);
+
+  expect(screen).toHavePathname('/ratio');
+});
+
+it('asks the store once for two quick taps', async () => {
+  const { billing } = await openPaywall();
+  const purchase = jest.spyOn(billing, 'purchaseUnlock');
+  const buy = button(BUY);
+  act(() => [buy, buy].forEach((tapped) => fireEvent.press(tapped)));
+  await settle();
+
+  expect(purchase).toHaveBeenCalledTimes(1);
+});
+
+it('says so when the keychain can’t record the trial', async () => {
+  const { keychain } = await openPaywall();
+  keychain.failing = 'write';
+  await press(TRIAL);
+
+  expect(screen.getByText(/Couldn’t record the trial/)).toBeOnTheScreen();
+  expect(screen).toHavePathname('/paywall');
+});
+
+describe('a slow store', () => {
+  async function buySlowly() {
+    const { billing } = await openPaywall();
+    billing.mode = 'slow';
+    await press(BUY);
+    return billing;
+  }
+
+  it('shows a spinner and disables the buttons', async () => {
+    await buySlowly();
+    await settle(14_000);
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    [TRIAL, BUY, RESTORE].forEach((name) => expect(button(name)).toBeDisabled());
+  });
+
+  it('is given up on after 15 seconds', async () => {
+    await buySlowly();
+    await settle(15_000);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(UNAVAILABLE);
+    expect(button(BUY)).toBeEnabled();
+  });
+
+  it('still unlocks with a purchase that completes after the timeout', async () => {
+    const billing = await buySlowly();
+    await settle(billing.delayMs);
+
+    expect(screen).toHavePathname('/ratio');
+  });
+
+  it('has its late answer shown in place of the timeout', async () => {
+    const billing = await buySlowly();
+    billing.mode = 'cancel';
+    await settle(billing.delayMs);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Canceled/);
+  });
+
+  it('holds up the trial for 15 seconds at most over the price', async () => {
+    await openPaywall({ mode: 'slow' });
+    await settle(15_000);
+
+    expect(button(TRIAL)).toBeEnabled();
+  });
+});
+
+describe('the banner on Home', () => {
+  it('starts the trial, and then shows the days left', async () => {
+    await launch('/', { install: 'fresh' });
+    await press(/Start trial$/);
+    await press(TRIAL);
+
+    expect(button(/^7 days left/)).toBeOnTheScreen();
+  });
+
+  it('sells the unlock during the trial, and then goes', async () => {
+    await launch('/', { install: { trialDaysUsed: 6.5 } });
+    await press(/^1 day left/);
+    await press(BUY);
+
+    expect(screen).toHavePathname('/');
+    expect(screen.queryByText(/free trial/)).toBeNull();
+  });
+});
