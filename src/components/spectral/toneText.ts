@@ -29,8 +29,9 @@ export function describeTone(
 }
 
 export function describePitch(pitch: SpectrumPitch, reference: PitchReference): string {
-  const roles = [sourcesOf(pitch), pitch.isFundamental ? 'fundamental' : ''];
-  return describeTone({ ...pitch, source: roles.filter(Boolean).join(', ') }, reference);
+  const source = sourcesOf(pitch);
+  const description = source ? describeTone({ ...pitch, source }, reference) : describeFrequency(pitch.hz, reference);
+  return pitch.isFundamental ? `${description}, the fundamental` : description;
 }
 
 /** @example '110 Hz, A2 0.0¢, partials 4:5:6' */

@@ -1,0 +1,226 @@
+import { screen } from '@testing-library/react-native';
+import { button, choose, edit, followLink, goBack, press, textBox, type } from '../actions';
+import { launch } from '../launch';
+
+const A2 = '/harmonic-series?fundamental=110';
+
+const row = (number) => new RegExp(`^Partial ${number},`);
+const note = (number) => new RegExp(`^Play partial ${number},`);
+
+function numbersOfRows(query) {
+  return screen
+    .queryAllByRole('button', query)
+    .map(({ props }) => Number(props.accessibilityLabel.match(/\d+/)[0]));
+}
+
+const selectedNumbers = () => numbersOfRows({ name: /^Partial \d/, selected: true });
+const highlightedNumbers = () => numbersOfRows({ name: /^Partial \d.*highlighted/ });
+
+describe('the series', () => {
+  it('opens on 16 partials of E1, with 4 to 7 selected', async () => {
+    await launch('/harmonic-series');
+
+    expect(button('Partial 16, 659.26 Hz, E5 0.0¢')).toBeOnTheScreen();
+    expect(selectedNumbers()).toEqual([4, 5, 6, 7]);
+    expect(screen.getByText('Harmonic seventh chord')).toBeOnTheScreen();
+  });
+
+  it('follows a typed fundamental', async () => {
+    await launch('/harmonic-series');
+    await edit('Fundamental', 'a2');
+
+    expect(button(row(7))).toHaveTextContent(/770\.00.*G5.*−31\.2/);
+  });
+
+  it('falls from the fundamental in subharmonic mode, on a phone too', async () => {
+    await launch('/harmonic-series?fundamental=880', { device: 'iphone' });
+    await choose('Series', /^Subharmonic/);
+
+    expect(button('Partial 5, 176 Hz, F3 +13.7¢')).toBeOnTheScreen();
+  });
+
+  it('keeps an inaudible partial in the table, but off the staff', async () => {
+    await launch('/harmonic-series?fundamental=8000&partials=3');
+
+    expect(button(/^Partial 3, 24000 Hz.*inaudible/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: note(3) })).toBeNull();
+  });
+
+  it('refuses more than 64 partials', async () => {
+    await launch(A2);
+    await press('Partials');
+    await type('Partials', '65');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Out of range. Use 1 to 64.');
+  });
+});
+
+describe('families', () => {
+  it('highlights the rows of the chosen family', async () => {
+    await launch(A2);
+    await press('Fifths');
+
+    expect(highlightedNumbers()).toEqual([3, 6, 12]);
+  });
+
+  it('clears the highlight at a second tap', async () => {
+    await launch(`${A2}&family=octaves`);
+    await press('Octaves');
+
+    expect(highlightedNumbers()).toEqual([]);
+  });
+
+  it('calls the triad minor in the subharmonic series', async () => {
+    await launch(`${A2}&family=triad`);
+    await press('Subharmonic', 'radio');
+
+    expect(button('Minor triad')).toBeSelected();
+  });
+
+  it('selects a highlighted family as a chord', async () => {
+    await launch(`${A2}&family=octaves`);
+    await press('Select highlighted');
+
+    expect(selectedNumbers()).toEqual([1, 2, 4, 8, 16]);
+  });
+});
+
+describe('selecting', () => {
+  it('adds or removes a partial at a tap on its row', async () => {
+    await launch(A2);
+    await press(row(9));
+    await press(row(4));
+
+    expect(selectedNumbers()).toEqual([5, 6, 7, 9]);
+  });
+
+  it('does not redraw the other rows', async () => {
+    await launch(A2);
+    const propsBefore = button(row(12)).props;
+    await press(row(9));
+
+    expect(Object.is(button(row(12)).props, propsBefore)).toBe(true);
+  });
+
+  it('survives typing a count of 32 by way of 3', async () => {
+    await launch(A2);
+    await press('Partials');
+    await type('Partials', '3');
+    await type('Partials', '32');
+    await press('Done');
+
+    expect(selectedNumbers()).toEqual([4, 5, 6, 7]);
+  });
+
+  it('lengthens the series to reach a partial that a link selects', async () => {
+    await launch('/harmonic-series?selected=19,16');
+
+    expect(selectedNumbers()).toEqual([16, 19]);
+  });
+
+  it('leaves nothing to play after Clear', async () => {
+    await launch(A2);
+    await press('Clear');
+
+    expect(button('Play selected (0)')).toBeDisabled();
+  });
+});
+
+describe('sound', () => {
+  it('plays a note tapped on the staff', async () => {
+    const { audio } = await launch(A2);
+    await press(note(11));
+
+    expect(audio.tonesHz()).toEqual([1210]);
+  });
+
+  it('plays the selected partials together', async () => {
+    const { audio } = await launch(A2);
+    await press('Play selected (4)');
+
+    expect(audio.tones()).toMatchObject([440, 550, 660, 770].map((hz) => ({ hz, startSeconds: 0 })));
+  });
+
+  it('leaves inaudible partials out of the chord', async () => {
+    const { audio } = await launch('/harmonic-series?fundamental=8000&partials=4');
+    await press('Select all');
+    await press('Play selected (2)');
+
+    expect(audio.tonesHz()).toEqual([8000, 16_000]);
+  });
+});
+
+describe('Open in…', () => {
+  it('takes the selected partials to Spectral unrounded', async () => {
+    const { audio } = await launch('/harmonic-series?fundamental=1000&mode=subharmonic&selected=3,7');
+    await press('Open in…');
+    await press(/^Spectral/);
+    await press('Play inputs');
+
+    expect(audio.tonesHz()).toEqual([1000 / 3, 1000 / 7]);
+  });
+
+  it('comes back to the selection', async () => {
+    await launch(A2);
+    await press('Open in…');
+    await press(/^Spectral/);
+    await goBack();
+
+    expect(selectedNumbers()).toEqual([4, 5, 6, 7]);
+  });
+
+  it('takes a single partial to Frequency & Pitch', async () => {
+    await launch(`${A2}&selected=7`);
+    await press('Open in…');
+    await press(/^Frequency & Pitch/);
+
+    expect(textBox('Hz')).toHaveDisplayValue(/^770/);
+  });
+
+  it('says why seven partials cannot go to Spectral', async () => {
+    await launch(`${A2}&selected=1,2,3,4,5,6,7`);
+    await press('Open in…');
+
+    expect(screen.getByText('Spectral takes 2 to 6 tones, and 7 are selected.')).toBeOnTheScreen();
+  });
+
+  it('names a selected partial that is too high to travel', async () => {
+    await launch('/harmonic-series?fundamental=8000&selected=2,3');
+    await press('Open in…');
+
+    expect(screen.getByText(/^24000 Hz lies outside 20 to 20,000 Hz/)).toBeOnTheScreen();
+  });
+});
+
+it('leaves the inputs alone when a link selects partial 65', async () => {
+  await launch(A2);
+  await followLink('/harmonic-series?fundamental=220&selected=65');
+
+  expect(button('Partial 1, 110 Hz, A2 0.0¢')).toBeOnTheScreen();
+});
+
+it('loads the example from its help sheet', async () => {
+  await launch(A2);
+  await press('Help');
+  await press('Load this example');
+
+  expect(button('Partial 13, 535.64 Hz, C5 +40.5¢')).toBeSelected();
+});
+
+it('shares the chord and the table as text', async () => {
+  const { sharing } = await launch(`${A2}&partials=3&selected=2,3`);
+  await press('Share as text');
+
+  expect(sharing.sharedText?.split('\n')).toEqual([
+    'Harmonic series of A2, at A4 = 440 Hz',
+    'Partial n = 110 Hz × n',
+    '',
+    'Selected: 2:3, just perfect fifth',
+    'A3, E4 +2.0',
+    'Up 3/2',
+    '',
+    '1: 110 Hz, A2 0.0¢',
+    '2: 220 Hz, A3 0.0¢',
+    '3: 330 Hz, E4 +2.0¢',
+  ]);
+});
