@@ -138,7 +138,9 @@ describe('sound', () => {
     const { audio } = await launch(A2);
     await press('Play selected (4)');
 
-    expect(audio.tones()).toMatchObject([440, 550, 660, 770].map((hz) => ({ hz, startSeconds: 0 })));
+    expect(audio.tones()).toMatchObject(
+      [440, 550, 660, 770].map((hz) => ({ hz, startSeconds: 0 })),
+    );
   });
 
   it('leaves inaudible partials out of the chord', async () => {
@@ -152,7 +154,9 @@ describe('sound', () => {
 
 describe('Open in…', () => {
   it('takes the selected partials to Spectral unrounded', async () => {
-    const { audio } = await launch('/harmonic-series?fundamental=1000&mode=subharmonic&selected=3,7');
+    const { audio } = await launch(
+      '/harmonic-series?fundamental=1000&mode=subharmonic&selected=3,7',
+    );
     await press('Open in…');
     await press(/^Spectral/);
     await press('Play inputs');

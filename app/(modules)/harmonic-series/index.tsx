@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenTonesButton } from '@/src/components/frame/OpenTonesButton';
 import { PartialsTable } from '@/src/components/harmonic-series/PartialsTable';
@@ -21,6 +21,9 @@ export default function HarmonicSeriesScreen(): ReactNode {
   const { series, selection, toggle } = useHarmonicSeries();
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
+  // 64 rows and notes take longer than a frame to redraw, so they yield to typing and tapping.
+  const drawnSeries = useDeferredValue(series);
+  const selectedOnStaff = useDeferredValue(selected);
   const selectedHz = selection.map(({ hz }) => hz);
   const tones = chord(selectedHz);
   const sound = useTones('harmonic-series/selected', tones, 'sine');
@@ -29,12 +32,17 @@ export default function HarmonicSeriesScreen(): ReactNode {
     <ModuleFrame
       moduleId="harmonic-series"
       shareText={() => harmonicSeriesText(series, selection, mode, reference)}
-      stage={<SeriesStaff series={series} family={family} selected={selected} />}
+      stage={<SeriesStaff series={drawnSeries} family={family} selected={selectedOnStaff} />}
       controls={<SeriesControls />}
       results={
         <>
           {!wide && <PartialsBar selection={selection} mode={mode} />}
-          <PartialsTable series={series} family={family} selected={selected} onToggle={toggle} />
+          <PartialsTable
+            series={drawnSeries}
+            family={family}
+            selected={selected}
+            onToggle={toggle}
+          />
         </>
       }
       details={

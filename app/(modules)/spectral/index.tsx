@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { CombinationTables } from '@/src/components/spectral/CombinationTables';
 import { Fundamentals } from '@/src/components/spectral/Fundamentals';
@@ -17,7 +17,8 @@ import { impliedFundamentals } from '@/src/theory/pitch/impliedFundamental';
 import { chord } from '@/src/theory/pitch/tones';
 
 export default function SpectralScreen(): ReactNode {
-  const { tonesHz: inputsHz } = useInputTones();
+  // Up to 60 rows and notes take longer than a frame to redraw, so they yield to typing and sliding.
+  const inputsHz = useDeferredValue(useInputTones().tonesHz);
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
   const tones = combinationTones(inputsHz);

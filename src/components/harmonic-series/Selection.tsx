@@ -58,13 +58,14 @@ export function Selection({ series, selection, mode, family, onSelect }: Props):
       )}
       <View style={styles.shortcuts}>
         <Button label="Select all" look="plain" flex={1} onPress={() => onSelect(numbers)} />
-        <Button
-          label="Select highlighted"
-          look="plain"
-          disabled={highlighted.length === 0}
-          flex={1}
-          onPress={() => onSelect(highlighted)}
-        />
+        {highlighted.length > 0 && (
+          <Button
+            label="Select highlighted"
+            look="plain"
+            flex={1}
+            onPress={() => onSelect(highlighted)}
+          />
+        )}
       </View>
     </>
   );

@@ -27,9 +27,9 @@ export function SeriesControls(): ReactNode {
   const { wide, stageWidth } = useLayout();
   return wide || stageWidth < TWO_ROWS_FROM ? (
     <>
-      <SectionBar title="Series" />
+      {wide && <SectionBar title="Series" />}
       <PanelValues />
-      <SectionBar title="Highlight a family" />
+      {wide && <SectionBar title="Highlight a family" />}
       <FamilyChips twoAcross />
     </>
   ) : (

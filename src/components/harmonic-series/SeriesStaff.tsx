@@ -12,6 +12,12 @@ import { GrandStaff, type StaffNote } from '../notation/GrandStaff';
 import { Text } from '../ui/Text';
 import { centsColor, describePartial } from './partialLook';
 
+const SMALL = { height: 156, space: 9 };
+const MEDIUM = { height: 250, space: 13 };
+const LARGE = { height: 330, space: 16, minColumnWidth: 54 };
+/** Where sixteen partials fit the large staff. */
+const LARGE_FROM = 970;
+
 interface Props {
   series: SeriesPartial[];
   family: Family;
@@ -19,9 +25,10 @@ interface Props {
 }
 
 export function SeriesStaff({ series, family, selected }: Props): ReactNode {
-  const { compact } = useLayout();
+  const { compact, stageWidth } = useLayout();
   const reference = usePitchReference();
   const strike = useStrike();
+  const tabletSize = stageWidth < LARGE_FROM ? MEDIUM : LARGE;
 
   function toNote(partial: SeriesPartial): StaffNote {
     const { number, hz, midi, cents } = partial;
@@ -42,8 +49,7 @@ export function SeriesStaff({ series, family, selected }: Props): ReactNode {
     <View style={styles.stage}>
       <GrandStaff
         notes={series.filter(({ hz }) => isAudible(hz)).map(toNote)}
-        height={compact ? 156 : 250}
-        space={compact ? 9 : 13}
+        {...(compact ? SMALL : tabletSize)}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
 import { formatList } from '@/src/theory/format';
 import type { SeriesMode, SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
-import { pitchName } from '@/src/theory/pitch/names';
+import { detunedName } from '@/src/theory/pitch/names';
 import { Drawing } from '../drawing/Drawing';
 import { Text } from '../ui/Text';
 
@@ -26,7 +26,7 @@ interface Props {
 
 /** Harmonic n is one string vibrating in n parts. Subharmonic n is a string n times as long. */
 export function Strings({ partials, mode }: Props): ReactNode {
-  const { spelling } = usePitchReference();
+  const reference = usePitchReference();
   const numbers = partials.map(({ number }) => number);
   const harmonic = mode === 'harmonic';
   const label = harmonic
@@ -35,12 +35,12 @@ export function Strings({ partials, mode }: Props): ReactNode {
 
   return (
     <View>
-      {partials.map(({ number, midi }) => (
+      {partials.map(({ number, hz }) => (
         <View key={number} accessible style={styles.row}>
           <Text variant="number" color={colors.accent}>
             {number}
           </Text>
-          <Text variant="number">{pitchName(midi, spelling)}</Text>
+          <Text variant="number">{detunedName(hz, reference)}</Text>
         </View>
       ))}
       <Drawing label={label} style={styles.drawing}>
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  drawing: { position: 'absolute', top: 0, bottom: 0, left: 26, right: 44 },
+  drawing: { position: 'absolute', top: 0, bottom: 0, left: 26, right: 76 },
 });

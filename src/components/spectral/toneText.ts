@@ -30,7 +30,9 @@ export function describeTone(
 
 export function describePitch(pitch: SpectrumPitch, reference: PitchReference): string {
   const source = sourcesOf(pitch);
-  const description = source ? describeTone({ ...pitch, source }, reference) : describeFrequency(pitch.hz, reference);
+  const description = source
+    ? describeTone({ ...pitch, source }, reference)
+    : describeFrequency(pitch.hz, reference);
   return pitch.isFundamental ? `${description}, the fundamental` : description;
 }
 

@@ -7,7 +7,7 @@ export interface ImpliedFundamental {
   harmonics: number[];
 }
 
-export interface MeasuredFundamental {
+interface MeasuredFundamental {
   hz: number;
   /** Each peak's harmonic number, or null for a stray. */
   harmonics: (number | null)[];

@@ -19,7 +19,7 @@ const CHORD_NAMES: Record<string, Record<SeriesMode, string> | undefined> = {
   '1,3,5,7,9': { harmonic: 'harmonic ninth chord', subharmonic: 'subharmonic ninth chord' },
 };
 
-export interface SeriesChord {
+interface SeriesChord {
   proportion: string;
   name: string | null;
   /** From each partial to the next: upward in a harmonic series, downward in a subharmonic one. */

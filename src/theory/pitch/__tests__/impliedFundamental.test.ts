@@ -35,6 +35,11 @@ describe('impliedFundamentals', () => {
     expect(foundHz).toEqual([110, 55, expect.closeTo(110 / 3, 9), 27.5, 22]);
   });
 
+  it('takes the nearest harmonic where several lie within 10 cents of a tone', () => {
+    const [{ hz, harmonics }] = impliedFundamentals([100, 201, 301.5, 19_000]);
+    expect(harmonics[3]).toBe(Math.round(19_000 / hz));
+  });
+
   it('finds none where it would lie below 20 Hz', () => {
     expect(impliedFundamentals([100, 106])).toEqual([]);
   });
