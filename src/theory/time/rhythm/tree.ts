@@ -1,0 +1,87 @@
+import { accept, refuse, type Parsed } from '../../parse/parsed';
+import { integersFrom, type Range } from '../../range';
+import { sameNote } from '../noteValue';
+
+/** A note or a rest, by its written value. */
+export interface Note {
+  division: number;
+  dotted?: boolean;
+  rest?: boolean;
+}
+
+/** n slots in the time of m, each written as `division`. Its items fill the n slots exactly. */
+export interface Tuplet extends TupletShape {
+  items: Item[];
+}
+
+export interface TupletShape {
+  n: number;
+  m: number;
+  division: number;
+}
+
+export type Item = Note | Tuplet;
+
+/** The index of an item in each tuplet on the way down to it. The outermost tuplet is `[]`. */
+export type ItemPath = number[];
+
+export const MAX_LEVELS = 6;
+export const MAX_NOTES = 128;
+export const N_RANGE: Range = { min: 2, max: 32 };
+export const M_RANGE: Range = { min: 1, max: 32 };
+
+/** Written lengths are counted in ticks, and a tick is the shortest value: a 256th. */
+export const TICKS_PER_WHOLE = 256;
+export const DIVISIONS = integersFrom(0, Math.log2(TICKS_PER_WHOLE)).map((power) => 2 ** power);
+
+/** Every value that a note can have, longest first. */
+export const WRITTEN_VALUES: Note[] = DIVISIONS.flatMap((division) =>
+  division === TICKS_PER_WHOLE ? [{ division }] : [{ division, dotted: true }, { division }],
+);
+
+export function isTuplet(item: Item): item is Tuplet {
+  return 'items' in item;
+}
+
+export function slotTicks({ division }: Pick<Item, 'division'>): number {
+  return TICKS_PER_WHOLE / division;
+}
+
+/** The written length that an item takes up in the tuplet around it. */
+export function itemTicks(item: Item): number {
+  if (isTuplet(item)) return item.m * slotTicks(item);
+  return slotTicks(item) * (item.dotted ? 1.5 : 1);
+}
+
+export function totalTicks(items: Item[]): number {
+  return items.reduce((sum, item) => sum + itemTicks(item), 0);
+}
+
+/** @example formatTuplet({ n: 5, m: 4 }) // '5:4' */
+export function formatTuplet({ n, m }: Pick<Tuplet, 'n' | 'm'>): string {
+  return `${n}:${m}`;
+}
+
+function withDescendants(item: Item): Item[] {
+  return isTuplet(item) ? [item, ...item.items.flatMap(withDescendants)] : [item];
+}
+
+export function countLevels(item: Item): number {
+  return isTuplet(item) ? 1 + Math.max(0, ...item.items.map(countLevels)) : 0;
+}
+
+/** Accepts a rhythm that is valid notation and within the limits. */
+export function checkRhythm(rhythm: Tuplet): Parsed<Tuplet> {
+  const items = withDescendants(rhythm);
+  const tuplets = items.filter(isTuplet);
+  if (items.length - tuplets.length > MAX_NOTES) {
+    return refuse(`A rhythm holds at most ${MAX_NOTES} notes and rests.`);
+  }
+  if (countLevels(rhythm) > MAX_LEVELS) return refuse(`Tuplets nest at most ${MAX_LEVELS} deep.`);
+  if (!items.every((item) => WRITTEN_VALUES.some((value) => sameNote(value, item)))) {
+    return refuse(`Note values run from a dotted whole to a ${TICKS_PER_WHOLE}th.`);
+  }
+  const uneven = tuplets.find((each) => totalTicks(each.items) !== each.n * slotTicks(each));
+  if (uneven) return refuse(`The notes of the ${formatTuplet(uneven)} don’t add up to its slots.`);
+  return accept(rhythm);
+}

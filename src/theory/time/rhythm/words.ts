@@ -1,0 +1,64 @@
+import type { Fraction } from 'fraction.js';
+import { formatDecimal, formatFixed } from '../../format';
+import { noteName } from '../noteValue';
+import { seatOf, type Located } from './edits';
+import type { Grouping } from './groupings';
+import type { TimedNote, TimedRhythm, TimedTuplet } from './timing';
+import { formatTuplet, slotTicks, type Item, type Tuplet } from './tree';
+
+/** @example '1 beat', '5/2 beats' */
+function describeBeats(beats: Fraction): string {
+  return `${beats.toFraction()} ${beats.lte(1) ? 'beat' : 'beats'}`;
+}
+
+/** @example 'Total 1666.7 ms · 2 beats' */
+export function describeTotal({ totalMs, totalBeats }: TimedRhythm): string {
+  return `Total ${formatDecimal(totalMs, 1)} ms · ${describeBeats(totalBeats)}`;
+}
+
+/** The slots that an item touches in the tuplet around it. @example 'slots 2–3' */
+export function describeSlots(located: Located<Item>): string {
+  const { parent, startTick, endTick } = seatOf(located);
+  const first = Math.floor(startTick / slotTicks(parent)) + 1;
+  const last = Math.ceil(endTick / slotTicks(parent));
+  return first === last ? `slot ${first}` : `slots ${first}–${last}`;
+}
+
+/** What follows its n:m. @example 'eighths, in slots 2–3' */
+export function describeExtent(tuplet: TimedTuplet): string {
+  const { division } = tuplet.item;
+  const values = division === 2 ? 'halves' : `${noteName({ division })}s`;
+  return tuplet.inside.length === 0
+    ? `${values}, over ${describeBeats(tuplet.beats)}`
+    : `${values}, in ${describeSlots(tuplet)}`;
+}
+
+/** @example '5:4 eighths, in slots 2–3' */
+export function describeTuplet(tuplet: TimedTuplet): string {
+  return `${formatTuplet(tuplet.item)} ${describeExtent(tuplet)}`;
+}
+
+/** @example '5:4 inside 3:2' */
+export function describeNesting(inside: Tuplet[]): string {
+  return inside.map(formatTuplet).reverse().join(' inside ');
+}
+
+/** @example 'eighth rest' */
+export function describeValue({ item }: TimedNote): string {
+  return noteName(item) + (item.rest ? ' rest' : '');
+}
+
+/** @example '2. eighth of 5:4 inside 3:2: 4/15 beat, starts at 555.6 ms, lasts 222.2 ms' */
+export function describeNote(note: TimedNote): string {
+  const what = `${note.number}. ${describeValue(note)} of ${describeNesting(note.inside)}`;
+  const when = `starts at ${formatFixed(note.startMs, 1)} ms`;
+  return `${what}: ${describeBeats(note.beats)}, ${when}, lasts ${formatFixed(note.durationMs, 1)} ms`;
+}
+
+/** @example 'eighth of 5:4 inside 3:2 = eighth of 15:8' */
+export function describeGrouping(grouping: Grouping): string {
+  const { written, inside, n, m, value } = grouping;
+  const equivalent =
+    n === m ? `plain ${noteName(value)}` : `${noteName(value)} of ${formatTuplet(grouping)}`;
+  return `${noteName(written)} of ${describeNesting(inside)} = ${equivalent}`;
+}
