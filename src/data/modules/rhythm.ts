@@ -1,12 +1,73 @@
-import { tempoField } from '../fields/timeFields';
+import { z } from 'zod';
+import { timeRhythm } from '@/src/theory/time/rhythm/timing';
+import { MAX_LEVELS, MAX_NOTES, type Tuplet } from '@/src/theory/time/rhythm/tree';
+import { describeTotal } from '@/src/theory/time/rhythm/words';
+import { switchField } from '../fields/choiceField';
+import { customField } from '../fields/customField';
+import { rhythmField } from '../fields/rhythmField';
+import { beatUnitField, tempoField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
-export const rhythmInputs = moduleInputs('rhythm', { bpm: tempoField('BPM', 60) });
+const QUARTER = { division: 4 };
+const EIGHTH = { division: 8 };
+
+function evenTuplet(n: number, m: number, division: number): Tuplet {
+  return { n, m, division, items: Array.from({ length: n }, () => ({ division })) };
+}
+
+const FIVE_INSIDE_THREE: Tuplet = {
+  n: 3,
+  m: 2,
+  division: 4,
+  items: [QUARTER, evenTuplet(5, 4, 16), QUARTER],
+};
+
+const THREE_LEVELS: Tuplet = {
+  n: 3,
+  m: 2,
+  division: 4,
+  items: [
+    QUARTER,
+    {
+      n: 5,
+      m: 4,
+      division: 8,
+      items: [EIGHTH, { ...EIGHTH, rest: true }, EIGHTH, evenTuplet(3, 2, 8)],
+    },
+  ],
+};
+
+export const rhythmInputs = moduleInputs(
+  'rhythm',
+  {
+    bpm: tempoField('BPM', 60),
+    beatUnit: beatUnitField,
+    referenceClick: {
+      ...switchField('Reference click', true),
+      help: 'A click on every beat under the loop. It stays steady even if the loop ends between beats.',
+    },
+    rhythm: rhythmField(FIVE_INSIDE_THREE),
+    selected: customField('Selected note', z.array(z.int().min(0)).max(MAX_LEVELS), [1, 0]),
+  },
+  { result: (setup) => describeTotal(timeRhythm(setup)) },
+);
 
 export const rhythmGuide: Guide = {
-  answers: 'How long is each note of a nested tuplet?',
-  formula: 'n:m scales what it holds by m ÷ n',
-  tips: [],
-  example: { text: 'The inputs as you left them.', params: {} },
+  answers: 'When does each note of a nested tuplet start, and how long does it last?',
+  formula: 'ms = 60,000 ÷ BPM × written beats × m ÷ n, for each n:m around the note',
+  tips: [
+    'Select a note, then nest a tuplet in it, make it a rest or change its length. A longer note or tuplet takes over the notes after it.',
+    'For a tuplet over several slots, make a note that long and nest it. For a whole bar of 4/4, set the outermost tuplet to 4:4 quarters.',
+    `An equivalent grouping is the single tuplet whose note is just as long. A rhythm holds up to ${MAX_NOTES} notes, ${MAX_LEVELS} tuplets deep.`,
+  ],
+  example: {
+    text: 'At ♩ = 72, an eighth of 3:2 inside 5:4 inside 3:2 lasts 148.1 ms, like a 16th of 45:32.',
+    params: {
+      bpm: '72',
+      beatUnit: 'quarter',
+      rhythm: JSON.stringify(THREE_LEVELS),
+      selected: '[1,2]',
+    },
+  },
 };

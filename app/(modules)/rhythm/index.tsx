@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FieldCell } from '@/src/components/editor/FieldCell';
+import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { Groupings } from '@/src/components/rhythm/Groupings';
+import { NoteTable } from '@/src/components/rhythm/NoteTable';
+import { RhythmStage } from '@/src/components/rhythm/RhythmStage';
+import { SelectionEditor } from '@/src/components/rhythm/SelectionEditor';
+import { noteTableText, rhythmText } from '@/src/components/rhythm/shareText';
+import { TupletList } from '@/src/components/rhythm/TupletList';
+import { Button } from '@/src/components/ui/Button';
+import { Inset } from '@/src/components/ui/Inset';
+import { PlayButton } from '@/src/components/ui/PlayButton';
+import { SectionBar } from '@/src/components/ui/SectionBar';
+import { ValueGrid } from '@/src/components/ui/ValueGrid';
+import { rhythmInputs } from '@/src/data/modules/rhythm';
+import { useLayout } from '@/src/hooks/useLayout';
+import { useRhythm } from '@/src/hooks/useRhythm';
+import { useRhythmLoop } from '@/src/hooks/useRhythmLoop';
+import { useSharing } from '@/src/hooks/useSharing';
+
+export default function RhythmScreen(): ReactNode {
+  const { timed, note, select } = useRhythm();
+  const { sound, playhead } = useRhythmLoop();
+  const { wide } = useLayout();
+  const { copy } = useSharing();
+  const copyTable = (): void => copy(noteTableText(timed), 'the table');
+
+  return (
+    <ModuleFrame
+      moduleId="rhythm"
+      shareText={() => rhythmText(timed)}
+      stage={
+        <RhythmStage
+          timed={timed}
+          selected={note}
+          onSelect={select}
+          playing={sound.playing}
+          playhead={playhead}
+        />
+      }
+      controls={
+        <>
+          {wide && <SectionBar title="Parameters" />}
+          <ValueGrid>
+            <FieldCell inputs={rhythmInputs} name="bpm" />
+            <FieldCell inputs={rhythmInputs} name="beatUnit" />
+            <FieldCell inputs={rhythmInputs} name="referenceClick" label="Ref. click" />
+          </ValueGrid>
+          {wide && <TupletList />}
+          {wide && <SelectionEditor />}
+        </>
+      }
+      results={<NoteTable timed={timed} selected={note} onSelect={select} />}
+      details={
+        <>
+          <Groupings notes={timed.notes} />
+          {!wide && (
+            <Inset>
+              <Button label="Copy table" icon="copy-outline" onPress={copyTable} />
+            </Inset>
+          )}
+        </>
+      }
+      actions={
+        <>
+          <PlayButton sound={sound} label="Play loop" flex={wide ? 4 : 1} />
+          {wide ? (
+            <Button label="Copy" icon="copy-outline" flex={1} onPress={copyTable} />
+          ) : (
+            <Button
+              label="Edit tuplets"
+              icon="git-network-outline"
+              flex={1}
+              onPress={() => router.navigate('/rhythm/editor')}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/src/hooks/useLayout';
+import { colors, seriesColors } from '@/src/theme';
+import { formatFixed } from '@/src/theory/format';
+import type { TimedNote, TimedRhythm } from '@/src/theory/time/rhythm/timing';
+import { formatTuplet } from '@/src/theory/time/rhythm/tree';
+import { describeNote, describeTotal } from '@/src/theory/time/rhythm/words';
+import { NoteGlyph } from '../notation/NoteGlyph';
+import { Badge } from '../ui/Badge';
+import { SectionBar } from '../ui/SectionBar';
+import { Table, type Column } from '../ui/Table';
+import { Text } from '../ui/Text';
+import { levelColor } from './levelColor';
+
+const secondary = (): string => colors.textSecondary;
+
+const INSIDE: Column<TimedNote> = {
+  title: 'Inside',
+  flex: 3,
+  cell: ({ inside }) => (
+    <View style={styles.badges}>
+      {inside.map((tuplet, level) => (
+        <Badge key={level} label={formatTuplet(tuplet)} color={seriesColors[level]} />
+      ))}
+    </View>
+  ),
+};
+
+const COLUMNS: Column<TimedNote>[] = [
+  { title: '#', width: 26, cell: ({ number }) => String(number), color: secondary },
+  {
+    title: 'Note',
+    width: 48,
+    cell: ({ item, inside }) => (
+      <>
+        <NoteGlyph
+          note={item}
+          rest={item.rest}
+          size={22}
+          color={item.rest ? colors.label : levelColor(inside)}
+        />
+        {item.rest && (
+          <Text variant="caption" fit>
+            rest
+          </Text>
+        )}
+      </>
+    ),
+  },
+  INSIDE,
+  {
+    title: 'Beats',
+    align: 'right',
+    // Wraps, since a deeply nested note's fraction can outgrow the column.
+    cell: ({ beats }) => (
+      <Text variant="number" color={colors.textSecondary} style={styles.fraction}>
+        {beats.toFraction()}
+      </Text>
+    ),
+  },
+  {
+    title: 'Starts ms',
+    align: 'right',
+    cell: ({ startMs }) => formatFixed(startMs, 1),
+    color: secondary,
+  },
+  { title: 'Lasts ms', align: 'right', cell: ({ durationMs }) => formatFixed(durationMs, 1) },
+];
+
+interface Props {
+  timed: TimedRhythm;
+  selected: TimedNote | undefined;
+  onSelect(note: TimedNote): void;
+}
+
+export function NoteTable({ timed, selected, onSelect }: Props): ReactNode {
+  const { compact } = useLayout();
+  // A hundred rows take longer than a frame to redraw, so they yield to typing and sliding.
+  const notes = useDeferredValue(timed.notes);
+  const selectedNumber = useDeferredValue(selected?.number);
+  return (
+    <>
+      <SectionBar title="Notes" note={compact ? describeTotal(timed) : undefined} />
+      <Table
+        columns={compact ? COLUMNS.filter((column) => column !== INSIDE) : COLUMNS}
+        items={notes}
+        describe={describeNote}
+        isSelected={(note) => note.number === selectedNumber}
+        onPress={onSelect}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  fraction: { flexShrink: 1, minWidth: 0, textAlign: 'right' },
+});

@@ -1,0 +1,42 @@
+import { formatFixed } from '@/src/theory/format';
+import { BEAT_UNITS, noteText } from '@/src/theory/time/noteValue';
+import { equivalentGroupings } from '@/src/theory/time/rhythm/groupings';
+import type { TimedRhythm } from '@/src/theory/time/rhythm/timing';
+import {
+  describeGrouping,
+  describeNesting,
+  describeNote,
+  describeTotal,
+  describeTuplet,
+  describeValue,
+} from '@/src/theory/time/rhythm/words';
+import { formatBpm } from '@/src/theory/time/tempo';
+
+export function rhythmText(timed: TimedRhythm): string {
+  const { bpm, beatUnit } = timed;
+  const beat = noteText(BEAT_UNITS[beatUnit]);
+  return [
+    'Rhythm & Subdivision',
+    `${beat} = ${formatBpm(bpm)}, so a beat lasts ${formatFixed(60_000 / bpm, 1)} ms`,
+    ...timed.tuplets.map((tuplet) => '  '.repeat(tuplet.inside.length) + describeTuplet(tuplet)),
+    describeTotal(timed),
+    '',
+    ...timed.notes.map(describeNote),
+    '',
+    'Equivalent groupings:',
+    ...equivalentGroupings(timed.notes).map(describeGrouping),
+  ].join('\n');
+}
+
+/** Tab-separated. Beats are decimals and a nesting is words, or a spreadsheet would see dates and times. */
+export function noteTableText({ notes }: TimedRhythm): string {
+  const rows = notes.map((note) => [
+    note.number,
+    `${describeValue(note)} of ${describeNesting(note.inside)}`,
+    formatFixed(note.beats.valueOf(), 6),
+    formatFixed(note.startMs, 3),
+    formatFixed(note.durationMs, 3),
+  ]);
+  const titles = ['#', 'Note', 'Beats', 'Starts ms', 'Lasts ms'];
+  return [titles, ...rows].map((row) => row.join('\t')).join('\n');
+}
