@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { TypedEditor } from '@/src/components/editor/TypedEditor';
+import { BrokenLink } from '@/src/components/navigation/BrokenLink';
+import { Chip, ChipRow } from '@/src/components/ui/Chip';
+import { Inset } from '@/src/components/ui/Inset';
+import { SectionBar } from '@/src/components/ui/SectionBar';
+import { Sheet } from '@/src/components/ui/Sheet';
+import { formatPulses, pulseCountField } from '@/src/data/fields/streamFields';
+import { SOUND_SETS } from '@/src/data/soundSets';
+import { STREAM_COUNT_RANGE, type Stream } from '@/src/data/streams';
+import { useCloseSheet } from '@/src/hooks/useCloseSheet';
+import { useStreams } from '@/src/hooks/useStreams';
+
+export default function StreamSheet(): ReactNode {
+  const index = Number(useLocalSearchParams().index);
+  const { streams, setStreams, changeStream } = useStreams();
+  const close = useCloseSheet();
+  // Shown while the sheet slides away, when its index already belongs to the next stream.
+  const [removed, setRemoved] = useState<Stream>();
+  const stream: Stream | undefined = removed ?? streams[index];
+  if (!stream) return <BrokenLink />;
+
+  const canRemove = !removed && streams.length > STREAM_COUNT_RANGE.min;
+  const remove = (): void => {
+    setRemoved(stream);
+    setStreams(streams.filter((_, at) => at !== index));
+    close();
+  };
+
+  return (
+    <Sheet
+      title={`Stream ${index + 1}`}
+      leading={canRemove ? { label: 'Remove', onPress: remove } : undefined}
+    >
+      <TypedEditor
+        field={pulseCountField}
+        value={stream.pulses}
+        result={formatPulses(streams)}
+        onChange={(pulses) => !removed && changeStream(index, { pulses })}
+      />
+      <SectionBar title="Timbre" />
+      <Inset>
+        <ChipRow>
+          {SOUND_SETS.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              selected={id === stream.timbreId}
+              onPress={() => !removed && changeStream(index, { timbreId: id })}
+            />
+          ))}
+        </ChipRow>
+      </Inset>
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import type { PolyrhythmSetup } from '@/src/data/modules/polyrhythm';
+import { clamp, integersFrom } from '@/src/theory/range';
+import type { AttackPoint, Composite } from '@/src/theory/time/polyrhythm';
+
+/** How far in from the rim the innermost of many streams lies, as a share of the radius. */
+const NESTING_DEPTH = 0.8;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The measures of the cycle, drawn as a clock face. */
+export interface Wheel {
+  center: Point;
+  radius: number;
+  /** The radius that each stream's pulses lie on. */
+  radii: number[];
+  dotRadius: number;
+}
+
+/** Phase 0 is at the top, and the cycle runs clockwise. */
+export function pointAt(center: Point, radius: number, phase: number): Point {
+  'worklet';
+  const angle = 2 * Math.PI * phase;
+  return { x: center.x + radius * Math.sin(angle), y: center.y - radius * Math.cos(angle) };
+}
+
+export function pulsePoints(center: Point, radius: number, pulses: number): Point[] {
+  return integersFrom(0, pulses - 1).map((pulse) => pointAt(center, radius, pulse / pulses));
+}
+
+/** As an SVG path. */
+export function polygonPath(corners: Point[]): string {
+  return `M${corners.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`;
+}
+
+export function layOutWheel(
+  center: Point,
+  radius: number,
+  pulses: number[],
+  view: PolyrhythmSetup['view'],
+): Wheel {
+  const step = view === 'circle' ? 0 : (radius * NESTING_DEPTH) / pulses.length;
+  const radii = pulses.map((_, index) => radius - index * step);
+  const allPulses = pulses.reduce((sum, count) => sum + count);
+  const arcs = pulses.map(
+    (count, index) => (2 * Math.PI * radii[index]) / (view === 'circle' ? allPulses : count),
+  );
+  const dotRadius = clamp(Math.min(...arcs) / 3, { min: 2, max: Math.min(7, 2 + radius / 45) });
+  return { center, radius, radii, dotRadius };
+}
+
+/** The attacks that get a number when each needs `room` of the cycle. Coincidences come first. */
+export function numberedAttacks({ attacks, coincidences }: Composite, room: number): AttackPoint[] {
+  const numbered: AttackPoint[] = [];
+  for (const attack of [...coincidences, ...attacks]) {
+    const isClear = numbered.every(({ phase }) => Math.abs(phase - attack.phase) >= room);
+    if (isClear && attack.phase <= 1 - room) numbered.push(attack);
+  }
+  return numbered;
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { formatRange } from '@/src/theory/format';
+import { accept, refuse } from '@/src/theory/parse/parsed';
+import { tidy } from '@/src/theory/parse/tidy';
+import { inRange } from '@/src/theory/range';
+import { SOUND_SETS } from '../soundSets';
+import { PULSES_RANGE, pulsesOf, STREAM_COUNT_RANGE, withPulses, type Stream } from '../streams';
+import type { TypedField } from './field';
+import { listField } from './listField';
+import { numberField } from './numberField';
+
+const INITIAL_PULSES = [4, 3];
+const SEPARATORS = /against|over|vs\.?|[:∶,;/x× ]/i;
+
+export const pulseCountField: TypedField<number> = numberField({
+  label: 'Pulses',
+  initial: INITIAL_PULSES[0],
+  ...PULSES_RANGE,
+  unit: 'pulses',
+  integer: true,
+});
+
+const countsField = listField(pulseCountField, INITIAL_PULSES, STREAM_COUNT_RANGE);
+
+const streamSchema = z.object({
+  pulses: pulseCountField.schema,
+  muted: z.boolean(),
+  solo: z.boolean(),
+  timbreId: z.literal(SOUND_SETS.map(({ id }) => id)),
+});
+
+export function formatPulses(streams: Stream[]): string {
+  return pulsesOf(streams).join(':');
+}
+
+/** All the streams, typed as their counts: 4:5:6. The rest of each stream is taken from `base`. */
+export function streamsField(base: Stream[]): TypedField<Stream[]> {
+  const hint = `${formatRange(STREAM_COUNT_RANGE)} counts from ${formatRange(PULSES_RANGE)}, such as 4:5:6.`;
+  return {
+    kind: 'typed',
+    label: 'Pulses',
+    help: 'The first count is the beat: a cycle lasts that many beats of the base tempo.',
+    initial: withPulses([], INITIAL_PULSES),
+    unit: '',
+    hint,
+    keyboard: 'numbers',
+    presets: ['3:2', '4:3', '5:4', '7:4', '4:5:6'],
+    schema: z.array(streamSchema).min(STREAM_COUNT_RANGE.min).max(STREAM_COUNT_RANGE.max),
+    parse(text, reference) {
+      const parts = tidy(text).split(SEPARATORS).filter(Boolean);
+      if (!inRange(parts.length, STREAM_COUNT_RANGE)) return refuse(`Give ${hint}`);
+      const counts = countsField.parse(parts.join(','), reference);
+      return counts.ok ? accept(withPulses(base, counts.value)) : counts;
+    },
+    toText: formatPulses,
+    format: formatPulses,
+  };
+}
