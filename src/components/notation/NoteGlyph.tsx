@@ -7,6 +7,7 @@ import { GLYPHS, noteGlyph, restGlyph, tupletGlyphs } from './smufl';
 
 /** Bravura's proportions, in ems. */
 const WIDTH = { whole: 0.48, stemmed: 0.36, flagged: 0.6, dot: 0.2, tupletDigit: 0.29 };
+const REST_WIDTH = { onLine: 0.6, lineOverhang: 0.16, eighth: 0.27, extraFlag: 0.06 };
 const STEMMED_HEIGHT = 1.06;
 const HEIGHT_PER_EXTRA_FLAG = 0.19;
 const HALF_NOTEHEAD = 0.16;
@@ -27,7 +28,7 @@ export function NoteGlyph({ note, size = 26, color = colors.text, rest }: Props)
   const baseline = rest || division === 1 ? size * 0.55 : size - em * HALF_NOTEHEAD;
   const digits = String(tuplet ?? '');
 
-  const noteWidth = em * bareWidth(division);
+  const noteWidth = em * (rest ? restWidth(division) : bareWidth(division));
   const dotWidth = dotted ? em * WIDTH.dot : 0;
   const width = noteWidth + dotWidth + em * WIDTH.tupletDigit * digits.length;
 
@@ -35,7 +36,7 @@ export function NoteGlyph({ note, size = 26, color = colors.text, rest }: Props)
     <View style={[styles.box, { width: width + 2, height: size }]}>
       <MusicGlyph
         glyph={rest ? restGlyph(division) : noteGlyph(division)}
-        left={0}
+        left={rest && division <= 2 ? em * REST_WIDTH.lineOverhang : 0}
         baseline={baseline}
         fontSize={em}
         color={color}
@@ -65,6 +66,11 @@ export function NoteGlyph({ note, size = 26, color = colors.text, rest }: Props)
 function bareWidth(division: number): number {
   if (division === 1) return WIDTH.whole;
   return division < 8 ? WIDTH.stemmed : WIDTH.flagged;
+}
+
+function restWidth(division: number): number {
+  if (division <= 2) return REST_WIDTH.onLine;
+  return REST_WIDTH.eighth + Math.max(0, Math.log2(division / 8)) * REST_WIDTH.extraFlag;
 }
 
 const styles = StyleSheet.create({

@@ -26,6 +26,7 @@ export const OTTAVA_GLYPHS: Record<number, string> = {
 const WHOLE_NOTE = 0xe1d2;
 const HALF_NOTE = 0xe1d3;
 const WHOLE_REST = 0xe4e3;
+const WHOLE_REST_ON_LINE = 0xe4f4;
 const TUPLET_ZERO = 0xe880;
 
 /** From a whole note to a 1,024th, stem up. Each is followed in the font by its stem-down twin. */
@@ -33,8 +34,10 @@ export function noteGlyph(division: number): string {
   return String.fromCharCode(division === 1 ? WHOLE_NOTE : HALF_NOTE + 2 * Math.log2(division / 2));
 }
 
+/** Off a staff, whole and half rests need their line to be told apart. */
 export function restGlyph(division: number): string {
-  return String.fromCharCode(WHOLE_REST + Math.log2(division));
+  const first = division <= 2 ? WHOLE_REST_ON_LINE : WHOLE_REST;
+  return String.fromCharCode(first + Math.log2(division));
 }
 
 /** @example tupletGlyphs('5:4') */
