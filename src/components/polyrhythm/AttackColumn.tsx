@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pulsesOf, type Stream } from '@/src/data/streams';
-import { colors, sizes, spacing } from '@/src/theme';
+import { colors, sizes, spacing, typography } from '@/src/theme';
 import {
   describeAttack,
   formatPosition,
   isCoincidence,
   type AttackPoint,
 } from '@/src/theory/time/polyrhythm';
+import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { streamColor, streamInk } from './streamLook';
 
 const POSITION_SIZE = 10;
-const DIGIT_WIDTH = 6.6;
+const DIGIT_WIDTH = typography.smallNumber.fontSize * MONO_ADVANCE;
 
 /** What the widest number or position among them needs. A phone stacks its fractions. */
 export function columnWidth(attacks: AttackPoint[], compact: boolean): number {
@@ -86,6 +87,7 @@ const styles = StyleSheet.create({
   pill: {
     alignSelf: 'stretch',
     alignItems: 'center',
+    marginHorizontal: 1,
     marginBottom: 2,
     borderRadius: sizes.smallRadius,
   },

@@ -5,14 +5,13 @@ import { formatFixed } from '@/src/theory/format';
 import type { TimedNote } from '@/src/theory/time/rhythm/timing';
 import { describeValue } from '@/src/theory/time/rhythm/words';
 import { NoteGlyph } from '../notation/NoteGlyph';
+import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { levelColor } from './levelColor';
 import type { Timeline } from './timeline';
 
 const SMALLEST_GLYPH = 12;
-/** The width of a digit in the mono font, in ems. */
-const DIGIT_EMS = 0.6;
 /** Two borders, and a little air inside each. */
 const EDGES = 6;
 
@@ -33,11 +32,12 @@ export function NoteBox({ note, timeline, selected, playing, onSelect }: Props):
   const color = levelColor(note.inside);
   const filled = selected && !playing && !rest;
   const plainInk = rest ? colors.label : colors.text;
+  const ink = filled ? colors.onAccent : plainInk;
 
   const glyphSize = Math.min(boxHeight / 3, (width - EDGES) * (dotted ? 1.1 : 1.4));
   const time = [1, 0]
     .map((decimals) => formatFixed(note.durationMs, decimals))
-    .find((text) => text.length * labelSize * DIGIT_EMS <= width - EDGES);
+    .find((text) => text.length * labelSize * MONO_ADVANCE <= width - EDGES);
 
   return (
     <Touchable
@@ -54,19 +54,14 @@ export function NoteBox({ note, timeline, selected, playing, onSelect }: Props):
       ]}
     >
       {glyphSize >= SMALLEST_GLYPH && (
-        <NoteGlyph
-          note={note.item}
-          rest={rest}
-          size={glyphSize}
-          color={filled ? colors.onAccent : plainInk}
-        />
+        <NoteGlyph note={note.item} rest={rest} size={glyphSize} color={ink} />
       )}
       {time && (
         <Text
           variant="smallNumber"
           allowFontScaling={false}
-          color={rest ? colors.label : color}
-          style={[styles.time, { fontSize: labelSize }, filled && styles.onFill]}
+          color={rest || filled || playing ? ink : color}
+          style={[styles.time, { fontSize: labelSize }]}
         >
           {time}
         </Text>
@@ -78,5 +73,4 @@ export function NoteBox({ note, timeline, selected, playing, onSelect }: Props):
 const styles = StyleSheet.create({
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center', paddingBottom: 16 },
   time: { position: 'absolute', bottom: 9 },
-  onFill: { color: colors.onAccent },
 });

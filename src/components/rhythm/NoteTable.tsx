@@ -13,7 +13,21 @@ import { Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { levelColor } from './levelColor';
 
+/** What the column holds on the narrowest phone. */
+const LONGEST_FRACTION = 7;
+
 const secondary = (): string => colors.textSecondary;
+
+/** A deeply nested note's fraction is set small, and may wrap after its slash. */
+function beatsCell({ beats }: TimedNote): ReactNode {
+  const text = beats.toFraction();
+  if (text.length <= LONGEST_FRACTION) return text;
+  return (
+    <Text variant="smallNumber" style={styles.fraction}>
+      {text.replace('/', '/\u200B')}
+    </Text>
+  );
+}
 
 const INSIDE: Column<TimedNote> = {
   title: 'Inside',
@@ -49,18 +63,9 @@ const COLUMNS: Column<TimedNote>[] = [
     ),
   },
   INSIDE,
+  { title: 'Beats', align: 'right', cell: beatsCell, color: secondary },
   {
-    title: 'Beats',
-    align: 'right',
-    // Wraps, since a deeply nested note's fraction can outgrow the column.
-    cell: ({ beats }) => (
-      <Text variant="number" color={colors.textSecondary} style={styles.fraction}>
-        {beats.toFraction()}
-      </Text>
-    ),
-  },
-  {
-    title: 'Starts ms',
+    title: 'Starts',
     align: 'right',
     cell: ({ startMs }) => formatFixed(startMs, 1),
     color: secondary,
