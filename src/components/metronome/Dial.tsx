@@ -14,7 +14,7 @@ import { DialFace } from './DialFace';
 import { dialOffset, draggedBpm, RING_INSET, type Offset } from './dialGeometry';
 
 /** The ring is open at the bottom, so the dial is less tall than wide. */
-export const DIAL_ASPECT = 0.9;
+export const DIAL_ASPECT = 0.92;
 const GRIP = 64;
 
 interface Props {
@@ -48,10 +48,10 @@ export function Dial({ size, bpm, rampEndBpm, onChange, onStep, children }: Prop
     .withTestId('tempo-dial')
     // Claims the touch before the scroll view and the swipe back can.
     .minDistance(0)
-    .onStart(() => grabbedAt.set(dialOffset(knobBpm.get(), radius)))
+    .onStart(() => grabbedAt.set(dialOffset(bpm, radius)))
     .onUpdate(({ translationX, translationY }) => {
       const { x, y } = grabbedAt.get();
-      const previousBpm = Math.round(heldBpm.get() ?? knobBpm.get());
+      const previousBpm = Math.round(heldBpm.get() ?? bpm);
       const nextBpm = draggedBpm({ x: x + translationX, y: y + translationY }, previousBpm);
       if (nextBpm === previousBpm) return;
       heldBpm.set(nextBpm);

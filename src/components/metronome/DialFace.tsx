@@ -52,7 +52,7 @@ export function DialFace({ size, bpm, knobBpm, rampEndBpm }: Props): ReactNode {
       style={{ width: size, flex: 1 }}
     >
       {() => (
-        <Group transform={[{ translate: [size / 2, size / 2] }]}>
+        <Group transform={[{ translateX: size / 2 }, { translateY: size / 2 }]}>
           <Path {...ring} color={colors.border} />
           <Path {...ring} color={colors.accent} end={litFraction} />
           <Group strokeWidth={1.2} strokeCap="round">

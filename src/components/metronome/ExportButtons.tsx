@@ -19,14 +19,14 @@ export function ExportButtons({ metronome: { setup, bpm } }: Props): ReactNode {
   const { shareFile } = useSharing();
   const quarters = quarterBpm(bpm, setup.beatUnit);
 
-  function shareMidi(tap: GestureResponderEvent): void {
+  function exportMidi(tap: GestureResponderEvent): void {
     const title = metronomeTitle(setup);
     shareFile(`${title}.mid`, tempoMapFile(title, metronomeBars(setup)), tap);
   }
 
   return (
     <Inset row>
-      <Button label="Share MIDI" icon="musical-notes-outline" flex={1} onPress={shareMidi} />
+      <Button label="Export MIDI" icon="musical-notes-outline" flex={1} onPress={exportMidi} />
       <OpenInButton
         from="metronome"
         kind="tempo"

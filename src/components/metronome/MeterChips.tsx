@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { integersFrom } from '@/src/theory/range';
 import type { Meter } from '@/src/theory/time/meter';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Text } from '../ui/Text';
@@ -10,25 +12,35 @@ interface Props {
   labelOf(meter: Meter): string;
   meter: Meter;
   onChoose(meter: Meter): void;
+  /** How many stand in a row. Without it, as many as fit. */
+  across?: number;
 }
 
-export function MeterChips({ title, choices, labelOf, meter, onChoose }: Props): ReactNode {
+export function MeterChips(props: Props): ReactNode {
+  const { title, choices, labelOf, meter, onChoose, across = choices.length } = props;
+  const rows = integersFrom(0, Math.ceil(choices.length / across) - 1);
   return (
-    <>
+    <View style={styles.section}>
       <Text variant="label" accessibilityRole="header">
         {title}
       </Text>
-      <ChipRow>
-        {choices.map((choice) => (
-          <Chip
-            key={labelOf(choice)}
-            label={labelOf(choice)}
-            numeric
-            selected={labelOf(choice) === labelOf(meter)}
-            onPress={() => onChoose(choice)}
-          />
-        ))}
-      </ChipRow>
-    </>
+      {rows.map((row) => (
+        <ChipRow key={row}>
+          {choices.slice(row * across, (row + 1) * across).map((choice) => (
+            <Chip
+              key={labelOf(choice)}
+              label={labelOf(choice)}
+              numeric
+              selected={labelOf(choice) === labelOf(meter)}
+              onPress={() => onChoose(choice)}
+            />
+          ))}
+        </ChipRow>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: 6 },
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/src/hooks/useLayout';
 import { useTypedText } from '@/src/hooks/useTypedText';
 import { sizes, spacing } from '@/src/theme';
 import { formatCount } from '@/src/theory/format';
@@ -26,6 +27,8 @@ import { Text } from '../ui/Text';
 import { MeterBox } from './MeterBox';
 import { MeterChips } from './MeterChips';
 
+const SIX_ACROSS_FROM_WIDTH = 360;
+
 interface Props {
   meter: Meter;
   onChange(meter: Meter): void;
@@ -35,6 +38,7 @@ interface Props {
 export function MeterEditor({ meter, onChange }: Props): ReactNode {
   const { meterGroups, denominator } = meter;
   const pulses = pulseCount(meterGroups);
+  const across = useLayout().stageWidth < SIX_ACROSS_FROM_WIDTH ? 3 : 6;
   const signature = useTypedText({
     value: meter,
     restingText: formatSignature(meter),
@@ -69,13 +73,18 @@ export function MeterEditor({ meter, onChange }: Props): ReactNode {
         <MeterBox label="Meter" typed={signature} flex={2} />
         <MeterBox label="Groups" typed={groups} flex={3} />
       </View>
-      {message === null ? (
-        <Text variant="caption">Tap to type, as in 7/8 or 2+2+3. Up to 32 pulses.</Text>
-      ) : (
-        <Problem message={message} />
-      )}
+      {message !== null && <Problem message={message} />}
+      <View style={styles.row}>
+        <StepButton subject="pulses" direction={-1} onStep={stepPulses} size={sizes.touchTarget} />
+        <StepButton subject="pulses" direction={1} onStep={stepPulses} size={sizes.touchTarget} />
+        <View style={styles.pulses}>
+          <Text>{formatCount(pulses, 'pulse')} in a bar</Text>
+          <Text variant="caption">Tap a box to type.</Text>
+        </View>
+      </View>
       <MeterChips
         title="Common meters"
+        across={across}
         choices={commonMeters()}
         labelOf={formatSignature}
         meter={meter}
@@ -90,16 +99,12 @@ export function MeterEditor({ meter, onChange }: Props): ReactNode {
       />
       <MeterChips
         title="Pulse value"
+        across={across}
         choices={DENOMINATORS.map((each) => withDenominator(meter, each))}
         labelOf={(each) => `/${each.denominator}`}
         meter={meter}
         onChoose={choose}
       />
-      <View style={styles.row}>
-        <Text style={styles.pulses}>{formatCount(pulses, 'pulse')} in a bar</Text>
-        <StepButton subject="pulses" direction={-1} onStep={stepPulses} size={sizes.touchTarget} />
-        <StepButton subject="pulses" direction={1} onStep={stepPulses} size={sizes.touchTarget} />
-      </View>
     </Inset>
   );
 }

@@ -12,12 +12,12 @@ import { TempoControls } from './TempoControls';
 
 /** The dial's sizes, and the width that it leaves for the steppers. */
 const DIALS = {
-  compact: { min: 240, max: 320, spareWidth: 72 },
+  compact: { min: 260, max: 340, spareWidth: 88 },
   stacked: { min: 320, max: 480, spareWidth: 220 },
   wide: { min: 320, max: 660, spareWidth: 220 },
 };
 /** What the system's bars and the pulses take of the window's height. */
-const SPARE_HEIGHT = 350;
+const SPARE_HEIGHT = 356;
 
 interface Props {
   metronome: Metronome;

@@ -59,13 +59,14 @@ function PulseFace({
 }: FaceProps & { lit: boolean }): ReactNode {
   const color = lit ? colors.text : ACCENT_COLORS[accent];
   const ink = lit ? colors.text : colors.label;
+  const borderRadius = Math.min(sizes.smallRadius, blockHeight / 4);
   return (
     <View style={styles.face}>
       <View style={styles.blocks}>
         {LEVELS.map((level) => {
           const backgroundColor = level <= ACCENTS.indexOf(accent) ? color : colors.surface;
           return (
-            <View key={level} style={[styles.block, { height: blockHeight, backgroundColor }]} />
+            <View key={level} style={{ height: blockHeight, borderRadius, backgroundColor }} />
           );
         })}
         {accent === 'mute' && (
@@ -90,6 +91,5 @@ const styles = StyleSheet.create({
   light: { position: 'absolute', inset: 0, backgroundColor: colors.stage },
   face: { alignItems: 'center', gap: spacing.xs },
   blocks: { alignSelf: 'stretch', gap: 3, marginHorizontal: 2.5 },
-  block: { borderRadius: sizes.smallRadius },
   mute: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

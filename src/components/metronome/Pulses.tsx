@@ -11,8 +11,8 @@ import { layOutPulses } from './pulseLayout';
 
 /** `blockHeights` are for a bar in one row, in two, and in more. */
 const MEASURES = {
-  compact: { margin: 12, groupGap: 8, blockHeights: [20, 14, 11] },
-  regular: { margin: 36, groupGap: 18, blockHeights: [42, 16, 12] },
+  compact: { margin: 12, groupGap: 8, blockHeights: [20, 14, 10] },
+  regular: { margin: 36, groupGap: 18, blockHeights: [42, 18, 10] },
 };
 const NAMED_FROM_WIDTH = 60;
 

@@ -79,8 +79,9 @@ const styles = StyleSheet.create({
     bottom: 0,
     alignSelf: 'center',
     width: '28%',
-    minWidth: 88,
-    borderRadius: sizes.button / 2,
+    height: '12%',
+    minHeight: sizes.touchTarget,
+    borderRadius: sizes.button,
   },
   steppers: { position: 'absolute', inset: 0, flexDirection: 'row', pointerEvents: 'box-none' },
   inCorners: {

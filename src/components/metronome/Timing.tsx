@@ -22,7 +22,7 @@ export function Timing({ metronome: { setup, bar, bpm } }: Props): ReactNode {
       <SectionBar title={bar === null ? 'Timing' : 'Now playing'} />
       <StatRow>
         {bar !== null && <Stat label="Bar" value={barNumber(bar)} />}
-        <Stat label="Pulse" value={`${formatDecimal(seconds * 1000, 1)} ms`} />
+        <Stat label="Pulse" value={`${formatDecimal(seconds * 1000, seconds < 10 ? 1 : 0)} ms`} />
         <Stat
           label="Bar length"
           value={`${formatFixed(seconds * pulseCount(setup.meterGroups), 3)} s`}

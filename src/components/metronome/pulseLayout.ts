@@ -1,4 +1,3 @@
-import { firstIndexWhere } from '@/src/theory/bisect';
 import { integersFrom } from '@/src/theory/range';
 
 const NARROWEST_PULSE = 44;
@@ -44,10 +43,10 @@ function pulseRuns(meterGroups: number[], longest: number): PulseRun[] {
   return runs;
 }
 
-function wrap(meterGroups: number[], { width, groupGap }: Space, pulseWidth: number): PulseRun[][] {
+function wrap(runs: PulseRun[], { width, groupGap }: Space, pulseWidth: number): PulseRun[][] {
   const rows: PulseRun[][] = [];
   let room = 0;
-  for (const run of pulseRuns(meterGroups, Math.max(1, Math.floor(width / pulseWidth)))) {
+  for (const run of runs) {
     const runWidth = run.pulses.length * pulseWidth;
     if (runWidth > room) {
       rows.push([]);
@@ -61,12 +60,13 @@ function wrap(meterGroups: number[], { width, groupGap }: Space, pulseWidth: num
 
 /** The fewest rows in which a thumb can hit each pulse, and the widest pulses that fit in those. */
 export function layOutPulses(meterGroups: number[], space: Space): PulseLayout {
-  const fewestRows = wrap(meterGroups, space, NARROWEST_PULSE).length;
-  const widths = integersFrom(NARROWEST_PULSE, WIDEST_PULSE);
-  const tooWide = firstIndexWhere(
-    widths,
-    (each) => wrap(meterGroups, space, each).length > fewestRows,
-  );
-  const pulseWidth = widths[tooWide - 1];
-  return { pulseWidth, rows: wrap(meterGroups, space, pulseWidth) };
+  const runs = pulseRuns(meterGroups, Math.max(1, Math.floor(space.width / NARROWEST_PULSE)));
+  const longestRun = Math.max(...runs.map(({ pulses }) => pulses.length));
+  const fewestRows = wrap(runs, space, NARROWEST_PULSE).length;
+  const fits = (pulseWidth: number): boolean =>
+    pulseWidth * longestRun <= space.width && wrap(runs, space, pulseWidth).length === fewestRows;
+
+  let pulseWidth = NARROWEST_PULSE;
+  while (pulseWidth < WIDEST_PULSE && fits(pulseWidth + 1)) pulseWidth += 1;
+  return { pulseWidth, rows: wrap(runs, space, pulseWidth) };
 }

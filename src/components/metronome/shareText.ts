@@ -1,6 +1,6 @@
 import type { MetronomeSetup } from '@/src/data/metronomeSetup';
 import { SOUND_SETS } from '@/src/data/soundSets';
-import { formatCount, formatDecimal } from '@/src/theory/format';
+import { capitalize, formatCount, formatDecimal } from '@/src/theory/format';
 import { formatMeter, pulseCount } from '@/src/theory/time/meter';
 import { barBpm, describeTempo, pulseSeconds } from '@/src/theory/time/metronome';
 
@@ -8,7 +8,7 @@ const CURVE_NAMES = { linear: 'linear', exp: 'exponential' };
 
 /** @example '♩ = 120 in 7/8 (2+2+3)' */
 export function setupHeading(setup: MetronomeSetup): string {
-  return `${describeTempo(setup)} in ${formatMeter(setup)}`;
+  return `${capitalize(describeTempo(setup))} in ${formatMeter(setup)}`;
 }
 
 export function metronomeText(setup: MetronomeSetup): string {

@@ -25,14 +25,18 @@ type Change = Partial<MetronomeValues>;
 
 const RAMP_FIELDS: (keyof Change)[] = ['rampStartBpm', 'rampEndBpm', 'rampBars', 'rampCurve'];
 
-/** A ramp takes the place of the tempo, so whichever was set last is the one that plays. */
+/**
+ * A ramp takes the place of the tempo, so whichever was set last is the one that plays. When a link
+ * sets both, the ramp starts from the tempo.
+ */
 function rampConsequences(change: Change): Change {
-  if (RAMP_FIELDS.some((name) => name in change)) return { ramp: true };
-  return 'bpm' in change ? { ramp: false } : {};
+  const setsRamp = RAMP_FIELDS.some((name) => name in change);
+  if (change.bpm === undefined) return setsRamp ? { ramp: true } : {};
+  return setsRamp || change.ramp ? { ramp: true, rampStartBpm: change.bpm } : { ramp: false };
 }
 
 /** Regrouping a bar leaves its beat unit alone, unless it stops or starts being compound. */
-function meterConsequences(meter: Meter, before: Meter): Change {
+export function meterConsequences(meter: Meter, before: Meter): Change {
   if (sameMeter(meter, before)) return {};
   const accents = defaultAccents(meter.meterGroups);
   const beatUnit = usualBeatUnit(meter);
@@ -109,7 +113,7 @@ export const metronomeGuide: Guide = {
   tips: [
     'Drag the knob, tap the beat, or tap the number to type. Setting a tempo switches the ramp off.',
     'Tap a pulse to raise its accent: off, medium, strong, then mute. “Off” still clicks.',
-    '“Share MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
+    '“Export MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
   ],
   example: {
     text: 'Practice 7/8 as 2+2+3: one bar of count-in, then from ♩ = 96 up to 132 in 16 bars.',

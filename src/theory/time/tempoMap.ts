@@ -28,7 +28,7 @@ export interface TempoMapBar {
   marker?: string;
 }
 
-/** An event that `deltaTime` places from the start of the file, until `toTrack` makes it relative. */
+/** Its `deltaTime` counts from the start of the file, until `toTrack` makes it relative. */
 type PlacedEvent = MidiEvent;
 
 /** A Standard MIDI File with one track of tempos and meters, and one of clicks. */
