@@ -1,0 +1,268 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { button, choose, edit, followLink, goBack, press, settle, type } from '../actions';
+import { launch } from '../launch';
+import { readMidi } from '../midi';
+import { createFakeStorage } from '../storage.fake';
+
+const RAMP = '/metronome?rampStartBpm=60&rampEndBpm=120&rampBars=4';
+
+const dial = () => screen.getByRole('adjustable', { name: 'Tempo dial' });
+const shownTempo = () => dial().props.accessibilityValue.text;
+const rolesIn = (audio, seconds) =>
+  audio
+    .clicksIn(seconds)
+    .map(({ role }) => role)
+    .join(' ');
+
+function litPulses() {
+  return screen
+    .getAllByTestId('pulse-light', { includeHiddenElements: true })
+    .flatMap((light, index) => (getAnimatedStyle(light).opacity === 1 ? [index + 1] : []));
+}
+
+test('7. At 120 BPM, 7/8 as 2+2+3 accents pulses 1, 3 and 5, and does not drift in 10 s', async () => {
+  const { audio } = await launch('/');
+  await press('Metronome');
+  await edit('Tempo', '120');
+  await edit('Meter', '7/8');
+  await edit('Groups', '2+2+3');
+  await press('Play');
+
+  expect(rolesIn(audio, 1.75)).toBe('strong off medium off medium off off');
+  const fortyEighthsMs = Array.from({ length: 40 }, (_, eighth) => eighth * 250);
+  expect(audio.clicksIn(10).map(({ frame }) => frame / 48)).toEqual(fortyEighthsMs);
+});
+
+describe('the tempo', () => {
+  it('opens at 100 in 4/4', async () => {
+    await launch('/metronome');
+    expect(shownTempo()).toBe('100 BPM');
+    expect(screen.getByLabelText('Bar length: 2.400 s')).toBeOnTheScreen();
+  });
+
+  it('steps from a decimal to the next whole number', async () => {
+    await launch('/metronome?bpm=72.5');
+    await press('Decrease tempo');
+    expect(shownTempo()).toBe('72 BPM');
+  });
+
+  it('follows the knob', async () => {
+    await launch('/metronome?bpm=210');
+    const farToTheRight = { translationX: 1e6, translationY: 0 };
+    act(() => fireGestureHandler(getByGestureTestId('tempo-dial'), [{}, {}, farToTheRight]));
+    await settle(50);
+    // A quarter turn is a third of the 380 BPM around the ring.
+    expect(shownTempo()).toBe('337 BPM');
+  });
+
+  it('is adjusted by VoiceOver', async () => {
+    await launch('/metronome');
+    fireEvent(dial(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(shownTempo()).toBe('101 BPM');
+  });
+
+  it('is set by tapping', async () => {
+    await launch('/metronome');
+    for (const timestamp of [0, 750, 1500]) {
+      fireEvent(button('Tap tempo'), 'pressIn', { nativeEvent: { timestamp } });
+    }
+    expect(shownTempo()).toBe('80 BPM');
+  });
+});
+
+describe('the meter', () => {
+  it('counts dotted quarters once 6/8 is picked', async () => {
+    await launch('/metronome', { device: 'iphone' });
+    await choose('Meter', '6/8');
+    expect(button('Groups')).toHaveAccessibilityValue({ text: '3+3' });
+    expect(button('Beat unit')).toHaveAccessibilityValue({ text: 'Dotted quarter' });
+  });
+
+  it('keeps a chosen beat unit when the bar is regrouped', async () => {
+    await launch('/metronome?meter=7/8&beatUnit=eighth');
+    await choose('Groups', '3+2+2');
+    expect(button('Beat unit')).toHaveAccessibilityValue({ text: 'Eighth' });
+  });
+
+  it('keeps it when the new groups are typed a key at a time', async () => {
+    await launch('/metronome?meter=7/8&beatUnit=eighth');
+    await press('Groups');
+    for (const text of ['3', '3 2', '3 2 2']) await type('Groups', text);
+    await press('Done');
+    expect(button('Beat unit')).toHaveAccessibilityValue({ text: 'Eighth' });
+  });
+
+  it('loses no accent to an entry that ends up refused', async () => {
+    await launch('/metronome?accents=strong,mute,off,off');
+    await press('Meter');
+    await type('Meter', '7/1');
+    await type('Meter', '7/12');
+    expect(screen.getByRole('alert')).toHaveTextContent(/1, 2, 4, 8, 16, 32/);
+    await press('Done');
+    expect(button('Pulse 2')).toHaveAccessibilityValue({ text: 'mute' });
+  });
+
+  it('raises a tapped pulse, and mutes a strong one', async () => {
+    const { audio } = await launch('/metronome?bpm=120');
+    await press('Pulse 1');
+    await press('Pulse 3');
+    await press('Play');
+    expect(rolesIn(audio, 2)).toBe('off medium off');
+  });
+
+  it('gives each pulse an accent when too few were stored', async () => {
+    const params = { meter: { meterGroups: [2, 3], denominator: 4 }, accents: ['strong'] };
+    const stored = JSON.stringify({ version: 1, data: { params } });
+    const storage = createFakeStorage({ 'sesqui.metronome': stored });
+    const { audio } = await launch('/metronome', { storage });
+    await press('Pulse 5');
+    await press('Play');
+    expect(rolesIn(audio, 3)).toBe('strong off medium off medium');
+  });
+});
+
+describe('playing', () => {
+  it('counts in before it subdivides', async () => {
+    const { audio } = await launch('/metronome?bpm=120&meter=2/4');
+    await choose('Count-in', '1 bar');
+    await choose('Subdivision', '2 clicks');
+    await press('Play');
+    expect(rolesIn(audio, 2)).toBe('countIn countIn strong subdivision off subdivision');
+  });
+
+  it('changes sound without stopping', async () => {
+    const { audio } = await launch('/metronome');
+    await press('Play');
+    await choose('Sound', 'Cowbell');
+    expect(audio.clicksIn(1)[0].soundSetId).toBe('cowbell');
+  });
+
+  it('lights the pulse that the audio clock has reached, even when silent', async () => {
+    await launch('/metronome?bpm=240&sound=silent');
+    await press('Play');
+    await settle(600);
+    expect(litPulses()).toEqual([3]);
+  });
+
+  it('renders nothing while the light moves through a bar', async () => {
+    const { store } = await launch('/metronome?bpm=120');
+    await press('Play');
+    await settle(100);
+    // The screen and its sections read the store in each render.
+    const reads = jest.spyOn(store, 'get');
+    await settle(1600);
+    expect(litPulses()).toEqual([4]);
+    expect(reads).not.toHaveBeenCalled();
+  });
+
+  it('keeps its place in the bar through an edit', async () => {
+    const { audio } = await launch('/metronome?bpm=60');
+    await press('Play');
+    await settle(900);
+    const { place } = audio.playhead();
+    fireEvent(dial(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(audio.playhead().place).toBeCloseTo(place, 6);
+  });
+
+  it('shows each bar’s tempo in a ramp', async () => {
+    await launch(`${RAMP}&meter=1/4`);
+    await press('Play');
+    await settle(1200);
+    expect(screen.getByLabelText('Bar: 2')).toBeOnTheScreen();
+    expect(shownTempo()).toBe('80 BPM');
+  });
+
+  it('begins a ramp in the bar where it is switched on', async () => {
+    const { audio } = await launch(`${RAMP}&ramp=off&bpm=400`);
+    await press('Play');
+    await settle(1300);
+    fireEvent(screen.getByRole('switch', { name: 'Tempo ramp' }), 'valueChange', true);
+    expect(audio.playhead().placesPerSecond * 4 * 60).toBeCloseTo(60);
+    expect(shownTempo()).toBe('60 BPM');
+  });
+
+  it('goes dark and offers Play after an interruption', async () => {
+    const { audio } = await launch('/metronome');
+    await press('Play');
+    await settle(300);
+    act(() => audio.interrupt());
+    await settle(100);
+    expect(button('Play')).toBeOnTheScreen();
+    expect(litPulses()).toEqual([]);
+  });
+
+  it('stops on leaving', async () => {
+    const { audio } = await launch('/metronome');
+    await press('Play');
+    await goBack();
+    expect(audio.soundingId()).toBeNull();
+  });
+});
+
+describe('links', () => {
+  it('plays a linked tempo though a ramp was on', async () => {
+    const { audio } = await launch(RAMP);
+    await followLink('/metronome?bpm=135');
+    await press('Play');
+    expect(audio.clicksIn(60)).toHaveLength(135);
+  });
+
+  it.each(['meter=3+2+2/8', 'meter=7/8&groups=3%2B2%2B2', 'groups=3+2+2'])(
+    'reads %s',
+    async (query) => {
+      await launch(`/metronome?${query}`);
+      expect(button('Meter')).toHaveAccessibilityValue({ text: '7/8' });
+      expect(button('Groups')).toHaveAccessibilityValue({ text: '3+2+2' });
+    },
+  );
+
+  it.each([
+    ['meter=7/8&groups=3,3', /3\+3 makes 6, not 7/],
+    ['meter=3/4&accents=strong,off', /The bar has 3, not 2/],
+  ])('refuses %s and changes nothing', async (query, cause) => {
+    await launch(`/metronome?${query}`);
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+    expect(button('Meter')).toHaveAccessibilityValue({ text: '4/4' });
+  });
+
+  it('loads the example from Help', async () => {
+    await launch('/metronome');
+    await press('Help');
+    await press('Load this example');
+    expect(shownTempo()).toBe('96 BPM');
+  });
+});
+
+describe('taking it elsewhere', () => {
+  it('shares the setup as text', async () => {
+    const { sharing } = await launch(`${RAMP}&meter=6/8&subdivision=2&countInBars=1`);
+    await press('Share as text');
+    expect(sharing.sharedText.split('\n')).toEqual([
+      'Metronome',
+      'Dotted ♩ = 60 → 120 in 6/8 (3+3)',
+      'Ramp: 4 bars, linear',
+      'Accents: strong, off, off, medium, off, off',
+      'Subdivision: 2 clicks a pulse',
+      'Count-in: 1 bar',
+      'Sound: Wood',
+      'First bar: 6 × 333.333 ms = 2 s',
+    ]);
+  });
+
+  it('shares a ramp as a MIDI tempo map', async () => {
+    const { sharing } = await launch(RAMP);
+    await press('Export MIDI');
+    const tempos = readMidi(sharing.sharedFile.bytes)('setTempo');
+    expect(sharing.sharedFile.name).toBe('Metronome 4-4 at 60 to 120.mid');
+    expect(tempos.map((tempo) => 60e6 / tempo.microsecondsPerBeat)).toEqual([60, 80, 100, 120]);
+  });
+
+  it('hands a dotted beat to another module as quarter notes', async () => {
+    await launch('/metronome?meter=6/8&bpm=66');
+    await press('Open in…');
+    await press(/Tempo Modulation/);
+    expect(button('Start BPM')).toHaveAccessibilityValue({ text: '99' });
+  });
+});

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { button, followLink, press, type } from '../actions';
+import { launch } from '../launch';
+import { createFakeStorage } from '../storage.fake';
+
+const KEY = 'sesqui.metronome-presets';
+const EMPTY_HINT = /No presets yet/;
+
+const DANCE = {
+  id: '3f0c1d52-7a4e-4b7b-9c55-0d2f6e8a1b34',
+  name: 'Dance',
+  bpm: 184,
+  beatUnit: 'eighth',
+  meterGroups: [3, 2],
+  denominator: 8,
+  accents: ['strong', 'mute', 'off', 'medium', 'off'],
+  subdivision: 1,
+  soundSetId: 'clave',
+  countInBars: 0,
+  ramp: null,
+  createdAt: '2026-03-01T10:00:00.000Z',
+  updatedAt: '2026-03-01T10:00:00.000Z',
+};
+
+function launchWith(presets, url = '/metronome') {
+  const storage = createFakeStorage({ [KEY]: JSON.stringify({ version: 1, data: presets }) });
+  return launch(url, { storage });
+}
+
+async function nameIt(name) {
+  await type('Name', name);
+  await press('Save');
+}
+
+test('11. Saving “Etude”, renaming it and deleting it leaves the list empty', async () => {
+  await launch('/metronome');
+  await press('Save');
+  await nameIt('Etude');
+  expect(screen.queryByText(EMPTY_HINT)).toBeNull();
+
+  await press('Rename or delete Etude');
+  await nameIt('Study');
+  await press('Rename or delete Study');
+  await press('Delete');
+  await press('Delete for good');
+  expect(screen.getByText(EMPTY_HINT)).toBeOnTheScreen();
+});
+
+describe('presets', () => {
+  it('stores the whole setup', async () => {
+    const accents = DANCE.accents.join(',');
+    const { storage } = await launch(
+      `/metronome?bpm=184&beatUnit=eighth&groups=3,2&sound=clave&accents=${accents}`,
+    );
+    await press('Save');
+    await nameIt('Dance');
+    const text = expect.any(String);
+    expect(JSON.parse(storage.items.get(KEY)).data).toEqual([
+      { ...DANCE, id: text, createdAt: text, updatedAt: text },
+    ]);
+  });
+
+  it('loads its own beat unit and accents, and no ramp', async () => {
+    await launchWith([DANCE], '/metronome?ramp=on');
+    await press('Dance, 184 · 5/8');
+    expect(button('Tempo')).toHaveAccessibilityValue({ text: '184 eighth notes per minute' });
+    expect(button('Pulse 2')).toHaveAccessibilityValue({ text: 'mute' });
+  });
+
+  it('loads a ramp', async () => {
+    await launchWith([{ ...DANCE, ramp: { startBpm: 60, endBpm: 132, bars: 8, curve: 'exp' } }]);
+    await press('Dance, 60→132 · 5/8');
+    expect(screen.getByRole('switch', { name: 'Tempo ramp' })).toBeChecked();
+    expect(button('Start')).toHaveAccessibilityValue({ text: '60' });
+  });
+
+  it('marks a preset until the setup differs from it', async () => {
+    await launchWith([DANCE]);
+    await press(/^Dance/);
+    expect(button(/^Dance/)).toBeSelected();
+    await press('Increase tempo');
+    expect(button(/^Dance/)).not.toBeSelected();
+  });
+
+  it('keeps the other presets when one is corrupt', async () => {
+    await launchWith([{ ...DANCE, name: 'Broken', meterGroups: [0, 99] }, DANCE]);
+    expect(screen.queryByText('Broken')).toBeNull();
+    expect(screen.getByText('Dance')).toBeOnTheScreen();
+  });
+
+  it('shows only the bar’s own pulses when a preset has too many accents', async () => {
+    await launchWith([{ ...DANCE, meterGroups: [2] }]);
+    await press(/^Dance/);
+    expect(screen.getAllByRole('button', { name: /^Pulse \d/ })).toHaveLength(2);
+  });
+
+  it('says so and keeps the preset when it can’t be written', async () => {
+    const { storage } = await launch('/metronome');
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full'));
+    await press('Save');
+    await nameIt('Etude');
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByText('Etude')).toBeOnTheScreen();
+  });
+
+  it('says that a link to a missing preset leads nowhere', async () => {
+    await launch('/metronome');
+    await followLink('/metronome/preset?id=gone');
+    expect(screen.getByText('Nothing here')).toBeOnTheScreen();
+  });
+});
