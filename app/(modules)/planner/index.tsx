@@ -9,6 +9,7 @@ import { pathText, plannerText } from '@/src/components/planner/shareText';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
 import { plannerInputs } from '@/src/data/modules/planner';
+import { useLayout } from '@/src/hooks/useLayout';
 import { useModulationSound } from '@/src/hooks/useModulationSound';
 import { usePlan } from '@/src/hooks/usePlan';
 import { useSharing } from '@/src/hooks/useSharing';
@@ -17,6 +18,7 @@ import { formatBpm } from '@/src/theory/time/tempo';
 
 export default function PlannerScreen(): ReactNode {
   const query = useStored(plannerInputs);
+  const { cramped } = useLayout();
   const { copy } = useSharing();
   const { plan, selected, select } = usePlan(query);
   const sound = useModulationSound(selected?.steps ?? []);
@@ -36,6 +38,7 @@ export default function PlannerScreen(): ReactNode {
           <Button
             label="Copy"
             icon="copy-outline"
+            iconOnly={cramped}
             disabled={!selected}
             flex={1}
             onPress={() => selected && copy(pathText(selected), 'the path')}

@@ -21,7 +21,7 @@ import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
 
 export default function TempoModulationScreen(): ReactNode {
   const [inputs, change] = useInputs(tempoModulationInputs);
-  const { wide, compact } = useLayout();
+  const { wide, compact, cramped } = useLayout();
   const { copy } = useSharing();
   const matrix = useTempoMatrix(inputs);
   // Hundreds of cells take longer than a frame to redraw, so they yield to typing and sliding.
@@ -77,6 +77,7 @@ export default function TempoModulationScreen(): ReactNode {
           <Button
             label="Copy"
             icon="copy-outline"
+            iconOnly={cramped}
             flex={1}
             onPress={() => copy(formatBpm(selected.bpm))}
           />

@@ -18,7 +18,7 @@ function heading({ complete, matched, obstacle, bestBySteps }: Plan): {
   }
   if (obstacle) return { title: 'No path' };
   if (matched) return { title: 'Paths', note: 'Best for each number of steps' };
-  return { title: 'Closest alternatives', note: 'None within tolerance' };
+  return { title: 'Closest alternatives', note: 'No match' };
 }
 
 interface Props {

@@ -7,10 +7,10 @@ import type { Step } from '@/src/theory/time/planner/plan';
 import { PivotMarking } from '../notation/PivotMarking';
 import { Text } from '../ui/Text';
 
-/** A width holds two flagged notes with tuplet numbers of one digit, or of two. */
+/** A width holds the widest marking with tuplet numbers of one digit, or of two. */
 const SIZES = {
-  large: { glyph: 30, oneDigitWidth: 78, twoDigitWidth: 96, height: 62 },
-  small: { glyph: 18, oneDigitWidth: 54, twoDigitWidth: 66, height: 24 },
+  large: { glyph: 30, oneDigitWidth: 78, twoDigitWidth: 88, height: 62 },
+  small: { glyph: 18, oneDigitWidth: 54, twoDigitWidth: 62, height: 24 },
 };
 
 type Size = keyof typeof SIZES;

@@ -18,6 +18,11 @@ interface Props {
   reachesTarget: boolean;
 }
 
+/** A line that broke inside 133 1/3 would seem to end on 133. */
+function breakingAtSigns(working: string): string {
+  return working.replace(/ (?![×=])/g, '\u00a0');
+}
+
 export function StepRow({ number, step, viaBpm, reachesTarget }: Props): ReactNode {
   const via = viaBpm === null ? null : `Via ${formatBpm(viaBpm)}`;
   const words = [
@@ -43,7 +48,7 @@ export function StepRow({ number, step, viaBpm, reachesTarget }: Props): ReactNo
           <Text>of the old tempo</Text>
         </View>
         <Text variant="number" color={colors.textSecondary} style={styles.working}>
-          {stepWorking(step)}
+          {breakingAtSigns(stepWorking(step))}
         </Text>
       </View>
       <View style={styles.arrival}>
