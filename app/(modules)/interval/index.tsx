@@ -9,12 +9,15 @@ import { intervalShareText } from '@/src/components/interval/shareText';
 import { TemperedNeighbors } from '@/src/components/interval/TemperedNeighbors';
 import { DyadButtons } from '@/src/components/ratio/DyadButtons';
 import { useIntervalStudy } from '@/src/hooks/useIntervalStudy';
+import { useLayout } from '@/src/hooks/useLayout';
 import { transposeHz } from '@/src/theory/pitch/ratio';
 
 export default function IntervalScreen(): ReactNode {
   const { study, form, rootHz, hasRoot, select } = useIntervalStudy();
+  const { wide } = useLayout();
   const { interval, selected } = study;
   const beatingRootHz = hasRoot ? rootHz : null;
+  const neighbors = <TemperedNeighbors cents={interval.cents} rootHz={rootHz} />;
 
   return (
     <ModuleFrame
@@ -25,9 +28,10 @@ export default function IntervalScreen(): ReactNode {
       results={<CandidateLists study={study} rootHz={rootHz} onSelect={select} />}
       details={
         <>
-          <TemperedNeighbors cents={interval.cents} rootHz={rootHz} />
+          {wide && neighbors}
           <BeatsSection ratio={selected} rootHz={beatingRootHz} />
           <RatioActions ratio={selected} rootHz={rootHz} />
+          {!wide && neighbors}
         </>
       }
       actions={<DyadButtons rootHz={rootHz} otherHz={transposeHz(rootHz, selected)} />}

@@ -6,7 +6,7 @@ import { Keypad } from '@/src/components/ratio/Keypad';
 import { RatioStage } from '@/src/components/ratio/RatioStage';
 import { RatioStructure } from '@/src/components/ratio/RatioStructure';
 import { RecentList } from '@/src/components/ratio/RecentList';
-import { ResultActions } from '@/src/components/ratio/ResultActions';
+import { describeSound, ResultActions } from '@/src/components/ratio/ResultActions';
 import { ResultForms } from '@/src/components/ratio/ResultForms';
 import { ratioShareText } from '@/src/components/ratio/shareText';
 import { SectionBar } from '@/src/components/ui/SectionBar';
@@ -37,7 +37,7 @@ export default function RatioScreen(): ReactNode {
       }
       controls={
         <>
-          {wide && <RecentList expressions={recent} onPick={entry.replace} height={recentHeight} />}
+          {wide && <RecentList expressions={recent} entry={entry} height={recentHeight} />}
           {wide && <SectionBar title="Keypad" />}
           {formsAboveKeys && forms}
           <Keypad entry={entry} keyHeight={keyHeight} />
@@ -52,10 +52,16 @@ export default function RatioScreen(): ReactNode {
       details={
         <>
           {compact && <RatioStructure result={result} />}
-          {!wide && <RecentList expressions={recent} onPick={entry.replace} />}
+          {!wide && <RecentList expressions={recent} entry={entry} />}
         </>
       }
-      actions={<DyadButtons rootHz={result.rootHz} otherHz={result.otherHz} />}
+      actions={
+        <DyadButtons
+          rootHz={result.rootHz}
+          otherHz={result.otherHz}
+          whySilent={describeSound(result)}
+        />
+      }
     />
   );
 }

@@ -18,6 +18,6 @@ export const scenes = [
   {
     name: 'ratio-digits',
     path: LONG,
-    act: (page) => page.getByRole('button', { name: /Show all/ }).click(),
+    act: (page) => page.getByRole('button', { name: /digits$/ }).click(),
   },
 ];

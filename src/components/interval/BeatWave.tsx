@@ -52,6 +52,6 @@ export function BeatWave({ beatHz }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wave: { height: 64, marginBottom: 4 },
+  wave: { height: 76, marginBottom: 4 },
   ends: { flexDirection: 'row', justifyContent: 'space-between' },
 });

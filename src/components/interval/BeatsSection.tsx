@@ -15,7 +15,7 @@ import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 import { BeatWave } from './BeatWave';
 
-const NO_BEATS = `No low partials coincide, so there are no beats to count. That takes a denominator of ${HIGHEST_BEATING_PARTIAL} or less.`;
+const NO_BEATS = `No low partials coincide. To count beats, select a ratio with a denominator of ${HIGHEST_BEATING_PARTIAL} or less.`;
 
 interface Props {
   ratio: Fraction;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors } from '@/src/theme';
-import { formatFixed, formatSigned } from '@/src/theory/format';
-import { errorDecimals, type IntervalStudy } from '@/src/theory/pitch/intervalStudy';
+import { formatFixed } from '@/src/theory/format';
+import { formatError, type IntervalStudy } from '@/src/theory/pitch/intervalStudy';
 import { SIMPLEST_WITHIN_CENTS, type Candidate } from '@/src/theory/pitch/justRatios';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import { abridgeRatio } from '@/src/theory/pitch/ratioText';
@@ -90,7 +90,7 @@ function CandidateTable({
     ratio,
     text: abridgeRatio(ratio),
     cents: formatFixed(centsOf(ratio), 2),
-    error: formatSigned(errorCents, errorDecimals(candidates)),
+    error: formatError(errorCents),
   }));
 
   const columns: Column<Line>[] = [
@@ -130,7 +130,7 @@ function CandidateTable({
           subject={text}
           cents={centsOf(ratio)}
           rootHz={rootHz}
-          onPlay={() => onSelect(ratio)}
+          onPress={() => onSelect(ratio)}
         />
       )}
     />

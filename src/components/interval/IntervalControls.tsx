@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { INTERVAL_FORMS } from '@/src/data/fields/intervalFields';
 import { intervalInputs } from '@/src/data/modules/interval';
 import { useLayout } from '@/src/hooks/useLayout';
-import { typography } from '@/src/theme';
+import { sizes, spacing, typography } from '@/src/theme';
 import type { IntervalForm } from '@/src/theory/parse/interval';
 import { FieldCell } from '../editor/FieldCell';
 import { FittedNumber } from '../ui/FittedNumber';
@@ -11,9 +11,6 @@ import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
 import { Segments } from '../ui/Segments';
 import { ValueCell, ValueGrid } from '../ui/ValueGrid';
-
-/** A cell's room on the narrowest phone. */
-const CELL_WIDTH = 102;
 
 function enterBy(form: IntervalForm): void {
   router.navigate({ pathname: '/interval/enter', params: { form } });
@@ -25,7 +22,8 @@ interface Props {
 }
 
 export function IntervalControls({ form, label }: Props): ReactNode {
-  const { wide } = useLayout();
+  const { wide, stageWidth } = useLayout();
+  const cellWidth = (wide ? sizes.panelWidth : stageWidth) / 3 - spacing.md;
   return (
     <>
       {wide && (
@@ -41,7 +39,7 @@ export function IntervalControls({ form, label }: Props): ReactNode {
           label="Interval"
           value={label}
           picture={
-            <FittedNumber width={CELL_WIDTH} maxSize={typography.value.fontSize}>
+            <FittedNumber width={cellWidth} maxSize={typography.value.fontSize}>
               {label}
             </FittedNumber>
           }

@@ -24,32 +24,31 @@ export function IntervalStage({ study, rootHz }: Props): ReactNode {
     width: (stageWidth - 2 * margin - sizes.touchTarget) / 2,
     maxSize: compact ? 26 : 44,
   };
-  const typedSize = interval.label.endsWith('¢') ? '' : ` · ${formatDecimal(interval.cents, 2)}¢`;
+  const separator = compact ? '\n' : ' · ';
+  const typedSize = interval.label.endsWith('¢') ? [] : [`${formatDecimal(interval.cents, 2)}¢`];
   const ratio = abridgeRatio(selected, 6);
-  const caption = `${ratioName(selected) ?? 'Just ratio'} · ${formatFixed(centsOf(selected), 2)}¢`;
+  const caption = [ratioName(selected) ?? 'just ratio', `${formatFixed(centsOf(selected), 2)}¢`];
 
   return (
     <View style={[styles.stage, !compact && styles.roomy, { paddingHorizontal: margin }]}>
-      <View style={styles.headline}>
-        <View style={styles.side}>
-          <View style={styles.figure}>
-            <FittedNumber {...figure}>{interval.label}</FittedNumber>
-            <PlayIntervalButton subject="your interval" cents={interval.cents} rootHz={rootHz} />
-          </View>
-          <Text variant="label">Your interval{typedSize}</Text>
-        </View>
-        <View
-          accessible
-          accessibilityLabel={`Selected: ${ratio}, ${caption}`}
-          style={[styles.side, styles.selected]}
-        >
-          <View style={styles.figure}>
+      <View>
+        <View style={styles.figures}>
+          <FittedNumber {...figure}>{interval.label}</FittedNumber>
+          <PlayIntervalButton subject="your interval" cents={interval.cents} rootHz={rootHz} />
+          <View
+            accessible
+            accessibilityLabel={`Selected: ${ratio}, ${caption.join(', ')}`}
+            style={styles.selected}
+          >
             <FittedNumber {...figure} color={colors.accent}>
               {ratio}
             </FittedNumber>
           </View>
-          <Text variant="label" style={styles.caption}>
-            {caption}
+        </View>
+        <View style={styles.captions}>
+          <Text variant="label">{['Your interval', ...typedSize].join(separator)}</Text>
+          <Text variant="label" aria-hidden style={styles.selectedCaption}>
+            {caption.join(separator)}
           </Text>
         </View>
       </View>
@@ -59,11 +58,10 @@ export function IntervalStage({ study, rootHz }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.xs },
-  roomy: { paddingTop: spacing.md, paddingBottom: spacing.lg },
-  headline: { flexDirection: 'row', justifyContent: 'space-between' },
-  side: { flexShrink: 1 },
-  selected: { alignItems: 'flex-end' },
-  figure: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
-  caption: { textAlign: 'right' },
+  stage: { flexGrow: 1, paddingBottom: spacing.xs },
+  roomy: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  figures: { flexDirection: 'row', alignItems: 'center' },
+  selected: { flexGrow: 1, alignItems: 'flex-end' },
+  captions: { flexDirection: 'row', gap: spacing.sm },
+  selectedCaption: { flex: 1, textAlign: 'right' },
 });

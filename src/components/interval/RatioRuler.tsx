@@ -12,7 +12,7 @@ import { Ruler } from '../drawing/Ruler';
 import { MONO_ADVANCE } from '../ui/FittedNumber';
 
 const LABEL_SIZE = 12;
-const SELECTED_SIZE = 16;
+const SELECTED_SIZE = 15;
 const SHORTEST_STEM = 22;
 const TALLEST_ROW = 34;
 /** From a pin's head up to its label's baseline. */
@@ -58,18 +58,21 @@ export function RatioRuler(props: Props): ReactNode {
     };
   });
   const tallest = pins.filter((pin) => pin.isSelected);
-  const others = pins.filter((pin) => !pin.isSelected).reverse();
+  // Placed from the outside in, crowded labels step up toward the tallest, clear of other stems.
+  const peakX = tallest[0]?.x ?? xOf(cents);
+  const others = pins
+    .filter((pin) => !pin.isSelected)
+    .sort((a, b) => Math.abs(b.x - peakX) - Math.abs(a.x - peakX));
   const lower = placeLabels(others, [...posts, ...tallest.map(({ x }) => x)], width);
   const topRow = Math.max(0, ...lower.map(({ row }) => row)) + 1;
-  const rowHeight = Math.min(
-    TALLEST_ROW,
-    (y - top - SHORTEST_STEM - LABEL_LIFT - SELECTED_SIZE) / topRow,
-  );
+  const tallestStem = y - top - LABEL_LIFT - SELECTED_SIZE;
+  const rowHeight = Math.min(TALLEST_ROW, (tallestStem - SHORTEST_STEM) / topRow);
+  const lowestStem = Math.max(SHORTEST_STEM, (tallestStem - topRow * rowHeight) * 0.7);
   const placed = [
-    ...lower.map((pin) => ({ ...pin, headY: y - SHORTEST_STEM - pin.row * rowHeight })),
+    ...lower.map((pin) => ({ ...pin, headY: y - lowestStem - pin.row * rowHeight })),
     ...placeLabels(tallest, posts, width).map((pin) => ({
       ...pin,
-      headY: top + SELECTED_SIZE + LABEL_LIFT,
+      headY: y - tallestStem,
     })),
   ];
 

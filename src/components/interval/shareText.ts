@@ -1,16 +1,15 @@
 import type { Fraction } from 'fraction.js';
 import { formatDecimal, formatFixed, formatSigned } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
-import { errorDecimals, type IntervalStudy } from '@/src/theory/pitch/intervalStudy';
+import { formatError, type IntervalStudy } from '@/src/theory/pitch/intervalStudy';
 import type { Candidate } from '@/src/theory/pitch/justRatios';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import { formatRatio, ratioName } from '@/src/theory/pitch/ratioText';
 import { beatsAgainstTempered, temperedNeighbors } from '@/src/theory/pitch/tempered';
 
 function listOf(candidates: Candidate[]): string {
-  const decimals = errorDecimals(candidates);
   const items = candidates.map(
-    ({ ratio, errorCents }) => `${formatRatio(ratio)} (${formatSigned(errorCents, decimals)}¢)`,
+    ({ ratio, errorCents }) => `${formatRatio(ratio)} (${formatError(errorCents)}¢)`,
   );
   return items.join(', ') || 'none';
 }

@@ -3,7 +3,7 @@ import type { Fraction } from 'fraction.js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme';
-import { capitalize, formatGrouped } from '@/src/theory/format';
+import { capitalize } from '@/src/theory/format';
 import { abridgeTerm, ratioName } from '@/src/theory/pitch/ratioText';
 import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
@@ -25,11 +25,11 @@ export function BigFraction({ ratio, width, large }: Props): ReactNode {
   const fontSize = fittedSize(
     Math.min(digits, MAX_TERM_LENGTH),
     width - spacing.lg,
-    large ? 72 : 40,
+    large ? 72 : Math.min(40, width / 5),
   );
   const termStyle = [styles.term, { fontSize, lineHeight: fontSize * 1.25 }];
   const caption = isAbridged
-    ? `Show all ${formatGrouped(above.digits + below.digits)} digits`
+    ? `Show ${above.digits} / ${below.digits} digits`
     : capitalize(ratioName(ratio) ?? '');
 
   const content = {

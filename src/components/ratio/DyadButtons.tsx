@@ -1,30 +1,23 @@
 import type { ReactNode } from 'react';
-import { useTones } from '@/src/hooks/useSound';
-import { isAudible } from '@/src/theory/pitch/frequency';
+import { useIntervalSound } from '@/src/hooks/useIntervalSound';
 import { chord, melody } from '@/src/theory/pitch/tones';
 import { PlayButton } from '../ui/PlayButton';
 
 interface Props {
   rootHz: number;
   otherHz: number;
+  /** What to say if a note is beyond hearing. */
+  whySilent?: string;
 }
 
-/** Plays an interval harmonically or melodically, with a tone whose partials can beat. */
-export function DyadButtons({ rootHz, otherHz }: Props): ReactNode {
-  const tonesHz = [rootHz, otherHz];
-  const together = useTones('dyad/together', chord(tonesHz), 'rich');
-  const inSequence = useTones('dyad/in-sequence', melody(tonesHz), 'rich');
-  const silent = !tonesHz.every(isAudible);
+/** Plays an interval harmonically or melodically. */
+export function DyadButtons({ rootHz, otherHz, whySilent }: Props): ReactNode {
+  const together = useIntervalSound('dyad/together', [rootHz, otherHz], chord, whySilent);
+  const inSequence = useIntervalSound('dyad/in-sequence', [rootHz, otherHz], melody, whySilent);
   return (
     <>
-      <PlayButton sound={together} label="Together" disabled={silent} flex={1} />
-      <PlayButton
-        sound={inSequence}
-        label="In sequence"
-        look="secondary"
-        disabled={silent}
-        flex={1}
-      />
+      <PlayButton sound={together} label="Together" flex={1} />
+      <PlayButton sound={inSequence} label="In sequence" look="secondary" flex={1} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
@@ -19,12 +20,15 @@ interface Props {
 
 export function ExpressionBox({ entry }: Props): ReactNode {
   const { compact, stageWidth } = useLayout();
+  const isOnTop = useIsFocused();
   const box = useRef<TextInput>(null);
   const { text, trouble } = entry;
   const size = fittedSize(text.length, stageWidth - BADGE_AND_MARGINS, compact ? 21 : 28);
 
   // The cursor shows where the keypad types, and only a focused box has one.
-  useEffect(() => box.current?.focus(), [text]);
+  useEffect(() => {
+    if (isOnTop) box.current?.focus();
+  }, [isOnTop, text]);
 
   return (
     <View style={[styles.bar, !compact && styles.roomy]}>
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     fontFamily: fonts.mono,
     color: colors.text,
+    // The cursor already shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

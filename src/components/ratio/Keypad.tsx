@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TWELVE_FIFTHS } from '@/src/data/modules/ratio';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
+import { useLayout } from '@/src/hooks/useLayout';
 import type { RatioEntry } from '@/src/hooks/useRatioEntry';
 import { colors, fonts, sizes, spacing, withOpacity } from '@/src/theme';
 import { deleteBackward, typeRatio, typeSign } from '@/src/theory/parse/keypad';
@@ -11,6 +12,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const COMMON_RATIOS = ['3/2', '5/4', '7/4', '9/8'];
+/** In a narrower window the last chip would take a line of its own. */
+const ALL_CHIPS_FROM = 350;
 
 const ROWS = [
   ['AC', '(', ')', '⌫'],
@@ -47,6 +50,8 @@ interface Props {
 
 export function Keypad({ entry, keyHeight }: Props): ReactNode {
   const tick = useHapticTick();
+  const chips =
+    useLayout().stageWidth < ALL_CHIPS_FROM ? COMMON_RATIOS.slice(0, -1) : COMMON_RATIOS;
 
   function press(key: string): void {
     tick();
@@ -67,7 +72,7 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
             selected={entry.text === TWELVE_FIFTHS}
             onPress={() => press(TWELVE_FIFTHS)}
           />
-          {COMMON_RATIOS.map((ratio) => (
+          {chips.map((ratio) => (
             <Chip key={ratio} label={ratio} numeric onPress={() => press(ratio)} />
           ))}
         </ChipRow>

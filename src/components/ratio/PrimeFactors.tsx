@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { typography } from '@/src/theme';
 import type { PrimePower } from '@/src/theory/pitch/factors';
-import { formatPrimeFactors } from '@/src/theory/pitch/ratioText';
+import { formatPrimeFactors, SUPERSCRIPT_DIGITS } from '@/src/theory/pitch/ratioText';
 import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
+
+/** These are set tighter, since the mono font gives each small digit a whole cell. */
+const SUPERSCRIPT_RUN = new RegExp(`([⁻${SUPERSCRIPT_DIGITS}]+)`);
 
 interface Props {
   factors: PrimePower[] | null;
@@ -15,16 +18,19 @@ interface Props {
 export function PrimeFactors({ factors, width }: Props): ReactNode {
   const text = formatPrimeFactors(factors);
   const size = fittedSize(text.length, width, typography.figure.fontSize);
+  const fontSize = Math.max(typography.number.fontSize, size);
   return (
     <View accessible accessibilityLabel={`Prime factors: ${text}`} style={styles.factors}>
-      <Text
-        variant="figure"
-        style={[
-          styles.text,
-          { maxWidth: width, fontSize: Math.max(typography.number.fontSize, size) },
-        ]}
-      >
-        {text}
+      <Text variant="figure" style={[styles.text, { maxWidth: width, fontSize }]}>
+        {text.split(SUPERSCRIPT_RUN).map((part, index) =>
+          index % 2 === 0 ? (
+            part
+          ) : (
+            <NativeText key={index} style={{ letterSpacing: -0.12 * fontSize }}>
+              {part}
+            </NativeText>
+          ),
+        )}
       </Text>
       <Text variant="label">Prime factors</Text>
     </View>

@@ -5,12 +5,16 @@ import type { RatioResult } from '@/src/hooks/useRatioResult';
 import { colors, spacing } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { formatRatioDecimal } from '@/src/theory/pitch/ratioText';
+import { clamp } from '@/src/theory/range';
 import { FittedNumber } from '../ui/FittedNumber';
 import { Stat, StatRow } from '../ui/Stat';
 import { Text } from '../ui/Text';
 import { BigFraction } from './BigFraction';
 import { PrimeFactors } from './PrimeFactors';
 import { RatioWheel } from './RatioWheel';
+
+/** Set by the window and not by the result, so that the keys below stay put. */
+const COMPACT_HEIGHTS = { min: 124, max: 140 };
 
 interface Props {
   result: RatioResult;
@@ -26,7 +30,13 @@ export function RatioStage({ result, stale }: Props): ReactNode {
   if (compact) {
     const room = stageWidth - 2 * spacing.lg;
     return (
-      <View style={[styles.compact, stale && styles.stale]}>
+      <View
+        style={[
+          styles.compact,
+          { minHeight: clamp(room * 0.4, COMPACT_HEIGHTS) },
+          stale && styles.stale,
+        ]}
+      >
         <BigFraction ratio={result.ratio} width={room * 0.58} large={false} />
         <View style={styles.side}>
           <SideStat label="Decimal" value={decimal} width={room * 0.4} />
@@ -80,7 +90,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: 140,
     paddingHorizontal: spacing.lg,
   },
   side: { gap: spacing.md },

@@ -18,7 +18,7 @@ export function RatioStructure({ result }: Props): ReactNode {
   const width = useLayout().stageWidth - 2 * spacing.lg;
   return (
     <>
-      <SectionBar title="In the octave" note="From C" />
+      <SectionBar title="On the circle" note="From C" />
       <Inset>
         <RatioWheel calculation={result.calculation} size={Math.min(LARGEST_WHEEL, width)} />
         <PrimeFactors factors={result.primeFactors} width={width} />

@@ -20,7 +20,7 @@ import { Text } from '../ui/Text';
 const PATH_SEGMENTS = 144;
 const NAME_BOX = { width: 64, height: 16 };
 /** The room that one note's name takes along the rim. */
-const NAME_ROOM = 26;
+const NAME_ROOM = 28;
 
 function describe({ shape, spokes, gap, caption }: Wheel): string {
   return shape === 'spiral'
@@ -113,7 +113,7 @@ export function RatioWheel({ calculation, size }: Props): ReactNode {
           return (
             <Text
               key={turn}
-              variant="smallNumber"
+              variant="caption"
               color={turn === 0 ? colors.text : undefined}
               allowFontScaling={false}
               style={[styles.name, place]}

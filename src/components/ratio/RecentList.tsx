@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { RatioEntry } from '@/src/hooks/useRatioEntry';
 import { colors } from '@/src/theme';
 import { acceptedValue } from '@/src/theory/parse/parsed';
 import { evaluateRatio } from '@/src/theory/parse/ratio';
@@ -11,12 +12,12 @@ import { Text } from '../ui/Text';
 
 interface Props {
   expressions: string[];
-  onPick(expression: string): void;
+  entry: RatioEntry;
   /** Above the keypad it scrolls within this height, so that the keys stay put as it grows. */
   height?: number;
 }
 
-export function RecentList({ expressions, onPick, height }: Props): ReactNode {
+export function RecentList({ expressions, entry, height }: Props): ReactNode {
   return (
     <>
       <SectionBar title="Recent" />
@@ -27,7 +28,12 @@ export function RecentList({ expressions, onPick, height }: Props): ReactNode {
       >
         {expressions.length === 0 && <Hint>Press = to keep an expression here.</Hint>}
         {expressions.map((expression) => (
-          <RecentRow key={expression} expression={expression} onPress={() => onPick(expression)} />
+          <RecentRow
+            key={expression}
+            expression={expression}
+            selected={expression === entry.text}
+            onPress={() => entry.replace(expression)}
+          />
         ))}
       </ScrollView>
     </>
@@ -36,13 +42,14 @@ export function RecentList({ expressions, onPick, height }: Props): ReactNode {
 
 interface RowProps {
   expression: string;
+  selected: boolean;
   onPress(): void;
 }
 
-function RecentRow({ expression, onPress }: RowProps): ReactNode {
+function RecentRow({ expression, selected, onPress }: RowProps): ReactNode {
   const result = abridgeRatio(acceptedValue(evaluateRatio(expression)), 7);
   return (
-    <Row label={`${expression} = ${result}`} onPress={onPress}>
+    <Row label={`${expression} = ${result}`} selected={selected} onPress={onPress}>
       <Text
         variant="number"
         color={colors.textSecondary}

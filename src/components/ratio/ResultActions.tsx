@@ -12,7 +12,7 @@ import { OpenInButton } from '../frame/OpenInButton';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-function describeSound({ rootHz, otherHz, form }: RatioResult): string {
+export function describeSound({ rootHz, otherHz, form }: RatioResult): string {
   if (isAudible(otherHz)) return `Sounds ${formatHz(rootHz)} Hz and ${formatHz(otherHz)} Hz.`;
   return `Beyond hearing. Choose ${form === 'full' ? 'Octave-reduced' : 'a lower root'} to play it.`;
 }
@@ -34,7 +34,7 @@ export function ResultActions({ result }: Props): ReactNode {
         <View style={styles.root}>
           <FieldCell inputs={ratioInputs} name="root" />
         </View>
-        <Text variant="caption" style={styles.filling}>
+        <Text variant="caption" style={styles.sound}>
           {describeSound(result)}
         </Text>
       </View>
@@ -54,6 +54,7 @@ export function ResultActions({ result }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   filling: { flex: 1 },
+  sound: { flex: 1, marginRight: spacing.lg },
   root: { flexDirection: 'row', width: 116 },
   buttons: {
     flexDirection: 'row',

@@ -11,6 +11,8 @@ import { SectionBar } from '../ui/SectionBar';
 import { Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 
+const ROOMY_FROM = 700;
+
 interface FormRow {
   form: RatioForm;
   label: string;
@@ -23,7 +25,7 @@ interface FormRow {
 const COLUMNS: Column<FormRow>[] = [
   {
     title: 'Form',
-    width: 140,
+    width: 134,
     cell: ({ label, selected }) => (
       <>
         <Text fit>{label}</Text>
@@ -54,12 +56,13 @@ interface Props {
 }
 
 export function ResultForms({ result, onSelect }: Props): ReactNode {
-  const { compact, wide } = useLayout();
+  const { compact, stageWidth } = useLayout();
+  const maxTermLength = stageWidth >= ROOMY_FROM ? 13 : 8;
   const rows = formField.options.map(({ value: form, label }) => ({
     form,
     label,
     selected: form === result.form,
-    ratio: abridgeRatio(result.forms[form], wide ? 13 : 8),
+    ratio: abridgeRatio(result.forms[form], maxTermLength),
     decimal: formatRatioDecimal(result.forms[form], 9),
     cents: formatFixed(centsOf(result.forms[form]), 3),
   }));

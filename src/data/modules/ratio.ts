@@ -47,6 +47,8 @@ export const ratioInputs = moduleInputs(
     recent: customField('Recent', z.array(expressionSchema).max(MAX_RECENT), []),
   },
   {
+    // A ratio that arrives by link is shown as it was sent.
+    joinParams: (params) => ('expression' in params ? { form: 'full', ...params } : params),
     result({ expression }) {
       const ratio = acceptedValue(evaluateRatio(expression));
       return `${abridgeRatio(ratio)} is ${formatFixed(centsOf(ratio), 2)}¢`;

@@ -132,7 +132,10 @@ function calculate(tokens: string[]): Calculation {
   const ratio = factorsToRatio(withinSize(product));
   const tooLarge = 10n ** BigInt(MAX_DIGITS);
   if (ratio.n >= tooLarge || ratio.d >= tooLarge) throw new Refusal(TOO_LARGE);
-  return { ratio, primeFactors: primePowers(product), stack: reader.stack };
+  // Numbers too large to factor may have canceled to ones that are not.
+  const primeFactors =
+    primePowers(product) ?? primePowers(divide(factorize(ratio.n), factorize(ratio.d)));
+  return { ratio, primeFactors, stack: reader.stack };
 }
 
 /** `^` binds first, then the `/` or `:` inside a ratio, then × and ÷ from left to right. */

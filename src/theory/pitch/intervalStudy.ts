@@ -1,4 +1,5 @@
 import type { Fraction } from 'fraction.js';
+import { formatSigned } from '../format';
 import type { Interval } from '../parse/interval';
 import { closestRatios, simplestRatios, type Candidate } from './justRatios';
 import { formatRatio } from './ratioText';
@@ -36,8 +37,8 @@ export function studyInterval(
   };
 }
 
-/** Two decimals, or as many more as it takes to tell a list of tiny errors apart. */
-export function errorDecimals(candidates: Candidate[]): number {
-  const largest = Math.max(0, ...candidates.map(({ errorCents }) => Math.abs(errorCents)));
-  return largest > 1e-6 && largest < 0.1 ? 4 : 2;
+/** A tiny error gets more decimals, so that only an exact ratio reads 0.00. */
+export function formatError(errorCents: number): string {
+  const isTiny = Math.abs(errorCents) > 1e-9 && Math.abs(errorCents) < 0.05;
+  return formatSigned(errorCents, isTiny ? 4 : 2);
 }

@@ -42,12 +42,15 @@ function withMultiples(ascending: number[], prime: number): number[] {
   }
 }
 
+const termsByLimit = new Map<number, number[]>();
+
 /** Every term with no prime factor over the limit, in ascending order. */
-export function smoothNumbers(primeLimit: number): number[] {
+function smoothNumbers(primeLimit: number): number[] {
+  const primes = [2, ...PRIME_LIMITS].filter((prime) => prime <= primeLimit);
   // With the largest prime first, the list stays short until the last merges.
-  return [2, ...PRIME_LIMITS]
-    .filter((prime) => prime <= primeLimit)
-    .reduceRight(withMultiples, [1]);
+  const terms = termsByLimit.get(primeLimit) ?? primes.reduceRight(withMultiples, [1]);
+  termsByLimit.set(primeLimit, terms);
+  return terms;
 }
 
 function complexity({ numerator, denominator }: Terms): number {
@@ -61,9 +64,8 @@ const byError: Order = (a, b) => {
 const byComplexity: Order = (a, b) => complexity(a) - complexity(b);
 const higherFirst: Order = (a, b) => b.errorCents - a.errorCents;
 
-/** The list with these terms in their place, if they are in lowest terms and good enough. */
+/** The list with these terms in their place, if they earn one. */
 function offer(list: Match[], terms: Terms, cents: number, order: Order): Match[] {
-  if (gcd(terms.numerator, terms.denominator) > 1) return list;
   const errorCents = ratioToCents(terms.numerator / terms.denominator) - cents;
   return [...list, { ...terms, errorCents }].sort(order).slice(0, LIST_LENGTH);
 }
@@ -84,17 +86,20 @@ export function closestRatios(cents: number, primeLimit: number): Candidate[] {
   let reach = Infinity;
 
   function consider(numerator: number, denominator: number): void {
+    if (gcd(numerator, denominator) > 1) return;
     list = offer(list, { numerator, denominator }, cents, order);
     const last = list[LIST_LENGTH - 1];
     if (last) reach = centsToRatio(Math.abs(last.errorCents) + TIE_CENTS);
   }
 
+  // Past the last term every comparison is false, which ends the loop.
   let above = 0;
   for (const denominator of terms) {
     const ideal = denominator * target;
     while (terms[above] < ideal) above += 1;
     for (let at = above; terms[at] <= ideal * reach; at += 1) consider(terms[at], denominator);
-    for (let at = above - 1; terms[at] >= ideal / reach; at -= 1) consider(terms[at], denominator);
+    for (let at = above - 1; at >= 0 && terms[at] >= ideal / reach; at -= 1)
+      consider(terms[at], denominator);
   }
   return list.map(toCandidate);
 }
@@ -113,6 +118,7 @@ export function simplestRatios(cents: number, primeLimit: number): Candidate[] {
     const last = list[LIST_LENGTH - 1];
     if (last && terms[first] * denominator > complexity(last)) break;
     for (let at = first; terms[at] <= denominator * highest; at += 1) {
+      if (gcd(terms[at], denominator) > 1) continue;
       list = offer(list, { numerator: terms[at], denominator }, cents, order);
     }
   }

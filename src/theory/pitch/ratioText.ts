@@ -1,11 +1,13 @@
 import type { Fraction } from 'fraction.js';
-import { formatDecimal } from '../format';
+import { inRange, type Range } from '../range';
 import type { PrimePower } from './factors';
-import { centsToRatio } from './frequency';
 import { justIntervalName } from './namedIntervals';
 import { centsOf, log2 } from './ratio';
 
 export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
+/** From 0.01 up to 100,000. */
+const POWERS_WRITTEN_OUT: Range = { min: -2, max: 4 };
 
 /** With every digit. A whole number keeps its denominator: 2/1. */
 export function formatRatio({ n, d }: Fraction): string {
@@ -33,14 +35,22 @@ function superscript(power: number): string {
   return (power < 0 ? '⁻' : '') + digits.join('');
 }
 
+/** The ratio ÷ 10^power, rounded once from its exact terms, without trailing zeros. */
+function roundedDecimal({ n, d }: Fraction, power: number, decimals: number): string {
+  const numerator = n * 10n ** BigInt(Math.max(0, decimals - power));
+  const denominator = d * 10n ** BigInt(Math.max(0, power - decimals));
+  const digits = String((2n * numerator + denominator) / (2n * denominator)).padStart(
+    decimals + 1,
+    '0',
+  );
+  return `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`.replace(/\.?0+$/, '');
+}
+
 /** Far from 1, it takes a power of ten. @example '1.013643', '2.824295×10¹¹' */
 export function formatRatioDecimal(ratio: Fraction, decimals: number): string {
-  const value = centsToRatio(centsOf(ratio));
-  if (value >= 0.01 && value < 100_000) return formatDecimal(value, decimals);
-
-  const log10 = (centsOf(ratio) / 1200) * Math.log10(2);
-  const power = Math.floor(log10);
-  const leading = formatDecimal(10 ** (log10 - power), Math.min(decimals, 6));
+  const power = Math.floor((centsOf(ratio) / 1200) * Math.log10(2));
+  if (inRange(power, POWERS_WRITTEN_OUT)) return roundedDecimal(ratio, 0, decimals);
+  const leading = roundedDecimal(ratio, power, Math.min(decimals, 6));
   return leading === '10' ? `1×10${superscript(power + 1)}` : `${leading}×10${superscript(power)}`;
 }
 

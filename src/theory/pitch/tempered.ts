@@ -1,5 +1,4 @@
 import type { Fraction } from 'fraction.js';
-import { integersFrom } from '../range';
 import { centsToRatio } from './frequency';
 import { temperedInterval } from './namedIntervals';
 import { centsOf } from './ratio';
@@ -20,9 +19,10 @@ export interface Beats {
 
 export const HIGHEST_BEATING_PARTIAL = 8;
 
-/** The 12-TET intervals on either side, with the interval itself between them if it is one. */
+/** The 12-TET interval at or below this one, and the next above. */
 export function temperedNeighbors(cents: number): Neighbor[] {
-  return integersFrom(Math.ceil(cents / 100) - 1, Math.floor(cents / 100) + 1).map((semitones) => ({
+  const below = Math.floor(cents / 100);
+  return [below, below + 1].map((semitones) => ({
     name: temperedInterval(semitones).name,
     cents: semitones * 100,
     deviationCents: cents - semitones * 100,
