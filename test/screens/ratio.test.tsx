@@ -1,0 +1,205 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { button, edit, followLink, goBack, press, textBox, type } from '../actions';
+import { launch } from '../launch';
+
+const result = (text) => screen.getByLabelText(new RegExp(`^Result: ${text}(,|$)`));
+const near = (...tonesHz) => tonesHz.map((hz) => expect.closeTo(hz, 6));
+
+async function pressKeys(...keys) {
+  for (const key of keys) await press(key);
+}
+
+test('5. "Twelve fifths" gives 531441/524288, about 23.46 cents', async () => {
+  await launch('/');
+  await press('Ratio');
+  await press('Twelve fifths');
+
+  expect(screen.getByLabelText('Result: 531441/524288, Pythagorean comma')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Cents: 23.46')).toBeOnTheScreen();
+});
+
+describe.each(['ipad', 'iphone'])('on an %s', (device) => {
+  it('works out what is typed on the keypad', async () => {
+    await launch('/ratio', { device });
+    await pressKeys('Clear', '3/2', 'Power', '4', 'Divide', '5');
+
+    expect(textBox('Expression')).toHaveDisplayValue('(3/2)^4 ÷ 5');
+    expect(result('81/80')).toBeOnTheScreen();
+  });
+
+  it('draws twelve fifths as a spiral, with their prime factors', async () => {
+    await launch('/ratio', { device });
+    await press('Twelve fifths');
+
+    expect(
+      screen.getByRole('image', { name: /^Spiral .* B♯: \+23.46¢ past 7 octaves/ }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Prime factors: 2⁻¹⁹·3¹²')).toBeOnTheScreen();
+  });
+
+  it('brings back an expression that was kept with the equals key', async () => {
+    await launch('/ratio', { device });
+    await press('Equals');
+    await type('Expression', '7/4');
+    await press('3/2 × 5/4 = 15/8');
+
+    expect(textBox('Expression')).toHaveDisplayValue('3/2 × 5/4');
+  });
+});
+
+describe('typing', () => {
+  it('puts a key at the cursor', async () => {
+    await launch('/ratio');
+    fireEvent(textBox('Expression'), 'selectionChange', {
+      nativeEvent: { selection: { start: 0, end: 0 } },
+    });
+    await pressKeys('2', '4');
+
+    expect(textBox('Expression')).toHaveDisplayValue('243/2 × 5/4');
+  });
+
+  it('keeps the last result, with no alarm, while the text is unfinished', async () => {
+    await launch('/ratio');
+    await press('Multiply');
+
+    expect(result('15/8')).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('points out an unclosed bracket at the equals key', async () => {
+    await launch('/ratio');
+    await type('Expression', '(3/2');
+    await press('Equals');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('A bracket is not closed.');
+  });
+
+  it('shows "Invalid ratio" for a zero', async () => {
+    await launch('/ratio');
+    await type('Expression', '3/0');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Invalid ratio');
+  });
+
+  it('keeps a cleared expression in Recent', async () => {
+    await launch('/ratio');
+    await press('Clear');
+
+    expect(button('3/2 × 5/4 = 15/8')).toBeOnTheScreen();
+  });
+
+  it('reopens on the last good expression', async () => {
+    const { storage } = await launch('/ratio');
+    await type('Expression', '7/4');
+    await type('Expression', '7/4 ×');
+    screen.unmount();
+    await launch('/ratio', { storage });
+
+    expect(textBox('Expression')).toHaveDisplayValue('7/4');
+  });
+});
+
+describe('the result', () => {
+  it('stands in full register and octave-reduced', async () => {
+    await launch('/ratio?expression=21/10');
+
+    expect(button('Full register: 21/10, 2.1, 1284.467 cents')).toBeOnTheScreen();
+    expect(button('Octave-reduced: 21/20, 1.05, 84.467 cents')).toBeOnTheScreen();
+  });
+
+  it('follows the chosen form, down to its prime factors', async () => {
+    await launch('/ratio?expression=9');
+    await press(/^Octave-reduced/);
+
+    expect(result('9/8')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Prime factors: 2⁻³·3²')).toBeOnTheScreen();
+  });
+
+  it('shows every digit of a long one in a sheet', async () => {
+    await launch('/ratio');
+    await type('Expression', '((81/80)^24)^12');
+    await press(/Show 550 \/ 549 digits/);
+
+    expect(screen.getByText(String(81n ** 288n))).toBeOnTheScreen();
+  });
+
+  it('is copied with every digit', async () => {
+    const { sharing } = await launch('/ratio');
+    await type('Expression', '(5/4)^24');
+    await press('Copy');
+
+    expect(sharing.clipboard).toBe('59604644775390625/281474976710656');
+  });
+
+  it('is shared with its working', async () => {
+    const { sharing } = await launch('/ratio');
+    await type('Expression', '(3/2)^2');
+    await press('Share as text');
+
+    expect(sharing.sharedText.split('\n')).toEqual([
+      'Ratio Calculator',
+      '(3/2)^2 = 9/4 (2.25, 1403.910¢, just major ninth)',
+      'Prime factors: 2⁻²·3²',
+      'Octave-reduced: 9/8 (1.125, 203.910¢, just major second)',
+    ]);
+  });
+});
+
+describe('sound', () => {
+  it('plays both notes together from the root', async () => {
+    const { audio } = await launch('/ratio');
+    await edit('Root', '200');
+    await press('Together');
+
+    expect(audio.tonesHz()).toEqual(near(200, 375));
+    expect(audio.tones().map((tone) => tone.startSeconds)).toEqual([0, 0]);
+  });
+
+  it('plays the root first in sequence', async () => {
+    const { audio } = await launch('/ratio');
+    await press('In sequence');
+
+    expect(audio.tones()).toMatchObject([{ hz: 220, startSeconds: 0 }, { startSeconds: 1 }]);
+  });
+
+  it('says how to hear a result that is beyond hearing', async () => {
+    await launch('/ratio?expression=243');
+
+    expect(screen.getByText(/Choose Octave-reduced to play it/)).toBeOnTheScreen();
+  });
+});
+
+describe('links', () => {
+  it('leaves the expression alone after a bad link', async () => {
+    await launch('/ratio?expression=3/0');
+
+    expect(screen.getByText('Nothing was changed. Expression: Invalid ratio')).toBeOnTheScreen();
+    expect(textBox('Expression')).toHaveDisplayValue('3/2 × 5/4');
+  });
+
+  it('replaces half-typed text with a link’s expression', async () => {
+    await launch('/ratio');
+    await press('Multiply');
+    await followLink('/ratio?expression=7/4');
+
+    expect(textBox('Expression')).toHaveDisplayValue('7/4');
+  });
+
+  it('shows a linked ratio in full register, whichever form was chosen before', async () => {
+    await launch('/ratio');
+    await press(/^Octave-reduced/);
+    await followLink('/ratio?expression=5/2');
+
+    expect(result('5/2')).toBeOnTheScreen();
+  });
+
+  it('opens the result in Interval & Tuning, and comes back', async () => {
+    await launch('/ratio');
+    await press('Open in…');
+    await press(/^Interval & Tuning/);
+    expect(screen.getByLabelText(/^Selected: 15\/8/)).toBeOnTheScreen();
+
+    await goBack();
+    expect(textBox('Expression')).toHaveDisplayValue('3/2 × 5/4');
+  });
+});
