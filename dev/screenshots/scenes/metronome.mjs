@@ -16,7 +16,7 @@ export const scenes = [
     async act(page) {
       await savePreset(page, 'Etude');
       await press(page, 'Play');
-      await page.getByLabel('Bar: 1', { exact: true }).waitFor();
+      await page.getByLabel(/^Bar: \d/).waitFor();
     },
   },
   { name: 'metronome-first-open', path: '/metronome' },

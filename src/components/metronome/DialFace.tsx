@@ -10,7 +10,16 @@ import { DrawnText } from '../drawing/DrawnText';
 import { dialFraction, dialOffset, RING_INSET, SWEEP_DEGREES, type Offset } from './dialGeometry';
 
 const TICKS = integersFrom(BPM_RANGE.min / 5, BPM_RANGE.max / 5).map((step) => step * 5);
-const LONG_TICKS = TICKS.filter((bpm) => bpm % 20 === 0);
+/** Lengths are in widths of the ring. */
+const TICK_KINDS = [
+  { tempos: TICKS, length: 0.9, strokeWidth: 1.2, color: colors.line },
+  {
+    tempos: TICKS.filter((bpm) => bpm % 20 === 0),
+    length: 1.7,
+    strokeWidth: 2,
+    color: colors.label,
+  },
+];
 const NUMERALS = [20, 60, 120, 180, 240, 300, 360, 400];
 /** A smaller dial needs the room for its tempo. */
 const NUMERALS_FROM_SIZE = 400;
@@ -28,20 +37,20 @@ export function DialFace({ size, bpm, knobBpm, rampEndBpm }: Props): ReactNode {
   const litFraction = useDerivedValue(() => dialFraction(knobBpm.get()));
   const radius = size / 2 - RING_INSET;
   const hasNumerals = size >= NUMERALS_FROM_SIZE;
-  const unit = hasNumerals ? 10 : 7;
+  const ringWidth = hasNumerals ? 10 : 7;
   const bounds = { x: -radius, y: -radius, width: 2 * radius, height: 2 * radius };
   const ring = {
     path: Skia.PathBuilder.Make()
       .addArc(bounds, -90 - SWEEP_DEGREES / 2, SWEEP_DEGREES)
       .build(),
     style: 'stroke',
-    strokeWidth: unit,
+    strokeWidth: ringWidth,
     strokeCap: 'round',
   } as const;
 
   const tickEnds = (tempos: number[], length: number): Offset[] =>
     tempos.flatMap((tempo) =>
-      [0, length].map((inward) => dialOffset(tempo, radius - 2 * unit - inward)),
+      [0, length].map((inward) => dialOffset(tempo, radius - (2 + inward) * ringWidth)),
     );
   const reached = (tempo: number): boolean => tempo <= bpm;
   const rampWords = rampEndBpm ? `. The ramp ends at ${formatBpm(rampEndBpm)}` : '';
@@ -55,25 +64,19 @@ export function DialFace({ size, bpm, knobBpm, rampEndBpm }: Props): ReactNode {
         <Group transform={[{ translateX: size / 2 }, { translateY: size / 2 }]}>
           <Path {...ring} color={colors.border} />
           <Path {...ring} color={colors.accent} end={litFraction} />
-          <Group strokeWidth={1.2} strokeCap="round">
-            <Points mode="lines" points={tickEnds(TICKS, 0.9 * unit)} color={colors.line} />
-            <Points
-              mode="lines"
-              points={tickEnds(TICKS.filter(reached), 0.9 * unit)}
-              color={colors.accent}
-            />
-          </Group>
-          <Group strokeWidth={2} strokeCap="round">
-            <Points mode="lines" points={tickEnds(LONG_TICKS, 1.7 * unit)} color={colors.label} />
-            <Points
-              mode="lines"
-              points={tickEnds(LONG_TICKS.filter(reached), 1.7 * unit)}
-              color={colors.accent}
-            />
-          </Group>
+          {TICK_KINDS.map(({ tempos, length, strokeWidth, color }) => (
+            <Group key={length} strokeWidth={strokeWidth} strokeCap="round">
+              <Points mode="lines" points={tickEnds(tempos, length)} color={color} />
+              <Points
+                mode="lines"
+                points={tickEnds(tempos.filter(reached), length)}
+                color={colors.accent}
+              />
+            </Group>
+          ))}
           {hasNumerals &&
             NUMERALS.map((tempo) => {
-              const { x, y } = dialOffset(tempo, radius - 6 * unit);
+              const { x, y } = dialOffset(tempo, radius - 6 * ringWidth);
               const color = tempo === bpm ? colors.accent : colors.label;
               return (
                 <DrawnText
@@ -87,7 +90,7 @@ export function DialFace({ size, bpm, knobBpm, rampEndBpm }: Props): ReactNode {
               );
             })}
           {rampEndBpm !== undefined && (
-            <Circle c={dialOffset(rampEndBpm, radius)} r={0.7 * unit} color={colors.teal} />
+            <Circle c={dialOffset(rampEndBpm, radius)} r={0.7 * ringWidth} color={colors.teal} />
           )}
         </Group>
       )}

@@ -4,7 +4,7 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
 import { spacing } from '@/src/theme';
-import { fitAccents, raiseAccent, type Accent } from '@/src/theory/time/metronome';
+import { fitAccents, litPulseAt, raiseAccent, type Accent } from '@/src/theory/time/metronome';
 import { GroupBracket } from './GroupBracket';
 import { Pulse } from './Pulse';
 import { layOutPulses } from './pulseLayout';
@@ -37,7 +37,7 @@ export function Pulses({ meterGroups, savedAccents, place, onChange }: Props): R
   const pulsesInBar = accents.length;
   const litPulse = useDerivedValue(() => {
     const bars = place.get();
-    return bars === null ? null : Math.floor((bars - Math.floor(bars)) * pulsesInBar);
+    return bars === null ? null : litPulseAt(bars, pulsesInBar);
   });
 
   function raise(pulse: number): void {

@@ -59,6 +59,14 @@ export function raiseAccent(accents: Accent[], pulse: number): Accent[] {
   return accents.map((accent, index) => (index === pulse ? raised : accent));
 }
 
+/** The pulse to light at a place, given in bars. A bar's only pulse goes dark halfway, to blink. */
+export function litPulseAt(place: number, pulsesInBar: number): number | null {
+  'worklet';
+  const throughBar = place - Math.floor(place);
+  if (pulsesInBar === 1 && throughBar >= 0.5) return null;
+  return Math.floor(throughBar * pulsesInBar);
+}
+
 /** A muted pulse keeps its subdivisions, which is how to practice against the offbeats alone. */
 export function barSlots({ meterGroups, accents, subdivision }: BarPattern): BarSlot[] {
   return fitAccents(meterGroups, accents).flatMap((accent) => [

@@ -1,4 +1,4 @@
-import { barBpm, defaultAccents } from '../metronome';
+import { barBpm, defaultAccents, litPulseAt } from '../metronome';
 
 describe('defaultAccents', () => {
   it('accents the first pulse of each group in 2+2+3', () => {
@@ -34,5 +34,15 @@ describe('barBpm', () => {
 
   it('changes tempo after the only bar of a one-bar ramp', () => {
     expect([0, 1].map((bar) => barBpm(ramped({ bars: 1 }), bar))).toEqual([60, 120]);
+  });
+});
+
+describe('litPulseAt', () => {
+  it('counts through a count-in bar as through any other', () => {
+    expect([-1, -0.25, 0, 2.5].map((place) => litPulseAt(place, 4))).toEqual([0, 3, 0, 2]);
+  });
+
+  it('blinks in a bar of one pulse', () => {
+    expect([0.25, 0.75, 1.25].map((place) => litPulseAt(place, 1))).toEqual([0, null, 0]);
   });
 });
