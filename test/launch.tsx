@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { createFakeBilling } from '@/dev/billing.fake';
@@ -53,15 +52,4 @@ export async function launch(
   });
   await settle();
   return { ...services, billing, keychain, storage };
-}
-
-/**
- * For tests of a drawing that follows the playhead. The next launch resets the timers, and
- * Reanimated's frame loop never starts again unless it has first heard that these screens are gone.
- * Give it to an `afterEach` inside a `describe`, which runs before Testing Library's own.
- */
-export async function quit() {
-  await settle(1);
-  screen.unmount();
-  jest.advanceTimersByTime(1);
 }

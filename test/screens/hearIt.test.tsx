@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { button, edit, press, settle } from '../actions';
-import { launch, quit } from '../launch';
+import { launch } from '../launch';
 
 const SAMPLE_RATE = 48_000;
 /** Its paths have two, three and four steps. The first of them, 60 to 90 to 157.5, is selected. */
@@ -18,8 +18,6 @@ function lights(testID) {
 }
 
 describe('a Tempo Modulation cell', () => {
-  afterEach(quit);
-
   // The old triplet quarter, of half a second, becomes the quarter at 120. A bar at 80 lasts 3 s.
   const CELL = '/tempo-modulation?bpm=80';
 
@@ -80,8 +78,6 @@ describe('a Tempo Modulation cell', () => {
 });
 
 describe('a planner path', () => {
-  afterEach(quit);
-
   it('carries each step’s pivot across its change of tempo', async () => {
     const { audio } = await launch(PLAN);
     await press('Hear path');
