@@ -24,9 +24,10 @@ const theme = {
   },
 };
 
-function screenOptions(routeName: string): ScreenOptions {
+function screenOptions(routeName: string, cramped: boolean): ScreenOptions {
+  const module = MODULES.find(({ id }) => routeName === `(modules)/${id}/index`);
   return {
-    title: MODULES.find(({ id }) => routeName === `(modules)/${id}/index`)?.title,
+    title: cramped ? module?.name : module?.title,
     // Left unset, a screen that follows a sheet is presented as a modal, with no Back button.
     presentation: 'card',
     headerTintColor: colors.accent,
@@ -48,7 +49,7 @@ function sheetOptions(routeName: string, compact: boolean): ScreenOptions {
 
 export function AppStack(): ReactNode {
   const { audio } = useServices();
-  const { compact } = useLayout();
+  const { compact, cramped } = useLayout();
 
   function silence(): void {
     audio.stop();
@@ -61,7 +62,9 @@ export function AppStack(): ReactNode {
     <ThemeProvider value={theme}>
       <Stack
         screenOptions={({ route }) =>
-          isSheet(route.name) ? sheetOptions(route.name, compact) : screenOptions(route.name)
+          isSheet(route.name)
+            ? sheetOptions(route.name, compact)
+            : screenOptions(route.name, cramped)
         }
         screenLayout={({ children, route }) => (
           <AccessGate route={route}>
