@@ -11,7 +11,7 @@ import type { ItemPath } from '@/src/theory/time/rhythm/tree';
 import { useHapticTick } from './useHapticTick';
 import { useInputs } from './useInputs';
 
-interface Rhythm extends Selection {
+export interface RhythmEditing extends Selection {
   timed: TimedRhythm;
   select(item: { path: ItemPath }): void;
   /** Saves an edit, or says why it was refused. */
@@ -19,7 +19,7 @@ interface Rhythm extends Selection {
 }
 
 /** The saved rhythm with its times and its selection, for the screen and its sheets. */
-export function useRhythm(): Rhythm {
+export function useRhythm(): RhythmEditing {
   const [{ bpm, beatUnit, rhythm, selected }, change] = useInputs(rhythmInputs);
   const tick = useHapticTick();
   const timed = timeRhythm({ bpm, beatUnit, rhythm });

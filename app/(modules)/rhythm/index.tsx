@@ -20,7 +20,8 @@ import { useRhythmLoop } from '@/src/hooks/useRhythmLoop';
 import { useSharing } from '@/src/hooks/useSharing';
 
 export default function RhythmScreen(): ReactNode {
-  const { timed, note, select } = useRhythm();
+  const editing = useRhythm();
+  const { timed, note, select } = editing;
   const { sound, playhead } = useRhythmLoop();
   const { wide } = useLayout();
   const { copy } = useSharing();
@@ -47,8 +48,8 @@ export default function RhythmScreen(): ReactNode {
             <FieldCell inputs={rhythmInputs} name="beatUnit" />
             <FieldCell inputs={rhythmInputs} name="referenceClick" label="Ref. click" />
           </ValueGrid>
-          {wide && <TupletList />}
-          {wide && <SelectionEditor />}
+          {wide && <TupletList editing={editing} />}
+          {wide && <SelectionEditor editing={editing} />}
         </>
       }
       results={<NoteTable timed={timed} selected={note} onSelect={select} />}

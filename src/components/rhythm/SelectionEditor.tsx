@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useRhythm } from '@/src/hooks/useRhythm';
+import type { RhythmEditing } from '@/src/hooks/useRhythm';
 import { spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import { noteName } from '@/src/theory/time/noteValue';
@@ -32,9 +32,13 @@ function openTupletSheet(): void {
   router.navigate('/rhythm/tuplet');
 }
 
+interface Props {
+  editing: RhythmEditing;
+}
+
 /** Edits the selected note, and the tuplet that it is in. */
-export function SelectionEditor(): ReactNode {
-  const { timed, note, tuplet, select, apply } = useRhythm();
+export function SelectionEditor({ editing }: Props): ReactNode {
+  const { timed, note, tuplet, select, apply } = editing;
   const { compact } = useLayout();
   const { n, m, division } = tuplet.item;
   const name = formatTuplet(tuplet.item);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRhythm } from '@/src/hooks/useRhythm';
+import type { RhythmEditing } from '@/src/hooks/useRhythm';
 import { colors, seriesColors, spacing } from '@/src/theme';
 import { formatTuplet } from '@/src/theory/time/rhythm/tree';
 import { describeExtent, describeTuplet } from '@/src/theory/time/rhythm/words';
@@ -11,9 +11,13 @@ import { Row } from '../ui/Row';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 
+interface Props {
+  editing: RhythmEditing;
+}
+
 /** The tuplets as an outline. */
-export function TupletList(): ReactNode {
-  const { timed, tuplet: selected, select } = useRhythm();
+export function TupletList({ editing }: Props): ReactNode {
+  const { timed, tuplet: selected, select } = editing;
   return (
     <>
       <SectionBar title="Tuplets" />
