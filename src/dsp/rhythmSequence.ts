@@ -39,8 +39,8 @@ export function rhythmSequence(setup: RhythmSetup, referenceClick: boolean): Par
   }
 
   const beatSeconds = new Fraction(60).div(exactFraction(setup.bpm));
-  const attacks = soundingNotes(timed).map(({ startBeats, number }): Attack => ({
-    position: startBeats.div(timed.totalBeats),
+  const attacks = soundingNotes(timed).map(({ position, number }): Attack => ({
+    position: { n: BigInt(position.numerator), d: BigInt(position.denominator) },
     soundSetId: 'wood',
     role: number === 1 ? 'strong' : 'medium',
   }));

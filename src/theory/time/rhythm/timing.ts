@@ -1,4 +1,5 @@
 import { Fraction } from 'fraction.js';
+import type { Terms } from '../../exact';
 import { BEAT_UNITS, type BeatUnit } from '../noteValue';
 import type { Located } from './edits';
 import { isTuplet, itemTicks, type Item, type ItemPath, type Note, type Tuplet } from './tree';
@@ -11,7 +12,8 @@ export interface RhythmSetup {
 
 /** Beats count the beat unit. */
 interface Timed<T extends Item> extends Located<T> {
-  startBeats: Fraction;
+  /** The fraction of the rhythm that comes before it, not reduced. */
+  position: Terms;
   beats: Fraction;
   startMs: number;
   durationMs: number;
@@ -32,30 +34,51 @@ export interface TimedRhythm extends RhythmSetup {
   totalMs: number;
 }
 
+/**
+ * Time in whole steps, n times finer inside each n:m. At the deepest nesting a count stays under
+ * 2^44, so plain integers are exact.
+ */
+interface Grid {
+  start: number;
+  perWrittenTick: number;
+  perTrueTick: number;
+}
+
 /** When each note starts and how long it lasts. An n:m scales everything inside it by m/n. */
 export function timeRhythm({ bpm, beatUnit, rhythm }: RhythmSetup): TimedRhythm {
   const notes: TimedNote[] = [];
   const tuplets: TimedTuplet[] = [];
-  const toMs = (beats: Fraction): number => (beats.valueOf() * 60_000) / bpm;
-  let elapsed = new Fraction(0);
+  const rhythmTicks = itemTicks(rhythm);
+  const beatTicks = itemTicks(BEAT_UNITS[beatUnit]);
+  const msPerTick = 60_000 / bpm / beatTicks;
 
-  function visit({ item, path, inside }: Located<Item>, beatsPerTick: Fraction): void {
-    const beats = beatsPerTick.mul(itemTicks(item));
-    const times = { startBeats: elapsed, beats, startMs: toMs(elapsed), durationMs: toMs(beats) };
-    if (isTuplet(item)) {
-      tuplets.push({ item, path, inside, ...times });
-      const scaled = beatsPerTick.mul(item.m, item.n);
-      item.items.forEach((inner, index) =>
-        visit({ item: inner, path: [...path, index], inside: [...inside, item] }, scaled),
-      );
-    } else {
+  function visit({ item, path, inside }: Located<Item>, grid: Grid): void {
+    const { start, perWrittenTick, perTrueTick } = grid;
+    const length = itemTicks(item) * perWrittenTick;
+    const times = {
+      position: { numerator: start, denominator: rhythmTicks * perTrueTick },
+      beats: new Fraction(length, beatTicks * perTrueTick),
+      startMs: (start / perTrueTick) * msPerTick,
+      durationMs: (length / perTrueTick) * msPerTick,
+    };
+    if (!isTuplet(item)) {
       notes.push({ item, path, inside, ...times, number: notes.length + 1 });
-      elapsed = elapsed.add(beats);
+      return;
     }
+
+    tuplets.push({ item, path, inside, ...times });
+    const finer = { perWrittenTick: perWrittenTick * item.m, perTrueTick: perTrueTick * item.n };
+    let innerStart = start * item.n;
+    item.items.forEach((inner, index) => {
+      const located = { item: inner, path: [...path, index], inside: [...inside, item] };
+      visit(located, { ...finer, start: innerStart });
+      innerStart += itemTicks(inner) * finer.perWrittenTick;
+    });
   }
 
-  visit({ item: rhythm, path: [], inside: [] }, new Fraction(1, itemTicks(BEAT_UNITS[beatUnit])));
-  return { bpm, beatUnit, rhythm, notes, tuplets, totalBeats: elapsed, totalMs: toMs(elapsed) };
+  visit({ item: rhythm, path: [], inside: [] }, { start: 0, perWrittenTick: 1, perTrueTick: 1 });
+  const [{ beats: totalBeats, durationMs: totalMs }] = tuplets;
+  return { bpm, beatUnit, rhythm, notes, tuplets, totalBeats, totalMs };
 }
 
 /** The notes that are not rests. */

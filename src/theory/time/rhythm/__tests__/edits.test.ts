@@ -144,6 +144,15 @@ describe('after any run of edits', () => {
     always((rhythm) => sumBeats(time(rhythm).notes).equals(4 * rhythm.m, rhythm.division));
   });
 
+  it('each note starts exactly where those before it end', () => {
+    always((rhythm) => {
+      const { notes, totalBeats } = time(rhythm);
+      return notes.every(({ position: { numerator, denominator } }, index) =>
+        totalBeats.mul(numerator, denominator).equals(sumBeats(notes.slice(0, index))),
+      );
+    });
+  });
+
   it('each note is as long as its equivalent grouping', () => {
     always((rhythm) =>
       time(rhythm).notes.every((timed) => {
