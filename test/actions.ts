@@ -49,5 +49,6 @@ export async function goBack() {
 
 export async function followLink(url) {
   act(() => router.navigate(url));
-  await settle();
+  // The new screen's frame callbacks register a tick later, and must do so before it unmounts.
+  await settle(1);
 }
