@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { FFT_SIZE, HOP_SIZE } from './analysisWindow';
 import { MAX_NAME_LENGTH, nameSchema, parseName } from './recordName';
 import { recordsSlot } from './slot';
 
-export const FFT_SIZE = 4096;
-export const HOP_SIZE = 512;
 export const MAX_IMPORT_MINUTES = 30;
 export const MAX_RECORDING_MINUTES = 10;
 

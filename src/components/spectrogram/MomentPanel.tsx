@@ -16,7 +16,7 @@ import { GrandStaff } from '../notation/GrandStaff';
 import { Hint } from '../ui/Hint';
 import { PlayButton } from '../ui/PlayButton';
 import { SectionBar } from '../ui/SectionBar';
-import { Fundamental } from './Fundamental';
+import { Fundamental, SoundingNote } from './Fundamental';
 import { partialColor, PartialsTable, STRAY_MARK } from './PartialsTable';
 import { listingRule } from './shareText';
 
@@ -28,7 +28,7 @@ interface Props {
 
 /** The fundamental and the partials at the cursor. */
 export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode {
-  const { timeMs, partials, fundamentalHz } = moment;
+  const { timeMs, partials, fundamentalHz, soundingHz } = moment;
   const { wide, compact } = useLayout();
   const reference = usePitchReference();
   const strike = useStrike();
@@ -60,13 +60,14 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
   return (
     <>
       {wide && <SectionBar title="Implied fundamental" />}
-      {wide && <Fundamental hz={fundamentalHz} />}
+      {wide && <Fundamental hz={fundamentalHz} dimmed={soundingHz !== null} />}
+      {soundingHz !== null && <SoundingNote hz={soundingHz} />}
       {partialsBar}
       <View style={styles.notation}>
         <View style={styles.staff}>
           <GrandStaff notes={notes} height={compact ? 120 : 156} space={8} />
         </View>
-        {!wide && <Fundamental hz={fundamentalHz} stacked />}
+        {!wide && <Fundamental hz={fundamentalHz} dimmed={soundingHz !== null} stacked />}
       </View>
       <View style={styles.buttons}>
         <PlayButton

@@ -40,10 +40,11 @@ export function describePartial(partial: PartialPeak, reference: PitchReference)
 }
 
 function findings(moment: Moment, reference: PitchReference): string[] {
-  const { partials, fundamentalHz } = moment;
+  const { partials, fundamentalHz, soundingHz } = moment;
   if (partials.length === 0) return ['Silence: no partials.'];
   return [
     `Implied fundamental: ${fundamentalHz === null ? 'none' : describeFrequency(fundamentalHz, reference)}`,
+    ...(soundingHz === null ? [] : [`Sounds as: ${describeFrequency(soundingHz, reference)}`]),
     '',
     `${listingRule(moment)}:`,
     ...partials.map((partial) => describePartial(partial, reference)),

@@ -36,10 +36,9 @@ export const spectrogramGuide: Guide = {
   answers: 'Which partials sound at this moment of a recording, and what is their fundamental?',
   formula: 'FFT of 4,096 samples, every 512',
   tips: [
-    'Import WAV, AIFF, FLAC, MP3 or M4A of up to 30 minutes, or record for up to 10.',
-    'Pinch sideways to zoom in time, and up and down to zoom in pitch.',
-    'Tap a note on the staff to hear it. Select rows to hear them together, or to open them in Spectral.',
-    'A reading covers about a tenth of a second. Partials less than about 30 Hz apart blur into one, so the lowest notes read best from their upper partials.',
+    'Pinch sideways to zoom in time, and up and down to zoom in pitch. Tap a note on the staff to hear it, and select rows to hear them together or open them in Spectral.',
+    'The implied fundamental is the highest whose harmonics lie within 10 cents of most peaks. A piano’s stretched partials or a wide vibrato can push it far down, so “Sounds as” then gives the note that you hear.',
+    'A reading covers about a tenth of a second, and partials less than about 30 Hz apart blur into one. A compressed file over 10 minutes long loses its top octave or two, so for high partials import a WAV or a shorter excerpt.',
   ],
   example: {
     text: 'A 220 Hz sawtooth has every harmonic: 220, 440, 660 Hz and on up. Together they imply A3.',

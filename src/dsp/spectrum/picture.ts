@@ -1,4 +1,4 @@
-import { FFT_SIZE, HOP_SIZE } from '@/src/data/analyses';
+import { FFT_SIZE, HOP_SIZE } from '@/src/data/analysisWindow';
 import { integersFrom, type Range } from '@/src/theory/range';
 import type { MonoAudio } from '../files/monoAudio';
 import { createColumnMaker, ROW_COUNT } from './column';

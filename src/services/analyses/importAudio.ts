@@ -1,4 +1,5 @@
-import { FFT_SIZE, HOP_SIZE, savedAnalyses, type Analysis } from '@/src/data/analyses';
+import { savedAnalyses, type Analysis } from '@/src/data/analyses';
+import { FFT_SIZE, HOP_SIZE } from '@/src/data/analysisWindow';
 import { audioFormat } from '@/src/dsp/files/audioFormat';
 import { durationMs } from '@/src/dsp/files/monoAudio';
 import { WAV_BYTES_PER_FRAME } from '@/src/dsp/files/writeWav';
