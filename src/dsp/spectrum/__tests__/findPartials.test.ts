@@ -1,0 +1,73 @@
+import { mix, noise, tone } from '@/test/signals';
+import { findPartials } from '../findPartials';
+
+const SPAN = { sampleRate: 44_100, length: 4096 };
+const SWEEP_HZ = Array.from({ length: 200 }, (_, step) => 55 * (10_000 / 55) ** (step / 199));
+
+function sine(hz, amplitude, span = SPAN) {
+  return tone(hz, span, { partials: [1], amplitude, seed: Math.round(hz) });
+}
+
+function roundedHz(samples) {
+  return findPartials(samples, SPAN.sampleRate).map(({ hz }) => Math.round(hz));
+}
+
+describe.each([44_100, 48_000])(
+  'a full-scale sine from 55 Hz to 10 kHz, at %i Hz',
+  (sampleRate) => {
+    const readings = SWEEP_HZ.map((hz) =>
+      findPartials(sine(hz, 1, { ...SPAN, sampleRate }), sampleRate),
+    );
+
+    it('is one peak', () => {
+      expect(readings.filter((peaks) => peaks.length !== 1)).toEqual([]);
+    });
+
+    it('reads within 0.1 cent', () => {
+      const errors = readings.map(([{ hz }], step) => 1200 * Math.log2(hz / SWEEP_HZ[step]));
+      expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.1);
+    });
+
+    it('reads within 0.05 dB of 0 dB', () => {
+      expect(Math.max(...readings.map(([peak]) => Math.abs(peak.magnitudeDb)))).toBeLessThan(0.05);
+    });
+  },
+);
+
+it('reads a tone midway between two bins as one peak', () => {
+  expect(roundedHz(sine((100.5 * 44_100) / 4096, 0.5))).toEqual([1082]);
+});
+
+it('lists the 56 harmonics of a sawtooth that lie within 35 dB, and nothing else', () => {
+  const partials = Array.from({ length: 90 }, (_, index) => 1 / (index + 1));
+  const expected = Array.from({ length: 56 }, (_, index) => 220 * (index + 1));
+  expect(roundedHz(tone(220, SPAN, { partials }))).toEqual(expected);
+});
+
+it('lists none of a naive sawtooth’s aliases', () => {
+  const naive = new Float32Array(4096).map((_, frame) => (((frame * 220) / 44_100) % 1) - 0.5);
+  const offHarmonic = (hz) => Math.abs(hz - 220 * Math.round(hz / 220)) > 2;
+  expect(roundedHz(naive).filter(offHarmonic)).toEqual([]);
+});
+
+it('does not let an inaudible rumble hide a quiet note', () => {
+  expect(roundedHz(mix(sine(12, 0.5), sine(880, 0.002)))).toEqual([880]);
+});
+
+it('lists only the 64 strongest peaks of noise', () => {
+  expect(roundedHz(noise(4096, { rms: 0.1 }))).toHaveLength(64);
+});
+
+it.each([
+  ['silence', new Float32Array(4096)],
+  ['dither', noise(4096, { rms: 1 / 32_768 })],
+  ['a constant offset', new Float32Array(4096).fill(0.2)],
+])('lists nothing in %s', (_, samples) => {
+  expect(roundedHz(samples)).toEqual([]);
+});
+
+it('reads a sine in the top octave, with no mirror image lower down', () => {
+  expect(findPartials(sine(17_000, 0.1), 44_100)).toEqual([
+    { hz: expect.closeTo(17_000, 1), magnitudeDb: expect.closeTo(-20, 1) },
+  ]);
+});

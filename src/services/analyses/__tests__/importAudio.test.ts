@@ -1,0 +1,138 @@
+import { savedAnalyses } from '@/src/data/analyses';
+import { wavFile } from '@/src/dsp/files/writeWav';
+import { FLAC_HEADER, M4A_HEADER, MP3_HEADER, wavBytes } from '@/test/audioBytes';
+import { createFakeAudioFiles } from '@/test/audioFiles.fake';
+import { tone } from '@/test/signals';
+import { createFakeStorage } from '@/test/storage.fake';
+import { createStore } from '../../storage/store';
+import { openAnalysisAudio } from '../analysisFolder';
+import { importAudio } from '../importAudio';
+import { pickedFile } from '../sources';
+
+const NOTE = tone(220, { sampleRate: 32_000, length: 160_000 }, { partials: [1] });
+const NOTE_WAV = wavFile(NOTE, 32_000);
+const NOTHING = { records: [], paths: [] };
+
+/** Imports one picked file. `left` is what is then in the store and on the disk. */
+async function importFile(
+  name,
+  bytes,
+  { encoded, capacityBytes, cancelIf, storage = createFakeStorage() } = {},
+) {
+  const services = { audioFiles: createFakeAudioFiles(capacityBytes), store: createStore(storage) };
+  const { audioFiles, store } = services;
+  await store.load();
+  audioFiles.offer(name, bytes, encoded);
+
+  const control = new AbortController();
+  const shares = [];
+  const result = await importAudio(services, pickedFile(services), {
+    signal: control.signal,
+    onProgress({ share }) {
+      shares.push(share);
+      if (cancelIf?.(share)) setTimeout(() => control.abort());
+    },
+  });
+  const left = { records: store.get(savedAnalyses), paths: [...audioFiles.contents.keys()] };
+  return { result, shares, left, audioFiles };
+}
+
+function lasting(durationSeconds) {
+  return { durationSeconds, decode: jest.fn((sampleRate) => ({ sampleRate, channels: [NOTE] })) };
+}
+
+describe('a readable file', () => {
+  it('is saved with its own rate and length', async () => {
+    const { left } = await importFile('Cello.wav', NOTE_WAV);
+    expect(left.records).toMatchObject([
+      { sourceType: 'file', sampleRate: 32_000, durationMs: 5000, fftSize: 4096, hopSize: 512 },
+    ]);
+  });
+
+  it('has every sample in its place, across the chunks that it was written in', async () => {
+    const { result, audioFiles } = await importFile('Cello.wav', NOTE_WAV);
+    const samples = openAnalysisAudio(audioFiles, result.value).samples.read(0, NOTE.length);
+    expect(samples.findIndex((sample, frame) => Math.abs(sample - NOTE[frame]) > 2e-5)).toBe(-1);
+  });
+
+  it('reports progress that rises to the whole', async () => {
+    const { shares } = await importFile('Cello.wav', NOTE_WAV);
+    expect(shares).toEqual([null, expect.closeTo(0.4, 1), expect.closeTo(0.8, 1), 1]);
+  });
+
+  it('is kept under the extension of what it holds, whatever it was called', async () => {
+    const { result } = await importFile('Memo.WAV', M4A_HEADER, { encoded: lasting(5) });
+    expect(result.value.audioUri).toBe(`${result.value.id}/original.m4a`);
+  });
+
+  it.each([
+    ['Виолончель 100% #2.WAV', 'Виолончель 100% #2'],
+    ['Op. 10 no. 3', 'Op. 10 no. 3'],
+    ['E\u0301tude.aiff', 'Étude'],
+    ['.wav', 'Untitled'],
+    [`${'🎻'.repeat(50)}.wav`, `${'🎻'.repeat(39)}…`],
+  ])('called %s is named %s', async (fileName, name) => {
+    expect((await importFile(fileName, wavBytes([0, 0]))).result.value.name).toBe(name);
+  });
+
+  it.each([
+    ['a short MP3 at its own rate', MP3_HEADER, 180, 44_100],
+    ['a quarter of an hour of stereo at half its rate', MP3_HEADER, 900, 22_050],
+    ['half an hour of stereo, with its padding, at a third', MP3_HEADER, 1800.05, 14_700],
+    ['half an hour of mono at half its rate', M4A_HEADER, 1800, 24_000],
+    ['a 96 kHz file at 48 kHz', FLAC_HEADER, 10, 48_000],
+  ])('decodes %s', async (_, header, seconds, sampleRate) => {
+    const { result } = await importFile('Take', header, { encoded: lasting(seconds) });
+    expect(result.value.sampleRate).toBe(sampleRate);
+  });
+});
+
+describe('no record and no file is left', () => {
+  it.each([
+    ['an empty file', new Uint8Array()],
+    ['an unsupported file', new TextEncoder().encode('caff and some more')],
+    ['a WAV file with no samples', wavBytes([])],
+    ['a file that the decoder fails on', MP3_HEADER],
+  ])('by %s', async (_, bytes) => {
+    const { result, left } = await importFile('Take.mp3', bytes);
+    expect(result.message).toBe("Can't read this audio file");
+    expect(left).toEqual(NOTHING);
+  });
+
+  it('by a file over 30 minutes, which is never decoded', async () => {
+    const encoded = lasting(1872);
+    const { result, left } = await importFile('Symphony.mp3', MP3_HEADER, { encoded });
+    expect(result.message).toBe('This file lasts 31:12. The limit is 30 minutes.');
+    expect(encoded.decode).not.toHaveBeenCalled();
+    expect(left).toEqual(NOTHING);
+  });
+
+  it.each([
+    ['for the copy', 0.5],
+    ['for the samples', 1.5],
+    ['for the last few bytes', 2],
+  ])('when the disk has no room %s', async (_, copies) => {
+    const capacityBytes = copies * NOTE_WAV.length;
+    const { result, left } = await importFile('Cello.wav', NOTE_WAV, { capacityBytes });
+    expect(result.message).toMatch(/isn’t enough storage/);
+    expect(left).toEqual(NOTHING);
+  });
+
+  it('when the record cannot be saved', async () => {
+    const storage = { ...createFakeStorage(), setItem: () => Promise.reject(new Error('Failed')) };
+    const { result, left } = await importFile('Cello.wav', NOTE_WAV, { storage });
+    expect(result.message).toBe('Couldn’t save this analysis. Try again.');
+    expect(left).toEqual(NOTHING);
+  });
+
+  it('when it is canceled while the samples are written', async () => {
+    const outcome = await importFile('Cello.wav', NOTE_WAV, { cancelIf: (share) => share > 0 });
+    expect(outcome).toMatchObject({ result: null, left: NOTHING });
+  });
+
+  it('when it is canceled while the decoder is still working', async () => {
+    const encoded = { durationSeconds: 1200, decode: () => new Promise(() => {}) };
+    const outcome = await importFile('Long.mp3', MP3_HEADER, { encoded, cancelIf: () => true });
+    expect(outcome).toMatchObject({ result: null, left: NOTHING });
+  });
+});
