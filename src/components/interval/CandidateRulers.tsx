@@ -2,7 +2,7 @@ import { DashPathEffect, Line, Path, Points, vec } from '@shopify/react-native-s
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import type { IntervalStudy } from '@/src/theory/pitch/intervalStudy';
 import { SIMPLEST_WITHIN_CENTS, type Candidate } from '@/src/theory/pitch/justRatios';
@@ -17,7 +17,7 @@ import { RatioRuler, type CentsScale } from './RatioRuler';
 /** Room for half of a tick's label at each end. */
 const MARGIN = 24;
 const ZOOM_MARGIN = 44;
-const TEMPERED_LABEL = { baseline: 12, halfWidth: 50 };
+const TEMPERED_LABEL = { baseline: 12, halfWidth: 56 };
 const PINS_TOP = 18;
 const UNDER_RULER = 26;
 const FUNNEL_HEIGHT = 20;
@@ -150,6 +150,6 @@ function TemperedPost({ semitones, x, y, width }: PostProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  single: { height: 160 },
+  single: { height: 160, marginTop: spacing.xs },
   double: { flexGrow: 1, minHeight: 330 },
 });

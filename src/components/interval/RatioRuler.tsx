@@ -78,7 +78,7 @@ export function RatioRuler(props: Props): ReactNode {
 
   const centsPerPoint = (range.max - range.min) / (xOf(range.max) - xOf(range.min));
   const longestLabel = formatFixed(
-    -Math.abs(cents),
+    -Math.max(range.max, -range.min),
     roundTicks(TICK_LABEL.gap * centsPerPoint).decimals,
   );
   const labelRoom = longestLabel.length * TICK_LABEL.characterWidth + TICK_LABEL.gap;

@@ -29,7 +29,7 @@ export function temperedNeighbors(cents: number): Neighbor[] {
   }));
 }
 
-export function nearestSemitones(ratio: Fraction): number {
+function nearestSemitones(ratio: Fraction): number {
   return Math.round(centsOf(ratio) / 100);
 }
 
