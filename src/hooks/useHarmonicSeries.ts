@@ -8,14 +8,12 @@ import { usePitchReference } from './usePitchReference';
 
 interface HarmonicSeries {
   series: SeriesPartial[];
-  /** Those of the series that are selected, in its order. */
-  selection: SeriesPartial[];
   toggle(number: number): void;
 }
 
 export function useHarmonicSeries(): HarmonicSeries {
   const { store } = useServices();
-  const [{ fundamental, mode, partials, selected }, change] = useInputs(harmonicSeriesInputs);
+  const [{ fundamental, mode, partials }, change] = useInputs(harmonicSeriesInputs);
   const { a4Hz } = usePitchReference();
   const tick = useHapticTick();
   const series = harmonicSeries(frequencyToHz(fundamental, a4Hz), mode, partials, a4Hz);
@@ -31,5 +29,5 @@ export function useHarmonicSeries(): HarmonicSeries {
     });
   }
 
-  return { series, selection: series.filter(({ number }) => selected.includes(number)), toggle };
+  return { series, toggle };
 }

@@ -94,12 +94,15 @@ describe('selecting', () => {
     expect(selectedNumbers()).toEqual([5, 6, 7, 9]);
   });
 
-  it('does not redraw the other rows', async () => {
+  it.each([
+    ['rows', row(12)],
+    ['notes', note(12)],
+  ])('does not redraw the other %s', async (_, name) => {
     await launch(A2);
-    const propsBefore = button(row(12)).props;
+    const propsBefore = button(name).props;
     await press(row(9));
 
-    expect(Object.is(button(row(12)).props, propsBefore)).toBe(true);
+    expect(Object.is(button(name).props, propsBefore)).toBe(true);
   });
 
   it('survives typing a count of 32 by way of 3', async () => {

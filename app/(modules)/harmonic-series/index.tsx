@@ -18,12 +18,12 @@ import { chord } from '@/src/theory/pitch/tones';
 
 export default function HarmonicSeriesScreen(): ReactNode {
   const [{ mode, family, selected }, change] = useInputs(harmonicSeriesInputs);
-  const { series, selection, toggle } = useHarmonicSeries();
+  const { series, toggle } = useHarmonicSeries();
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
-  // 64 rows and notes take longer than a frame to redraw, so they yield to typing and tapping.
+  // 64 rows and notes take longer than a frame to redraw, so they yield to typing and sliding.
   const drawnSeries = useDeferredValue(series);
-  const selectedOnStaff = useDeferredValue(selected);
+  const selection = series.filter(({ number }) => selected.includes(number));
   const selectedHz = selection.map(({ hz }) => hz);
   const tones = chord(selectedHz);
   const sound = useTones('harmonic-series/selected', tones, 'sine');
@@ -32,7 +32,7 @@ export default function HarmonicSeriesScreen(): ReactNode {
     <ModuleFrame
       moduleId="harmonic-series"
       shareText={() => harmonicSeriesText(series, selection, mode, reference)}
-      stage={<SeriesStaff series={drawnSeries} family={family} selected={selectedOnStaff} />}
+      stage={<SeriesStaff series={drawnSeries} family={family} selected={selected} />}
       controls={<SeriesControls />}
       results={
         <>

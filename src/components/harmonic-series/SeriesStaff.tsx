@@ -18,17 +18,16 @@ const LARGE = { height: 330, space: 16, minColumnWidth: 54 };
 /** Where sixteen partials fit the large staff. */
 const LARGE_FROM = 970;
 
-interface Props {
-  series: SeriesPartial[];
-  family: Family;
-  selected: number[];
+interface PartialNote {
+  number: number;
+  note: StaffNote;
 }
 
-export function SeriesStaff({ series, family, selected }: Props): ReactNode {
-  const { compact, stageWidth } = useLayout();
+/** The audible partials. They are made apart from the selection, so that a tap remakes none. */
+function usePartialNotes(series: SeriesPartial[], family: Family): PartialNote[] {
+  const { compact } = useLayout();
   const reference = usePitchReference();
   const strike = useStrike();
-  const tabletSize = stageWidth < LARGE_FROM ? MEDIUM : LARGE;
 
   function toNote(partial: SeriesPartial): StaffNote {
     const { number, hz, midi, cents } = partial;
@@ -39,18 +38,32 @@ export function SeriesStaff({ series, family, selected }: Props): ReactNode {
       midi,
       color,
       label: `Play ${describePartial(partial, highlighted, reference)}`,
-      selected: selected.includes(number),
       onPress: () => strike(hz),
       caption: <Caption number={number} name={name} cents={cents} color={color} />,
     };
   }
 
+  return series
+    .filter(({ hz }) => isAudible(hz))
+    .map((partial) => ({ number: partial.number, note: toNote(partial) }));
+}
+
+interface Props {
+  series: SeriesPartial[];
+  family: Family;
+  selected: number[];
+}
+
+export function SeriesStaff({ series, family, selected }: Props): ReactNode {
+  const { compact, stageWidth } = useLayout();
+  const tabletSize = stageWidth < LARGE_FROM ? MEDIUM : LARGE;
+  const notes = usePartialNotes(series, family).map(({ number, note }) => ({
+    ...note,
+    selected: selected.includes(number),
+  }));
   return (
     <View style={styles.stage}>
-      <GrandStaff
-        notes={series.filter(({ hz }) => isAudible(hz)).map(toNote)}
-        {...(compact ? SMALL : tabletSize)}
-      />
+      <GrandStaff notes={notes} {...(compact ? SMALL : tabletSize)} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
-import { writeNotes } from '@/src/theory/pitch/staff';
+import { writeNotes, type WrittenNote } from '@/src/theory/pitch/staff';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { fitStaff } from './staffGeometry';
+import { fitStaff, type StaffGeometry } from './staffGeometry';
 import { CLEF_SPACES, ClosingBarline, StaffLines } from './StaffLines';
 import { StaffNotehead, type Notehead } from './StaffNotehead';
 
@@ -56,24 +56,15 @@ export function GrandStaff(props: Props): ReactNode {
         contentContainerStyle={styles.columns}
       >
         {notes.map((note, index) => (
-          <Touchable
+          <Column
             key={index}
-            accessibilityLabel={note.label}
-            accessibilityState={{ selected: note.selected }}
-            onPress={note.onPress}
-            style={[styles.column, { width: minColumnWidth }]}
-          >
-            {note.selected && <View style={styles.band} />}
-            <View style={{ height }}>
-              <StaffNotehead {...written[index]} staff={staff} head={head} color={note.color} />
-            </View>
-            {note.tag !== undefined && (
-              <Text variant="number" color={note.color} style={styles.tag}>
-                {note.tag}
-              </Text>
-            )}
-            {note.caption}
-          </Touchable>
+            {...note}
+            {...written[index]}
+            {...staff}
+            head={head}
+            width={minColumnWidth}
+            height={height}
+          />
         ))}
         {/* It scrolls with the notes, so a staff that is open at the right has more to show. */}
         <ClosingBarline {...staff} />
@@ -81,6 +72,44 @@ export function GrandStaff(props: Props): ReactNode {
     </View>
   );
 }
+
+interface ColumnProps extends StaffNote, WrittenNote, StaffGeometry {
+  head: Notehead;
+  width: number;
+  height: number;
+}
+
+/** Memoized on flat props, so that selecting one of many notes redraws that one alone. */
+const Column = memo(function Column(props: ColumnProps): ReactNode {
+  const { label, color, selected, tag, caption, onPress, head, width, height } = props;
+  const { step, accidental, ottava, space, middleCY } = props;
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      accessibilityState={{ selected }}
+      onPress={onPress}
+      style={[styles.column, { width }]}
+    >
+      {selected && <View style={styles.band} />}
+      <View style={{ height }}>
+        <StaffNotehead
+          step={step}
+          accidental={accidental}
+          ottava={ottava}
+          staff={{ space, middleCY }}
+          head={head}
+          color={color}
+        />
+      </View>
+      {tag !== undefined && (
+        <Text variant="number" color={color} style={styles.tag}>
+          {tag}
+        </Text>
+      )}
+      {caption}
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   staff: { overflow: 'hidden' },

@@ -4,7 +4,7 @@ import { colors } from '@/src/theme';
 import { STAFF_STEPS } from '@/src/theory/pitch/staff';
 import { MusicGlyph } from './MusicGlyph';
 import { GLYPHS, SPACES_PER_EM } from './smufl';
-import type { StaffGeometry } from './staffGeometry';
+import { yOf, type StaffGeometry } from './staffGeometry';
 
 const LINE_STEPS = [-10, -8, -6, -4, -2, 2, 4, 6, 8, 10];
 const G4_STEP = 4;
@@ -14,15 +14,16 @@ const F3_STEP = -4;
 export const CLEF_SPACES = 5.2;
 
 /** An empty grand staff, behind whatever else its parent holds. */
-export function StaffLines({ space, yOf }: StaffGeometry): ReactNode {
-  const top = yOf(STAFF_STEPS.max);
-  const bottom = yOf(STAFF_STEPS.min);
+export function StaffLines(staff: StaffGeometry): ReactNode {
+  const { space } = staff;
+  const top = yOf(staff, STAFF_STEPS.max);
+  const bottom = yOf(staff, STAFF_STEPS.min);
   const left = space * 1.2;
   const clef = { left: space * 1.9, fontSize: space * SPACES_PER_EM, color: colors.engraving };
   return (
     <>
       {LINE_STEPS.map((step) => (
-        <View key={step} style={[styles.line, { left, top: yOf(step) - 0.5 }]} />
+        <View key={step} style={[styles.line, { left, top: yOf(staff, step) - 0.5 }]} />
       ))}
       <View style={[styles.barline, { left, top, height: bottom - top }]} />
       <MusicGlyph
@@ -32,16 +33,18 @@ export function StaffLines({ space, yOf }: StaffGeometry): ReactNode {
         fontSize={bottom - top}
         color={colors.textSecondary}
       />
-      <MusicGlyph glyph={GLYPHS.trebleClef} baseline={yOf(G4_STEP)} {...clef} />
-      <MusicGlyph glyph={GLYPHS.bassClef} baseline={yOf(F3_STEP)} {...clef} />
+      <MusicGlyph glyph={GLYPHS.trebleClef} baseline={yOf(staff, G4_STEP)} {...clef} />
+      <MusicGlyph glyph={GLYPHS.bassClef} baseline={yOf(staff, F3_STEP)} {...clef} />
     </>
   );
 }
 
 /** Ends the staff at its parent's right edge. */
-export function ClosingBarline({ yOf }: StaffGeometry): ReactNode {
-  const top = yOf(STAFF_STEPS.max);
-  return <View style={[styles.barline, { right: 0, top, height: yOf(STAFF_STEPS.min) - top }]} />;
+export function ClosingBarline(staff: StaffGeometry): ReactNode {
+  const top = yOf(staff, STAFF_STEPS.max);
+  return (
+    <View style={[styles.barline, { right: 0, top, height: yOf(staff, STAFF_STEPS.min) - top }]} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,11 +8,15 @@ const ROOM_FOR_OTTAVA = 3.6;
 export interface StaffGeometry {
   /** The distance between two lines, in points. */
   space: number;
-  yOf(step: number): number;
+  middleCY: number;
 }
 
 function spacesAboveMiddleC(step: number): number {
   return step / 2 - (step < 0 ? EXTRA_GAP_BETWEEN_STAVES : 0);
+}
+
+export function yOf({ space, middleCY }: StaffGeometry, step: number): number {
+  return middleCY - spacesAboveMiddleC(step) * space;
 }
 
 /** The largest grand staff, up to `maxSpace`, that holds these notes within `height`, below `headroom`. */
@@ -30,9 +34,5 @@ export function fitStaff(
   const top = Math.max(...reaches);
   const bottom = Math.min(...reaches);
   const space = Math.min(maxSpace, (height - headroom) / (top - bottom));
-  return {
-    space,
-    yOf: (step) =>
-      (height + headroom) / 2 + ((top + bottom) / 2 - spacesAboveMiddleC(step)) * space,
-  };
+  return { space, middleCY: (height + headroom + (top + bottom) * space) / 2 };
 }
