@@ -1,6 +1,6 @@
 import { gcd } from '@/src/theory/exact';
 import type { PartialMeter } from './partials';
-import { bestFit, bestNear, type Period } from './periods';
+import { bestFit, bestNear, CLEAR_MISFIT, type Period } from './periods';
 
 export interface Choice {
   shortest: Period;
@@ -8,8 +8,6 @@ export interface Choice {
   weakFundamental: Period | undefined;
 }
 
-/** Three quarters of the signal must repeat for a note to start. */
-const START_MISFIT = 0.25;
 /** How much worse than the best a shorter period may fit, and still be taken for the note. */
 const SHORTER_MARGIN = 0.1;
 
@@ -47,14 +45,14 @@ function sounds(period: Period, harmonic: number, measure: PartialMeter): boolea
  * A2 over 60 Hz hum repeats best at 55 Hz, where nothing sounds. Such a phantom gives itself away
  * by having only every second harmonic, or every third, and so on.
  */
-function isPhantom(period: Period, periods: Period[], measure: PartialMeter): boolean {
+function isPhantom(period: Period, higher: Period[], measure: PartialMeter): boolean {
   let spacing = 0;
   for (let harmonic = 1; harmonic <= HARMONICS_SEARCHED && spacing !== 1; harmonic += 1) {
     if (sounds(period, harmonic, measure)) spacing = gcd(harmonic, spacing);
   }
   if (spacing > 0) return spacing > 1;
   // With no steady harmonic, either the true note lies above them all or this one has a vibrato.
-  return periods.some(({ lag }) => lag < period.lag / HARMONICS_SEARCHED);
+  return higher.some(({ lag }) => lag < period.lag / HARMONICS_SEARCHED);
 }
 
 function findWeakFundamental(
@@ -75,9 +73,10 @@ export function choosePeriod(
   measure: PartialMeter,
 ): Choice | undefined {
   const shortest = shortestGoodFit(periods);
-  if (!shortest || shortest.misfit > START_MISFIT) return undefined;
-  if (sampleRate / shortest.lag < PHANTOM_BELOW_HZ && isPhantom(shortest, periods, measure)) {
-    const higher = periods.filter(({ lag }) => Math.round(shortest.lag / lag) >= 2);
+  if (!shortest || shortest.misfit > CLEAR_MISFIT) return undefined;
+  const higher = periods.filter(({ lag }) => Math.round(shortest.lag / lag) >= 2);
+  const isSuspect = higher.length > 0 && sampleRate / shortest.lag < PHANTOM_BELOW_HZ;
+  if (isSuspect && isPhantom(shortest, higher, measure)) {
     return choosePeriod(higher, sampleRate, measure);
   }
   return { shortest, weakFundamental: findWeakFundamental(shortest, periods, measure) };

@@ -40,13 +40,18 @@ function demodulateInto(sums: Sums, samples: Float64Array, lag: number): void {
   const stepSin = Math.sin((2 * Math.PI) / lag);
   let cos = 1;
   let sin = 0;
-  let realSum = 0;
-  let imaginarySum = 0;
+  let realOnce = 0;
+  let imaginaryOnce = 0;
+  let realTwice = 0;
+  let imaginaryTwice = 0;
   for (let index = 0; index < length; index += 1) {
-    realSum += samples[index] * cos;
-    imaginarySum -= samples[index] * sin;
-    real[index + 1] = real[index] + realSum;
-    imaginary[index + 1] = imaginary[index] + imaginarySum;
+    const sample = samples[index];
+    realOnce += sample * cos;
+    imaginaryOnce -= sample * sin;
+    realTwice += realOnce;
+    imaginaryTwice += imaginaryOnce;
+    real[index + 1] = realTwice;
+    imaginary[index + 1] = imaginaryTwice;
     const nextCos = cos * stepCos - sin * stepSin;
     sin = sin * stepCos + cos * stepSin;
     cos = nextCos;
@@ -70,12 +75,13 @@ function unwrap(phase: number, previous: number): number {
 
 /** The least-squares line through evenly spaced values, and the RMS that it leaves over. */
 function fitLine(values: number[]): { mean: number; rise: number; residual: number } {
-  const sum = (term: (value: number, x: number) => number): number =>
-    values.reduce((total, value, at) => total + term(value, at / (values.length - 1) - 0.5), 0);
-  const mean = sum((value) => value) / values.length;
-  const rise = sum((value, x) => value * x) / sum((_, x) => x * x);
-  const squares = sum((value, x) => (value - mean - rise * x) ** 2);
-  return { mean, rise, residual: Math.sqrt(squares / values.length) };
+  const count = values.length;
+  const middle = (count - 1) / 2;
+  const spread = (count * (count * count - 1)) / 12;
+  const mean = values.reduce((sum, value) => sum + value) / count;
+  const slope = values.reduce((sum, value, at) => sum + value * (at - middle), 0) / spread;
+  const errors = values.map((value, at) => value - mean - slope * (at - middle));
+  return { mean, rise: slope * (count - 1), residual: Math.hypot(...errors) / Math.sqrt(count) };
 }
 
 /** Follows a demodulated partial through overlapping blocks, from the first sample to the last. */

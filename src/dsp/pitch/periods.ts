@@ -15,6 +15,10 @@ interface Peak {
 
 /** Below this, even a narrow peak that falls between two lags is no period. */
 const LOWEST_PEAK = 0.2;
+/** Three quarters of the signal must repeat for a period to be clear enough to start a note. */
+export const CLEAR_MISFIT = 0.25;
+/** A high note peaks at over a hundred multiples of its period. Past this many, they add nothing. */
+const ENOUGH_CLEAR_PEAKS = 16;
 /** A multiple of the period is trusted while it keeps this share of the first peak's height. */
 const MULTIPLE_HOLDS = 0.85;
 /** As far as a singer's vibrato moves from one frame to the next. */
@@ -70,7 +74,7 @@ function longestLag(correlation: Float64Array): number {
 }
 
 /**
- * Every peak of the correlation, shortest lag first. Its misfit is relative to the mean over
+ * The peaks of the correlation, shortest lag first. A misfit is relative to the mean over
  * shorter lags, so that a ripple on slow rumble is not taken for a period: de Cheveigné and
  * Kawahara, "YIN, a Fundamental Frequency Estimator for Speech and Music" (2002), step 3.
  */
@@ -78,12 +82,15 @@ export function findPeriods(correlation: Float64Array, maxLag: number): Period[]
   const periods: Period[] = [];
   const lastLag = Math.min(maxLag, longestLag(correlation));
   let differenceSum = 0;
-  for (let lag = 1; lag <= lastLag; lag += 1) {
+  let clearPeaks = 0;
+  for (let lag = 1; lag <= lastLag && clearPeaks < ENOUGH_CLEAR_PEAKS; lag += 1) {
     differenceSum += 1 - correlation[lag];
     if (!isPeak(correlation, lag)) continue;
     const peak = interpolatePeak(correlation, lag);
     const meanDifference = Math.min(1, differenceSum / lag);
-    periods.push({ lag: peak.lag, misfit: Math.max(0, 1 - peak.height) / meanDifference });
+    const misfit = Math.max(0, 1 - peak.height) / meanDifference;
+    periods.push({ lag: peak.lag, misfit });
+    if (misfit <= CLEAR_MISFIT) clearPeaks += 1;
   }
   return periods;
 }
