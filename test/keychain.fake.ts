@@ -1,7 +1,7 @@
 import { keychainText, type Install } from '@/dev/install';
 import type { Keychain } from '@/src/services/access/keychain';
 
-export interface FakeKeychain extends Keychain {
+interface FakeKeychain extends Keychain {
   text: string | null;
   failing: 'read' | 'write' | null;
 }

@@ -8,7 +8,7 @@ const STORE_TIMEOUT_MS = 15_000;
 
 export type CheckoutState = StoreOutcome | 'idle' | 'waiting' | 'unavailable';
 
-export interface Checkout {
+interface Checkout {
   /** With the price, once the store has given it. */
   buyLabel: string;
   /** How asking for the price went. */

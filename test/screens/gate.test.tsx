@@ -1,12 +1,14 @@
 import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { DAY_MS } from '@/src/data/entitlement';
+import { MODULES } from '@/src/data/modules';
 import { durationGuide, durationInputs } from '@/src/data/modules/duration';
 import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
 import { edit, followLink, goBack, press, settle } from '../actions';
 import { launch } from '../launch';
 
 const TRIAL = 'Start 7-day free trial';
+const PAID_MODULES = MODULES.filter(({ free }) => !free).map(({ id }) => id);
 const LAST_SECONDS = { install: { trialDaysUsed: 7 - 5000 / DAY_MS } };
 
 const listenForLinks = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
@@ -38,6 +40,12 @@ describe('a link into a locked module', () => {
 
     expect(stack()).toEqual(['index', 'paywall']);
     expect(store.get(durationInputs).bpm).toBe(120);
+  });
+
+  it.each(PAID_MODULES)('never opens %s', async (id) => {
+    await launch(`/${id}`, { install: { trialDaysUsed: 8 } });
+
+    expect(stack()).toEqual(['index', 'paywall']);
   });
 
   it('arrives with its values once the trial starts', async () => {

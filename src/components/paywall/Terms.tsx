@@ -64,7 +64,7 @@ export function Terms({ entitlement }: Props): ReactNode {
 const styles = StyleSheet.create({
   terms: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   heading: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+    flexBasis: 164,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
