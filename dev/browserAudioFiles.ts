@@ -66,7 +66,7 @@ export const browserAudioFiles: AudioFiles = {
     }).finally(() => URL.revokeObjectURL(audio.src));
   },
 
-  async decode(path, sampleRate = 48_000) {
+  async decode(path, sampleRate) {
     const context = new OfflineAudioContext({ length: 1, sampleRate });
     const buffer = await context.decodeAudioData(await blobAt(path).arrayBuffer());
     const channels = [...Array(buffer.numberOfChannels).keys()];

@@ -4,10 +4,10 @@ import type { AudioFiles, DecodedAudio } from '@/src/services/analyses/audioFile
 /** What the decoder makes of a compressed file. Without it, the decoder fails. */
 interface Encoded {
   durationSeconds: number;
-  decode(sampleRate?: number): DecodedAudio | Promise<DecodedAudio>;
+  decode(sampleRate: number): DecodedAudio | Promise<DecodedAudio>;
 }
 
-export interface FakeAudioFiles extends AudioFiles {
+interface FakeAudioFiles extends AudioFiles {
   /** What is on the "disk". */
   contents: Contents;
   /** The file that the user will pick. Until there is one, they cancel. */

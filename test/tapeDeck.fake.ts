@@ -6,7 +6,7 @@ import { tone } from './signals';
 /** Low, so that ten minutes of it are quick to make. */
 const SAMPLE_RATE = 8000;
 
-export interface FakeTapeDeck extends TapeDeck {
+interface FakeTapeDeck extends TapeDeck {
   denyMic(): void;
   isRecording(): boolean;
   playing(): PlayRequest | null;

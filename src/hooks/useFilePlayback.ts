@@ -9,7 +9,7 @@ import { useLiveSound, type Sound } from './useSound';
 
 const FILE = 'spectrogram/file';
 
-export interface FilePlayback extends Sound {
+interface FilePlayback extends Sound {
   /** Meaningful only while playing. */
   playheadMs: SharedValue<number>;
 }

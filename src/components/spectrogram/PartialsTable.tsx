@@ -22,13 +22,13 @@ const secondary = (): string => colors.textSecondary;
 const COLUMNS: Column<PartialPeak>[] = [
   {
     title: '#',
-    width: 25,
+    width: 27,
     cell: ({ harmonic, isStray }) => String(harmonic ?? (isStray ? STRAY_MARK : '–')),
     color: secondary,
   },
   { title: 'Hz', width: 60, align: 'right', cell: ({ hz }) => formatFixed(hz, 1) },
   GUTTER,
-  { title: 'Pitch', width: 38, cell: ({ pitchName }) => pitchName, color: partialColor },
+  { title: 'Pitch', width: 36, cell: ({ pitchName }) => pitchName, color: partialColor },
   {
     title: 'Cents',
     width: 39,

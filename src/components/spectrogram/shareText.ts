@@ -16,7 +16,7 @@ function formatKilohertz(hz: number): string {
 export function describeRate(sampleRate: number): string {
   const rate = formatKilohertz(sampleRate);
   const top = topHz(sampleRate);
-  return top < HZ_RANGE.max ? `${rate} · up to ${formatKilohertz(top)}` : rate;
+  return top < HZ_RANGE.max ? `${rate} · up to ${formatKilohertz(top - (top % 100))}` : rate;
 }
 
 /** @example '00:06.000 · 44.1 kHz' */

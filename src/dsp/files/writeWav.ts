@@ -1,4 +1,4 @@
-export const WAV_HEADER_BYTES = 44;
+const WAV_HEADER_BYTES = 44;
 export const WAV_BYTES_PER_FRAME = 2;
 
 /** For mono 16-bit samples. */

@@ -14,8 +14,8 @@ export interface AudioFiles {
   pick(path: string): Promise<string | null>;
   /** Without decoding. This and `decode` choose their decoder by the path's extension. */
   durationSeconds(path: string): Promise<number>;
-  /** The whole file at once, at its own rate unless given another. */
-  decode(path: string, sampleRate?: number): Promise<DecodedAudio>;
+  /** The whole file at once, resampled if need be. */
+  decode(path: string, sampleRate: number): Promise<DecodedAudio>;
 
   /** Null if there is no such file. */
   open(path: string): Bytes | null;
