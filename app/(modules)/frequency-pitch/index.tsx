@@ -15,7 +15,7 @@ import { appSettings } from '@/src/data/settings';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useInputs } from '@/src/hooks/useInputs';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { usePitchSound } from '@/src/hooks/usePitchSound';
+import { usePitchSound } from '@/src/hooks/frequency-pitch/usePitchSound';
 import { useSharing } from '@/src/hooks/useSharing';
 import { formatHz, isAudible, readFrequency } from '@/src/theory/pitch/frequency';
 

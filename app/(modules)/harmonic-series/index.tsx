@@ -9,7 +9,7 @@ import { harmonicSeriesText } from '@/src/components/harmonic-series/shareText';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
-import { useHarmonicSeries } from '@/src/hooks/useHarmonicSeries';
+import { useHarmonicSeries } from '@/src/hooks/harmonic-series/useHarmonicSeries';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';

@@ -8,7 +8,7 @@ import { RatioActions } from '@/src/components/interval/RatioActions';
 import { intervalShareText } from '@/src/components/interval/shareText';
 import { TemperedNeighbors } from '@/src/components/interval/TemperedNeighbors';
 import { DyadButtons } from '@/src/components/ratio/DyadButtons';
-import { useIntervalStudy } from '@/src/hooks/useIntervalStudy';
+import { useIntervalStudy } from '@/src/hooks/interval/useIntervalStudy';
 import { useLayout } from '@/src/hooks/useLayout';
 import { transposeHz } from '@/src/theory/pitch/ratio';
 

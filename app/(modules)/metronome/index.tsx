@@ -11,7 +11,7 @@ import { metronomeText } from '@/src/components/metronome/shareText';
 import { Timing } from '@/src/components/metronome/Timing';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
-import { useMetronome } from '@/src/hooks/useMetronome';
+import { useMetronome } from '@/src/hooks/metronome/useMetronome';
 
 export default function MetronomeScreen(): ReactNode {
   const metronome = useMetronome();

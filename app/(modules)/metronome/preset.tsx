@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { setupHeading } from '@/src/components/metronome/shareText';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { NameSheet } from '@/src/components/ui/NameSheet';
-import { useMetronomePresets } from '@/src/hooks/useMetronomePresets';
+import { useMetronomePresets } from '@/src/hooks/metronome/useMetronomePresets';
 
 export default function PresetSheet(): ReactNode {
   const { id } = useLocalSearchParams();

@@ -4,7 +4,7 @@ import { NameSheet } from '@/src/components/ui/NameSheet';
 import { showConfirmation } from '@/src/components/ui/Toasts';
 import { valuesToSetup } from '@/src/data/metronomeSetup';
 import { metronomeInputs } from '@/src/data/modules/metronome';
-import { useMetronomePresets } from '@/src/hooks/useMetronomePresets';
+import { useMetronomePresets } from '@/src/hooks/metronome/useMetronomePresets';
 import { useStored } from '@/src/hooks/useStored';
 import { formatSignature } from '@/src/theory/time/meter';
 import { tempoName } from '@/src/theory/time/tempoName';

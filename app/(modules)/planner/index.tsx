@@ -11,7 +11,7 @@ import { PlayButton } from '@/src/components/ui/PlayButton';
 import { plannerInputs } from '@/src/data/modules/planner';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useModulationSound } from '@/src/hooks/useModulationSound';
-import { usePlan } from '@/src/hooks/usePlan';
+import { usePlan } from '@/src/hooks/planner/usePlan';
 import { useSharing } from '@/src/hooks/useSharing';
 import { useStored } from '@/src/hooks/useStored';
 import { formatBpm } from '@/src/theory/time/tempo';

@@ -14,7 +14,7 @@ import { polyrhythmSequence } from '@/src/dsp/polyrhythmSequence';
 import { usePlayhead } from '@/src/hooks/usePlayhead';
 import { useLiveSound } from '@/src/hooks/useSound';
 import { useStored } from '@/src/hooks/useStored';
-import { useStreams } from '@/src/hooks/useStreams';
+import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
 import { compositePattern } from '@/src/theory/time/polyrhythm';
 
 const CYCLE = 'polyrhythm/cycle';

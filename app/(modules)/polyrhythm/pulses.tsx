@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { FieldSheet } from '@/src/components/editor/FieldSheet';
 import { streamsField } from '@/src/data/fields/streamFields';
 import { pulsesOf } from '@/src/data/streams';
-import { useStreams } from '@/src/hooks/useStreams';
+import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
 import { compositePattern, describeComposite } from '@/src/theory/time/polyrhythm';
 
 /** Every stream's count, typed at once. */

@@ -10,7 +10,7 @@ import { formatPulses, pulseCountField } from '@/src/data/fields/streamFields';
 import { SOUND_SETS } from '@/src/data/soundSets';
 import { STREAM_COUNT_RANGE, type Stream } from '@/src/data/streams';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
-import { useStreams } from '@/src/hooks/useStreams';
+import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
 
 export default function StreamSheet(): ReactNode {
   const index = Number(useLocalSearchParams().index);

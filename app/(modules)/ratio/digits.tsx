@@ -3,7 +3,7 @@ import { Inset } from '@/src/components/ui/Inset';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
-import { useRatioResult } from '@/src/hooks/useRatioResult';
+import { useRatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { formatCount } from '@/src/theory/format';
 
 export default function DigitsSheet(): ReactNode {

@@ -12,10 +12,10 @@ import { ratioShareText } from '@/src/components/ratio/shareText';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { ratioInputs } from '@/src/data/modules/ratio';
 import { useInputs } from '@/src/hooks/useInputs';
-import { useKeypadLayout } from '@/src/hooks/useKeypadLayout';
+import { useKeypadLayout } from '@/src/hooks/ratio/useKeypadLayout';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useRatioEntry } from '@/src/hooks/useRatioEntry';
-import { useRatioResult } from '@/src/hooks/useRatioResult';
+import { useRatioEntry } from '@/src/hooks/ratio/useRatioEntry';
+import { useRatioResult } from '@/src/hooks/ratio/useRatioResult';
 
 export default function RatioScreen(): ReactNode {
   const [{ recent }, change] = useInputs(ratioInputs);

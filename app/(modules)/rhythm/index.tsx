@@ -15,8 +15,8 @@ import { SectionBar } from '@/src/components/ui/SectionBar';
 import { ValueGrid } from '@/src/components/ui/ValueGrid';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useRhythm } from '@/src/hooks/useRhythm';
-import { useRhythmLoop } from '@/src/hooks/useRhythmLoop';
+import { useRhythm } from '@/src/hooks/rhythm/useRhythm';
+import { useRhythmLoop } from '@/src/hooks/rhythm/useRhythmLoop';
 import { useSharing } from '@/src/hooks/useSharing';
 
 export default function RhythmScreen(): ReactNode {

@@ -3,7 +3,7 @@ import { ShapeEditor } from '@/src/components/rhythm/ShapeEditor';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { useInputs } from '@/src/hooks/useInputs';
-import { useRhythm } from '@/src/hooks/useRhythm';
+import { useRhythm } from '@/src/hooks/rhythm/useRhythm';
 import { reshapeTuplet } from '@/src/theory/time/rhythm/edits';
 import type { TupletShape } from '@/src/theory/time/rhythm/tree';
 

@@ -8,7 +8,7 @@ import { SpectrumTable } from '@/src/components/spectral/SpectrumTable';
 import { ToneGrid } from '@/src/components/spectral/ToneGrid';
 import { ToneList } from '@/src/components/spectral/ToneList';
 import { PlayButton } from '@/src/components/ui/PlayButton';
-import { useInputTones } from '@/src/hooks/useInputTones';
+import { useInputTones } from '@/src/hooks/spectral/useInputTones';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useTones } from '@/src/hooks/useSound';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { summarize } from '@/src/components/spectrogram/shareText';
 import { NameSheet } from '@/src/components/ui/NameSheet';
-import { useAnalyses } from '@/src/hooks/useAnalyses';
+import { useAnalyses } from '@/src/hooks/spectrogram/useAnalyses';
 
 export default function AnalysisSheet(): ReactNode {
   const { id } = useLocalSearchParams();

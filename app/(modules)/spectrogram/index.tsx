@@ -12,10 +12,10 @@ import { SpectrogramActions } from '@/src/components/spectrogram/SpectrogramActi
 import { SpectrogramBar } from '@/src/components/spectrogram/SpectrogramBar';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { SectionBar } from '@/src/components/ui/SectionBar';
-import { useAnalyses, useAnalysisAudio } from '@/src/hooks/useAnalyses';
-import { useAudioImport } from '@/src/hooks/useAudioImport';
-import { useCursor } from '@/src/hooks/useCursor';
-import { useFilePlayback } from '@/src/hooks/useFilePlayback';
+import { useAnalyses, useAnalysisAudio } from '@/src/hooks/spectrogram/useAnalyses';
+import { useAudioImport } from '@/src/hooks/spectrogram/useAudioImport';
+import { useCursor } from '@/src/hooks/spectrogram/useCursor';
+import { useFilePlayback } from '@/src/hooks/spectrogram/useFilePlayback';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 

@@ -15,7 +15,7 @@ import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useModulationSound } from '@/src/hooks/useModulationSound';
 import { useSharing } from '@/src/hooks/useSharing';
-import { useTempoMatrix } from '@/src/hooks/useTempoMatrix';
+import { useTempoMatrix } from '@/src/hooks/tempo-modulation/useTempoMatrix';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
 

@@ -10,10 +10,10 @@ import { Button } from '@/src/components/ui/Button';
 import { tunerInputs } from '@/src/data/modules/tuner';
 import { tunerSetup } from '@/src/data/tunerState';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { useReferenceTone } from '@/src/hooks/useReferenceTone';
+import { useReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import { useStored } from '@/src/hooks/useStored';
-import { useTunerMic } from '@/src/hooks/useTunerMic';
-import { useTunerMotion } from '@/src/hooks/useTunerMotion';
+import { useTunerMic } from '@/src/hooks/tuner/useTunerMic';
+import { useTunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 
 export default function TunerScreen(): ReactNode {
   const state = useStored(tunerInputs);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import type { Metronome } from '@/src/hooks/useMetronome';
+import type { Metronome } from '@/src/hooks/metronome/useMetronome';
 import { useSharing } from '@/src/hooks/useSharing';
 import { BPM_RANGE, inRange } from '@/src/theory/range';
 import { quarterBpm } from '@/src/theory/time/metronome';

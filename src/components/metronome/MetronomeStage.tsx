@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { metronomeInputs } from '@/src/data/modules/metronome';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { Metronome } from '@/src/hooks/useMetronome';
+import type { Metronome } from '@/src/hooks/metronome/useMetronome';
 import { spacing } from '@/src/theme';
 import { clamp } from '@/src/theory/range';
 import { DIAL_ASPECT } from './Dial';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Metronome } from '@/src/hooks/useMetronome';
+import type { Metronome } from '@/src/hooks/metronome/useMetronome';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
 import { pulseCount } from '@/src/theory/time/meter';
 import { pulseSeconds } from '@/src/theory/time/metronome';

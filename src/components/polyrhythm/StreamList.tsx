@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeStream, pulsesOf, STREAM_COUNT_RANGE, timbreName } from '@/src/data/streams';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useStreams } from '@/src/hooks/useStreams';
+import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
 import { colors, spacing } from '@/src/theme';
 import { describeSpacing, isHeard } from '@/src/theory/time/polyrhythm';
 import { Icon } from '../ui/Icon';

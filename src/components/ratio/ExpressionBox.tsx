@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioEntry } from '@/src/hooks/useRatioEntry';
+import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { colors, fonts, sizes, spacing } from '@/src/theme';
 import { Badge } from '../ui/Badge';
 import { fittedSize } from '../ui/FittedNumber';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TWELVE_FIFTHS } from '@/src/data/modules/ratio';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioEntry } from '@/src/hooks/useRatioEntry';
+import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { colors, fonts, sizes, spacing, withOpacity } from '@/src/theme';
 import { deleteBackward, typeRatio, typeSign } from '@/src/theory/parse/keypad';
 import { Chip, ChipRow } from '../ui/Chip';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioResult } from '@/src/hooks/useRatioResult';
+import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { colors, spacing } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { formatRatioDecimal } from '@/src/theory/pitch/ratioText';

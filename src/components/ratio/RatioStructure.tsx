@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioResult } from '@/src/hooks/useRatioResult';
+import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { spacing } from '@/src/theme';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';

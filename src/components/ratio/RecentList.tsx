@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { RatioEntry } from '@/src/hooks/useRatioEntry';
+import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { colors } from '@/src/theme';
 import { acceptedValue } from '@/src/theory/parse/parsed';
 import { evaluateRatio } from '@/src/theory/parse/ratio';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ratioInputs } from '@/src/data/modules/ratio';
-import type { RatioResult } from '@/src/hooks/useRatioResult';
+import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useSharing } from '@/src/hooks/useSharing';
 import { StyleSheet, View } from 'react-native';

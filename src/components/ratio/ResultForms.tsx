@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formField, type RatioForm } from '@/src/data/modules/ratio';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioResult } from '@/src/hooks/useRatioResult';
+import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { colors } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';

@@ -1,5 +1,5 @@
 import type { Fraction } from 'fraction.js';
-import type { RatioResult } from '@/src/hooks/useRatioResult';
+import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { formatFixed } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import {

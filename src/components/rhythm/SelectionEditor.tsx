@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RhythmEditing } from '@/src/hooks/useRhythm';
+import type { RhythmEditing } from '@/src/hooks/rhythm/useRhythm';
 import { spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import { noteName } from '@/src/theory/time/noteValue';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RhythmEditing } from '@/src/hooks/useRhythm';
+import type { RhythmEditing } from '@/src/hooks/rhythm/useRhythm';
 import { colors, seriesColors, spacing } from '@/src/theme';
 import { formatTuplet } from '@/src/theory/time/rhythm/tree';
 import { describeExtent, describeTuplet } from '@/src/theory/time/rhythm/words';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { toneField } from '@/src/data/modules/spectral';
-import { useInputTones } from '@/src/hooks/useInputTones';
+import { useInputTones } from '@/src/hooks/spectral/useInputTones';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { toneLetter } from '@/src/theory/pitch/combinationTones';

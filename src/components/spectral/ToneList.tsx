@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COUNT, toneField } from '@/src/data/modules/spectral';
-import { useInputTones } from '@/src/hooks/useInputTones';
+import { useInputTones } from '@/src/hooks/spectral/useInputTones';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors, spacing, withOpacity } from '@/src/theme';
 import { toneLetter } from '@/src/theory/pitch/combinationTones';

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MAX_RECORDING_MINUTES } from '@/src/data/analyses';
-import type { Activity } from '@/src/hooks/useAudioImport';
+import type { Activity } from '@/src/hooks/spectrogram/useAudioImport';
 import { colors, spacing } from '@/src/theme';
 import { formatClock } from '@/src/theory/time/timecode';
 import { LevelMeter } from '../microphone/LevelMeter';

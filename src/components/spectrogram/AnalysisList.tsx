@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAnalyses } from '@/src/hooks/useAnalyses';
+import { useAnalyses } from '@/src/hooks/spectrogram/useAnalyses';
 import { formatTimecode } from '@/src/theory/time/timecode';
 import { Hint } from '../ui/Hint';
 import { SavedRow } from '../ui/SavedRow';

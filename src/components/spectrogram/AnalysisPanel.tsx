@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Analysis } from '@/src/data/analyses';
-import type { Cursor } from '@/src/hooks/useCursor';
+import type { Cursor } from '@/src/hooks/spectrogram/useCursor';
 import { useLayout } from '@/src/hooks/useLayout';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';

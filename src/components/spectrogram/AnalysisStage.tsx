@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { Analysis } from '@/src/data/analyses';
 import { colorRangeDb } from '@/src/dsp/spectrum/overview';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useViewport } from '@/src/hooks/useViewport';
+import { useViewport } from '@/src/hooks/spectrogram/useViewport';
 import type { AnalysisAudio } from '@/src/services/analyses/analysisFolder';
 import { spacing } from '@/src/theme';
 import { Text } from '../ui/Text';

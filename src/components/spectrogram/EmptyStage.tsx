@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
-import { useAnalyses } from '@/src/hooks/useAnalyses';
+import { useAnalyses } from '@/src/hooks/spectrogram/useAnalyses';
 import { colors } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

@@ -6,7 +6,7 @@ import { clamp, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { peaksOf } from '@/src/dsp/spectrum/overview';
 import { centered, shareOf, spanOf, valueAt } from '@/src/dsp/spectrum/viewport';
-import type { ViewportState } from '@/src/hooks/useViewport';
+import type { ViewportState } from '@/src/hooks/spectrogram/useViewport';
 import { colors, sizes } from '@/src/theme';
 import { formatTimecode } from '@/src/theory/time/timecode';
 import { Drawing } from '../drawing/Drawing';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useServices } from '@/src/context/services';
-import type { AudioImport } from '@/src/hooks/useAudioImport';
+import type { AudioImport } from '@/src/hooks/spectrogram/useAudioImport';
 import type { Sound } from '@/src/hooks/useSound';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openingViewport, shareOf, zoomed } from '@/src/dsp/spectrum/viewport';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
-import type { ViewportState } from '@/src/hooks/useViewport';
+import type { ViewportState } from '@/src/hooks/spectrogram/useViewport';
 import { inRange } from '@/src/theory/range';
 import { IconButton } from '../ui/IconButton';
 

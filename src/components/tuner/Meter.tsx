@@ -16,7 +16,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import type { TunerMotion } from '@/src/hooks/useTunerMotion';
+import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 import { colors } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { integersFrom } from '@/src/theory/range';

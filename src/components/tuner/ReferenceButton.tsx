@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useHeardTarget } from '@/src/hooks/useHeardTarget';
-import type { ReferenceTone } from '@/src/hooks/useReferenceTone';
+import { useHeardTarget } from '@/src/hooks/tuner/useHeardTarget';
+import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
 import { A4_MIDI } from '@/src/theory/pitch/frequency';
 import { temperedNote } from '@/src/theory/pitch/temperament';

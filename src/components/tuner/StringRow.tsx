@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHeardTarget } from '@/src/hooks/useHeardTarget';
+import { useHeardTarget } from '@/src/hooks/tuner/useHeardTarget';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { ReferenceTone } from '@/src/hooks/useReferenceTone';
+import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';

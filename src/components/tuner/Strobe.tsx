@@ -6,7 +6,7 @@ import {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import type { TunerMotion } from '@/src/hooks/useTunerMotion';
+import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 import { colors, withOpacity } from '@/src/theme';
 import type { Size } from '../drawing/Drawing';
 import { strobeSpeed } from './strobeSpeed';

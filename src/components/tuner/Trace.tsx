@@ -8,7 +8,7 @@ import {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import type { TunerMotion } from '@/src/hooks/useTunerMotion';
+import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 import { colors, spacing } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { Drawing, type Size } from '../drawing/Drawing';

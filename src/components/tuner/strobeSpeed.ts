@@ -1,4 +1,4 @@
-import type { TunerMotion } from '@/src/hooks/useTunerMotion';
+import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 
 const POINTS_PER_SECOND_PER_CENT = 6;
 /** Any faster, and the finest stripes would seem to run backward. */

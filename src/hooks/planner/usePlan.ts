@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Path, Plan, PlanQuery } from '@/src/theory/time/planner/plan';
 import { planModulationInSlices } from '@/src/theory/time/planner/planModulation';
-import { useSlicedJob } from './useSlicedJob';
+import { useSlicedJob } from '../useSlicedJob';
 
 const NOTHING_YET: Plan = {
   matched: false,

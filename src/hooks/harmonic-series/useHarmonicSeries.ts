@@ -2,9 +2,9 @@ import { useServices } from '@/src/context/services';
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
 import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { harmonicSeries, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
-import { useHapticTick } from './useHapticTick';
-import { useInputs } from './useInputs';
-import { usePitchReference } from './usePitchReference';
+import { useHapticTick } from '../useHapticTick';
+import { useInputs } from '../useInputs';
+import { usePitchReference } from '../usePitchReference';
 
 interface HarmonicSeries {
   series: SeriesPartial[];

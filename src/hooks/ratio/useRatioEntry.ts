@@ -3,7 +3,7 @@ import { showConfirmation } from '@/src/components/ui/Toasts';
 import { MAX_RECENT, ratioInputs } from '@/src/data/modules/ratio';
 import { entryBetween, type Entry } from '@/src/theory/parse/keypad';
 import { evaluateExpression } from '@/src/theory/parse/ratio';
-import { useInputs } from './useInputs';
+import { useInputs } from '../useInputs';
 
 interface Trouble {
   message: string;

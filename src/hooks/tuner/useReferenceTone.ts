@@ -4,7 +4,7 @@ import { tunerInputs } from '@/src/data/modules/tuner';
 import { tunerSetup, type TunerState } from '@/src/data/tunerState';
 import { A4_MIDI } from '@/src/theory/pitch/frequency';
 import { temperedNote } from '@/src/theory/pitch/temperament';
-import { useLiveSound } from './useSound';
+import { useLiveSound } from '../useSound';
 
 const SOUND_ID = 'tuner/reference';
 

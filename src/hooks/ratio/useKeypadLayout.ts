@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/src/theme';
 import { clamp } from '@/src/theory/range';
-import { useLayout } from './useLayout';
+import { useLayout } from '../useLayout';
 
 const KEY_ROWS = 5;
 const KEY_HEIGHTS = { min: sizes.touchTarget, max: 82 };

@@ -2,8 +2,8 @@ import type { SharedValue } from 'react-native-reanimated';
 import { showError } from '@/src/components/ui/Toasts';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { rhythmSequence } from '@/src/dsp/rhythmSequence';
-import { usePlayhead } from './usePlayhead';
-import { useLiveSound, type Sound } from './useSound';
+import { usePlayhead } from '../usePlayhead';
+import { useLiveSound, type Sound } from '../useSound';
 
 const LOOP = 'rhythm/loop';
 

@@ -3,9 +3,9 @@ import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { durationMs, type MonoAudio } from '@/src/dsp/files/monoAudio';
 import { strongest } from '@/src/dsp/spectrum/findPartials';
 import { readMoment, type Moment } from '@/src/dsp/spectrum/moment';
-import { useHapticTick } from './useHapticTick';
-import { useInputs } from './useInputs';
-import { usePitchReference } from './usePitchReference';
+import { useHapticTick } from '../useHapticTick';
+import { useInputs } from '../useInputs';
+import { usePitchReference } from '../usePitchReference';
 
 /** More dots than this would hide the picture under them. */
 const MARKED_COUNT = 8;

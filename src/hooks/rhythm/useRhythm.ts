@@ -8,8 +8,8 @@ import {
   type TimedRhythm,
 } from '@/src/theory/time/rhythm/timing';
 import type { ItemPath } from '@/src/theory/time/rhythm/tree';
-import { useHapticTick } from './useHapticTick';
-import { useInputs } from './useInputs';
+import { useHapticTick } from '../useHapticTick';
+import { useInputs } from '../useInputs';
 
 export interface RhythmEditing extends Selection {
   timed: TimedRhythm;

@@ -14,8 +14,8 @@ import {
 import { exampleFile, pickedFile, recording } from '@/src/services/analyses/sources';
 import type { TakeStatus } from '@/src/services/analyses/tapeDeck';
 import { MIC_FAILURE } from '@/src/services/audio/micControl';
-import { useInputs } from './useInputs';
-import { useStored } from './useStored';
+import { useInputs } from '../useInputs';
+import { useStored } from '../useStored';
 
 export type Activity =
   | { kind: 'idle' }

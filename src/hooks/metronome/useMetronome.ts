@@ -5,9 +5,9 @@ import { valuesToSetup, type MetronomeSetup } from '@/src/data/metronomeSetup';
 import { metronomeInputs } from '@/src/data/modules/metronome';
 import { metronomeSequence } from '@/src/dsp/metronomeSequence';
 import { barBpm, type Ramp } from '@/src/theory/time/metronome';
-import { usePlayhead } from './usePlayhead';
-import { useLiveSound, type Sound } from './useSound';
-import { useStored } from './useStored';
+import { usePlayhead } from '../usePlayhead';
+import { useLiveSound, type Sound } from '../useSound';
+import { useStored } from '../useStored';
 
 const SOUND_ID = 'metronome';
 

@@ -1,7 +1,7 @@
 import { polyrhythmInputs } from '@/src/data/modules/polyrhythm';
 import type { Stream } from '@/src/data/streams';
 import { newId } from '@/src/services/storage/newId';
-import { useInputs } from './useInputs';
+import { useInputs } from '../useInputs';
 
 interface Streams {
   streams: Stream[];

@@ -4,8 +4,8 @@ import { useServices } from '@/src/context/services';
 import { savedAnalyses, type Analysis } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { openAnalysisAudio, type AnalysisAudio } from '@/src/services/analyses/analysisFolder';
-import { useInputs } from './useInputs';
-import { useStored } from './useStored';
+import { useInputs } from '../useInputs';
+import { useStored } from '../useStored';
 
 interface Analyses {
   analyses: Analysis[];

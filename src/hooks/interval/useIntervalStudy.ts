@@ -5,9 +5,9 @@ import { acceptedValue } from '@/src/theory/parse/parsed';
 import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { studyInterval, type IntervalStudy } from '@/src/theory/pitch/intervalStudy';
 import { formatRatio } from '@/src/theory/pitch/ratioText';
-import { useHapticTick } from './useHapticTick';
-import { useInputs } from './useInputs';
-import { usePitchReference } from './usePitchReference';
+import { useHapticTick } from '../useHapticTick';
+import { useInputs } from '../useInputs';
+import { usePitchReference } from '../usePitchReference';
 
 interface StudiedInterval {
   study: IntervalStudy;

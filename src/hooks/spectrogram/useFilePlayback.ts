@@ -5,7 +5,7 @@ import type { Analysis } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { appSettings } from '@/src/data/settings';
 import { borrowSession, POLL_MS } from '@/src/services/analyses/borrowSession';
-import { useLiveSound, type Sound } from './useSound';
+import { useLiveSound, type Sound } from '../useSound';
 
 const FILE = 'spectrogram/file';
 

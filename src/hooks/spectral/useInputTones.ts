@@ -2,8 +2,8 @@ import { openEditor } from '@/src/components/navigation/routes';
 import { spectralInputs, TONE_COUNT } from '@/src/data/modules/spectral';
 import { suggestedToneHz } from '@/src/theory/pitch/combinationTones';
 import { frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
-import { useInputs } from './useInputs';
-import { usePitchReference } from './usePitchReference';
+import { useInputs } from '../useInputs';
+import { usePitchReference } from '../usePitchReference';
 
 interface InputTones {
   tones: Frequency[];

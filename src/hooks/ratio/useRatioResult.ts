@@ -5,8 +5,8 @@ import { evaluateExpression, type Calculation } from '@/src/theory/parse/ratio';
 import { lowerByOctaves, type PrimePower } from '@/src/theory/pitch/factors';
 import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { centsOf, octaveReduce, octavesIn, transposeHz } from '@/src/theory/pitch/ratio';
-import { usePitchReference } from './usePitchReference';
-import { useStored } from './useStored';
+import { usePitchReference } from '../usePitchReference';
+import { useStored } from '../useStored';
 
 export interface RatioResult {
   expression: string;

@@ -2,7 +2,7 @@ import { useServices } from '@/src/context/services';
 import { metronomePresets, type MetronomePreset } from '@/src/data/metronomePresets';
 import type { MetronomeSetup } from '@/src/data/metronomeSetup';
 import { newId } from '@/src/services/storage/newId';
-import { useStored } from './useStored';
+import { useStored } from '../useStored';
 
 interface MetronomePresets {
   presets: MetronomePreset[];

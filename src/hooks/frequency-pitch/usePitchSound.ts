@@ -2,7 +2,7 @@ import { useServices } from '@/src/context/services';
 import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { melody } from '@/src/theory/pitch/tones';
-import { useLiveSound, type Sound } from './useSound';
+import { useLiveSound, type Sound } from '../useSound';
 
 const HELD_TONE = 'frequency-pitch/held';
 
