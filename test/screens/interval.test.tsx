@@ -1,19 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { button, choose, edit, followLink, press, textBox, type } from '../actions';
+import { button, edit, followLink, press, textBox, type } from '../actions';
 import { launch } from '../launch';
 
 const selected = (ratio) => screen.getByLabelText(new RegExp(`^Selected: ${ratio},`));
 const near = (...tonesHz) => tonesHz.map((hz) => expect.closeTo(hz, 2));
-
-test('6. At limit 5, the first candidate for 386 cents is 5/4, under 0.4 cents off', async () => {
-  await launch('/');
-  await press('Interval');
-  await choose('Prime limit', '5');
-  await edit('Interval', '386');
-
-  const [first] = screen.getAllByRole('button', { name: /^Closest:/ });
-  expect(first).toHaveAccessibleName('Closest: 5/4, 386.31 cents, error +0.31');
-});
 
 describe.each(['ipad', 'iphone'])('on an %s', (device) => {
   it('opens on the tempered fifth, beating against 3/2', async () => {

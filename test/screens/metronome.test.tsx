@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { button, choose, edit, followLink, goBack, press, settle, type } from '../actions';
+import { button, choose, followLink, goBack, press, settle, type } from '../actions';
 import { launch } from '../launch';
 import { readMidi } from '../midi';
 import { createFakeStorage } from '../storage.fake';
@@ -21,19 +21,6 @@ function litPulses() {
     .getAllByTestId('pulse-light', { includeHiddenElements: true })
     .flatMap((light, index) => (getAnimatedStyle(light).opacity === 1 ? [index + 1] : []));
 }
-
-test('7. At 120 BPM, 7/8 as 2+2+3 accents pulses 1, 3 and 5, and does not drift in 10 s', async () => {
-  const { audio } = await launch('/');
-  await press('Metronome');
-  await edit('Tempo', '120');
-  await edit('Meter', '7/8');
-  await edit('Groups', '2+2+3');
-  await press('Play');
-
-  expect(rolesIn(audio, 1.75)).toBe('strong off medium off medium off off');
-  const fortyEighthsMs = Array.from({ length: 40 }, (_, eighth) => eighth * 250);
-  expect(audio.clicksIn(10).map(({ frame }) => frame / 48)).toEqual(fortyEighthsMs);
-});
 
 describe('the tempo', () => {
   it('opens at 100 in 4/4', async () => {

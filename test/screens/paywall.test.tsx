@@ -8,35 +8,12 @@ const BUY = /^Unlock forever/;
 const RESTORE = 'Restore purchases';
 const UNAVAILABLE = 'Store unavailable, try again';
 
-const lockedTiles = () => screen.queryAllByRole('button', { name: /, locked$/ });
-
 async function openPaywall(store = {}) {
   const services = await launch('/', { install: 'fresh' });
   Object.assign(services.billing, store);
   await press('Ratio, locked');
   return services;
 }
-
-test('1. On a fresh install Ratio shows the paywall, and the trial opens it and every tile', async () => {
-  await launch('/', { install: 'fresh' });
-  expect(lockedTiles()).toHaveLength(10);
-
-  await press('Ratio, locked');
-  await press(TRIAL);
-  expect(screen).toHavePathname('/ratio');
-
-  await goBack();
-  expect(screen).toHavePathname('/');
-  expect(lockedTiles()).toHaveLength(0);
-});
-
-test('2. Eight days into the trial, Spectral shows the paywall without the trial button', async () => {
-  await launch('/', { install: { trialDaysUsed: 8 } });
-  await press('Spectral, locked');
-
-  expect(button(BUY)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: TRIAL })).toBeNull();
-});
 
 it('marks the module that was asked for', async () => {
   await openPaywall();

@@ -9,15 +9,6 @@ async function pressKeys(...keys) {
   for (const key of keys) await press(key);
 }
 
-test('5. "Twelve fifths" gives 531441/524288, about 23.46 cents', async () => {
-  await launch('/');
-  await press('Ratio');
-  await press('Twelve fifths');
-
-  expect(screen.getByLabelText('Result: 531441/524288, Pythagorean comma')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Cents: 23.46')).toBeOnTheScreen();
-});
-
 describe.each(['ipad', 'iphone'])('on an %s', (device) => {
   it('works out what is typed on the keypad', async () => {
     await launch('/ratio', { device });

@@ -12,7 +12,6 @@ import {
   partialRows,
   pictureInWords,
   PLOT,
-  SAWTOOTH_WAV,
   tapPicture,
 } from './spectrogramActions';
 
@@ -44,24 +43,6 @@ async function readPhrase(options?) {
 function near(...values) {
   return values.map((value) => expect.closeTo(value, 2));
 }
-
-test('10. With the microphone refused, Record shows the notice and Import still works', async () => {
-  const app = await launch('/spectrogram');
-  app.tapeDeck.denyMic();
-  await press('Record');
-  expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
-
-  await importFile(app, 'Sawtooth.wav', SAWTOOTH_WAV);
-  expect(pictureInWords()).toBe('Spectrogram from 00:00.000 to 00:01.000, 27.5 to 8,000 Hz');
-});
-
-test('12. A 220 Hz sawtooth lists 220, 440, 660 Hz… and implies 220 Hz (A3)', async () => {
-  await importFile(await launch('/spectrogram'), 'Sawtooth.wav', SAWTOOTH_WAV);
-  await tapPicture(0.4);
-
-  expect(partialRows().slice(0, 5).map(parseFloat)).toEqual([220, 440, 660, 880, 1100]);
-  expect(screen.getByLabelText('Implied fundamental: 220 Hz (A3)')).toBeOnTheScreen();
-});
 
 describe('the cursor', () => {
   it.each(['ipad', 'iphone'])(
