@@ -17,7 +17,7 @@ import { tonesSeconds, type Tone } from '@/src/theory/pitch/tones';
 
 const SAMPLE_RATE = 48_000;
 
-export interface FakeAudio extends AudioEngine {
+interface FakeAudio extends AudioEngine {
   /** The clicks in the first `seconds` of the sequence now playing, with frames at 48 kHz. */
   clicksIn(seconds: number): Click[];
   /** The tones now playing. A held tone lasts for Infinity. */

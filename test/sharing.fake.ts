@@ -1,6 +1,6 @@
 import type { Sharing } from '@/src/services/sharing/sharing';
 
-export interface FakeSharing extends Sharing {
+interface FakeSharing extends Sharing {
   clipboard: string | null;
   sharedText: string | null;
   sharedFile: { name: string; bytes: Uint8Array } | null;

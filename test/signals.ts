@@ -1,10 +1,10 @@
-export interface Span {
+interface Span {
   sampleRate: number;
   /** In samples. */
   length: number;
 }
 
-export interface ToneShape {
+interface ToneShape {
   /** Each partial's relative amplitude, from the fundamental up. Eight at 1/n unless given. */
   partials?: number[];
   /** The peak of a partial whose relative amplitude is 1. */

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/src/services/storage/store';
 
-export interface FakeStorage extends KeyValueStorage {
+interface FakeStorage extends KeyValueStorage {
   /** What is on the "disk". */
   items: Map<string, string>;
 }

@@ -2,7 +2,7 @@ import { firstIndexWhere } from '@/src/theory/bisect';
 import { compareExact, exactFrame, type Exact } from '@/src/theory/time/cycleClock';
 import type { Click, ClickSequence } from './clickSequence';
 
-export interface TimedClick extends Omit<Click, 'frame'> {
+interface TimedClick extends Omit<Click, 'frame'> {
   seconds: Exact;
 }
 

@@ -4,7 +4,7 @@ import type { LinkParams } from '@/src/data/link';
 import { findModule, type Module, type ModuleId } from '@/src/data/modules';
 
 export function moduleHref(id: ModuleId, params?: LinkParams): Href {
-  return { pathname: `/${id}`, params } as Href;
+  return { pathname: `/${id}`, params };
 }
 
 /** The paywall, which opens the module with `params` once it is unlocked. */

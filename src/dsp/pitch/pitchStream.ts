@@ -1,7 +1,7 @@
 import { levelDb } from './level';
 import { createPitchTracker, type PitchReading } from './pitchTracker';
 
-export interface PitchFrame {
+interface PitchFrame {
   /** Null where no note sounds. */
   reading: PitchReading | null;
   /** RMS relative to full scale, from −120 for silence. */

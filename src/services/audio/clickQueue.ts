@@ -5,7 +5,7 @@ import { createClickBank } from '@/src/dsp/clickSynthesis';
 import { currentFrame, frameSeconds } from './audioClock';
 
 /** Mixed blocks, waiting end to end on the audio clock. Every frame here is the context's. */
-export interface ClickQueue {
+interface ClickQueue {
   endFrame(): number;
   /** Adds a block from the end up to `toFrame`, with the clicks that start in it. */
   append(clicks: Click[], toFrame: number): void;

@@ -18,7 +18,7 @@ const TOP_UP_MS = 50;
 /** A turning dial throws the queue away many times a second, so it is refilled in small steps. */
 export const BLOCKS_PER_TOP_UP = 3;
 
-export interface ClickScheduler {
+interface ClickScheduler {
   /** Carries on from the same place in another sequence. */
   change(sequence: ClickSequence): void;
   playhead(): Playhead;

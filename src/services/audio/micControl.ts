@@ -5,7 +5,7 @@ import type { AudioSession } from './audioSession';
 export const MIC_FAILURE = "Can't use the microphone. Another app may be using it.";
 
 /** Whether the microphone is on, and who hears it. */
-export interface MicControl {
+interface MicControl {
   /** If it is already on or starting, only the listener changes. */
   start(onSamples: SampleListener): void;
   stop(): void;

@@ -6,7 +6,7 @@ import { FADE_OUT_SECONDS, startSound, type Sound, type SoundPlayer } from './so
 const FAILURE_MESSAGE = "Can't play sound. A call or another app may be using the audio.";
 
 /** Which one thing is sounding. */
-export interface SoundControl extends Pick<
+interface SoundControl extends Pick<
   AudioEngine,
   'lendSession' | 'stop' | 'setVolume' | 'soundingId' | 'playhead'
 > {

@@ -18,11 +18,11 @@ const GAP_SECONDS = 0.03;
 /** Allowed for building each tone's nodes, so that a large chord is ready before it starts. */
 const BUILD_SECONDS = 0.001;
 
-export interface TonePlayer {
+interface TonePlayer {
   stopAt(frame: number): void;
 }
 
-export interface HeldTone extends TonePlayer {
+interface HeldTone extends TonePlayer {
   moveTo(hz: number): void;
 }
 

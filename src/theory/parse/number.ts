@@ -3,7 +3,7 @@ import { inRange, type Range } from '../range';
 import { accept, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
 
-export interface NumberRule extends Range {
+interface NumberRule extends Range {
   unit: string;
   integer?: boolean;
 }

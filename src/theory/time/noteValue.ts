@@ -37,7 +37,7 @@ const TUPLET_NAMES: Record<number, string | undefined> = {
 const DIVISION_SYMBOLS: Record<number, string | undefined> = { 4: '♩', 8: '♪' };
 
 /** The m that n:m usually means. @example usualTupletSpan(7) // 4 */
-export function usualTupletSpan(tuplet: number): number {
+function usualTupletSpan(tuplet: number): number {
   return 2 ** (Math.ceil(Math.log2(tuplet)) - 1);
 }
 
