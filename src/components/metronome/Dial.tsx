@@ -10,8 +10,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { colors, withOpacity } from '@/src/theme';
 import { formatBpm } from '@/src/theory/time/tempo';
+import { ORIGIN } from '../drawing/circle';
 import { DialFace } from './DialFace';
-import { dialOffset, draggedBpm, RING_INSET, type Offset } from './dialGeometry';
+import { dialOffset, draggedBpm, RING_INSET } from './dialGeometry';
 
 /** The ring is open at the bottom, so the dial is less tall than wide. */
 export const DIAL_ASPECT = 0.92;
@@ -31,7 +32,7 @@ interface Props {
 export function Dial({ size, bpm, rampEndBpm, onChange, onStep, children }: Props): ReactNode {
   const tick = useHapticTick();
   const radius = size / 2 - RING_INSET;
-  const grabbedAt = useSharedValue<Offset>({ x: 0, y: 0 });
+  const grabbedAt = useSharedValue(ORIGIN);
   const heldBpm = useSharedValue<number | null>(null);
   const knobBpm = useDerivedValue(() => heldBpm.get() ?? bpm);
 

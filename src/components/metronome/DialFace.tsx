@@ -5,9 +5,10 @@ import { colors } from '@/src/theme';
 import { formatRange } from '@/src/theory/format';
 import { BPM_RANGE, integersFrom } from '@/src/theory/range';
 import { formatBpm } from '@/src/theory/time/tempo';
+import type { Point } from '../drawing/circle';
 import { Drawing } from '../drawing/Drawing';
 import { DrawnText } from '../drawing/DrawnText';
-import { dialFraction, dialOffset, RING_INSET, SWEEP_DEGREES, type Offset } from './dialGeometry';
+import { dialFraction, dialOffset, RING_INSET, SWEEP_DEGREES } from './dialGeometry';
 
 const TICKS = integersFrom(BPM_RANGE.min / 5, BPM_RANGE.max / 5).map((step) => step * 5);
 /** Lengths are in widths of the ring. */
@@ -48,7 +49,7 @@ export function DialFace({ size, bpm, knobBpm, rampEndBpm }: Props): ReactNode {
     strokeCap: 'round',
   } as const;
 
-  const tickEnds = (tempos: number[], length: number): Offset[] =>
+  const tickEnds = (tempos: number[], length: number): Point[] =>
     tempos.flatMap((tempo) =>
       [0, length].map((inward) => dialOffset(tempo, radius - (2 + inward) * ringWidth)),
     );

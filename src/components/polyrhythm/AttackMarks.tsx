@@ -2,8 +2,9 @@ import { Circle, Group, Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { colors } from '@/src/theme';
 import { isCoincidence, type Composite } from '@/src/theory/time/polyrhythm';
+import { pointOnCircle } from '../drawing/circle';
 import { DrawnText } from '../drawing/DrawnText';
-import { numberedAttacks, pointAt, type Wheel } from './wheel';
+import { numberedAttacks, type Wheel } from './wheel';
 
 const NUMBER_SIZE = 13;
 const NUMBER_DISTANCE = 27;
@@ -21,7 +22,7 @@ export function CoincidenceMarks({ wheel, composite }: Props): ReactNode {
   const ringRadius = dotRadius * 1.8;
   return composite.coincidences.map(({ number, phase, streamIndexes }) => {
     const onRadii = new Set(streamIndexes.map((index) => radii[index]));
-    const points = [...onRadii].map((radius) => pointAt(center, radius, phase));
+    const points = [...onRadii].map((radius) => pointOnCircle(center, radius, phase));
     return (
       <Group key={number} color={colors.text}>
         <Points mode="polygon" points={points} color={colors.label} strokeWidth={1} />
@@ -41,7 +42,7 @@ export function CoincidenceMarks({ wheel, composite }: Props): ReactNode {
 export function AttackNumbers({ wheel, composite }: Props): ReactNode {
   const radius = wheel.radius + NUMBER_DISTANCE;
   return numberedAttacks(composite, NUMBER_ROOM / (2 * Math.PI * radius)).map((attack) => {
-    const { x, y } = pointAt(wheel.center, radius, attack.phase);
+    const { x, y } = pointOnCircle(wheel.center, radius, attack.phase);
     return (
       <DrawnText
         key={attack.number}

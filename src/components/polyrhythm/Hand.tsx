@@ -9,7 +9,8 @@ import {
 import type { Stream } from '@/src/data/streams';
 import { colors, seriesColors } from '@/src/theme';
 import { isHeard } from '@/src/theory/time/polyrhythm';
-import { pointAt, type Wheel } from './wheel';
+import { pointOnCircle } from '../drawing/circle';
+import type { Wheel } from './wheel';
 
 const GLOW_OPACITY = 0.5;
 
@@ -25,7 +26,7 @@ export function Hand({ wheel, streams, playhead }: Props): ReactNode {
   const reducedMotion = useReducedMotion();
   const phase = useDerivedValue(() => (playhead.get() ?? 0) % 1);
   const opacity = useDerivedValue(() => (playhead.get() === null ? 0 : 1));
-  const tip = useDerivedValue(() => pointAt(center, radius, phase.get()));
+  const tip = useDerivedValue(() => pointOnCircle(center, radius, phase.get()));
   const halfTurn = `a${radius} ${radius} 0 0 1 0`;
   const rim = `M${center.x} ${center.y - radius}${halfTurn} ${2 * radius}${halfTurn} ${-2 * radius}`;
 
@@ -58,7 +59,7 @@ interface GlowProps {
 function Glow({ wheel, index, pulses, phase }: GlowProps): ReactNode {
   const { center, radii, dotRadius } = wheel;
   const point = useDerivedValue(() =>
-    pointAt(center, radii[index], Math.floor(phase.get() * pulses) / pulses),
+    pointOnCircle(center, radii[index], Math.floor(phase.get() * pulses) / pulses),
   );
   const opacity = useDerivedValue(() => GLOW_OPACITY * (1 - ((phase.get() * pulses) % 1)) ** 3);
   return <Circle c={point} r={dotRadius * 2.6} color={seriesColors[index]} opacity={opacity} />;

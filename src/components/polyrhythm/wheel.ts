@@ -1,14 +1,10 @@
 import type { PolyrhythmSetup } from '@/src/data/modules/polyrhythm';
 import { clamp, integersFrom } from '@/src/theory/range';
 import type { AttackPoint, Composite } from '@/src/theory/time/polyrhythm';
+import { pointOnCircle, type Point } from '../drawing/circle';
 
 /** How far in from the rim the innermost of many streams lies, as a share of the radius. */
 const NESTING_DEPTH = 0.8;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** The measures of the cycle, drawn as a clock face. */
 export interface Wheel {
@@ -19,15 +15,8 @@ export interface Wheel {
   dotRadius: number;
 }
 
-/** Phase 0 is at the top, and the cycle runs clockwise. */
-export function pointAt(center: Point, radius: number, phase: number): Point {
-  'worklet';
-  const angle = 2 * Math.PI * phase;
-  return { x: center.x + radius * Math.sin(angle), y: center.y - radius * Math.cos(angle) };
-}
-
 export function pulsePoints(center: Point, radius: number, pulses: number): Point[] {
-  return integersFrom(0, pulses - 1).map((pulse) => pointAt(center, radius, pulse / pulses));
+  return integersFrom(0, pulses - 1).map((pulse) => pointOnCircle(center, radius, pulse / pulses));
 }
 
 /** As an SVG path. */

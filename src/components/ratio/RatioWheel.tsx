@@ -1,11 +1,4 @@
-import {
-  Circle,
-  DashPathEffect,
-  Line,
-  Points,
-  vec,
-  type SkPoint,
-} from '@shopify/react-native-skia';
+import { Circle, DashPathEffect, Line, Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
@@ -13,6 +6,7 @@ import { colors } from '@/src/theme';
 import type { Calculation } from '@/src/theory/parse/ratio';
 import { ratioWheel, spacedSpokes, type Wheel } from '@/src/theory/pitch/ratioWheel';
 import { integersFrom } from '@/src/theory/range';
+import { pointOnCircle, type Point } from '../drawing/circle';
 import { Drawing } from '../drawing/Drawing';
 import { FittedNumber } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
@@ -36,6 +30,7 @@ interface Props {
 export function RatioWheel({ calculation, size }: Props): ReactNode {
   const wheel = ratioWheel(calculation, usePitchReference().spelling);
   const isSpiral = wheel.shape === 'spiral';
+  const center = { x: size / 2, y: size / 2 };
   const nameRadius = size / 2 - 12;
   const endRadius = nameRadius - 24;
   const startRadius = isSpiral ? endRadius * 0.68 : endRadius;
@@ -43,14 +38,9 @@ export function RatioWheel({ calculation, size }: Props): ReactNode {
   const endTurn = wheel.stops[steps];
   const spokes = spacedSpokes(wheel, NAME_ROOM / (2 * Math.PI * nameRadius));
 
-  function pointAt(turn: number, radius: number): SkPoint {
-    const angle = 2 * Math.PI * turn;
-    return vec(size / 2 + radius * Math.sin(angle), size / 2 - radius * Math.cos(angle));
-  }
-
   /** `share` runs from 0 at the path's start to 1 at its end. */
-  function along(share: number): SkPoint {
-    return pointAt(endTurn * share, startRadius + (endRadius - startRadius) * share);
+  function along(share: number): Point {
+    return pointOnCircle(center, startRadius + (endRadius - startRadius) * share, endTurn * share);
   }
 
   const endsAlign = isSpiral && Math.abs(endTurn - Math.round(endTurn)) < 1 / 12;
@@ -63,15 +53,15 @@ export function RatioWheel({ calculation, size }: Props): ReactNode {
             <Points
               mode="lines"
               points={spokes.flatMap(({ turn }) => [
-                pointAt(turn, startRadius - 12),
-                pointAt(turn, endRadius + 10),
+                pointOnCircle(center, startRadius - 12, turn),
+                pointOnCircle(center, endRadius + 10, turn),
               ])}
               color={colors.track}
               strokeWidth={1}
             />
             {!isSpiral && (
               <Circle
-                c={pointAt(0, 0)}
+                c={center}
                 r={endRadius}
                 style="stroke"
                 strokeWidth={1}
@@ -108,7 +98,7 @@ export function RatioWheel({ calculation, size }: Props): ReactNode {
           {wheel.caption}
         </Text>
         {spokes.map(({ turn, name }) => {
-          const { x, y } = pointAt(turn, nameRadius);
+          const { x, y } = pointOnCircle(center, nameRadius, turn);
           const place = { left: x - NAME_BOX.width / 2, top: y - NAME_BOX.height / 2 };
           return (
             <Text

@@ -1,13 +1,4 @@
-import {
-  Group,
-  Path,
-  Points,
-  rect,
-  Skia,
-  vec,
-  type SkPath,
-  type SkPoint,
-} from '@shopify/react-native-skia';
+import { Group, Path, Points, rect, Skia, type SkPath } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import {
   clamp,
@@ -20,6 +11,7 @@ import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 import { colors } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { integersFrom } from '@/src/theory/range';
+import { ORIGIN, pointOnCircle, type Point } from '../drawing/circle';
 import type { Size } from '../drawing/Drawing';
 import { DrawnText } from '../drawing/DrawnText';
 
@@ -31,11 +23,8 @@ const ALL_TICKS = integersFrom(-FULL_SCALE_CENTS, FULL_SCALE_CENTS);
 const LABELED_TICKS = ALL_TICKS.filter((cents) => cents % 10 === 0);
 
 /** From the needle's pivot. */
-function pointAt(cents: number, radius: number): SkPoint {
-  return vec(
-    radius * Math.sin(cents * RADIANS_PER_CENT),
-    -radius * Math.cos(cents * RADIANS_PER_CENT),
-  );
+function pointAt(cents: number, radius: number): Point {
+  return pointOnCircle(ORIGIN, radius, (cents * RADIANS_PER_CENT) / (2 * Math.PI));
 }
 
 function arc(reachCents: number, radius: number): SkPath {
@@ -56,7 +45,7 @@ export function Meter({ width, height, toleranceCents, motion }: Props): ReactNo
     (width / 2 - LABEL_ROOM) / Math.sin(FULL_SCALE_RADIANS),
     (height - LABEL_ROOM) * 1.9,
   );
-  const ticks = (list: number[], inner: number): SkPoint[] =>
+  const ticks = (list: number[], inner: number): Point[] =>
     list.flatMap((cents) => [pointAt(cents, radius * inner), pointAt(cents, radius * 0.975)]);
 
   return (
