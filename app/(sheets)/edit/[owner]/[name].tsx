@@ -15,5 +15,6 @@ export default function EditSheet(): ReactNode {
   }>();
   const module = moduleOfRoute(useRoute());
   const inputs: Inputs | undefined = owner === appSettings.key ? appSettings : module?.inputs;
-  return inputs ? <InputSheet inputs={inputs} name={name} index={Number(index)} /> : <BrokenLink />;
+  if (!inputs) return <BrokenLink />;
+  return <InputSheet key={owner} inputs={inputs} name={name} index={Number(index)} />;
 }
