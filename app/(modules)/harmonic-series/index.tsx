@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenTonesButton } from '@/src/components/frame/OpenTonesButton';
 import { PartialsTable } from '@/src/components/harmonic-series/PartialsTable';
@@ -21,8 +21,6 @@ export default function HarmonicSeriesScreen(): ReactNode {
   const { series, toggle } = useHarmonicSeries();
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
-  // 64 rows and notes take longer than a frame to redraw, so they yield to typing and sliding.
-  const drawnSeries = useDeferredValue(series);
   const selection = series.filter(({ number }) => selected.includes(number));
   const selectedHz = selection.map(({ hz }) => hz);
   const tones = chord(selectedHz);
@@ -32,17 +30,12 @@ export default function HarmonicSeriesScreen(): ReactNode {
     <ModuleFrame
       moduleId="harmonic-series"
       shareText={() => harmonicSeriesText(series, selection, mode, reference)}
-      stage={<SeriesStaff series={drawnSeries} family={family} selected={selected} />}
+      stage={<SeriesStaff series={series} family={family} selected={selected} />}
       controls={<SeriesControls />}
       results={
         <>
           {!wide && <PartialsBar selection={selection} mode={mode} />}
-          <PartialsTable
-            series={drawnSeries}
-            family={family}
-            selected={selected}
-            onToggle={toggle}
-          />
+          <PartialsTable series={series} family={family} selected={selected} onToggle={toggle} />
         </>
       }
       details={

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { CombinationTables } from '@/src/components/spectral/CombinationTables';
 import { Fundamentals } from '@/src/components/spectral/Fundamentals';
@@ -17,8 +17,7 @@ import { impliedFundamentals } from '@/src/theory/pitch/impliedFundamental';
 import { chord } from '@/src/theory/pitch/tones';
 
 export default function SpectralScreen(): ReactNode {
-  // Up to 60 rows and notes take longer than a frame to redraw, so they yield to typing and sliding.
-  const inputsHz = useDeferredValue(useInputTones().tonesHz);
+  const inputsHz = useInputTones().tonesHz;
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
   const tones = combinationTones(inputsHz);

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenInButton } from '@/src/components/frame/OpenInButton';
 import { Matrix } from '@/src/components/tempo-modulation/Matrix';
@@ -24,8 +24,6 @@ export default function TempoModulationScreen(): ReactNode {
   const { wide, compact, cramped } = useLayout();
   const { copy } = useSharing();
   const matrix = useTempoMatrix(inputs);
-  // Hundreds of cells take longer than a frame to redraw, so they yield to typing and sliding.
-  const drawn = useDeferredValue(matrix);
   const { rowIndex, columnIndex } = locatePivot(inputs.pivot, inputs.maxTuplet);
   const selected = matrix.rows[rowIndex][columnIndex];
   const sound = useModulationSound([{ fromBpm: inputs.bpm, pivot: selected }]);
@@ -43,8 +41,8 @@ export default function TempoModulationScreen(): ReactNode {
       stage={
         <>
           <Matrix
-            rows={drawn.rows}
-            maxTuplet={drawn.maxTuplet}
+            rows={matrix.rows}
+            maxTuplet={matrix.maxTuplet}
             selected={inputs.pivot}
             onSelect={select}
           />

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, seriesColors } from '@/src/theme';
@@ -81,17 +81,14 @@ interface Props {
 
 export function NoteTable({ timed, selected, onSelect }: Props): ReactNode {
   const { compact } = useLayout();
-  // A hundred rows take longer than a frame to redraw, so they yield to typing and sliding.
-  const notes = useDeferredValue(timed.notes);
-  const selectedNumber = useDeferredValue(selected?.number);
   return (
     <>
       <SectionBar title="Notes" note={compact ? describeTotal(timed) : undefined} />
       <Table
         columns={compact ? COLUMNS.filter((column) => column !== INSIDE) : COLUMNS}
-        items={notes}
+        items={timed.notes}
         describe={describeNote}
-        isSelected={(note) => note.number === selectedNumber}
+        isSelected={(note) => note.number === selected?.number}
         onPress={onSelect}
       />
     </>
