@@ -62,6 +62,14 @@ describe('implied fundamentals', () => {
     expect(button('Play note 100 Hz, G2 +35.0¢, the fundamental')).toBeOnTheScreen();
   });
 
+  it('ends the staff with the lower ones', async () => {
+    await launch('/spectral?tones=110,165');
+
+    expect(screen.getAllByRole('button', { name: /^Play note/ }).at(-1)).toHaveAccessibleName(
+      'Play note 27.5 Hz, A0 0.0¢, a lower fundamental',
+    );
+  });
+
   it('says so where there is none', async () => {
     await launch('/spectral?tones=100,106');
 
@@ -134,11 +142,20 @@ describe('sound', () => {
     ['Play note a+c = 1100 Hz, C♯6 −13.7¢', [1100]],
     ['Play the implied fundamental', [110]],
     ['Play fundamental 55 Hz', [55]],
+    ['Play note 55 Hz, A1 0.0¢, a lower fundamental', [55]],
   ])('“%s” sounds %j', async (name, tonesHz) => {
     const { audio } = await launch('/spectral');
     await press(name);
 
     expect(audio.tonesHz()).toEqual(tonesHz);
+  });
+
+  it('starts without redrawing the tables', async () => {
+    await launch('/spectral');
+    const propsBefore = button(/^a\+b/).props;
+    await press('Play inputs');
+
+    expect(Object.is(button(/^a\+b/).props, propsBefore)).toBe(true);
   });
 });
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { ChordButtons } from '@/src/components/spectral/ChordButtons';
 import { CombinationTables } from '@/src/components/spectral/CombinationTables';
 import { Fundamentals } from '@/src/components/spectral/Fundamentals';
 import { spectralText } from '@/src/components/spectral/shareText';
@@ -7,30 +8,22 @@ import { SpectralStage } from '@/src/components/spectral/SpectralStage';
 import { SpectrumTable } from '@/src/components/spectral/SpectrumTable';
 import { ToneGrid } from '@/src/components/spectral/ToneGrid';
 import { ToneList } from '@/src/components/spectral/ToneList';
-import { PlayButton } from '@/src/components/ui/PlayButton';
 import { useInputTones } from '@/src/hooks/spectral/useInputTones';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { useTones } from '@/src/hooks/useSound';
-import { combinationTones, spectrumOf } from '@/src/theory/pitch/combinationTones';
-import { impliedFundamentals } from '@/src/theory/pitch/impliedFundamental';
-import { chord } from '@/src/theory/pitch/tones';
+import { spectrumOf } from '@/src/theory/pitch/combinationTones';
 
 export default function SpectralScreen(): ReactNode {
   const inputsHz = useInputTones().tonesHz;
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
-  const tones = combinationTones(inputsHz);
-  const fundamentals = impliedFundamentals(inputsHz);
-  const spectrum = spectrumOf(inputsHz, tones, fundamentals[0]?.hz);
-  const sounding = spectrum.filter((pitch) => pitch.inputLetters.length + pitch.tones.length > 0);
-  const inputsSound = useTones('spectral/inputs', chord(inputsHz), 'sine');
-  const allSound = useTones('spectral/all', chord(sounding.map(({ hz }) => hz)), 'sine');
+  const spectrum = spectrumOf(inputsHz);
+  const { tones, fundamentals, pitches } = spectrum;
 
   return (
     <ModuleFrame
       moduleId="spectral"
-      shareText={() => spectralText(inputsHz, tones, fundamentals, reference)}
+      shareText={() => spectralText(spectrum, reference)}
       stage={<SpectralStage spectrum={spectrum} />}
       controls={
         <>
@@ -38,15 +31,8 @@ export default function SpectralScreen(): ReactNode {
           <Fundamentals fundamentals={fundamentals} />
         </>
       }
-      results={
-        compact ? <SpectrumTable spectrum={spectrum} /> : <CombinationTables tones={tones} />
-      }
-      actions={
-        <>
-          <PlayButton sound={inputsSound} label="Play inputs" flex={1} />
-          <PlayButton sound={allSound} label="Play all tones" look="secondary" flex={1} />
-        </>
-      }
+      results={compact ? <SpectrumTable pitches={pitches} /> : <CombinationTables tones={tones} />}
+      actions={<ChordButtons spectrum={spectrum} />}
     />
   );
 }

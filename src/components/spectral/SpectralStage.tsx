@@ -5,7 +5,7 @@ import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useStrike } from '@/src/hooks/useStrike';
 import { colors, sizes, spacing } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
-import type { SpectrumPitch } from '@/src/theory/pitch/combinationTones';
+import { isSounded, type Spectrum, type SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import { isAudible, nearestPitch } from '@/src/theory/pitch/frequency';
 import { detunedName } from '@/src/theory/pitch/names';
 import { GrandStaff, type StaffNote } from '../notation/GrandStaff';
@@ -16,27 +16,38 @@ import { describePitch } from './toneText';
 /** Room for a name and its cents: 'C♯5 −14'. */
 const NAMED_COLUMN_WIDTH = 62;
 
-function colorOf({ inputLetters, reinforced, isFundamental }: SpectrumPitch): string {
-  if (inputLetters.length > 0) return colors.accent;
-  return reinforced || isFundamental ? colors.teal : colors.text;
+function isOnlyLowerFundamental(pitch: SpectrumPitch): boolean {
+  return pitch.fundamental === 'lower' && !isSounded(pitch);
 }
 
-function tagOf({ inputLetters, isFundamental }: SpectrumPitch): string | undefined {
+/** Upward, and then down through the lower fundamentals. First, they would fill a phone's staff. */
+function inStaffOrder(pitches: SpectrumPitch[]): SpectrumPitch[] {
+  return [
+    ...pitches.filter((pitch) => !isOnlyLowerFundamental(pitch)),
+    ...pitches.filter(isOnlyLowerFundamental).reverse(),
+  ];
+}
+
+function colorOf(pitch: SpectrumPitch): string {
+  if (pitch.inputLetters.length > 0) return colors.accent;
+  if (pitch.reinforced || pitch.fundamental === 'highest') return colors.teal;
+  return isSounded(pitch) ? colors.text : colors.textSecondary;
+}
+
+function tagOf({ inputLetters, fundamental }: SpectrumPitch): string | undefined {
   if (inputLetters.length > 0) return inputLetters.join('');
-  return isFundamental ? 'fund' : undefined;
+  return fundamental ? 'fund' : undefined;
 }
 
 interface Props {
-  spectrum: SpectrumPitch[];
+  spectrum: Spectrum;
 }
 
-export function SpectralStage({ spectrum }: Props): ReactNode {
+export function SpectralStage({ spectrum: { inputsHz, tones, pitches } }: Props): ReactNode {
   const { compact } = useLayout();
   const reference = usePitchReference();
   const strike = useStrike();
-  const inputCount = spectrum.flatMap((pitch) => pitch.inputLetters).length;
-  const toneCount = spectrum.flatMap((pitch) => pitch.tones).length;
-  const reinforcedCount = spectrum.filter((pitch) => pitch.reinforced).length;
+  const reinforcedCount = pitches.filter((pitch) => pitch.reinforced).length;
 
   function toNote(pitch: SpectrumPitch): StaffNote {
     return {
@@ -53,15 +64,15 @@ export function SpectralStage({ spectrum }: Props): ReactNode {
   return (
     <View style={styles.stage}>
       <GrandStaff
-        notes={spectrum.filter(({ hz }) => isAudible(hz)).map(toNote)}
-        height={compact ? 164 : 240}
+        notes={inStaffOrder(pitches.filter(({ hz }) => isAudible(hz))).map(toNote)}
+        height={compact ? 190 : 280}
         space={compact ? 9 : 13}
         minColumnWidth={compact ? sizes.touchTarget : NAMED_COLUMN_WIDTH}
       />
       {!compact && (
         <StatRow>
-          <Stat label="Inputs" value={String(inputCount)} color={colors.accent} />
-          <Stat label="Combination tones" value={String(toneCount)} />
+          <Stat label="Inputs" value={String(inputsHz.length)} color={colors.accent} />
+          <Stat label="Combination tones" value={String(tones.length)} />
           <Stat label="Reinforced pitches" value={String(reinforcedCount)} color={colors.teal} />
         </StatRow>
       )}

@@ -45,19 +45,19 @@ const COLUMNS: Column<SpectrumPitch>[] = [
 ];
 
 interface Props {
-  spectrum: SpectrumPitch[];
+  pitches: SpectrumPitch[];
 }
 
 /** The combination tones on a phone: a row for each pitch, from the lowest up. */
-export function SpectrumTable({ spectrum }: Props): ReactNode {
+export function SpectrumTable({ pitches }: Props): ReactNode {
   const reference = usePitchReference();
-  const reinforcedCount = spectrum.filter((pitch) => pitch.reinforced).length;
+  const reinforcedCount = pitches.filter((pitch) => pitch.reinforced).length;
   return (
     <>
       <SectionBar title="Combination tones" note={`${reinforcedCount} reinforced`} />
       <ToneTable
         columns={COLUMNS}
-        items={spectrum.filter((pitch) => pitch.tones.length > 0)}
+        items={pitches.filter((pitch) => pitch.tones.length > 0)}
         describe={(pitch) => describePitch(pitch, reference)}
         nameOf={sourcesOf}
       />

@@ -1,5 +1,5 @@
-import { toneLetter, type CombinationTone } from '@/src/theory/pitch/combinationTones';
-import { FIT_CENTS, type ImpliedFundamental } from '@/src/theory/pitch/impliedFundamental';
+import { toneLetter, type Spectrum } from '@/src/theory/pitch/combinationTones';
+import { FIT_CENTS } from '@/src/theory/pitch/impliedFundamental';
 import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
 import { describeFundamental, describeTone, KIND_TITLES } from './toneText';
 
@@ -8,9 +8,7 @@ function section(title: string, lines: string[]): string {
 }
 
 export function spectralText(
-  inputsHz: number[],
-  tones: CombinationTone[],
-  fundamentals: ImpliedFundamental[],
+  { inputsHz, tones, fundamentals }: Spectrum,
   reference: PitchReference,
 ): string {
   return [

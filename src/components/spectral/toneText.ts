@@ -13,6 +13,8 @@ export const KIND_TITLES: Record<CombinationKind, string> = {
   secondOrder: 'Second order',
 };
 
+const FUNDAMENTAL_WORDS = { highest: 'the fundamental', lower: 'a lower fundamental' };
+
 export const TABLE_FOOTNOTE = `Reinforced: another tone lies within ${REINFORCING_CENTS} cents.\nTap a row to open it in another module.`;
 
 /** @example '2b−c, a' */
@@ -33,7 +35,9 @@ export function describePitch(pitch: SpectrumPitch, reference: PitchReference): 
   const description = source
     ? describeTone({ ...pitch, source }, reference)
     : describeFrequency(pitch.hz, reference);
-  return pitch.isFundamental ? `${description}, the fundamental` : description;
+  return pitch.fundamental
+    ? `${description}, ${FUNDAMENTAL_WORDS[pitch.fundamental]}`
+    : description;
 }
 
 /** @example '110 Hz, A2 0.0¢, partials 4:5:6' */

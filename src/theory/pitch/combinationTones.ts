@@ -1,5 +1,6 @@
 import { clamp, HZ_RANGE } from '../range';
 import { centsBetween, isAudible } from './frequency';
+import { impliedFundamentals, type ImpliedFundamental } from './impliedFundamental';
 
 export type CombinationKind = 'difference' | 'sum' | 'secondOrder';
 
@@ -14,13 +15,22 @@ export interface CombinationTone extends NamedTone {
   reinforced: boolean;
 }
 
-/** The inputs and combination tones that share one notehead. */
+/** All that shares one notehead. */
 export interface SpectrumPitch {
   hz: number;
   inputLetters: string[];
   tones: CombinationTone[];
   reinforced: boolean;
-  isFundamental: boolean;
+  fundamental: 'highest' | 'lower' | null;
+}
+
+/** A chord, and all that it gives rise to. */
+export interface Spectrum {
+  inputsHz: number[];
+  tones: CombinationTone[];
+  fundamentals: ImpliedFundamental[];
+  /** Every distinct pitch among those, from the lowest up. */
+  pitches: SpectrumPitch[];
 }
 
 export const REINFORCING_CENTS = 10;
@@ -48,7 +58,7 @@ function tonesOfPair(a: NamedTone, b: NamedTone): Omit<CombinationTone, 'reinfor
 }
 
 /** The tones that each pair of inputs gives rise to, pair by pair. */
-export function combinationTones(inputsHz: number[]): CombinationTone[] {
+function combinationTones(inputsHz: number[]): CombinationTone[] {
   const inputs = inputsHz.map((hz, index) => ({ source: toneLetter(index), hz }));
   const tones = inputs
     .flatMap((a, index) => inputs.slice(index + 1).flatMap((b) => tonesOfPair(a, b)))
@@ -62,12 +72,9 @@ export function combinationTones(inputsHz: number[]): CombinationTone[] {
   }));
 }
 
-/** Every distinct pitch among the inputs, their combination tones and their fundamental, from the lowest up. */
-export function spectrumOf(
-  inputsHz: number[],
-  tones: CombinationTone[],
-  fundamentalHz?: number,
-): SpectrumPitch[] {
+export function spectrumOf(inputsHz: number[]): Spectrum {
+  const tones = combinationTones(inputsHz);
+  const fundamentals = impliedFundamentals(inputsHz);
   const pitches: SpectrumPitch[] = [];
 
   function pitchAt(hz: number): SpectrumPitch {
@@ -78,7 +85,7 @@ export function spectrumOf(
       inputLetters: [],
       tones: [],
       reinforced: false,
-      isFundamental: false,
+      fundamental: null,
     };
     pitches.push(added);
     return added;
@@ -91,8 +98,15 @@ export function spectrumOf(
     pitch.tones.push(tone);
     if (tone.reinforced) pitch.reinforced = true;
   }
-  if (fundamentalHz !== undefined) pitchAt(fundamentalHz).isFundamental = true;
-  return pitches.sort((a, b) => a.hz - b.hz);
+  fundamentals.forEach(({ hz }, index) => {
+    pitchAt(hz).fundamental ??= index === 0 ? 'highest' : 'lower';
+  });
+  return { inputsHz, tones, fundamentals, pitches: pitches.sort((a, b) => a.hz - b.hz) };
+}
+
+/** False for a fundamental that is only implied. */
+export function isSounded({ inputLetters, tones }: SpectrumPitch): boolean {
+  return inputLetters.length > 0 || tones.length > 0;
 }
 
 /** A tone to add: as far above the highest as that lies above the next, or else between the two. */

@@ -1,21 +1,17 @@
 import { integersFrom } from '../../range';
-import { combinationTones, spectrumOf, suggestedToneHz } from '../combinationTones';
+import { spectrumOf, suggestedToneHz } from '../combinationTones';
 import { midiToHz } from '../frequency';
 
 function hzOfKind(inputsHz: number[], kind: string) {
-  return combinationTones(inputsHz)
-    .filter((tone) => tone.kind === kind)
+  return spectrumOf(inputsHz)
+    .tones.filter((tone) => tone.kind === kind)
     .map(({ hz }) => hz)
     .sort((a, b) => a - b);
 }
 
-function spectrum(inputsHz: number[], fundamentalHz?: number) {
-  return spectrumOf(inputsHz, combinationTones(inputsHz), fundamentalHz);
-}
-
 function reinforcedHz(inputsHz: number[]) {
-  return spectrum(inputsHz)
-    .filter((pitch) => pitch.reinforced)
+  return spectrumOf(inputsHz)
+    .pitches.filter((pitch) => pitch.reinforced)
     .map(({ hz }) => hz);
 }
 
@@ -47,9 +43,9 @@ describe.each([
   });
 });
 
-describe('combinationTones', () => {
+describe('combination tones', () => {
   it('names a difference with the higher tone first', () => {
-    expect(combinationTones([500, 400])[0]).toMatchObject({ source: 'a−b', hz: 100 });
+    expect(spectrumOf([500, 400]).tones[0]).toMatchObject({ source: 'a−b', hz: 100 });
   });
 
   it('drops a second-order tone below zero', () => {
@@ -72,9 +68,9 @@ describe('combinationTones', () => {
   });
 });
 
-describe('spectrumOf', () => {
+describe('noteheads', () => {
   it('gives tones within a cent of an input that input’s notehead', () => {
-    expect(spectrum([400, 800.1])).toContainEqual(
+    expect(spectrumOf([400, 800.1]).pitches).toContainEqual(
       expect.objectContaining({
         hz: 400,
         inputLetters: ['a'],
@@ -83,8 +79,11 @@ describe('spectrumOf', () => {
     );
   });
 
-  it('adds a notehead for a fundamental that no tone sounds', () => {
-    expect(spectrum([500, 700], 100)[0]).toMatchObject({ hz: 100, isFundamental: true, tones: [] });
+  it('adds a notehead for each fundamental that no tone sounds', () => {
+    expect(spectrumOf([250, 350]).pitches.slice(0, 2)).toMatchObject([
+      { hz: 25, fundamental: 'lower', tones: [] },
+      { hz: 50, fundamental: 'highest', tones: [] },
+    ]);
   });
 });
 
