@@ -91,6 +91,14 @@ describe('typing', () => {
 });
 
 describe('the result', () => {
+  it('is not redrawn by a key that leaves it as it was', async () => {
+    await launch('/ratio');
+    const propsBefore = button(/^Full register/).props;
+    await press('Multiply');
+
+    expect(Object.is(button(/^Full register/).props, propsBefore)).toBe(true);
+  });
+
   it('stands in full register and octave-reduced', async () => {
     await launch('/ratio?expression=21/10');
 
@@ -174,6 +182,29 @@ describe('links', () => {
     await followLink('/ratio?expression=7/4');
 
     expect(textBox('Expression')).toHaveDisplayValue('7/4');
+  });
+
+  it('fills a cleared box when the same link comes again', async () => {
+    await launch('/ratio?expression=7/4');
+    await press('Clear');
+    await followLink('/ratio?expression=7/4');
+
+    expect(textBox('Expression')).toHaveDisplayValue('7/4');
+  });
+
+  it('lets a linked expression be typed over', async () => {
+    await launch('/ratio?expression=7/4');
+    await press('Power');
+
+    expect(textBox('Expression')).toHaveDisplayValue('7/4^');
+  });
+
+  it('keeps the expression that a link replaces in Recent', async () => {
+    await launch('/ratio');
+    await type('Expression', '9/8 × 10/9');
+    await followLink('/ratio?expression=7/4');
+
+    expect(button('9/8 × 10/9 = 5/4')).toBeOnTheScreen();
   });
 
   it('shows a linked ratio in full register, whichever form was chosen before', async () => {

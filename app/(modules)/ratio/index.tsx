@@ -6,16 +6,17 @@ import { Keypad } from '@/src/components/ratio/Keypad';
 import { RatioStage } from '@/src/components/ratio/RatioStage';
 import { RatioStructure } from '@/src/components/ratio/RatioStructure';
 import { RecentList } from '@/src/components/ratio/RecentList';
-import { describeSound, ResultActions } from '@/src/components/ratio/ResultActions';
+import { ResultActions } from '@/src/components/ratio/ResultActions';
 import { ResultForms } from '@/src/components/ratio/ResultForms';
 import { ratioShareText } from '@/src/components/ratio/shareText';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { ratioInputs } from '@/src/data/modules/ratio';
-import { useInputs } from '@/src/hooks/useInputs';
 import { useKeypadLayout } from '@/src/hooks/ratio/useKeypadLayout';
-import { useLayout } from '@/src/hooks/useLayout';
 import { useRatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { useRatioResult } from '@/src/hooks/ratio/useRatioResult';
+import { useInputs } from '@/src/hooks/useInputs';
+import { useLayout } from '@/src/hooks/useLayout';
+import { describeSound } from '@/src/theory/pitch/ratioResult';
 
 export default function RatioScreen(): ReactNode {
   const [{ recent }, change] = useInputs(ratioInputs);

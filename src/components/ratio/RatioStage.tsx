@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { colors, spacing } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
+import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import { formatRatioDecimal } from '@/src/theory/pitch/ratioText';
 import { clamp } from '@/src/theory/range';
 import { FittedNumber } from '../ui/FittedNumber';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { spacing } from '@/src/theme';
+import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
 import { PrimeFactors } from './PrimeFactors';

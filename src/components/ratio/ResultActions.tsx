@@ -1,21 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ratioInputs } from '@/src/data/modules/ratio';
-import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useSharing } from '@/src/hooks/useSharing';
-import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
-import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import { describeSound, type RatioResult } from '@/src/theory/pitch/ratioResult';
 import { abridgeRatio, formatRatio } from '@/src/theory/pitch/ratioText';
 import { FieldCell } from '../editor/FieldCell';
 import { OpenInButton } from '../frame/OpenInButton';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-
-export function describeSound({ rootHz, otherHz, form }: RatioResult): string {
-  if (isAudible(otherHz)) return `Sounds ${formatHz(rootHz)} Hz and ${formatHz(otherHz)} Hz.`;
-  return `Beyond hearing. Choose ${form === 'full' ? 'Octave-reduced' : 'a lower root'} to play it.`;
-}
 
 interface Props {
   result: RatioResult;

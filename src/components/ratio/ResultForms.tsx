@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { formField, type RatioForm } from '@/src/data/modules/ratio';
+import { formField } from '@/src/data/modules/ratio';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { colors } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
+import type { RatioForm, RatioResult } from '@/src/theory/pitch/ratioResult';
 import { abridgeRatio, formatRatioDecimal } from '@/src/theory/pitch/ratioText';
 import { Icon } from '../ui/Icon';
 import { SectionBar } from '../ui/SectionBar';

@@ -1,7 +1,7 @@
 import type { Fraction } from 'fraction.js';
-import type { RatioResult } from '@/src/hooks/ratio/useRatioResult';
 import { formatFixed } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
+import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import {
   formatPrimeFactors,
   formatRatio,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { formatFixed } from '@/src/theory/format';
-import { accept, acceptedValue } from '@/src/theory/parse/parsed';
+import { accept } from '@/src/theory/parse/parsed';
 import { evaluateRatio } from '@/src/theory/parse/ratio';
-import { centsOf } from '@/src/theory/pitch/ratio';
-import { abridgeRatio } from '@/src/theory/pitch/ratioText';
+import { frequencyToHz } from '@/src/theory/pitch/frequency';
+import { describeSound, ratioResult, type RatioForm } from '@/src/theory/pitch/ratioResult';
 import { choiceField } from '../fields/choiceField';
 import { customField } from '../fields/customField';
 import type { CustomField } from '../fields/field';
@@ -12,7 +11,12 @@ import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
 export const TWELVE_FIFTHS = '(3/2)^12 ÷ 2^7';
-export const MAX_RECENT = 12;
+const MAX_RECENT = 12;
+
+/** Recent, with this expression at its top. */
+export function withRecent(recent: string[], expression: string): string[] {
+  return [...new Set([expression.trim(), ...recent])].slice(0, MAX_RECENT);
+}
 
 const expressionSchema = z.string().refine((text) => evaluateRatio(text).ok);
 
@@ -24,7 +28,7 @@ const expressionField: CustomField<string> = {
   },
 };
 
-export const formField = choiceField({
+export const formField = choiceField<RatioForm>({
   label: 'Form',
   initial: 'full',
   options: [
@@ -32,8 +36,6 @@ export const formField = choiceField({
     { value: 'reduced', label: 'Octave-reduced' },
   ],
 });
-
-export type RatioForm = typeof formField.initial;
 
 export const ratioInputs = moduleInputs(
   'ratio',
@@ -49,10 +51,13 @@ export const ratioInputs = moduleInputs(
   {
     // A ratio that arrives by link is shown as it was sent.
     joinParams: (params) => ('expression' in params ? { form: 'full', ...params } : params),
-    result({ expression }) {
-      const ratio = acceptedValue(evaluateRatio(expression));
-      return `${abridgeRatio(ratio)} is ${formatFixed(centsOf(ratio), 2)}¢`;
-    },
+    // So only a link brings both, and the expression that it replaces goes to Recent.
+    consequences: (change, { expression, recent }) =>
+      change.form && change.expression && change.expression !== expression
+        ? { recent: withRecent(recent, expression) }
+        : {},
+    result: ({ expression, form, root }, { a4Hz }) =>
+      describeSound(ratioResult(expression, form, frequencyToHz(root, a4Hz))),
   },
 );
 

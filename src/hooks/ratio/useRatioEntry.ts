@@ -1,6 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { showConfirmation } from '@/src/components/ui/Toasts';
-import { MAX_RECENT, ratioInputs } from '@/src/data/modules/ratio';
+import { ratioInputs, withRecent } from '@/src/data/modules/ratio';
 import { entryBetween, type Entry } from '@/src/theory/parse/keypad';
 import { evaluateExpression } from '@/src/theory/parse/ratio';
 import { useInputs } from '../useInputs';
@@ -38,8 +39,10 @@ function draftOf(expression: string): Draft {
 export function useRatioEntry(): RatioEntry {
   const [{ expression, recent }, change] = useInputs(ratioInputs);
   const [draft, setDraft] = useState(draftOf(expression));
-  // Once a link has brought another expression, the typed text no longer stands for it.
-  if (draft.saved !== expression) setDraft(draftOf(expression));
+  const params = useLocalSearchParams();
+  // A link replaces the typed text, whether it brings another expression or the saved one again.
+  const isLinkedAgain = params.expression === expression && draft.text !== expression;
+  if (draft.saved !== expression || isLinkedAgain) setDraft(draftOf(expression));
   const { text, selection, trouble } = draft;
 
   function amend(amendment: Partial<Draft>): void {
@@ -66,7 +69,7 @@ export function useRatioEntry(): RatioEntry {
   }
 
   function remember(): void {
-    change({ recent: [...new Set([text.trim(), ...recent])].slice(0, MAX_RECENT) });
+    change({ recent: withRecent(recent, text) });
   }
 
   function replace(next: string): void {

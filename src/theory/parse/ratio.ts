@@ -138,8 +138,7 @@ function calculate(tokens: string[]): Calculation {
   return { ratio, primeFactors, stack: reader.stack };
 }
 
-/** `^` binds first, then the `/` or `:` inside a ratio, then × and ÷ from left to right. */
-export function evaluateExpression(text: string): Evaluation {
+function evaluate(text: string): Evaluation {
   const tokens = ratioTokens(text);
   if (!tokens.ok) return tokens;
   try {
@@ -148,6 +147,15 @@ export function evaluateExpression(text: string): Evaluation {
     if (thrown instanceof Refusal) return { ok: false, ...thrown };
     throw thrown;
   }
+}
+
+/** An edit is checked and then shown, and one with thousands of digits is too slow to work twice. */
+let latest: { text: string; evaluation: Evaluation } | undefined;
+
+/** `^` binds first, then the `/` or `:` inside a ratio, then × and ÷ from left to right. */
+export function evaluateExpression(text: string): Evaluation {
+  if (latest?.text !== text) latest = { text, evaluation: evaluate(text) };
+  return latest.evaluation;
 }
 
 /** @example evaluateRatio('(3/2)^4 ÷ 5') // 81/80 */
