@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { moduleById, type ModuleId } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useLinkedInputs } from '@/src/hooks/useLinkedInputs';
 import { colors, sizes, spacing } from '@/src/theme';
 import { ModuleHeader } from './ModuleHeader';
+import { Pane } from './Pane';
 
 interface Props {
   moduleId: ModuleId;
@@ -54,23 +55,22 @@ export function ModuleFrame(props: Props): ReactNode {
       </ModuleHeader>
 
       {wide && (
-        <ScrollView
-          {...scrolling}
+        <Pane
           style={[styles.filling, results === undefined && styles.stage]}
           contentContainerStyle={[styles.growing, { paddingBottom: bottom }]}
         >
           {stageView}
           {results}
-        </ScrollView>
+        </Pane>
       )}
 
       <View style={wide ? styles.panel : styles.filling}>
-        <ScrollView {...scrolling}>
+        <Pane>
           {!wide && stageView}
           {controls}
           {!wide && results}
           {details}
-        </ScrollView>
+        </Pane>
         <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
           {actions}
         </View>
@@ -78,12 +78,6 @@ export function ModuleFrame(props: Props): ReactNode {
     </View>
   );
 }
-
-const scrolling = {
-  alwaysBounceVertical: false,
-  automaticallyAdjustKeyboardInsets: true,
-  keyboardShouldPersistTaps: 'handled',
-} as const;
 
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },

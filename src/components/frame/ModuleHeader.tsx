@@ -1,8 +1,9 @@
 import { router, Stack } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { ModuleId } from '@/src/data/modules';
 import { useSharing } from '@/src/hooks/useSharing';
+import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { IconButton } from '../ui/IconButton';
 
 interface Props {
@@ -14,10 +15,9 @@ interface Props {
 /** The buttons in a module's navigation bar: its own, then help and share. */
 export function ModuleHeader({ moduleId, shareText, children }: Props): ReactNode {
   const sharing = useSharing();
-  // Read at the tap, so that an edit does not rebuild the native bar.
-  const latestShareText = useRef(shareText);
-  useEffect(() => {
-    latestShareText.current = shareText;
+  // An edit changes the text, and must not rebuild the native bar.
+  const share = useStableHandler((tap: GestureResponderEvent) => {
+    if (shareText) sharing.shareText(shareText(), tap);
   });
   const canShare = shareText !== null;
 
@@ -34,9 +34,7 @@ export function ModuleHeader({ moduleId, shareText, children }: Props): ReactNod
           icon="share-outline"
           label="Share as text"
           disabled={!canShare}
-          onPress={(tap) =>
-            latestShareText.current && sharing.shareText(latestShareText.current(), tap)
-          }
+          onPress={share}
         />
       </View>
     );

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useColumnsInView } from '@/src/hooks/useColumnsInView';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
 import { writeNotes, type WrittenNote } from '@/src/theory/pitch/staff';
@@ -45,20 +46,22 @@ export function GrandStaff(props: Props): ReactNode {
   );
   const hasTags = notes.some((note) => note.tag !== undefined);
   const staff = fitStaff(written, height, space, hasTags ? TAG_HEIGHT : 0);
+  const { indexes, padding, scrollProps } = useColumnsInView(notes.length, minColumnWidth);
 
   return (
     <View style={[styles.staff, { minHeight: height }]}>
       <StaffLines {...staff} />
       <ScrollView
+        {...scrollProps}
         horizontal
         alwaysBounceHorizontal={false}
         style={{ marginLeft: staff.space * CLEF_SPACES }}
-        contentContainerStyle={styles.columns}
+        contentContainerStyle={[styles.columns, padding]}
       >
-        {notes.map((note, index) => (
+        {indexes.map((index) => (
           <Column
             key={index}
-            {...note}
+            {...notes[index]}
             {...written[index]}
             {...staff}
             head={head}

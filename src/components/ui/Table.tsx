@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, sizes, spacing } from '@/src/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing, type TextVariant } from '@/src/theme';
+import { chunks } from './chunks';
 import { Row } from './Row';
+import { RowGroup } from './RowGroup';
 import { Text } from './Text';
+
+const ROWS_PER_GROUP = 6;
 
 export interface Column<T> {
   title: string;
@@ -31,77 +35,100 @@ interface Props<T> {
   hideHeader?: boolean;
 }
 
-function columnStyle<T>({ width, flex = 1, align }: Column<T>): ViewStyle {
-  return {
-    ...(width === undefined ? { flex } : { width }),
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: align === 'right' ? 'flex-end' : 'flex-start',
-    gap: spacing.xs,
-  };
-}
-
 export function Table<T>(props: Props<T>): ReactNode {
   const { columns, items, describe, onPress, isSelected, isDimmed, accessory, hideHeader } = props;
+  const rows = items.map((item, index) => (
+    <TableRow
+      key={index}
+      columns={columns}
+      item={item}
+      describe={describe}
+      onPress={onPress}
+      selected={isSelected?.(item)}
+      dimmed={isDimmed?.(item)}
+      accessory={accessory}
+    />
+  ));
   return (
     <View>
-      {!hideHeader && (
-        <View aria-hidden style={[styles.header, accessory && styles.headerBeforeAccessory]}>
-          {columns.map((column, index) => (
-            <View key={index} style={columnStyle(column)}>
-              <Text variant="label" fit style={styles.text}>
-                {column.title}
-              </Text>
-            </View>
-          ))}
-        </View>
-      )}
-      {items.map((item, rowIndex) => (
-        <Row
-          key={rowIndex}
-          label={describe(item)}
-          selected={isSelected?.(item)}
-          onPress={onPress && (() => onPress(item))}
-          accessory={accessory?.(item)}
-        >
-          {columns.map((column, index) => (
-            <Cell
-              key={index}
-              column={column}
-              color={isDimmed?.(item) ? colors.textDimmed : column.color?.(item)}
-            >
-              {column.cell(item)}
-            </Cell>
-          ))}
-        </Row>
+      {!hideHeader && <Header columns={columns} beforeAccessory={accessory !== undefined} />}
+      {chunks(rows, ROWS_PER_GROUP).map((group, index) => (
+        <RowGroup key={index}>{group}</RowGroup>
       ))}
     </View>
   );
 }
 
-interface CellProps<T> {
-  column: Column<T>;
-  color: string | undefined;
+interface HeaderProps<T> {
+  columns: Column<T>[];
+  beforeAccessory: boolean;
+}
+
+function Header<T>({ columns, beforeAccessory }: HeaderProps<T>): ReactNode {
+  return (
+    <View aria-hidden style={[styles.header, beforeAccessory && styles.headerBeforeAccessory]}>
+      {columns.map(({ title, width, flex, align }, index) => (
+        <Cell key={index} width={width} flex={flex} align={align} variant="label">
+          {title}
+        </Cell>
+      ))}
+    </View>
+  );
+}
+
+interface RowProps<T> extends Pick<Props<T>, 'columns' | 'describe' | 'onPress' | 'accessory'> {
+  item: T;
+  selected: boolean | undefined;
+  dimmed: boolean | undefined;
+}
+
+/** A component of its own, so that its cells are worked out again only when its item changes. */
+function TableRow<T>(props: RowProps<T>): ReactNode {
+  const { columns, item, describe, onPress, selected, dimmed, accessory } = props;
+  return (
+    <Row
+      label={describe(item)}
+      selected={selected}
+      onPress={onPress && (() => onPress(item))}
+      accessory={accessory?.(item)}
+    >
+      {columns.map(({ cell, color, width, flex, align }, index) => (
+        <Cell
+          key={index}
+          width={width}
+          flex={flex}
+          align={align}
+          variant="number"
+          color={dimmed ? colors.textDimmed : color?.(item)}
+        >
+          {cell(item)}
+        </Cell>
+      ))}
+    </Row>
+  );
+}
+
+interface CellProps extends Pick<Column<unknown>, 'width' | 'flex' | 'align'> {
+  variant: TextVariant;
+  color?: string;
   children: ReactNode;
 }
 
-function Cell<T>({ column, color, children }: CellProps<T>): ReactNode {
-  return (
-    <View style={columnStyle(column)}>
-      {typeof children === 'string' ? (
-        <Text variant="number" color={color} fit style={styles.text}>
-          {children}
-        </Text>
-      ) : (
-        children
-      )}
-    </View>
+function Cell({ width, flex = 1, align, variant, color, children }: CellProps): ReactNode {
+  const size = width === undefined ? { flex } : { width };
+  return children && typeof children === 'string' ? (
+    <Text variant={variant} color={color} fit style={[size, align && styles.textAtRight]}>
+      {children}
+    </Text>
+  ) : (
+    <View style={[styles.cell, size, align && styles.cellAtRight]}>{children}</View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
     minHeight: 28,
     paddingHorizontal: spacing.lg,
@@ -109,5 +136,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   headerBeforeAccessory: { paddingRight: sizes.touchTarget },
-  text: { flexShrink: 1 },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  cellAtRight: { justifyContent: 'flex-end' },
+  textAtRight: { textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { textScaleLimit, typography, type TextVariant } from '@/src/theme';
 
@@ -9,7 +9,9 @@ interface Props extends TextProps {
   fit?: boolean;
 }
 
-export function Text({ variant = 'body', color, fit, style, ...rest }: Props): ReactNode {
+/** Memoized, because the compiler does not memoize the items of a list, and most keep their text. */
+export const Text = memo(function Text(props: Props): ReactNode {
+  const { variant = 'body', color, fit, style, ...rest } = props;
   const isProse = !fit && (variant === 'body' || variant === 'caption');
   return (
     <NativeText
@@ -20,4 +22,4 @@ export function Text({ variant = 'body', color, fit, style, ...rest }: Props): R
       {...rest}
     />
   );
-}
+});

@@ -6,17 +6,21 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useStableHandler } from '@/src/hooks/useStableHandler';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** A button unless given another role. It dims while pressed, and more when disabled. */
-export function Touchable({ style, ...rest }: Props): ReactNode {
+export function Touchable({ style, disabled, onPress, ...rest }: Props): ReactNode {
+  const press = useStableHandler(onPress);
   return (
     <Pressable
       accessibilityRole="button"
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
   );

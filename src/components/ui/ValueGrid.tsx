@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme';
-import { integersFrom } from '@/src/theory/range';
+import { chunks } from './chunks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,10 +14,9 @@ interface GridProps {
 
 export function ValueGrid({ children, across }: GridProps): ReactNode {
   const cells = Children.toArray(children);
-  const rowLength = across ?? cells.length;
-  return integersFrom(0, Math.ceil(cells.length / rowLength) - 1).map((row) => (
-    <View key={row} style={styles.row}>
-      {cells.slice(row * rowLength, (row + 1) * rowLength)}
+  return chunks(cells, across ?? cells.length).map((row, index) => (
+    <View key={index} style={styles.row}>
+      {row}
     </View>
   ));
 }

@@ -1,0 +1,6 @@
+/** @example chunks([1, 2, 3], 2) // [[1, 2], [3]] */
+export function chunks<T>(items: T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
