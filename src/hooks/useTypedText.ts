@@ -1,5 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from '@/src/context/services';
+import type { Write } from '@/src/services/storage/store';
+import { recordWrites, undoWrites } from '@/src/services/storage/undo';
 import type { Parsed } from '@/src/theory/parse/parsed';
 
 interface Options<T> {
@@ -15,17 +18,21 @@ interface Draft<T> {
   message: string | null;
   valueBeforeTyping: T;
   valueAfterTyping: T;
+  /** All that the typing has saved so far. */
+  writes: Write[];
 }
 
-export interface TypedText {
+export interface TypedText<T = unknown> {
   text: string;
   message: string | null;
   type(text: string): void;
-  finish(): void;
+  /** Ends the typing, and returns the value that then stands. */
+  finish(): T;
 }
 
 /** Keeps typed text as it is, and passes on each valid value. */
-export function useTypedText<T>({ value, restingText, parse, onChange }: Options<T>): TypedText {
+export function useTypedText<T>({ value, restingText, parse, onChange }: Options<T>): TypedText<T> {
+  const { store } = useServices();
   const navigation = useNavigation();
   const [lastDraft, setDraft] = useState<Draft<T> | null>(null);
   // Once another control has changed the value, the typed text no longer stands for it.
@@ -34,23 +41,34 @@ export function useTypedText<T>({ value, restingText, parse, onChange }: Options
   function type(text: string): void {
     const valueBeforeTyping = draft ? draft.valueBeforeTyping : value;
     const parsed = parse(text, valueBeforeTyping);
+    const writes = parsed.ok ? recordWrites(store, () => onChange(parsed.value)) : [];
     setDraft({
       text,
       message: parsed.ok ? null : parsed.message,
       valueBeforeTyping,
       valueAfterTyping: parsed.ok ? parsed.value : value,
+      writes: draft ? [...draft.writes, ...writes] : writes,
     });
-    if (parsed.ok) onChange(parsed.value);
   }
 
-  /** A refused entry changes nothing: 401 must not leave behind the 40 that it passed through. */
-  function finish(): void {
-    if (draft?.message && draft.valueBeforeTyping !== value) onChange(draft.valueBeforeTyping);
+  /** A refused 401 leaves behind neither the 40 that it passed through, nor what followed from 40. */
+  function finish(): T {
     setDraft(null);
+    if (!draft?.message) return value;
+    const isUndone = undoWrites(store, draft.writes);
+    // What another control saved meanwhile has to stay, so then only this value goes back.
+    if (!isUndone && draft.valueBeforeTyping !== value) onChange(draft.valueBeforeTyping);
+    return draft.valueBeforeTyping;
   }
 
   const finishOnLeaving = useEffectEvent(finish);
   useEffect(() => navigation.addListener('beforeRemove', () => finishOnLeaving()), [navigation]);
+
+  // A box that is swapped for another gets no blur.
+  const undoIfRefused = useEffectEvent(() => {
+    if (draft?.message) undoWrites(store, draft.writes);
+  });
+  useEffect(() => () => undoIfRefused(), []);
 
   return { text: draft?.text ?? restingText, message: draft?.message ?? null, type, finish };
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { EditableField } from '@/src/data/fields/field';
 import { Hint } from '../ui/Hint';
 import { Sheet } from '../ui/Sheet';
@@ -15,9 +16,15 @@ interface Props<T> {
 }
 
 export function FieldSheet<T>({ field, value, onChange, result, onRemove }: Props<T>): ReactNode {
+  function reset(): void {
+    // Ends the typing, so that refused text goes even if the value is already the first one.
+    Keyboard.dismiss();
+    onChange(field.initial);
+  }
+
   const leading = onRemove
     ? { label: 'Remove', onPress: onRemove }
-    : { label: 'Reset', onPress: () => onChange(field.initial) };
+    : { label: 'Reset', onPress: reset };
   return (
     <Sheet title={field.label} leading={leading}>
       {field.kind === 'typed' ? (

@@ -45,7 +45,8 @@ export function TypedEditor<T>({ field, value, onChange, result }: Props<T>): Re
     onChange(chosen);
   }
 
-  const onStep = step && ((direction: 1 | -1) => choose(step(value, direction, reference)));
+  const onStep =
+    step && ((direction: 1 | -1) => onChange(step(typed.finish(), direction, reference)));
 
   return (
     <Inset>

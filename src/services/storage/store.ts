@@ -10,6 +10,12 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
+export interface Write {
+  slot: Slot<unknown>;
+  before: unknown;
+  after: unknown;
+}
+
 /** Everything saved, held in memory. A change is made there first and then written. */
 export interface Store {
   load(): Promise<void>;
@@ -18,10 +24,12 @@ export interface Store {
   set<T>(slot: Slot<T>, value: T): Promise<boolean>;
   /** Resolves to whether the data is gone. If it is not, memory is left as it was. */
   clear(): Promise<boolean>;
-  /** For a change to anything. Each of these three returns its unsubscribe. */
+  /** For a change to anything. Each of these four returns its unsubscribe. */
   subscribe(listener: () => void): () => void;
   /** For a change to one slot. */
   watch<T>(slot: Slot<T>, listener: (value: T) => void): () => void;
+  /** For each `set`, with the value that it replaces. */
+  onWrite(listener: (write: Write) => void): () => void;
   /** The message is for the user. */
   onFailed(listener: (message: string) => void): () => void;
 }
@@ -34,6 +42,7 @@ const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 export function createStore(storage: KeyValueStorage): Store {
   /** Carries the slot's key, or null when everything changed. */
   const changed = createEmitter<string | null>();
+  const written = createEmitter<Write>();
   const failed = createEmitter<string>();
   /** As loaded. Each is checked against its schema when it is first asked for. */
   const loaded = new Map<string, unknown>();
@@ -86,6 +95,7 @@ export function createStore(storage: KeyValueStorage): Store {
 
     set(slot, value) {
       const key = KEY_PREFIX + slot.key;
+      written.emit({ slot, before: get(slot), after: value });
       values.set(key, value);
       changed.emit(slot.key);
       return attempt(async () => {
@@ -111,6 +121,7 @@ export function createStore(storage: KeyValueStorage): Store {
     },
 
     subscribe: changed.subscribe,
+    onWrite: written.subscribe,
     onFailed: failed.subscribe,
   };
 }
