@@ -21,21 +21,24 @@ interface Props {
 
 export function Drawing({ label, style, onSize, children }: Props): ReactNode {
   const typefaces = use(TypefacesContext);
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  // Two numbers, so that a drawing that merely moves is not drawn again.
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
   return (
     <View
       accessible
       accessibilityRole="image"
       accessibilityLabel={label}
-      onLayout={({ nativeEvent }) => {
-        setSize(nativeEvent.layout);
-        onSize?.(nativeEvent.layout);
+      onLayout={({ nativeEvent: { layout } }) => {
+        setWidth(layout.width);
+        setHeight(layout.height);
+        onSize?.(layout);
       }}
       style={style}
     >
-      {size.width > 0 && size.height > 0 && (
+      {width > 0 && height > 0 && (
         <Canvas style={StyleSheet.absoluteFill}>
-          <TypefacesContext value={typefaces}>{children(size)}</TypefacesContext>
+          <TypefacesContext value={typefaces}>{children({ width, height })}</TypefacesContext>
         </Canvas>
       )}
     </View>
