@@ -52,3 +52,8 @@ export async function followLink(url) {
   // The new screen's frame callbacks register a tick later, and must do so before it unmounts.
   await settle(1);
 }
+
+/** Drags a slider to one of its whole positions. */
+export function slide(name, position) {
+  fireEvent(screen.getByRole('adjustable', { name }).children[0], 'valueChange', position);
+}

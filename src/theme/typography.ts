@@ -33,4 +33,4 @@ export const typography = StyleSheet.create({
 export type TextVariant = keyof typeof typography;
 
 /** How far the system's text size may enlarge prose, which wraps, and figures, which cannot. */
-export const textScaleLimit = { prose: 1.8, fitted: 1.2 } as const;
+export const textScaleLimit = { prose: 2, fitted: 1.2 } as const;

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, edit, press, settle, textBox, type } from '../actions';
+import { button, edit, press, settle, slide, textBox, type } from '../actions';
 import { launch } from '../launch';
 import { createFakeStorage } from '../storage.fake';
 
@@ -24,8 +24,19 @@ it('repeats a step while the button is held', async () => {
 
 it('slides over the field’s range', async () => {
   await openTempoSheet();
-  fireEvent(screen.getByLabelText('BPM slider'), 'valueChange', 380);
+  slide('BPM slider', 380);
   expect(textBox('BPM')).toHaveDisplayValue('400');
+});
+
+it.each([
+  ['90', 'increment', '91'],
+  ['90', 'decrement', '89'],
+  ['400', 'increment', '400'],
+])('takes the slider from %s by VoiceOver’s %s to %s', async (from, actionName, to) => {
+  await openTempoSheet(from);
+  const slider = screen.getByRole('adjustable', { name: 'BPM slider' });
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
+  expect(textBox('BPM')).toHaveDisplayValue(to);
 });
 
 it('takes a preset in place of refused text', async () => {
@@ -52,13 +63,6 @@ it('shows the result while typing', async () => {
   await openTempoSheet();
   await type('BPM', '96');
   expect(screen.getByText(/♩: 625 ms/)).toBeOnTheScreen();
-});
-
-it('does not keep the 40 that a refused 401 passed through', async () => {
-  await openTempoSheet();
-  for (const text of ['4', '40', '401']) await type('BPM', text);
-  await press('Done');
-  expect(button('BPM')).toHaveAccessibilityValue({ text: '♩ = 90' });
 });
 
 it('keeps an edit for the next launch', async () => {

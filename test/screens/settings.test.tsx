@@ -3,7 +3,17 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { savedAnalyses } from '@/src/data/analyses';
 import { tempoModulationGuide } from '@/src/data/modules/tempoModulation';
 import { tunerInputs } from '@/src/data/modules/tuner';
-import { button, choose, edit, followLink, goBack, press, settle, textBox } from '../actions';
+import {
+  button,
+  choose,
+  edit,
+  followLink,
+  goBack,
+  press,
+  settle,
+  slide,
+  textBox,
+} from '../actions';
 import { launch } from '../launch';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
@@ -65,7 +75,7 @@ it('spells with flats once they are chosen', async () => {
 
 it('sets the sound level as the slider moves', async () => {
   const { audio } = await launch('/settings');
-  fireEvent(screen.getByLabelText('Sound level'), 'valueChange', 7);
+  slide('Sound level', 7);
 
   expect(audio.volume()).toBe(0.35);
 });

@@ -31,6 +31,7 @@ export function TapTempoButton({ onTempo, label = 'Tap tempo', style }: Props): 
   return (
     <Touchable
       accessibilityLabel="Tap tempo"
+      accessibilityHint="Double-tap on each beat."
       // The beat is where the finger lands, and the touch's own time does not wait for JavaScript.
       onPressIn={({ nativeEvent }) => tap(nativeEvent.timestamp)}
       style={[styles.button, style]}

@@ -4,6 +4,8 @@ import { fonts } from '@/src/theme';
 
 /** Bravura's line reaches this many ems above its baseline, and as many below. */
 const ASCENT_EMS = 2.012;
+/** iOS cuts text off at its box, and the line of a whole or half rest starts left of its origin. */
+const OVERHANG_EMS = 0.15;
 
 interface Props {
   glyph: string;
@@ -16,10 +18,12 @@ interface Props {
 /** A music symbol, placed in its parent by its baseline. */
 export function MusicGlyph({ glyph, left, baseline, fontSize, color }: Props): ReactNode {
   const ascent = fontSize * ASCENT_EMS;
+  const overhang = Math.ceil(fontSize * OVERHANG_EMS);
   const box = {
-    left,
+    left: left - overhang,
+    paddingLeft: overhang,
     top: baseline - ascent,
-    width: fontSize * 2,
+    width: overhang + fontSize * 2,
     height: Math.ceil(ascent * 2) + 1,
   };
   return (

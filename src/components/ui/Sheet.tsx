@@ -18,7 +18,7 @@ interface Props {
   trailing?: Action;
 }
 
-/** A sheet route's content. The scroll view must be the root: in a form sheet, a view around it has no height. */
+/** A sheet route's content. The scroll view must be the root, where a form sheet looks for it. */
 export function Sheet({ title, children, leading, trailing }: Props): ReactNode {
   const close = useCloseSheet();
   const { label, onPress } = trailing ?? { label: 'Done', onPress: close };

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { colors, sizes } from '@/src/theme';
 
 interface Props {
@@ -14,20 +14,33 @@ interface Props {
 
 /** Moves over whole positions from 0. */
 export function Slider({ label, valueText, position, lastPosition, onChange }: Props): ReactNode {
+  function adjust({ nativeEvent }: AccessibilityActionEvent): void {
+    const next = position + (nativeEvent.actionName === 'increment' ? 1 : -1);
+    if (next >= 0 && next <= lastPosition) onChange(next);
+  }
+
   return (
-    <NativeSlider
+    // The native slider's own wrapper hides it from VoiceOver, and passes on no swipe.
+    <View
+      accessible
+      accessibilityRole="adjustable"
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
-      minimumValue={0}
-      maximumValue={lastPosition}
-      step={1}
-      value={position}
-      onValueChange={(next) => next !== position && onChange(next)}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.track}
-      thumbTintColor={colors.text}
-      style={styles.slider}
-    />
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={adjust}
+    >
+      <NativeSlider
+        minimumValue={0}
+        maximumValue={lastPosition}
+        step={1}
+        value={position}
+        onValueChange={(next) => next !== position && onChange(next)}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.text}
+        style={styles.slider}
+      />
+    </View>
   );
 }
 

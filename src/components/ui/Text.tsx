@@ -2,6 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { textScaleLimit, typography, type TextVariant } from '@/src/theme';
 
+const PROSE: TextVariant[] = ['body', 'caption', 'strong', 'section'];
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: string;
@@ -12,7 +14,7 @@ interface Props extends TextProps {
 /** Memoized, because the compiler does not memoize the items of a list, and most keep their text. */
 export const Text = memo(function Text(props: Props): ReactNode {
   const { variant = 'body', color, fit, style, ...rest } = props;
-  const isProse = !fit && (variant === 'body' || variant === 'caption');
+  const isProse = !fit && PROSE.includes(variant);
   return (
     <NativeText
       style={[typography[variant], color !== undefined && { color }, style]}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -25,13 +26,20 @@ const config: ToastConfig = {
   error: ({ text1 }) => <Message icon="alert-circle" color={colors.error} text={text1} />,
 };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 /** The overlay keeps toasts above native sheets. */
 export function Toasts(): ReactNode {
   const { top } = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
   return (
     <View style={styles.layer}>
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-        <Toast config={config} topOffset={top + spacing.xs} />
+        <Toast
+          config={config}
+          topOffset={top + spacing.xs}
+          animationConfig={reducedMotion ? AT_ONCE : undefined}
+        />
       </FullWindowOverlay>
     </View>
   );

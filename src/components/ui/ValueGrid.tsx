@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/src/theme';
+import { colors, spacing, textScaleLimit } from '@/src/theme';
 import { chunks } from './chunks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -40,7 +40,7 @@ export function ValueCell({ label, value, onPress, picture, color }: CellProps):
     >
       <View style={styles.value}>
         {picture ?? (
-          <Text variant="value" color={color} fit>
+          <Text variant="value" color={color} fit maxFontSizeMultiplier={textScaleLimit.prose}>
             {value}
           </Text>
         )}
