@@ -1,0 +1,47 @@
+import { assert, constantFrom, json, jsonValue, oneof, property, string } from 'fast-check';
+import { MODULES } from '../modules';
+import { appSettings } from '../settings';
+
+const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
+const SEEDED = { seed: 32, numRuns: 150 };
+
+const FIELDS = [appSettings, ...MODULES.map(({ inputs }) => inputs)].flatMap((inputs) =>
+  Object.entries(inputs.fields).map(([name, field]) => [inputs.key, name, field, inputs]),
+);
+
+const pastedText = oneof(
+  string({ unit: 'binary' }),
+  string({ unit: constantFrom(...'0123456789'), maxLength: 3 }),
+  string({ unit: constantFrom(...'0123458.,:/ -+^()Ab#'), maxLength: 5 }),
+  json({ maxDepth: 2 }),
+);
+
+describe.each(FIELDS)('%s: %s', (_, name, field, inputs) => {
+  function reopened(values) {
+    return inputs.fromStored(JSON.parse(JSON.stringify(inputs.toStored(values))));
+  }
+
+  it('answers any pasted text with a message, or with a value that can be stored', () => {
+    assert(
+      property(pastedText, (text) => {
+        const parsed = field.parse(text, REFERENCE);
+        if (parsed.ok) expect(reopened({ [name]: parsed.value })[name]).toEqual(parsed.value);
+        else expect(parsed.message).not.toMatch(/^$|undefined|NaN/);
+      }),
+      SEEDED,
+    );
+  });
+
+  it('refuses a pasted page', () => {
+    expect(field.parse('12, (3/2) '.repeat(5000), REFERENCE).ok).toBe(false);
+  });
+
+  it('opens with a valid value whatever was stored', () => {
+    assert(
+      property(jsonValue({ maxDepth: 2 }), (corrupt) => {
+        expect(field.schema.safeParse(reopened({ [name]: corrupt })[name]).success).toBe(true);
+      }),
+      { ...SEEDED, numRuns: 20 },
+    );
+  });
+});

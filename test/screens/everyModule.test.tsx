@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { savedAnalyses } from '@/src/data/analyses';
+import { metronomePresets } from '@/src/data/metronomePresets';
+import { MODULES } from '@/src/data/modules';
+import { appSettings } from '@/src/data/settings';
+import { button, goBack, press } from '../actions';
+import { launch } from '../launch';
+import { createFakeStorage } from '../storage.fake';
+
+describe.each(MODULES.map(({ id }) => id))('%s', (id) => {
+  it('opens when everything stored is corrupt', async () => {
+    const keys = [id, appSettings.key, metronomePresets.key, savedAnalyses.key];
+    const storage = createFakeStorage(
+      Object.fromEntries(
+        keys.map((key) => [`sesqui.${key}`, '{"version":1,"data":[{"params":7}]}']),
+      ),
+    );
+    await launch(`/${id}`, { storage, device: 'iphone' });
+    expect(button('Help')).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['tempo-modulation', 'Hear it'],
+  ['planner', 'Hear path'],
+  ['rhythm', 'Play loop'],
+  ['polyrhythm', 'Play'],
+  ['frequency-pitch', 'Play'],
+  ['harmonic-series', 'Play selected (4)'],
+  ['interval', 'Together'],
+  ['ratio', 'In sequence'],
+  ['spectral', 'Play all tones'],
+  ['metronome', 'Play'],
+  ['tuner', 'Play A4'],
+])('the sound of %s', (id, playLabel) => {
+  it('stops on an interruption, and its button shows that', async () => {
+    const { audio } = await launch(`/${id}`);
+    await press(playLabel);
+    expect(button('Stop')).toBeOnTheScreen();
+    act(audio.interrupt);
+    expect(button(playLabel)).toBeOnTheScreen();
+  });
+
+  it('stops on leaving the module', async () => {
+    const { audio } = await launch(`/${id}`);
+    await press(playLabel);
+    await goBack();
+    expect(audio.soundingId()).toBeNull();
+  });
+
+  it('is off after two quick taps', async () => {
+    const { audio } = await launch(`/${id}`);
+    const play = button(playLabel);
+    fireEvent.press(play);
+    fireEvent.press(play);
+    expect(audio.soundingId()).toBeNull();
+  });
+});
