@@ -28,6 +28,10 @@
       input {
         outline: none;
       }
+      /* A switch's thumb stays white on iOS. */
+      div:has(+ input[role='switch']) {
+        background: #fff !important;
+      }
     </style>
     <script src="/canvaskit.js"></script>
   </head>
