@@ -1,8 +1,6 @@
-import { writeMidi, type MidiEvent, type MidiHeader } from 'midi-file';
+import type { MidiEvent } from 'midi-file';
+import { encodeEvents, midiFile, TICKS_PER_QUARTER } from './midiFile';
 
-/** Divides a 32nd note by each number up to 9, and is a multiple of the usual 960. */
-const TICKS_PER_QUARTER = 20_160;
-const HEADER: MidiHeader = { format: 1, numTracks: 2, ticksPerBeat: TICKS_PER_QUARTER };
 const MIDI_CLOCKS_PER_WHOLE_NOTE = 96;
 const MAX_DRIFT_MICROSECONDS = 500;
 
@@ -28,24 +26,24 @@ export interface TempoMapBar {
   marker?: string;
 }
 
-/** Its `deltaTime` counts from the start of the file, until `toTrack` makes it relative. */
+/** Its `deltaTime` counts from the start of the file or bar, until `inSequence` makes it relative. */
 type PlacedEvent = MidiEvent;
 
 /** A Standard MIDI File with one track of tempos and meters, and one of clicks. */
 export function tempoMapFile(asciiTitle: string, bars: TempoMapBar[]): Uint8Array<ArrayBuffer> {
-  const barlines = [0];
-  bars.forEach((bar, index) => barlines.push(barlines[index] + quarters(bar) * TICKS_PER_QUARTER));
-  const endTick = barlines[bars.length];
-
-  const conductor = conductorEvents(bars, barlines);
-  const clicks = bars.flatMap((bar, index) =>
-    noteEvents(bar, barlines[index], barlines[index + 1]),
-  );
-  return encode(toTrack(asciiTitle, conductor, endTick), toTrack('Click', clicks, endTick));
+  return midiFile(conductorTrack(asciiTitle, bars), [
+    encodeEvents([{ type: 'trackName', deltaTime: 0, text: 'Click' }]),
+    ...encodeClicks(bars),
+    encodeEvents([{ type: 'endOfTrack', deltaTime: 0 }]),
+  ]);
 }
 
 function quarters({ numerator, denominator }: TempoMapBar): number {
   return (4 * numerator) / denominator;
+}
+
+function ticks(bar: TempoMapBar): number {
+  return quarters(bar) * TICKS_PER_QUARTER;
 }
 
 /**
@@ -63,11 +61,12 @@ function quarterMicroseconds(bars: TempoMapBar[]): number[] {
   });
 }
 
-function conductorEvents(bars: TempoMapBar[], barlines: number[]): PlacedEvent[] {
+function conductorTrack(name: string, bars: TempoMapBar[]): MidiEvent[] {
   const tempos = quarterMicroseconds(bars);
-  const events: PlacedEvent[] = [];
-  bars.forEach(({ numerator, denominator, marker }, index) => {
-    const deltaTime = barlines[index];
+  const events: PlacedEvent[] = [{ type: 'trackName', deltaTime: 0, text: name }];
+  let deltaTime = 0;
+  bars.forEach((bar, index) => {
+    const { numerator, denominator, marker } = bar;
     const previous: TempoMapBar | undefined = bars[index - 1];
     if (marker) events.push({ type: 'marker', deltaTime, text: marker });
     if (numerator !== previous?.numerator || denominator !== previous.denominator) {
@@ -78,17 +77,32 @@ function conductorEvents(bars: TempoMapBar[], barlines: number[]): PlacedEvent[]
     if (tempos[index] !== tempos[index - 1]) {
       events.push({ type: 'setTempo', deltaTime, microsecondsPerBeat: tempos[index] });
     }
+    deltaTime += ticks(bar);
   });
-  return events;
+  return inSequence([...events, { type: 'endOfTrack', deltaTime }]);
 }
 
-/** Each note lasts until the next, so that a notation program writes the rhythm without rests. */
-function noteEvents({ clicks }: TempoMapBar, startTick: number, endTick: number): PlacedEvent[] {
-  const notes = clicks
-    .map(({ position, role }) => ({
-      tick: startTick + Math.round(position * (endTick - startTick)),
-      ...CLICK_NOTES[role],
-    }))
+/** A bar that repeats the one before takes its bytes, as nearly all of a metronome's bars do. */
+function encodeClicks(bars: TempoMapBar[]): Uint8Array[] {
+  const pieces: Uint8Array[] = [];
+  bars.forEach((bar, index) => {
+    const previous: TempoMapBar | undefined = bars[index - 1];
+    const repeats = bar.clicks === previous?.clicks && ticks(bar) === ticks(previous);
+    pieces.push(repeats ? pieces[index - 1] : encodeEvents(inSequence(noteEvents(bar))));
+  });
+  return pieces;
+}
+
+/**
+ * Each note lasts until the next, so that a notation program writes the rhythm without rests. The
+ * last event is always on the barline: in a bar with no clicks, that is an empty text.
+ */
+function noteEvents(bar: TempoMapBar): PlacedEvent[] {
+  const endTick = ticks(bar);
+  if (bar.clicks.length === 0) return [{ type: 'text', deltaTime: endTick, text: '' }];
+
+  const notes = bar.clicks
+    .map(({ position, role }) => ({ tick: Math.round(position * endTick), ...CLICK_NOTES[role] }))
     .sort((a, b) => a.tick - b.tick);
   const onsets = [...new Set(notes.map(({ tick }) => tick))];
   const nextOnsets = new Map(onsets.map((tick, index) => [tick, onsets[index + 1]]));
@@ -100,34 +114,10 @@ function noteEvents({ clicks }: TempoMapBar, startTick: number, endTick: number)
   ]);
 }
 
-function toTrack(name: string, events: PlacedEvent[], endTick: number): MidiEvent[] {
-  const ordered: PlacedEvent[] = [
-    { type: 'trackName', deltaTime: 0, text: name },
-    ...events.sort((a, b) => a.deltaTime - b.deltaTime),
-    { type: 'endOfTrack', deltaTime: endTick },
-  ];
+function inSequence(events: PlacedEvent[]): MidiEvent[] {
+  const ordered = [...events].sort((a, b) => a.deltaTime - b.deltaTime);
   return ordered.map((event, index) => ({
     ...event,
     deltaTime: event.deltaTime - (ordered[index - 1]?.deltaTime ?? 0),
   }));
-}
-
-const EVENTS_PER_PIECE = 128;
-/** The file's header, then a track's name and length. */
-const BYTES_BEFORE_EVENTS = 22;
-
-/**
- * `midi-file` copies the whole track for each event that it adds, which takes seconds for a dense
- * one. So the clicks are encoded in pieces, and joined behind the header of an empty last track.
- */
-function encode(conductor: MidiEvent[], clicks: MidiEvent[]): Uint8Array<ArrayBuffer> {
-  const bytes = writeMidi({ header: HEADER, tracks: [conductor, []] });
-  const clicksOffset = bytes.length;
-  for (let first = 0; first < clicks.length; first += EVENTS_PER_PIECE) {
-    const piece = clicks.slice(first, first + EVENTS_PER_PIECE);
-    bytes.push(...writeMidi({ header: HEADER, tracks: [piece] }).slice(BYTES_BEFORE_EVENTS));
-  }
-  const file = new Uint8Array(bytes);
-  new DataView(file.buffer).setUint32(clicksOffset - 4, file.length - clicksOffset);
-  return file;
 }

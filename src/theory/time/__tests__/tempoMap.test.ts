@@ -40,6 +40,12 @@ describe('tempoMapFile', () => {
     expect(ends.map(({ seconds }) => seconds)).toEqual([0.5, 0.5, 2]);
   });
 
+  it('spreads the same clicks over a bar of another length', () => {
+    const clicks = [{ position: 0.5, role: 'off' }];
+    const starts = eventsOf([bar({ clicks }), bar({ clicks, numerator: 2 })], 'noteOn');
+    expect(starts.map(({ seconds }) => seconds)).toEqual([1, 2.5]);
+  });
+
   it('keeps the length of bars that have no clicks', () => {
     const ends = eventsOf([bar({ clicks: [] })], 'endOfTrack');
     expect(ends.map(({ seconds }) => seconds)).toEqual([2, 2]);
