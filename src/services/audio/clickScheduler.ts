@@ -11,15 +11,16 @@ import { createClickQueue } from './clickQueue';
 
 export const BLOCK_FRAMES = 8192;
 /** The JS thread can stall for nearly this long before a click is missed. */
-const QUEUED_SECONDS = 3;
+export const QUEUED_SECONDS = 3;
 /** Time to mix the first block, at the start and after an edit. */
 const LEAD_SECONDS = 0.1;
-const TOP_UP_MS = 50;
-/** A turning dial throws the queue away many times a second, so it is refilled in small steps. */
-export const BLOCKS_PER_TOP_UP = 3;
+export const TOP_UP_MS = 50;
 
 interface ClickScheduler {
-  /** Carries on from the same place in another sequence. */
+  /**
+   * Carries on from the same place in another sequence. It takes over at the next top-up, so a
+   * turning dial remixes the queue no more often than that.
+   */
   change(sequence: ClickSequence): void;
   playhead(): Playhead;
   stopAt(frame: number): void;
@@ -44,6 +45,7 @@ export function startClicks(
   let run: Run = { sequence: firstSequence, originFrame: firstFrame, heardFromFrame: firstFrame };
   /** The run being heard, then those that edits have queued behind it. */
   const runs = [run];
+  let edited: ClickSequence | null = null;
 
   function clicksOnClock(fromFrame: number, toFrame: number): Click[] {
     const { sequence, originFrame } = run;
@@ -61,14 +63,14 @@ export function startClicks(
     return runs[0];
   }
 
-  function topUp(maxBlocks: number): void {
+  function topUp(): void {
     // Only the audio thread takes new nodes in. Without it they pile up until the JS thread hangs.
     if (context.state !== 'running') return;
     const hasRunDry = queue.endFrame() < currentFrame(context);
     if (hasRunDry) queue.cutAt(frameAhead(context, LEAD_SECONDS));
 
     const fullFrame = frameAhead(context, QUEUED_SECONDS);
-    for (let added = 0; added < maxBlocks && queue.endFrame() < fullFrame; added += 1) {
+    while (queue.endFrame() < fullFrame) {
       const toFrame = queue.endFrame() + BLOCK_FRAMES;
       queue.append(clicksOnClock(queue.endFrame(), toFrame), toFrame);
     }
@@ -88,29 +90,35 @@ export function startClicks(
     return candidates[clearances.indexOf(Math.max(...clearances))];
   }
 
+  function cutOverTo(sequence: ClickSequence): void {
+    const cutFrame = chooseCutFrame();
+    const elapsedFrames = Math.round(sequence.secondsAt(placeAt(run, cutFrame)) * sampleRate);
+    run = { sequence, originFrame: cutFrame - elapsedFrames, heardFromFrame: cutFrame };
+    runs.push(run);
+    queue.cutAt(cutFrame);
+  }
+
   function tick(): void {
+    if (edited) cutOverTo(edited);
+    edited = null;
+
     const nowFrame = currentFrame(context);
     const endFrame = run.originFrame + run.sequence.durationSeconds * sampleRate;
     if (heardRun(nowFrame) === run && nowFrame >= endFrame) {
       clearInterval(timer);
       onEnded();
     } else {
-      topUp(BLOCKS_PER_TOP_UP);
+      topUp();
     }
   }
 
-  topUp(Infinity);
+  topUp();
   // Behind a locked screen React Native drives timers from an NSTimer, so this one keeps firing.
   const timer = setInterval(tick, TOP_UP_MS);
 
   return {
     change(sequence) {
-      const cutFrame = chooseCutFrame();
-      const elapsedFrames = Math.round(sequence.secondsAt(placeAt(run, cutFrame)) * sampleRate);
-      run = { sequence, originFrame: cutFrame - elapsedFrames, heardFromFrame: cutFrame };
-      runs.push(run);
-      queue.cutAt(cutFrame);
-      topUp(BLOCKS_PER_TOP_UP);
+      edited = sequence;
     },
 
     playhead() {

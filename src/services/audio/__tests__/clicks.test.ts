@@ -73,7 +73,7 @@ describe('an edit while playing', () => {
 
   it('does not repeat a click that falls one frame before the soonest cut', async () => {
     // Beats 47,999 frames apart, and an edit that could take over at frame 48,000.
-    const { engine, heard } = await playing({ bpm: (60 * 48_000) / 47_999 }, 1);
+    const { engine, heard } = await playing({ bpm: (60 * 48_000) / 47_999 }, 0.99);
     engine.schedule(
       metronome({ bpm: 240, accents: ['mute', 'strong', 'off', 'off'] }),
       'metronome',
@@ -95,10 +95,19 @@ describe('an edit while playing', () => {
     expect(gaps).toEqual([...gaps].sort((a, b) => b - a));
   });
 
+  it.each([0, 0.05])('loses no click to a 2 s stall that comes %d s after it', async (seconds) => {
+    const { engine, heard } = await playing({}, 1.2);
+    engine.schedule(metronome({ soundSetId: 'rim' }), 'metronome');
+    await pass(seconds);
+    stall(2);
+    await pass(1);
+    expect(gapsBetween(onsetsIn(heard()))).toEqual(Array(8).fill(24_000));
+  });
+
   it('keeps the place in the bar and does not count in again', async () => {
-    const { engine } = await playing({ countInBars: 1 }, 3);
+    const { engine } = await playing({ countInBars: 1 }, 2.99);
     engine.schedule(metronome({ countInBars: 1, bpm: 60 }), 'metronome');
-    await pass(1.1);
+    await pass(1.11);
     // Two beats at 120 since the count-in, then one at 60.
     expect(engine.playhead()).toEqual({ place: expect.closeTo(0.75, 2), placesPerSecond: 0.25 });
   });
