@@ -53,7 +53,7 @@ function createVoice(
   return { oscillator, level: envelope.gain };
 }
 
-/** It is silent, but still held, while its frequency cannot be heard. */
+/** It is silent, but still held, while it cannot be heard. */
 export function holdTone(
   context: AudioContext,
   output: AudioNode,
@@ -61,8 +61,11 @@ export function holdTone(
   timbre: Timbre,
 ): HeldTone {
   const { oscillator, level } = createVoice(context, output, createWave(context, timbre));
+  // A bass string tuned under 20 Hz is still heard by its harmonics.
+  const isHeard = (hz: number): boolean =>
+    canSound(context, hz) || (timbre === 'rich' && canSound(context, 2 * hz));
   const startSeconds = frameSeconds(context, frameAhead(context, REACTION_SECONDS));
-  if (canSound(context, firstHz)) {
+  if (isHeard(firstHz)) {
     oscillator.frequency.setValueAtTime(firstHz, 0);
     ease(level, PEAK, startSeconds);
   }
@@ -72,8 +75,8 @@ export function holdTone(
     moveTo(hz) {
       // Rounded up as the start was, so that an immediate move is never timed before it.
       const atSeconds = frameSeconds(context, frameAhead(context, REACTION_SECONDS));
-      if (canSound(context, hz)) ease(oscillator.frequency, hz, atSeconds);
-      ease(level, canSound(context, hz) ? PEAK : 0, atSeconds);
+      if (isHeard(hz)) ease(oscillator.frequency, hz, atSeconds);
+      ease(level, isHeard(hz) ? PEAK : 0, atSeconds);
     },
     stopAt: (frame) => oscillator.stop(frameSeconds(context, frame)),
   };

@@ -56,6 +56,13 @@ describe('a held tone', () => {
     expect(contexts[0].waves[0].filter((level) => level > 0).length).toBeGreaterThanOrEqual(16);
   });
 
+  it('sounds below hearing when it is rich, as a B0 string tuned down an octave', async () => {
+    const { engine, heard } = createRig();
+    engine.playTone(15.43, 'string', 'rich');
+    await pass(0.3);
+    expect(peakOf(heard())).toBeGreaterThan(0.5);
+  });
+
   it('starts at a volume that was set beforehand', async () => {
     const { engine, heard } = createRig();
     engine.setVolume(0.1);
