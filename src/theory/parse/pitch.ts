@@ -12,7 +12,7 @@ const ACCIDENTAL_SEMITONES = new Map([
   ...['bb', '♭♭', '𝄫'].map((sign) => [sign, -2] as const),
 ]);
 
-const PITCH = /^([a-g]) ?([^\d -]{0,5}) ?(-?\d{1,2})$/;
+const PITCH = /^([a-g])(?: |-(?=sharp|flat))?([^\d -]{0,5}) ?(-?\d{1,2})$/;
 
 /**
  * Reads a pitch name as a MIDI number. The octave belongs to the letter, so Cb4 is below middle C.
