@@ -16,9 +16,9 @@ interface Props {
   across?: number;
 }
 
-export function MeterChips(props: Props): ReactNode {
-  const { title, choices, labelOf, meter, onChoose, across = choices.length } = props;
-  const rows = integersFrom(0, Math.ceil(choices.length / across) - 1);
+export function MeterChips({ title, choices, labelOf, meter, onChoose, across }: Props): ReactNode {
+  const rowLength = across ?? choices.length;
+  const rows = integersFrom(0, Math.ceil(choices.length / rowLength) - 1);
   return (
     <View style={styles.section}>
       <Text variant="label" accessibilityRole="header">
@@ -26,7 +26,7 @@ export function MeterChips(props: Props): ReactNode {
       </Text>
       {rows.map((row) => (
         <ChipRow key={row}>
-          {choices.slice(row * across, (row + 1) * across).map((choice) => (
+          {choices.slice(row * rowLength, (row + 1) * rowLength).map((choice) => (
             <Chip
               key={labelOf(choice)}
               label={labelOf(choice)}

@@ -4,11 +4,12 @@ import { colors, spacing } from '@/src/theme';
 import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { NoteGlyph } from '../notation/NoteGlyph';
+import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Of the mono font's size. */
-const DIGIT_WIDTH = 0.61;
+/** Three digits and a margin. Fewer are set no larger. */
+const FULL_WIDTH_DIGITS = 3.5;
 /** Decimals are set smaller, so that the whole number still reads from a music stand. */
 const DECIMALS_SCALE = 0.45;
 
@@ -24,9 +25,9 @@ interface Props {
 export function TempoReadout({ width, caption, bpm, beatUnit, onPress }: Props): ReactNode {
   const note = BEAT_UNITS[beatUnit];
   const [whole, decimals = ''] = formatBpm(bpm).split(/(?=\.)/);
-  const fullSize = width / (3.4 * DIGIT_WIDTH);
+  const fullSize = fittedSize(FULL_WIDTH_DIGITS, width, Infinity);
   const digits = whole.length + decimals.length * DECIMALS_SCALE;
-  const fontSize = Math.min(fullSize, width / (digits * DIGIT_WIDTH));
+  const fontSize = fittedSize(digits, width, fullSize);
 
   return (
     <Touchable
