@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { StayAwake } from '@/src/components/frame/StayAwake';
 import { ExportButtons } from '@/src/components/metronome/ExportButtons';
 import { MetronomeParameters } from '@/src/components/metronome/MetronomeParameters';
 import { MetronomeStage } from '@/src/components/metronome/MetronomeStage';
@@ -15,7 +15,6 @@ import { useMetronome } from '@/src/hooks/metronome/useMetronome';
 
 export default function MetronomeScreen(): ReactNode {
   const metronome = useMetronome();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <ModuleFrame
@@ -37,6 +36,7 @@ export default function MetronomeScreen(): ReactNode {
       }
       actions={
         <>
+          {metronome.sound.playing && <StayAwake />}
           <PlayButton sound={metronome.sound} flex={4} />
           <Button
             label="Save"

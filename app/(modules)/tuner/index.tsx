@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { StayAwake } from '@/src/components/frame/StayAwake';
 import { ReferenceButton } from '@/src/components/tuner/ReferenceButton';
 import { tunerText } from '@/src/components/tuner/shareText';
 import { Trace } from '@/src/components/tuner/Trace';
@@ -22,7 +22,6 @@ export default function TunerScreen(): ReactNode {
   const { status, inUse, listener, toggle } = useTunerMic();
   const motion = useTunerMotion(listener, setup);
   const tone = useReferenceTone();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <ModuleFrame
@@ -35,6 +34,7 @@ export default function TunerScreen(): ReactNode {
       details={<Trace toleranceCents={state.toleranceCents} motion={motion} />}
       actions={
         <>
+          {(inUse || tone.sounding) && <StayAwake />}
           <Button
             label={inUse ? 'Stop listening' : 'Start listening'}
             icon={inUse ? 'mic-off-outline' : 'mic-outline'}

@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { button, followLink, press } from '../actions';
+import { launch } from '../launch';
+import { readMidi } from '../midi';
+
+const RAMP = '/metronome?rampStartBpm=60&rampEndBpm=120&rampBars=4';
+
+describe('links', () => {
+  it('plays a linked tempo though a ramp was on', async () => {
+    const { audio } = await launch(RAMP);
+    await followLink('/metronome?bpm=135');
+    await press('Play');
+    expect(audio.clicksIn(60)).toHaveLength(135);
+  });
+
+  it.each(['meter=3+2+2/8', 'meter=7/8&groups=3%2B2%2B2', 'groups=3+2+2'])(
+    'reads %s',
+    async (query) => {
+      await launch(`/metronome?${query}`);
+      expect(button('Meter')).toHaveAccessibilityValue({ text: '7/8' });
+      expect(button('Groups')).toHaveAccessibilityValue({ text: '3+2+2' });
+    },
+  );
+
+  it.each([
+    ['meter=7/8&groups=3,3', /3\+3 makes 6, not 7/],
+    ['meter=3/4&accents=strong,off', /The bar has 3, not 2/],
+  ])('refuses %s and changes nothing', async (query, cause) => {
+    await launch(`/metronome?${query}`);
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+    expect(button('Meter')).toHaveAccessibilityValue({ text: '4/4' });
+  });
+
+  it('loads the example from Help', async () => {
+    await launch('/metronome');
+    await press('Help');
+    await press('Load this example');
+    expect(button('Tempo')).toHaveAccessibilityValue({ text: '96 quarter notes per minute' });
+  });
+});
+
+describe('taking it elsewhere', () => {
+  it('shares the setup as text', async () => {
+    const { sharing } = await launch(`${RAMP}&meter=6/8&subdivision=2&countInBars=1`);
+    await press('Share as text');
+    expect(sharing.sharedText.split('\n')).toEqual([
+      'Metronome',
+      'Dotted ♩ = 60 → 120 in 6/8 (3+3)',
+      'Ramp: 4 bars, linear',
+      'Accents: strong, off, off, medium, off, off',
+      'Subdivision: 2 clicks a pulse',
+      'Count-in: 1 bar',
+      'Sound: Wood',
+      'First bar: 6 × 333.333 ms = 2 s',
+    ]);
+  });
+
+  it('shares a ramp as a MIDI tempo map', async () => {
+    const { sharing } = await launch(RAMP);
+    await press('Export MIDI');
+    const tempos = readMidi(sharing.sharedFile.bytes)('setTempo');
+    expect(sharing.sharedFile.name).toBe('Metronome 4-4 at 60 to 120.mid');
+    expect(tempos.map((tempo) => 60e6 / tempo.microsecondsPerBeat)).toEqual([60, 80, 100, 120]);
+  });
+
+  it('hands a dotted beat to another module as quarter notes', async () => {
+    await launch('/metronome?meter=6/8&bpm=66');
+    await press('Open in…');
+    await press(/Tempo Modulation/);
+    expect(button('Start BPM')).toHaveAccessibilityValue({ text: '99' });
+  });
+});
