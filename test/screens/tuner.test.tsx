@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { button, choose, edit, goBack, press } from '../actions';
+import { watchKeepAwake } from '../keepAwake';
 import { launch } from '../launch';
 import { keepQuiet, playNote } from '../microphone';
 
@@ -29,6 +30,20 @@ describe('the reading', () => {
     const { audio } = await listening(GUITAR);
     playNote(audio, 108);
     expect(button('String 5, A2, 110.00 Hz')).toBeSelected();
+  });
+
+  it('puts the string’s light out when the note ends', async () => {
+    const { audio } = await listening(GUITAR);
+    playNote(audio, 110);
+    keepQuiet(audio);
+    expect(button('String 5, A2, 110.00 Hz')).not.toBeSelected();
+  });
+
+  it('also names the nearest note when no string is near', async () => {
+    const { audio } = await listening(GUITAR);
+    playNote(audio, 660);
+    expect(screen.getByText('Sharp. Nearest note: E5 +2¢')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Cents: +1202')).toBeOnTheScreen();
   });
 
   it('is never invented from silence', async () => {
@@ -135,9 +150,23 @@ describe('the microphone', () => {
     expect(audio.micStatus()).toBe('off');
   });
 
+  it('keeps the screen awake only while it is on', async () => {
+    const isKeptAwake = watchKeepAwake();
+    await listening();
+    expect(isKeptAwake()).toBe(true);
+    await press('Stop listening');
+    expect(isKeptAwake()).toBe(false);
+  });
+
   it('stays on under a system prompt', async () => {
     const { audio } = await listening();
     moveApp('inactive');
     expect(audio.micStatus()).toBe('on');
   });
+});
+
+it('refuses a link whose tuning belongs to another instrument', async () => {
+  await launch('/tuner?instrumentId=cello&tuningId=guitar-drop-d');
+  expect(screen.getByText(/guitar-drop-d is not one for cello/)).toBeOnTheScreen();
+  expect(button('Instrument')).toHaveAccessibilityValue({ text: 'Chromatic' });
 });

@@ -29,19 +29,26 @@ function describe(reading: TunerReading): string {
   return `${verdict(reading)}. Nearest note: ${nearestNote.name} ${formatSigned(nearestNote.cents, 0)}¢`;
 }
 
+/** Tenths are no use, and do not fit, when the note is far from every string. */
+function formatCents({ cents, nearestNote }: TunerReading): string {
+  return formatSigned(cents, nearestNote ? 0 : 1);
+}
+
 /** The only part of the screen that renders at each reading. */
 export function Readout({ listener, setup, prompt }: Props): ReactNode {
-  const { hz, live } = useSyncExternalStore(listener.subscribe, listener.latest);
+  const hz = useSyncExternalStore(listener.subscribe, () => listener.latest().hz);
+  const live = useSyncExternalStore(listener.subscribe, () => listener.latest().live);
   const nameSize = useLayout().compact ? 60 : 104;
   const reading = hz === null ? null : readTuner(hz, setup);
   const current = live ? reading : null;
+  const [letter, octave] = reading?.target.name.split(/(-?\d+)/) ?? [NO_VALUE];
   const color = current?.inTune ? colors.green : colors.text;
   const lightFor = (side: string): string =>
     current && verdict(current) === side ? colors.accent : colors.line;
 
   const figures = [
     { label: 'Heard Hz', value: reading && formatFixed(reading.hz, 2) },
-    { label: 'Cents', value: reading && formatSigned(reading.cents, 1), color },
+    { label: 'Cents', value: reading && formatCents(reading), color },
     { label: 'Target Hz', value: reading && formatFixed(reading.target.hz, 2) },
   ];
   const fade = {
@@ -66,7 +73,10 @@ export function Readout({ listener, setup, prompt }: Props): ReactNode {
           allowFontScaling={false}
           style={{ fontSize: nameSize, lineHeight: nameSize * 1.33 }}
         >
-          {reading?.target.name ?? NO_VALUE}
+          {letter}
+          <Text variant="headline" color={color} style={{ fontSize: nameSize * 0.55 }}>
+            {octave}
+          </Text>
         </Text>
         <Text variant="largeTitle" color={lightFor('Sharp')} style={styles.side}>
           ♯
@@ -97,6 +107,6 @@ const styles = StyleSheet.create({
   },
   side: { width: 64, textAlign: 'center' },
   centered: { textAlign: 'center' },
-  figures: { paddingTop: spacing.md },
+  figures: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   figure: { flex: 1 },
 });

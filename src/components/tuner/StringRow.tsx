@@ -11,23 +11,32 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const WIDEST_STRING = 160;
+
 interface Props {
+  width: number;
   listener: PitchListener;
   setup: TunerSetup;
   tone: ReferenceTone;
 }
 
-export function StringRow({ listener, setup, tone }: Props): ReactNode {
+export function StringRow({ width, listener, setup, tone }: Props): ReactNode {
   const { compact } = useLayout();
   const heard = useHeardTarget(listener, setup);
   const litColor = heard.inTune ? colors.green : colors.accent;
   const lowestHz = Math.min(...setup.strings.map(({ hz }) => hz));
 
+  const gap = compact ? spacing.xs : spacing.md;
+  const count = setup.strings.length;
+  const fitsOneRow = count * (sizes.touchTarget + gap) - gap <= width;
+  const across = fitsOneRow ? count : Math.ceil(count / 2);
+  const stringWidth = Math.min(WIDEST_STRING, Math.floor((width + gap) / across - gap));
+
   return (
-    <View style={[styles.row, { gap: compact ? spacing.xs : spacing.md }]}>
+    <View style={[styles.row, { gap }]}>
       {setup.strings.map(({ midi, name, hz }, stringIndex) => {
-        const title = `String ${setup.strings.length - stringIndex}`;
-        const lit = stringIndex === heard.stringIndex;
+        const title = `String ${count - stringIndex}`;
+        const lit = heard.live && stringIndex === heard.stringIndex;
         const sounding = stringIndex === tone.sounding?.stringIndex;
         return (
           <Touchable
@@ -38,6 +47,7 @@ export function StringRow({ listener, setup, tone }: Props): ReactNode {
             onPress={() => (sounding ? tone.stop() : tone.play({ stringIndex, midi }))}
             style={[
               styles.string,
+              { width: stringWidth },
               lit && { borderColor: litColor, backgroundColor: withOpacity(litColor, 0.15) },
             ]}
           >
@@ -73,11 +83,8 @@ export function StringRow({ listener, setup, tone }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   string: {
-    flex: 1,
     alignItems: 'center',
     gap: 2,
-    minWidth: sizes.touchTarget,
-    maxWidth: 160,
     paddingVertical: spacing.sm,
     borderRadius: sizes.radius,
     borderWidth: 1.5,

@@ -41,13 +41,14 @@ interface Props {
 
 export function TunerStage({ status, listener, setup, motion, tone }: Props): ReactNode {
   const [{ view, a4Hz, toleranceCents }, change] = useInputs(tunerInputs);
-  const { compact } = useLayout();
+  const { compact, stageWidth } = useLayout();
+  const margin = compact ? spacing.lg : spacing.xl;
   const levelDb = useDerivedValue(() => motion.get().levelDb);
   const listening = status === 'on';
   const a4HasMoved = temperedNote(A4_MIDI, setup.intonation).hz !== a4Hz;
 
   return (
-    <View style={[styles.stage, !compact && styles.roomy]}>
+    <View style={[styles.stage, !compact && styles.roomy, { paddingHorizontal: margin }]}>
       <View style={styles.top}>
         <View
           accessible
@@ -105,7 +106,9 @@ export function TunerStage({ status, listener, setup, motion, tone }: Props): Re
           listening && tone.sounding ? 'Waiting for the reference tone to stop' : PROMPTS[status]
         }
       />
-      {setup.strings.length > 0 && <StringRow listener={listener} setup={setup} tone={tone} />}
+      {setup.strings.length > 0 && (
+        <StringRow width={stageWidth - 2 * margin} listener={listener} setup={setup} tone={tone} />
+      )}
     </View>
   );
 }
@@ -115,10 +118,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  roomy: { gap: spacing.xl, paddingHorizontal: spacing.xl },
+  roomy: { gap: spacing.xl },
   top: { flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   views: { width: 190 },

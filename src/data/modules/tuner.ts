@@ -6,7 +6,7 @@ import { numberField } from '../fields/numberField';
 import { a4Field } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
-import { INSTRUMENTS, TUNINGS } from '../instruments';
+import { INSTRUMENTS, TUNINGS, tuningsOf } from '../instruments';
 import { temperamentField } from '../temperaments';
 import { chosenTuning, tunerSetup, whereA4Lands, type TunerState } from '../tunerState';
 
@@ -73,6 +73,11 @@ export const tunerInputs = moduleInputs<TunerState>(
       const picked = TUNINGS.find(({ id }) => id === change.tuningId);
       const { id, instrumentId } = picked ?? chosenTuning({ ...current, ...change });
       return { instrumentId, tuningId: id };
+    },
+    linkConflict({ instrumentId, tuningId }) {
+      if (!instrumentId || !tuningId) return null;
+      const belongs = tuningsOf(instrumentId).some(({ id }) => id === tuningId);
+      return belongs ? null : `Tuning: ${tuningId} is not one for ${instrumentId}.`;
     },
     result(state, { spelling }) {
       const { intonation, strings } = tunerSetup(state, spelling);

@@ -5,8 +5,9 @@ import { readTuner, type TunerReading, type TunerSetup } from '@/src/theory/pitc
 interface HeardTarget {
   midi: number | null;
   stringIndex: number | null;
-  /** Only while the note sounds. */
   inTune: boolean;
+  /** Whether the note is still sounding. */
+  live: boolean;
 }
 
 /** What the last note was aimed at. It causes a render when that changes, not at each reading. */
@@ -22,6 +23,7 @@ export function useHeardTarget(
   return {
     midi: useSyncExternalStore(subscribe, () => reading()?.target.midi ?? null),
     stringIndex: useSyncExternalStore(subscribe, () => reading()?.stringIndex ?? null),
-    inTune: useSyncExternalStore(subscribe, () => latest().live && reading()?.inTune === true),
+    inTune: useSyncExternalStore(subscribe, () => reading()?.inTune ?? false),
+    live: useSyncExternalStore(subscribe, () => latest().live),
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { PitchListener } from '@/src/services/audio/pitchListener';
+import type { Heard, PitchListener } from '@/src/services/audio/pitchListener';
 import { readTuner, type TunerSetup } from '@/src/theory/pitch/tunerReading';
 
 export interface TunerMotion {
@@ -24,14 +24,15 @@ export function useTunerMotion(
     seconds: 0,
   });
 
-  useEffect(
-    () =>
-      listener.subscribe(({ hz, ...heard }) => {
-        const reading = hz === null ? null : readTuner(hz, setup);
-        motion.set({ ...heard, cents: reading?.cents ?? 0, inTune: reading?.inTune ?? false });
-      }),
-    [listener, setup, motion],
-  );
+  useEffect(() => {
+    function show({ hz, ...heard }: Heard): void {
+      const reading = hz === null ? null : readTuner(hz, setup);
+      motion.set({ ...heard, cents: reading?.cents ?? 0, inTune: reading?.inTune ?? false });
+    }
+    // A new setup moves the last note's target, even with the microphone off.
+    show(listener.latest());
+    return listener.subscribe(show);
+  }, [listener, setup, motion]);
 
   return motion;
 }
