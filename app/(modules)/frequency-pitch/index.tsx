@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { FieldCell } from '@/src/components/editor/FieldCell';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenInButton } from '@/src/components/frame/OpenInButton';
@@ -17,7 +17,7 @@ import { useInputs } from '@/src/hooks/useInputs';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { usePitchSound } from '@/src/hooks/frequency-pitch/usePitchSound';
 import { useSharing } from '@/src/hooks/useSharing';
-import { formatHz, isAudible, readFrequency } from '@/src/theory/pitch/frequency';
+import { formatHz, frequencyToHz, isAudible, readFrequency } from '@/src/theory/pitch/frequency';
 
 export default function FrequencyPitchScreen(): ReactNode {
   const [{ frequency, a4Hz }, change] = useInputs(frequencyPitchInputs);
@@ -25,7 +25,9 @@ export default function FrequencyPitchScreen(): ReactNode {
   const { heldTone, strike } = usePitchSound();
   const { copy } = useSharing();
   const tick = useHapticTick();
-  const { hz, midi, cents } = readFrequency(frequency, a4Hz);
+  const hz = frequencyToHz(frequency, a4Hz);
+  // The fields are typed in on this screen, so the drawings and the table yield to them.
+  const { midi, cents } = readFrequency(useDeferredValue(frequency), a4Hz);
 
   function pressKey(key: number): void {
     tick();

@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
-import { Drawing } from '../drawing/Drawing';
+import { Drawing, type Size } from '../drawing/Drawing';
 import { Ruler } from '../drawing/Ruler';
 
 const RANGE = { min: -50, max: 50 };
 const MARGIN = 14;
 const AXIS_Y = 30;
 const PIN_Y = 6;
+
+function xOf(cents: number, width: number): number {
+  return width / 2 + (cents / RANGE.max) * (width / 2 - MARGIN);
+}
 
 interface Props {
   cents: number;
@@ -19,22 +23,13 @@ export function CentsRuler({ cents }: Props): ReactNode {
   return (
     <Drawing label={`Cents ruler at ${formatSigned(cents, 1)}`} style={styles.ruler}>
       {({ width }) => {
-        const xOf = (value: number): number =>
-          width / 2 + (value / RANGE.max) * (width / 2 - MARGIN);
-        const pin = vec(xOf(cents), PIN_Y);
+        const pin = vec(xOf(cents, width), PIN_Y);
         return (
           <>
-            <Ruler
-              range={RANGE}
-              tickSize={2}
-              ticksPerLabel={5}
-              xOf={xOf}
-              y={AXIS_Y}
-              format={(value) => formatSigned(value, 0)}
-            />
+            <Scale width={width} />
             <Points
               mode="polygon"
-              points={[vec(xOf(0), AXIS_Y), vec(pin.x, AXIS_Y), pin]}
+              points={[vec(xOf(0, width), AXIS_Y), vec(pin.x, AXIS_Y), pin]}
               color={colors.accent}
               strokeWidth={2.5}
               strokeCap="round"
@@ -44,6 +39,20 @@ export function CentsRuler({ cents }: Props): ReactNode {
         );
       }}
     </Drawing>
+  );
+}
+
+/** Apart from the pin, so that an edit does not lay its labels out again. */
+function Scale({ width }: Pick<Size, 'width'>): ReactNode {
+  return (
+    <Ruler
+      range={RANGE}
+      tickSize={2}
+      ticksPerLabel={5}
+      xOf={(cents) => xOf(cents, width)}
+      y={AXIS_Y}
+      format={(cents) => formatSigned(cents, 0)}
+    />
   );
 }
 
