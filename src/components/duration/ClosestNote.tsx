@@ -22,6 +22,7 @@ interface Props {
 export function ClosestNote({ durationMs, bpm, table }: Props): ReactNode {
   const nearby = byCloseness(table, durationMs).slice(0, NOTES_DRAWN);
   const { note, ms } = nearby[0];
+  const difference = formatSigned(durationMs - ms, 1);
   return (
     <Card>
       <Text variant="label">Closest note value at {formatBpm(bpm)} BPM</Text>
@@ -36,8 +37,8 @@ export function ClosestNote({ durationMs, bpm, table }: Props): ReactNode {
         <Stat label="Lasts" value={`${formatDecimal(ms, 2)} ms`} />
         <Stat
           label="Difference"
-          value={`${formatSigned(durationMs - ms, 1)} ms`}
-          color={durationMs === ms ? colors.green : colors.warning}
+          value={`${difference} ms`}
+          color={difference === '0.0' ? colors.green : colors.warning}
         />
       </View>
       <Text variant="caption">

@@ -10,30 +10,31 @@ export interface TimeRule extends Range {
   bareUnit: 's' | 'ms';
 }
 
+/** `next` is what a bare number after the unit counts, as in 1′12. */
 const UNITS = [
-  { ms: 3_600_000, spellings: /^(h|hrs?|hours?)$/ },
-  { ms: 60_000, spellings: /^(m|mins?|minutes?|['’′])$/ },
+  { ms: 3_600_000, spellings: /^(h|hrs?|hours?)$/, next: 'min' },
+  { ms: 60_000, spellings: /^(m|mins?|minutes?|['’′])$/, next: 's' },
   { ms: 1000, spellings: /^(s|secs?|seconds?|["”″]|['’′]{2})$/ },
   { ms: 1, spellings: /^(ms|msecs?|milliseconds?)$/ },
 ];
 
 const MAX_LENGTH = 40;
-const WITH_FRAMES = /^\d+[:;]\d+[:;]\d+[:;]\d+$/;
-const CLOCK = /^(?:(\d+):)?(\d+):(\d+(?:[.,]\d*)?)$/;
+const WITH_FRAMES = /^\d+[:;]\d+[:;]\d+[:;]\d+$|\d ?(f|fr|frames?)$/;
+const CLOCK = /^(?:(?:(\d+):)?(\d+))?:(\d+(?:[.,]\d*)?) ?(?:s|sec|min)?$/;
 const AMOUNT_AND_UNIT = /([\d.,][\d., ]*)([^\d., ]*) ?/g;
+const STOP_AFTER_UNIT = /([a-z])[.,](?!\d)/g;
 const UNREADABLE = 'Type a time such as 1:12.5, 72.5 s or 900 ms.';
 
 /** Reads a time as milliseconds: 1:12.5, 1:02:03,250, 72.5 s, 900 ms, 1′12″. */
 export function parseTime(text: string, rule: TimeRule): Parsed<number> {
-  const typed = tidy(text).toLowerCase();
+  const typed = tidy(text).toLowerCase().replace(STOP_AFTER_UNIT, '$1');
   if (typed.length > MAX_LENGTH) return refuse(`That is too long. ${UNREADABLE}`);
+  if (typed.startsWith('-')) return refuse('A time can’t be negative.');
   if (WITH_FRAMES.test(typed)) {
     return refuse('Frames depend on the frame rate. Type seconds instead, such as 1:00:12.500.');
   }
 
-  const time = typed.includes(':')
-    ? readClock(typed.replaceAll(' ', ''))
-    : readAmounts(typed, rule);
+  const time = typed.includes(':') ? readClock(typed) : readAmounts(typed, rule);
   if (!time.ok) return time;
   // 1.005 s is 1004.9999999999999 ms in doubles.
   const ms = Number(time.value.toFixed(6));
@@ -43,7 +44,7 @@ export function parseTime(text: string, rule: TimeRule): Parsed<number> {
 }
 
 function readClock(typed: string): Parsed<number> {
-  const match = CLOCK.exec(typed);
+  const match = CLOCK.exec(typed.replace(/ ?: ?/g, ':'));
   if (!match) return refuse(UNREADABLE);
   const [hours, minutes, seconds] = match
     .slice(1)
@@ -62,14 +63,16 @@ function readAmounts(typed: string, { bareUnit, max }: TimeRule): Parsed<number>
 
   let totalMs = 0;
   let lastUnitMs = Infinity;
+  let impliedUnit: string = bareUnit;
   for (const [, digits, typedUnit] of parts) {
-    const spelling = parts.length === 1 ? typedUnit || bareUnit : typedUnit;
+    const spelling = typedUnit || impliedUnit;
     const unit = UNITS.find(({ spellings }) => spellings.test(spelling));
     if (!unit || unit.ms >= lastUnitMs) return refuse(UNREADABLE);
     const amount = parseNumber(digits, { unit: spelling, min: 0, max: max / unit.ms });
     if (!amount.ok) return amount;
     totalMs += amount.value * unit.ms;
     lastUnitMs = unit.ms;
+    impliedUnit = unit.next ?? '';
   }
   return accept(totalMs);
 }
