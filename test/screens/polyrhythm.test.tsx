@@ -12,7 +12,7 @@ describe('the pattern', () => {
 
     expect(screen.getByRole('image', { name: /^4 against 3 as .* one circle/ })).toBeOnTheScreen();
     expect(screen.getByText('Cycle: 4 beats, 4000 ms')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Attack 3: the 3 at 1/3')).toBeOnTheScreen();
+    expect(screen.getByRole('image', { name: /Attack 3: the 3 at 1\/3\./ })).toBeOnTheScreen();
   });
 
   it('marks the coincidences of the example in its help', async () => {
@@ -27,7 +27,7 @@ describe('the pattern', () => {
   it('numbers all 166 attacks of 27:28:29:30:31:32', async () => {
     await launch('/polyrhythm?streams=27:28:29:30:31:32', { device: 'iphone' });
 
-    expect(screen.getByLabelText('Attack 166: the 32 at 31/32')).toBeOnTheScreen();
+    expect(screen.getByRole('image', { name: /Attack 166: the 32 at 31\/32$/ })).toBeOnTheScreen();
   });
 
   it('switches the view from the panel', async () => {

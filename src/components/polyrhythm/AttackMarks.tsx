@@ -1,11 +1,12 @@
-import { Circle, Group, Points } from '@shopify/react-native-skia';
+import { Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { colors } from '@/src/theme';
-import { isCoincidence, type Composite } from '@/src/theory/time/polyrhythm';
+import { isCoincidence, type AttackPoint, type Composite } from '@/src/theory/time/polyrhythm';
 import { pointOnCircle } from '../drawing/circle';
-import { DrawnText } from '../drawing/DrawnText';
+import { DrawnFigures, type Figure } from '../drawing/DrawnFigures';
 import { numberedAttacks, type Wheel } from './wheel';
 
+const RING_STROKE = 1.5;
 const NUMBER_SIZE = 13;
 const NUMBER_DISTANCE = 27;
 /** The arc that three digits need. */
@@ -19,39 +20,38 @@ interface Props {
 /** A ringed white dot wherever streams meet, joined by a spoke where they lie on different circles. */
 export function CoincidenceMarks({ wheel, composite }: Props): ReactNode {
   const { center, radii, dotRadius } = wheel;
-  const ringRadius = dotRadius * 1.8;
-  return composite.coincidences.map(({ number, phase, streamIndexes }) => {
-    const onRadii = new Set(streamIndexes.map((index) => radii[index]));
-    const points = [...onRadii].map((radius) => pointOnCircle(center, radius, phase));
-    return (
-      <Group key={number} color={colors.text}>
-        <Points mode="polygon" points={points} color={colors.label} strokeWidth={1} />
-        {points.map((point, index) => (
-          <Group key={index}>
-            <Circle c={point} r={ringRadius} color={colors.stage} />
-            <Circle c={point} r={ringRadius} style="stroke" strokeWidth={1.5} />
-            <Circle c={point} r={dotRadius * 1.1} />
-          </Group>
-        ))}
-      </Group>
-    );
-  });
+  const ringSize = dotRadius * 3.6;
+  const spokes = composite.coincidences.map(({ phase, streamIndexes }) =>
+    streamIndexes.map((index) => pointOnCircle(center, radii[index], phase)),
+  );
+  const spokeEnds = spokes.flatMap((spoke) => [spoke[0], spoke[spoke.length - 1]]);
+  const dots = { mode: 'points', points: spokes.flat(), strokeCap: 'round' } as const;
+  return (
+    <>
+      <Points mode="lines" points={spokeEnds} color={colors.label} strokeWidth={1} />
+      <Points {...dots} color={colors.text} strokeWidth={ringSize + RING_STROKE} />
+      <Points {...dots} color={colors.stage} strokeWidth={ringSize - RING_STROKE} />
+      <Points {...dots} color={colors.text} strokeWidth={dotRadius * 2.2} />
+    </>
+  );
 }
 
 /** The attacks' numbers around the rim, as many as fit. */
 export function AttackNumbers({ wheel, composite }: Props): ReactNode {
   const radius = wheel.radius + NUMBER_DISTANCE;
-  return numberedAttacks(composite, NUMBER_ROOM / (2 * Math.PI * radius)).map((attack) => {
-    const { x, y } = pointOnCircle(wheel.center, radius, attack.phase);
-    return (
-      <DrawnText
-        key={attack.number}
-        text={String(attack.number)}
-        x={x}
-        baseline={y + NUMBER_SIZE * 0.36}
-        size={NUMBER_SIZE}
-        color={isCoincidence(attack) ? colors.text : colors.label}
-      />
-    );
-  });
+  const numbered = numberedAttacks(composite, NUMBER_ROOM / (2 * Math.PI * radius));
+  const together = numbered.filter(isCoincidence);
+  const alone = numbered.filter((attack) => !isCoincidence(attack));
+
+  function figureOf({ number, phase }: AttackPoint): Figure {
+    const { x, y } = pointOnCircle(wheel.center, radius, phase);
+    return { text: String(number), x, baseline: y + NUMBER_SIZE * 0.36 };
+  }
+
+  return (
+    <>
+      <DrawnFigures figures={together.map(figureOf)} size={NUMBER_SIZE} color={colors.text} />
+      <DrawnFigures figures={alone.map(figureOf)} size={NUMBER_SIZE} color={colors.label} />
+    </>
+  );
 }

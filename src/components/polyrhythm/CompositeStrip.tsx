@@ -1,3 +1,4 @@
+import { Group, Rect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -5,21 +6,24 @@ import Animated, {
   scrollTo,
   useAnimatedReaction,
   useAnimatedRef,
-  useAnimatedStyle,
+  useAnimatedScrollHandler,
   useDerivedValue,
+  useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import type { Stream } from '@/src/data/streams';
+import { pulsesOf, type Stream } from '@/src/data/streams';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, spacing } from '@/src/theme';
-import { describeComposite, type Composite } from '@/src/theory/time/polyrhythm';
+import { describeAttack, describeComposite, type Composite } from '@/src/theory/time/polyrhythm';
+import { Drawing } from '../drawing/Drawing';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
-import { AttackColumn, columnWidth } from './AttackColumn';
 import { streamInk } from './streamLook';
-import { spreadAttacks } from './stripLayout';
+import { layOutStrip } from './stripLayout';
+import { StripMarks } from './StripMarks';
 
 const LABELS_WIDTH = 32;
+const CURSOR_WIDTH = 2;
 
 interface Props {
   streams: Stream[];
@@ -31,26 +35,25 @@ interface Props {
 export function CompositeStrip({ streams, composite, playhead }: Props): ReactNode {
   const { stageWidth, compact } = useLayout();
   const { attacks } = composite;
-  const laneHeight = compact ? 15 : 24;
-  const width = columnWidth(attacks, compact);
-  const pageWidth = stageWidth - LABELS_WIDTH - width / 2 - spacing.lg;
-  const phases = attacks.map(({ phase }) => phase);
-  const offsets = spreadAttacks(phases, pageWidth, width);
-  const cycleWidth = Math.round(offsets[attacks.length]);
+  const pulses = pulsesOf(streams);
+  const viewWidth = stageWidth - LABELS_WIDTH;
+  const strip = layOutStrip(attacks, streams.length, viewWidth, compact);
+  const { xs, overflow } = strip;
+  const phases = [...attacks.map(({ phase }) => phase), 1];
 
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const cursorX = useDerivedValue(() =>
-    interpolate((playhead.get() ?? 0) % 1, [...phases, 1], offsets),
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.x));
+  const shift = useDerivedValue(() => [{ translateX: -Math.min(scrolled.get(), overflow) }]);
+  const cursorX = useDerivedValue(
+    () => interpolate((playhead.get() ?? 0) % 1, phases, xs) - CURSOR_WIDTH / 2,
   );
-  const cursorStyle = useAnimatedStyle(() => ({
-    opacity: playhead.get() === null ? 0 : 1,
-    transform: [{ translateX: cursorX.get() + width / 2 }],
-  }));
+  const cursorOpacity = useDerivedValue(() => (playhead.get() === null ? 0 : 1));
   useAnimatedReaction(
-    () => Math.floor(cursorX.get() / pageWidth),
+    () => Math.floor(cursorX.get() / viewWidth),
     (page, pageBefore) => {
       if (pageBefore !== null && page !== pageBefore) {
-        scrollTo(scroller, page * pageWidth, 0, false);
+        scrollTo(scroller, Math.min(page * viewWidth, overflow), 0, false);
       }
     },
   );
@@ -60,41 +63,48 @@ export function CompositeStrip({ streams, composite, playhead }: Props): ReactNo
       <SectionBar title="Composite" note={describeComposite(composite)} />
       <View style={styles.strip}>
         <View aria-hidden style={styles.labels}>
-          {streams.map(({ pulses }, index) => (
+          {pulses.map((count, index) => (
             <Text
               key={index}
               variant="smallNumber"
               allowFontScaling={false}
               color={streamInk(streams, index)}
-              style={{ lineHeight: laneHeight }}
+              style={{ lineHeight: strip.laneHeight }}
             >
-              {pulses}
+              {count}
             </Text>
           ))}
         </View>
-        <Animated.ScrollView ref={scroller} horizontal alwaysBounceHorizontal={false}>
-          <View style={[styles.columns, { width: cycleWidth + width / 2 }]}>
-            {streams.map((_, index) => (
-              <View key={index} style={[styles.lane, { top: (index + 0.5) * laneHeight }]} />
-            ))}
-            {attacks.map((attack, index) => (
-              <View key={index} style={{ width: offsets[index + 1] - offsets[index] }}>
-                <AttackColumn
-                  attack={attack}
-                  streams={streams}
-                  width={width}
-                  laneHeight={laneHeight}
-                  compact={compact}
-                />
-              </View>
-            ))}
-            <Animated.View
-              style={[styles.cursor, { height: streams.length * laneHeight }, cursorStyle]}
-            />
-          </View>
+        <Drawing
+          label={attacks.map((attack) => describeAttack(attack, pulses)).join('. ')}
+          style={{ width: viewWidth, height: strip.height }}
+        >
+          {() => (
+            <Group transform={shift}>
+              <StripMarks strip={strip} streams={streams} composite={composite} />
+              <Rect
+                x={cursorX}
+                y={0}
+                width={CURSOR_WIDTH}
+                height={strip.lanesHeight}
+                color={colors.text}
+                opacity={cursorOpacity}
+              />
+            </Group>
+          )}
+        </Drawing>
+        {/* The longest strip is wider than a texture can be, so an empty view scrolls the picture. */}
+        <Animated.ScrollView
+          ref={scroller}
+          horizontal
+          bounces={false}
+          onScroll={onScroll}
+          style={styles.scroller}
+        >
+          <View style={{ width: viewWidth + overflow }} />
         </Animated.ScrollView>
       </View>
-      {cycleWidth > Math.ceil(pageWidth) && (
+      {overflow > 0 && (
         <Text variant="caption" style={styles.footnote}>
           Not to scale. Scroll for the rest.
         </Text>
@@ -104,10 +114,8 @@ export function CompositeStrip({ streams, composite, playhead }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', paddingTop: spacing.sm },
+  strip: { flexDirection: 'row', marginTop: spacing.sm },
   labels: { width: LABELS_WIDTH, alignItems: 'flex-end', paddingRight: spacing.sm },
-  columns: { flexDirection: 'row', paddingBottom: spacing.sm },
-  lane: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.surface },
-  cursor: { position: 'absolute', left: -1, width: 2, backgroundColor: colors.text },
+  scroller: { position: 'absolute', top: 0, right: 0, bottom: 0, left: LABELS_WIDTH },
   footnote: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,9 +1,14 @@
-import { Circle, Group, Path, Points } from '@shopify/react-native-skia';
+import { Circle, Group, Path, Points, Skia, type SkPath } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { Stream } from '@/src/data/streams';
 import { colors } from '@/src/theme';
+import type { Point } from '../drawing/circle';
 import { streamColor } from './streamLook';
-import { polygonPath, pulsePoints, type Wheel } from './wheel';
+import { pulsePoints, type Wheel } from './wheel';
+
+function polygonPath(corners: Point[]): SkPath {
+  return Skia.PathBuilder.Make().addPoly(corners, true).detach();
+}
 
 interface Props {
   wheel: Wheel;

@@ -1,3 +1,32 @@
+import { spacing } from '@/src/theme';
+import { formatPosition, type AttackPoint } from '@/src/theory/time/polyrhythm';
+
+const FULL = { laneHeight: 24, dotSize: 12, numberSize: 14, positionLines: 1 };
+/** A phone stacks its fractions. */
+const COMPACT = { laneHeight: 15, dotSize: 8, numberSize: 11, positionLines: 2 };
+const NUMBER_HEIGHT = 24;
+const CHARACTER_ROOM = 6.6;
+
+export const POSITION_LINE_HEIGHT = 13;
+
+/** The measures of the composite: a lane for each stream, then numbers, then positions. */
+export type Strip = typeof FULL & {
+  lanesHeight: number;
+  numbersBottom: number;
+  height: number;
+  columnWidth: number;
+  /** The middle of each attack's column, followed by where the cycle ends. */
+  xs: number[];
+  /** How much of it is beyond the view. */
+  overflow: number;
+};
+
+/** @example positionTexts(attack, 2) // ['2', '5'] */
+export function positionTexts({ position }: AttackPoint, lines: number): string[] {
+  const text = formatPosition(position);
+  return lines === 1 ? [text] : text.split('/');
+}
+
 /**
  * Where each attack stands along the composite strip, followed by where the cycle ends. Gaps are to
  * scale, except that none is narrower than `minGap`. The others shrink to make up for that, and the
@@ -21,4 +50,35 @@ export function spreadAttacks(phases: number[], width: number, minGap: number): 
   const offsets = [0];
   gaps.forEach((gap, index) => offsets.push(offsets[index] + Math.max(minGap, gap * scale)));
   return offsets;
+}
+
+export function layOutStrip(
+  attacks: AttackPoint[],
+  laneCount: number,
+  viewWidth: number,
+  compact: boolean,
+): Strip {
+  const measures = compact ? COMPACT : FULL;
+  const texts = attacks.flatMap((attack) => positionTexts(attack, measures.positionLines));
+  const characters = Math.max(
+    2,
+    String(attacks.length).length,
+    ...texts.map((text) => text.length),
+  );
+  const columnWidth = characters * CHARACTER_ROOM + spacing.xs;
+  const room = viewWidth - columnWidth / 2 - spacing.lg;
+  const phases = attacks.map(({ phase }) => phase);
+  const offsets = spreadAttacks(phases, room, columnWidth);
+  const lanesHeight = laneCount * measures.laneHeight;
+  const numbersBottom = lanesHeight + NUMBER_HEIGHT;
+
+  return {
+    ...measures,
+    lanesHeight,
+    numbersBottom,
+    height: numbersBottom + measures.positionLines * POSITION_LINE_HEIGHT + spacing.md,
+    columnWidth,
+    xs: offsets.map((offset) => offset + columnWidth / 2),
+    overflow: Math.max(0, Math.round(offsets[attacks.length] - room)),
+  };
 }

@@ -19,11 +19,6 @@ export function pulsePoints(center: Point, radius: number, pulses: number): Poin
   return integersFrom(0, pulses - 1).map((pulse) => pointOnCircle(center, radius, pulse / pulses));
 }
 
-/** As an SVG path. */
-export function polygonPath(corners: Point[]): string {
-  return `M${corners.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`;
-}
-
 export function layOutWheel(
   center: Point,
   radius: number,

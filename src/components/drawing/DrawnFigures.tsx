@@ -1,0 +1,34 @@
+import { Glyphs, Skia, type Glyph } from '@shopify/react-native-skia';
+import { use, type ReactNode } from 'react';
+import { TypefacesContext } from '@/src/context/typefaces';
+import { MONO_ADVANCE } from '../ui/FittedNumber';
+
+/** Centered on `x`. */
+export interface Figure {
+  text: string;
+  x: number;
+  baseline: number;
+}
+
+interface Props {
+  figures: Figure[];
+  size: number;
+  color: string;
+}
+
+/** Numbers by the hundred inside a `Drawing`, as one run of glyphs in the mono font. */
+export function DrawnFigures({ figures, size, color }: Props): ReactNode {
+  const { mono } = use(TypefacesContext);
+  if (!mono || figures.length === 0) return null;
+
+  const font = Skia.Font(mono, size);
+  const ids = font.getGlyphIDs(figures.map(({ text }) => text).join(''));
+  const glyphs: Glyph[] = [];
+  for (const { text, x, baseline } of figures) {
+    for (let index = 0; index < text.length; index += 1) {
+      const left = x + (index - text.length / 2) * size * MONO_ADVANCE;
+      glyphs.push({ id: ids[glyphs.length], pos: { x: left, y: baseline } });
+    }
+  }
+  return <Glyphs font={font} glyphs={glyphs} color={color} />;
+}
