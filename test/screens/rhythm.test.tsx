@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
-import { button, choose, edit, followLink, press } from '../actions';
+import { button, choose, edit, followLink, press, settle } from '../actions';
 import { launch } from '../launch';
 import { nestedTriplets, notes, tuplet, written } from '../rhythms';
 import { createFakeStorage } from '../storage.fake';
@@ -59,9 +60,21 @@ describe('the results', () => {
 });
 
 describe('the editor', () => {
+  it.each([
+    ['left edge', 0, /^1\. quarter/],
+    ['middle', 195, /^4\. 16th/],
+    ['right edge', 390, /^7\. quarter/],
+  ])('selects the note that is tapped at the %s of the drawing', async (_, x, row) => {
+    await launch('/rhythm', { device: 'iphone' });
+    act(() => fireGestureHandler(getByGestureTestId('rhythm-tap'), [{ x }]));
+    await settle();
+
+    expect(button(row)).toBeSelected();
+  });
+
   it('builds three levels, each over several slots, by touch on a phone', async () => {
     const { store } = await launch(linkTo(tuplet(3, 2, 4)), { device: 'iphone' });
-    await pressAll('Note 2, quarter', 'Edit tuplets', 'Longer', 'Longer', 'Nest');
+    await pressAll(/^2\. quarter/, 'Edit tuplets', 'Longer', 'Longer', 'Nest');
     await choose('Notes', '5:4');
     await pressAll('Next note', 'Make rest', 'Next note', 'Next note', 'Longer', 'Longer', 'Nest');
 
@@ -71,7 +84,7 @@ describe('the editor', () => {
   it('builds 4:3 with a rest and a note two slots long', async () => {
     const { store } = await launch(linkTo(tuplet(3, 2, 4)));
     await pressAll('Value', 'Eighth', 'Increase Notes', 'Increase In the time of', 'Done');
-    await pressAll('Note 2, eighth', 'Make rest', 'Note 3, eighth', 'Longer', 'Longer');
+    await pressAll(/^2\. eighth/, 'Make rest', /^3\. eighth/, 'Longer', 'Longer');
 
     expect(savedRhythm(store)).toBe('4:3(8 8r 4)');
   });
@@ -101,14 +114,14 @@ describe('the editor', () => {
 
   it('gives back a rest that a value on the way had overwritten', async () => {
     const { store } = await launch('/rhythm');
-    await pressAll('Note 7, quarter', 'Make rest', 'Previous note', 'Value', 'Eighth', '16th');
+    await pressAll(/^7\. quarter/, 'Make rest', 'Previous note', 'Value', 'Eighth', '16th');
 
     expect(savedRhythm(store)).toBe('3:2(4 5:4(16 16 16 16 16) 4r)');
   });
 
   it('says why a seventh level is refused', async () => {
     await launch(linkTo(nestedTriplets(6)));
-    await pressAll('Note 8, quarter', 'Nest');
+    await pressAll(/^8\. quarter/, 'Nest');
 
     expect(screen.getByText('Tuplets nest at most 6 deep.')).toBeOnTheScreen();
   });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, spacing } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
@@ -10,10 +12,14 @@ import { describeTuplet } from '@/src/theory/time/rhythm/words';
 import { Drawing } from '../drawing/Drawing';
 import { Stat, StatRow } from '../ui/Stat';
 import { BeatRuler } from './BeatRuler';
-import { NoteBox } from './NoteBox';
+import { NoteBoxes } from './NoteBoxes';
+import { NoteLabels } from './NoteLabels';
 import { SoundingLight } from './SoundingLight';
 import { layOutTimeline } from './timeline';
 import { TupletBracket } from './TupletBracket';
+
+/** A finger that moves farther than this is scrolling. */
+const TAP_SLOP = 10;
 
 interface Props {
   timed: TimedRhythm;
@@ -23,38 +29,48 @@ interface Props {
   playhead: SharedValue<number | null>;
 }
 
+/** A tap selects the note under it. VoiceOver selects from the table, which has room for all. */
 export function RhythmStage({ timed, selected, onSelect, playing, playhead }: Props): ReactNode {
   const { stageWidth, compact } = useLayout();
   const timeline = layOutTimeline(timed, stageWidth, compact);
+  const { notes } = timed;
+  // While the loop plays, a solid box means "sounding", so the selected one is only outlined.
+  const filled = playing || selected?.item.rest ? undefined : selected;
+
+  function selectAt(x: number): void {
+    onSelect(notes.findLast(({ startMs }) => timeline.xAt(startMs) <= x) ?? notes[0]);
+  }
+
+  const tap = Gesture.Tap()
+    .withTestId('rhythm-tap')
+    .maxDistance(TAP_SLOP)
+    .onEnd(({ x }, isTap) => {
+      'worklet';
+      if (isTap) scheduleOnRN(selectAt, x);
+    });
 
   return (
     <View style={!compact && styles.roomy}>
-      <View>
-        <Drawing
-          label={`The rhythm to scale: ${timed.tuplets.map(describeTuplet).join('; ')}`}
-          style={{ height: timeline.height }}
-        >
-          {() => (
-            <>
-              {timed.tuplets.map((tuplet) => (
-                <TupletBracket key={tuplet.path.join()} tuplet={tuplet} timeline={timeline} />
-              ))}
-              <BeatRuler timed={timed} timeline={timeline} />
-              {playing && <SoundingLight timed={timed} timeline={timeline} playhead={playhead} />}
-            </>
-          )}
-        </Drawing>
-        {timed.notes.map((note) => (
-          <NoteBox
-            key={note.number}
-            note={note}
-            timeline={timeline}
-            selected={note === selected}
-            playing={playing}
-            onSelect={onSelect}
-          />
-        ))}
-      </View>
+      <GestureDetector gesture={tap}>
+        <View collapsable={false}>
+          <Drawing
+            label={`The rhythm to scale: ${timed.tuplets.map(describeTuplet).join('; ')}`}
+            style={{ height: timeline.height }}
+          >
+            {() => (
+              <>
+                {timed.tuplets.map((tuplet) => (
+                  <TupletBracket key={tuplet.path.join()} tuplet={tuplet} timeline={timeline} />
+                ))}
+                <BeatRuler timed={timed} timeline={timeline} />
+                {playing && <SoundingLight timed={timed} timeline={timeline} playhead={playhead} />}
+                <NoteBoxes notes={notes} timeline={timeline} selected={selected} filled={filled} />
+              </>
+            )}
+          </Drawing>
+          <NoteLabels notes={notes} timeline={timeline} filled={filled} playing={playing} />
+        </View>
+      </GestureDetector>
       {!compact && (
         <StatRow>
           <Stat label="Total ms" value={formatFixed(timed.totalMs, 1)} color={colors.accent} />

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { showError } from '@/src/components/ui/Toasts';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import type { Edited } from '@/src/theory/time/rhythm/edits';
@@ -22,7 +23,8 @@ export interface RhythmEditing extends Selection {
 export function useRhythm(): RhythmEditing {
   const [{ bpm, beatUnit, rhythm, selected }, change] = useInputs(rhythmInputs);
   const tick = useHapticTick();
-  const timed = timeRhythm({ bpm, beatUnit, rhythm });
+  // The compiler would tie this to the selection, and so redraw every note at each tap.
+  const timed = useMemo(() => timeRhythm({ bpm, beatUnit, rhythm }), [bpm, beatUnit, rhythm]);
   const { tuplet, note } = resolveSelection(timed, selected);
 
   function select({ path }: { path: ItemPath }): void {

@@ -1,0 +1,54 @@
+import { DashPathEffect, Group, Path, Skia, type SkPath } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { colors, seriesColors, withOpacity } from '@/src/theme';
+import type { TimedNote } from '@/src/theory/time/rhythm/timing';
+import { levelColor } from './levelColor';
+import type { Timeline } from './timeline';
+
+function boxesOf(notes: TimedNote[], { spanOf, boxTop, boxHeight, boxRadius }: Timeline): SkPath {
+  const boxes = Skia.PathBuilder.Make();
+  for (const { left, width } of notes.map(spanOf)) {
+    const rect = { x: left, y: boxTop, width, height: boxHeight };
+    boxes.addRRect({ rect, rx: boxRadius, ry: boxRadius });
+  }
+  return boxes.detach();
+}
+
+interface Props {
+  notes: TimedNote[];
+  timeline: Timeline;
+  selected: TimedNote | undefined;
+  filled: TimedNote | undefined;
+}
+
+/** Each note as wide as it is long: one path for each level of nesting, and one for the rests. */
+export function NoteBoxes({ notes, timeline, selected, filled }: Props): ReactNode {
+  const rests = notes.filter(({ item }) => item.rest);
+  const levels = seriesColors.flatMap((color) => {
+    const own = notes.filter(({ item, inside }) => !item.rest && levelColor(inside) === color);
+    return own.length > 0 ? [{ color, boxes: boxesOf(own, timeline) }] : [];
+  });
+
+  return (
+    <>
+      {levels.map(({ color, boxes }) => (
+        <Group key={color}>
+          <Path path={boxes} color={withOpacity(color, 0.15)} />
+          <Path path={boxes} color={color} style="stroke" strokeWidth={1} />
+        </Group>
+      ))}
+      <Path path={boxesOf(rests, timeline)} color={colors.line} style="stroke" strokeWidth={1}>
+        <DashPathEffect intervals={[3, 3]} />
+      </Path>
+      {filled && <Path path={boxesOf([filled], timeline)} color={levelColor(filled.inside)} />}
+      {selected && (
+        <Path
+          path={boxesOf([selected], timeline)}
+          color={levelColor(selected.inside)}
+          style="stroke"
+          strokeWidth={2}
+        />
+      )}
+    </>
+  );
+}
