@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { useServices } from '@/src/context/services';
 import { modulationSequence } from '@/src/dsp/modulationSequence';
@@ -34,7 +34,7 @@ export function useModulationSound(steps: readonly ModulationStep[]): Modulation
 
   const { playing, toggle } = useSound(soundId, () => play(steps));
   const playhead = usePlayhead(soundId);
-  const timings = barTimings(modulationBars(steps));
+  const timings = useMemo(() => barTimings(modulationBars(steps)), [steps]);
   const moment = useDerivedValue(() => {
     const seconds = playhead.get();
     return seconds === null ? null : momentAt(timings, seconds);

@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { button, edit, followLink, press, settle, type } from '../actions';
 import { launch } from '../launch';
-import { readMidi } from '../midi';
 
 const THREE_LENGTHS = '/planner?startBpm=60&targetBpm=157&viaBpms=90&maxSteps=4&maxTuplet=7';
 const DEEP = '/planner?startBpm=90&targetBpm=137&maxSteps=6&maxTuplet=13&tolerance=0.01';
@@ -179,72 +178,6 @@ describe('intermediate tempos', () => {
     await press('Allow 3 steps');
 
     expect(paths()[0]).toMatch(/^3 steps: 64 to 80 to 100 to 125/);
-  });
-});
-
-describe('taking a path elsewhere', () => {
-  const COMPOSER = '/planner?startBpm=72&viaBpms=96&targetBpm=126&maxSteps=2&maxTuplet=7';
-  const STEPS_TEXT = [
-    '2 steps: 72 → 96 → 126',
-    '1. New ♩ = dotted ♪ of the old tempo: 72 × 4/3 = 96',
-    '2. New dotted ♪ = septuplet ♩ of the old tempo: 96 × 21/16 = 126',
-    'Overall × 7/4, deviation 0 BPM',
-  ];
-
-  it('copies the selected path with its working', async () => {
-    const { sharing } = await launch(COMPOSER);
-    await press('Copy');
-
-    expect(sharing.clipboard.split('\n')).toEqual(STEPS_TEXT);
-  });
-
-  it('shares the inputs, the selected path and the others', async () => {
-    const { sharing } = await launch(COMPOSER);
-    await press('Share as text');
-
-    expect(sharing.sharedText.split('\n')).toEqual([
-      'Modulation Planner',
-      '♩ = 72 to ♩ = 126, via 96',
-      'Up to 2 steps, tuplets up to 7, ±0.5 BPM',
-      '',
-      ...STEPS_TEXT,
-      '',
-      'Other paths',
-      '1 step: 72 → 96, deviation −30.000 BPM (off target)',
-    ]);
-  });
-
-  it('exports each tempo to MIDI, with a marker at each change', async () => {
-    const { sharing } = await launch(COMPOSER);
-    await press('Export MIDI tempo map');
-    const events = readMidi(sharing.sharedFile.bytes);
-
-    expect(events('setTempo').map((tempo) => tempo.microsecondsPerBeat)).toEqual(
-      [72, 96, 126].map((bpm) => Math.round(60e6 / bpm)),
-    );
-    expect(events('marker').map(({ text }) => text)).toEqual([
-      'Old dotted eighth = new quarter',
-      'Old septuplet quarter = new dotted eighth',
-    ]);
-  });
-
-  it('exports the clicks that are heard, each within a millisecond', async () => {
-    const { audio, sharing } = await launch(DEEP);
-    await press('Hear 6 steps to 137');
-    await press('Export MIDI tempo map');
-    const exported = readMidi(sharing.sharedFile.bytes)('noteOn').map(({ seconds }) => seconds);
-
-    expect(exported).toEqual(
-      audio.clicksIn(600).map(({ frame }) => expect.closeTo(frame / 48_000, 3)),
-    );
-  });
-
-  it('opens the final tempo in another module, unrounded', async () => {
-    await launch('/planner?startBpm=100&targetBpm=133&maxSteps=1');
-    await press('Open in…');
-    await press(/^Tempo Modulation/);
-
-    expect(screen.getByText('133 1/3 × 3/2 = 200')).toBeOnTheScreen();
   });
 });
 

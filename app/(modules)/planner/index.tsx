@@ -17,17 +17,17 @@ import { useStored } from '@/src/hooks/useStored';
 import { formatBpm } from '@/src/theory/time/tempo';
 
 export default function PlannerScreen(): ReactNode {
-  const query = useStored(plannerInputs);
   const { cramped } = useLayout();
   const { copy } = useSharing();
-  const { plan, selected, select } = usePlan(query);
+  const { plan, selected, select } = usePlan(useStored(plannerInputs));
+  const { query } = plan;
   const sound = useModulationSound(selected?.steps ?? []);
   const finalBpm = selected?.finalBpm ?? query.targetBpm;
 
   return (
     <ModuleFrame
       moduleId="planner"
-      shareText={selected && (() => plannerText(query, plan, selected))}
+      shareText={selected && (() => plannerText(plan, selected))}
       stage={<PathStage query={query} path={selected} moment={sound.moment} />}
       controls={<PlannerParameters />}
       results={<PathList plan={plan} selected={selected} sound={sound} onSelect={select} />}

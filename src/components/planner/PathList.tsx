@@ -47,9 +47,9 @@ export function PathList({ plan, selected, sound, onSelect }: Props): ReactNode 
             return to exactly the same tempo.
           </Text>
         )}
-        {plan.paths.map((path) => (
+        {plan.paths.map((path, index) => (
           <PathCard
-            key={path.id}
+            key={index}
             path={path}
             selected={path === selected}
             hasFewestSteps={path === plan.fewestSteps}

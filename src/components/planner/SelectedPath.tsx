@@ -5,7 +5,7 @@ import { colors, spacing } from '@/src/theme';
 import { modulationMidi } from '@/src/theory/time/modulationMidi';
 import { formatDeviation } from '@/src/theory/time/planner/describe';
 import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
-import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
+import { formatBpm } from '@/src/theory/time/tempo';
 import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
@@ -28,7 +28,7 @@ export function SelectedPath({ query, path }: Props): ReactNode {
 
   return (
     <>
-      <SectionBar title="Selected path" note={`ends on ${formatExactBpm(finalBpm)}`} />
+      <SectionBar title="Selected path" note={`ends on ${formatBpm(finalBpm)}`} />
       {steps.map((step, index) => (
         <StepRow
           key={index}

@@ -32,20 +32,22 @@ export function Staircase({ path, size, width, height, heightOf, moment }: Props
   const tops = tempos.map(heightOf);
   const treadWidth = width / tempos.length;
   const ink = moment ? colors.accent : colors.label;
+  const tread = {
+    borderTopWidth: stroke,
+    borderColor: ink,
+    backgroundColor: withOpacity(ink, 0.12),
+  };
 
   return (
     <View aria-hidden style={[styles.staircase, { width }]}>
       <View style={{ height }}>
         {tempos.map((bpm, index) => {
           const top = tops[index];
-          const column = [styles.placed, { left: index * treadWidth, width: treadWidth }];
+          const column = { left: index * treadWidth, width: treadWidth };
           const isTarget = path.matches && index === path.steps.length;
           return (
             <Fragment key={index}>
-              <View style={[column, { top, bottom: 0, backgroundColor: withOpacity(ink, 0.12) }]} />
-              <View
-                style={[column, { top: top - stroke / 2, height: stroke, backgroundColor: ink }]}
-              />
+              <View style={[styles.tread, tread, column, { top: top - stroke / 2 }]} />
               <Text
                 variant="value"
                 color={isTarget ? colors.teal : colors.text}
@@ -67,7 +69,7 @@ export function Staircase({ path, size, width, height, heightOf, moment }: Props
               <View
                 style={[styles.leader, { left, top, backgroundColor: withOpacity(ink, 0.4) }]}
               />
-              <View style={[styles.placed, riser, { backgroundColor: ink }]} />
+              <View style={[styles.riser, riser, { backgroundColor: ink }]} />
             </Fragment>
           );
         })}
@@ -87,7 +89,8 @@ export function Staircase({ path, size, width, height, heightOf, moment }: Props
 
 const styles = StyleSheet.create({
   staircase: { pointerEvents: 'none' },
-  placed: { position: 'absolute' },
-  tempo: { textAlign: 'center' },
+  riser: { position: 'absolute' },
+  tread: { position: 'absolute', bottom: 0 },
+  tempo: { position: 'absolute', textAlign: 'center' },
   leader: { position: 'absolute', bottom: -4, width: 1, marginLeft: -0.5 },
 });

@@ -5,7 +5,7 @@ import {
   formatDeviation,
   stepWorking,
 } from '@/src/theory/time/planner/describe';
-import type { Path, Plan, PlanQuery } from '@/src/theory/time/planner/plan';
+import type { Path, Plan } from '@/src/theory/time/planner/plan';
 import { formatExactBpm } from '@/src/theory/time/tempo';
 
 /** One path, with each step's pivot and working. */
@@ -17,8 +17,8 @@ export function pathText(path: Path): string {
   ].join('\n');
 }
 
-export function plannerText(query: PlanQuery, plan: Plan, selected: Path): string {
-  const { startBpm, targetBpm, viaBpms, maxSteps, maxTuplet, tolerance } = query;
+export function plannerText(plan: Plan, selected: Path): string {
+  const { startBpm, targetBpm, viaBpms, maxSteps, maxTuplet, tolerance } = plan.query;
   const via = viaBpms.length > 0 ? `, via ${viaBpms.map(formatExactBpm).join(', then ')}` : '';
   const others = plan.paths.filter((path) => path !== selected);
 

@@ -1,7 +1,7 @@
 import { formatFixed } from '@/src/theory/format';
 import { formatBpm } from '@/src/theory/time/tempo';
+import { MONO_ADVANCE } from '../ui/FittedNumber';
 
-const MONO_ADVANCE_EMS = 0.6;
 const LABEL_MARGIN = 4;
 
 /** Gives a tempo's height in a drawing, measured down from its top. */
@@ -16,7 +16,7 @@ export function tempoScale(bpms: number[], top: number, bottom: number): TempoSc
 
 /** A tempo with as many decimals as its tread has room for. */
 export function treadLabel(bpm: number, treadWidth: number, fontSize: number): string {
-  const room = Math.floor((treadWidth - LABEL_MARGIN) / (fontSize * MONO_ADVANCE_EMS));
+  const room = Math.floor((treadWidth - LABEL_MARGIN) / (fontSize * MONO_ADVANCE));
   const full = formatBpm(bpm);
   if (full.length <= room) return full;
   return formatFixed(bpm, Math.max(0, room - `${Math.floor(bpm)}.`.length));

@@ -1,4 +1,5 @@
-import { exactTerms } from '../exact';
+import type { Fraction } from 'fraction.js';
+import { exactFraction } from '../exact';
 import { formatDecimal } from '../format';
 
 /** As it is copied and shared. @example formatBpm(400 / 3) // '133.333' */
@@ -7,9 +8,8 @@ export function formatBpm(bpm: number): string {
 }
 
 /** Without rounding, for working and for fields. @example formatExactBpm(400 / 3) // '133 1/3' */
-export function formatExactBpm(bpm: number): string {
-  const { numerator, denominator } = exactTerms(bpm);
-  const isShortDecimal = 1e6 % denominator === 0;
-  if (isShortDecimal) return String(bpm);
-  return `${Math.floor(bpm)} ${numerator % denominator}/${denominator}`;
+export function formatExactBpm(bpm: number | Fraction): string {
+  const exact = typeof bpm === 'number' ? exactFraction(bpm) : bpm;
+  const isShortDecimal = 1_000_000n % exact.d === 0n;
+  return isShortDecimal ? String(exact.valueOf()) : exact.toFraction(true);
 }

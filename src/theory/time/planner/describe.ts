@@ -1,6 +1,5 @@
 import { formatCount, formatSigned } from '../../format';
 import { noteText } from '../noteValue';
-import { pivotWorking } from '../pivot';
 import { formatBpm, formatExactBpm } from '../tempo';
 import type { Path, PlanQuery, Step } from './plan';
 import { planModulation } from './planModulation';
@@ -28,8 +27,9 @@ export function describeStep({ pivot }: Step, nameOf = noteText): string {
 }
 
 /** @example '100 × 4/3 = 133 1/3' */
-export function stepWorking({ fromBpm, pivot, toBpm }: Step): string {
-  return `${pivotWorking(fromBpm, pivot)} = ${formatExactBpm(toBpm)}`;
+export function stepWorking({ ratio, exactToBpm }: Step): string {
+  const from = formatExactBpm(exactToBpm.div(ratio));
+  return `${from} × ${ratio.toFraction()} = ${formatExactBpm(exactToBpm)}`;
 }
 
 /** The answer in one line, from only as many steps as can be searched between two keystrokes. */

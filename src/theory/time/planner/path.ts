@@ -17,7 +17,8 @@ export function pathOf({ query, viaWindows }: Search, { moves, tempos }: Route):
     const fromBpm = bpm.valueOf();
     bpm = bpm.mul(ratio);
     const visits = nextVia < viaWindows.length && inRange(tempos[index], viaWindows[nextVia]);
-    steps.push({ pivot, ratio, fromBpm, toBpm: bpm.valueOf(), viaIndex: visits ? nextVia : null });
+    const viaIndex = visits ? nextVia : null;
+    steps.push({ pivot, ratio, fromBpm, toBpm: bpm.valueOf(), exactToBpm: bpm, viaIndex });
     if (visits) nextVia += 1;
   }
 

@@ -20,6 +20,8 @@ export interface Step {
   ratio: Fraction;
   fromBpm: number;
   toBpm: number;
+  /** A few steps can make a fraction too fine for `toBpm` to give back. */
+  exactToBpm: Fraction;
   /** Which of `viaBpms` this step visits. */
   viaIndex: number | null;
 }
@@ -49,6 +51,8 @@ export interface Obstacle {
 }
 
 export interface Plan {
+  /** What it answers. */
+  query: PlanQuery;
   matched: boolean;
   /**
    * Best first. With a match, the best path for each number of steps. With none, the best path to

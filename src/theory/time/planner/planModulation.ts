@@ -59,6 +59,11 @@ export function* planModulationInSlices(query: PlanQuery): Generator<Plan | unde
   return { ...planOf(query, candidates, maxSteps), obstacle };
 }
 
+/** Before any path is found. */
+export function emptyPlan(query: PlanQuery): Plan {
+  return planOf(query, [], 0);
+}
+
 function compareCandidates(a: Candidate, b: Candidate): number {
   return (
     a.path.deviation - b.path.deviation ||
@@ -76,6 +81,7 @@ function planOf(query: PlanQuery, candidates: Candidate[], searchedSteps: number
   const fewestSteps = bestBySteps.find((path) => path?.matches) ?? null;
 
   return {
+    query,
     matched: fewestSteps !== null,
     paths: fewestSteps ? ranked.filter((path) => bestBySteps.includes(path)) : alternatives(ranked),
     fewestSteps,

@@ -1,4 +1,5 @@
-import { formatDeviation, previewPlan } from '../describe';
+import { formatDeviation, previewPlan, stepWorking } from '../describe';
+import { planModulation } from '../planModulation';
 
 const QUERY = {
   startBpm: 64,
@@ -16,6 +17,14 @@ it.each([
   [1 / 45927, '+0.00002'],
 ])('writes a deviation of %d as %s', (errorBpm, text) => {
   expect(formatDeviation({ errorBpm, deviation: Math.abs(errorBpm) })).toBe(text);
+});
+
+it('keeps the working exact where a tempo is too fine for a double', () => {
+  const query = { ...QUERY, startBpm: 97.531246, targetBpm: 119.6974, maxSteps: 2, maxTuplet: 11 };
+  const { steps } = planModulation(query).paths[0];
+
+  // 97,531,246 × 27 over 1,000,000 × 22.
+  expect(stepWorking(steps[1])).toMatch(/= 119 7671821\/11000000$/);
 });
 
 describe('previewPlan', () => {
