@@ -18,9 +18,9 @@ interface Props {
   reachesTarget: boolean;
 }
 
-/** A line that broke inside 133 1/3 would seem to end on 133. */
+/** A line that broke inside 133 1/3 would seem to end on 133. Only a huge fraction may break. */
 function breakingAtSigns(working: string): string {
-  return working.replace(/ (?![×=])/g, '\u00a0');
+  return working.replace(/ (?![×=])/g, '\u00a0').replace(/\/(?=\d{9})/g, '/\u200B');
 }
 
 export function StepRow({ number, step, viaBpm, reachesTarget }: Props): ReactNode {

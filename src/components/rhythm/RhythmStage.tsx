@@ -64,7 +64,7 @@ export function RhythmStage({ timed, selected, onSelect, playing, playhead }: Pr
                 ))}
                 <BeatRuler timed={timed} timeline={timeline} />
                 {playing && <SoundingLight timed={timed} timeline={timeline} playhead={playhead} />}
-                <NoteBoxes notes={notes} timeline={timeline} selected={selected} filled={filled} />
+                <NoteBoxes timed={timed} timeline={timeline} selected={selected} filled={filled} />
               </>
             )}
           </Drawing>
