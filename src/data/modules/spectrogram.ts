@@ -37,8 +37,8 @@ export const spectrogramGuide: Guide = {
   formula: 'FFT of 4,096 samples, every 512',
   tips: [
     'Pinch sideways to zoom in time, and up and down to zoom in pitch. Tap a note on the staff to hear it, and select rows to hear them together or open them in Spectral.',
-    'The implied fundamental is the highest whose harmonics lie within 10 cents of most peaks. A piano’s stretched partials or a wide vibrato can push it far down, so “Sounds as” then gives the note that you hear.',
-    'A reading covers about a tenth of a second, and partials less than about 30 Hz apart blur into one. A compressed file over 10 minutes long loses its top octave or two, so for high partials import a WAV or a shorter excerpt.',
+    'The implied fundamental is the highest whose harmonics lie within 10 cents of most peaks. A series so low that it fits by chance is not shown. A piano’s stretched partials or a wide vibrato often fit none, and “Sounds as” then gives the note that you hear.',
+    'A reading covers about a tenth of a second, and partials less than about 30 Hz apart blur into one. A compressed stereo file over 12 minutes long loses its top, down to 8 kHz at half an hour, so for high partials import a WAV or a shorter excerpt.',
   ],
   example: {
     text: 'A 220 Hz sawtooth has every harmonic: 220, 440, 660 Hz and on up. Together they imply A3.',

@@ -1,4 +1,4 @@
-import { join, mix, tone } from '@/test/signals';
+import { join, mix, noise, tone } from '@/test/signals';
 import { fromChannels } from '../../files/monoAudio';
 import { readMoment } from '../moment';
 
@@ -45,4 +45,33 @@ it('gives the sounding note of a string too stiff to fit its own series', () => 
 
 it('gives no second note where the fundamental is the one that sounds', () => {
   expect(momentOf(tone(440, HALF_SECOND), 250).soundingHz).toBeNull();
+});
+
+describe('a fit that chance would give', () => {
+  it.each([
+    ['white noise', noise(24_000, { rms: 0.1 })],
+    ['duller noise', noise(24_000, { rms: 0.1, pole: 0.5 })],
+    ['a piano’s stretched A4', tone(440, HALF_SECOND, { inharmonicity: 0.001 })],
+  ])('is no fundamental of %s', (_, samples) => {
+    expect(momentOf(samples, 250).fundamentalHz).toBeNull();
+  });
+
+  it('is not rescued by one faint peak that happens to lie on it', () => {
+    const sine = (hz, amplitude) => tone(hz, HALF_SECOND, { partials: [1], amplitude });
+    const note = mix(sine(220, 0.25), sine(440, 0.25), sine(550, 0.01));
+    expect(momentOf(note, 250).fundamentalHz).toBeNull();
+  });
+
+  it.each([[[4, 5, 6]], [[10, 12, 15]], [[7, 9, 11, 13]]])(
+    'is not suspected in harmonics %j of a missing 55 Hz',
+    (harmonics) => {
+      const chord = mix(...harmonics.map((n) => tone(55 * n, HALF_SECOND, { partials: [1] })));
+      expect(momentOf(chord, 250).fundamentalHz).toBeCloseTo(55, 1);
+    },
+  );
+
+  it('is not suspected in a buzz whose strongest harmonics are high ones', () => {
+    const buzz = tone(110, HALF_SECOND, { partials: Array(100).fill(1), amplitude: 0.01 });
+    expect(momentOf(buzz, 250).fundamentalHz).toBeCloseTo(110, 1);
+  });
 });

@@ -1,0 +1,40 @@
+import { gcd } from '@/src/theory/exact';
+import { centsToRatio } from '@/src/theory/pitch/frequency';
+import { FIT_CENTS } from '@/src/theory/pitch/impliedFundamental';
+import type { Peak } from './findPartials';
+
+interface Fit {
+  hz: number;
+  /** Each peak's harmonic number, or null for a stray. */
+  harmonics: (number | null)[];
+}
+
+/** The tolerance from edge to edge, as a share of a harmonic's frequency: about 1/87. */
+const FIT_WIDTH = centsToRatio(FIT_CENTS) - centsToRatio(-FIT_CENTS);
+/** Just above a real tone's fullest list, harmonics 1 to 64. */
+const MAX_SHARE_BY_CHANCE = 0.4;
+/** Up to here harmonics lie over a semitone apart, so a peak seldom meets one by accident. */
+const LAST_TELLING_HARMONIC = 16;
+/** Further below the strongest, bow and hammer noise add so many peaks that one will meet it. */
+const TELLING_RANGE_DB = 20;
+
+/** How many of these peaks any series this dense would explain. From harmonic 87 up, all fit. */
+function shareByChance(peaks: Peak[], fundamentalHz: number): number {
+  const chances = peaks.map(({ hz }) => Math.min(1, (FIT_WIDTH * hz) / fundamentalHz));
+  return chances.reduce((sum, chance) => sum + chance) / peaks.length;
+}
+
+/** Not so for 5, 10, 15, 41: the low ones are 1, 2, 3 of a higher note, and the rest is luck. */
+function isNeededByLowHarmonics({ harmonics }: Fit, peaks: Peak[]): boolean {
+  const floorDb = Math.max(...peaks.map((peak) => peak.magnitudeDb)) - TELLING_RANGE_DB;
+  const telling = harmonics
+    .filter((_, index) => peaks[index].magnitudeDb >= floorDb)
+    .filter((harmonic) => harmonic !== null)
+    .filter((harmonic) => harmonic <= LAST_TELLING_HARMONIC);
+  return telling.reduce(gcd, 0) === 1;
+}
+
+/** A low enough series fits any peaks at all, noise included, and says nothing about them. */
+export function isChanceFit(fit: Fit, peaks: Peak[]): boolean {
+  return shareByChance(peaks, fit.hz) > MAX_SHARE_BY_CHANCE || !isNeededByLowHarmonics(fit, peaks);
+}
