@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { spectralInputs } from '@/src/data/modules/spectral';
 import { wavFile } from '@/src/dsp/files/writeWav';
@@ -64,7 +65,7 @@ describe('the cursor', () => {
     expect(screen.getByText(/This moment is silent/)).toBeOnTheScreen();
   });
 
-  it('names the note that sounds when a stiff string implies another', async () => {
+  it('names the note that sounds when a stiff string fits no series', async () => {
     const piano = wavFile(tone(440, SECOND, { inharmonicity: 0.001 }), 22_050);
     await importFile(await launch('/spectrogram'), 'Piano.wav', piano);
     await tapPicture(0.5);
@@ -79,10 +80,16 @@ describe('the cursor', () => {
     expect(cursor).toHaveAccessibilityValue({ text: '00:01.575' });
   });
 
-  it('goes where the overview is touched', async () => {
+  it.each(['tap', 'scrub'])('goes where a %s on the overview ends', async (kind) => {
     await openPhrase();
-    await gesture('overview-scrub', [{ x: 150 }]);
+    await gesture(`overview-${kind}`, [{ x: 150 }]);
     expect(screen.getByText('at 00:00.750')).toBeOnTheScreen();
+  });
+
+  it('stays put when the system takes a touch on the overview away', async () => {
+    await readPhrase();
+    await gesture('overview-scrub', [{ x: 150 }, { x: 0, state: State.CANCELLED }]);
+    expect(screen.getByText('at 00:01.500')).toBeOnTheScreen();
   });
 
   it('says so when a link puts it past the end', async () => {

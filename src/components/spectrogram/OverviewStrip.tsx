@@ -6,6 +6,7 @@ import { clamp, useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { peaksOf } from '@/src/dsp/spectrum/overview';
 import { centered, shareOf, spanOf, valueAt } from '@/src/dsp/spectrum/viewport';
+import { DRAG_DISTANCE, LONGEST_TAP_MS } from '@/src/hooks/spectrogram/usePlotGestures';
 import type { ViewportState } from '@/src/hooks/spectrogram/useViewport';
 import { colors, sizes } from '@/src/theme';
 import { formatTimecode } from '@/src/theory/time/timecode';
@@ -49,11 +50,18 @@ export function OverviewStrip({ overview, viewport, cursorMs, onSetCursor }: Pro
     return clamp(timeMs, whole.min, whole.max);
   }
 
+  function land({ x }: { x: number }, isLifted: boolean): void {
+    'worklet';
+    // A touch that iOS takes away, for a swipe back say, has no place worth going to.
+    if (isLifted) scheduleOnRN(onSetCursor, lookAt(valueAt(x / width, whole)));
+  }
+
   const scrub = Gesture.Pan()
     .withTestId('overview-scrub')
-    .minDistance(0)
+    .minDistance(DRAG_DISTANCE)
     .onChange(({ x }) => lookAt(valueAt(x / width, whole)))
-    .onFinalize(({ x }) => scheduleOnRN(onSetCursor, lookAt(valueAt(x / width, whole))));
+    .onEnd(land);
+  const tap = Gesture.Tap().withTestId('overview-tap').maxDuration(LONGEST_TAP_MS).onEnd(land);
 
   function step(direction: 1 | -1): void {
     const inView = live.get().timeMs;
@@ -61,7 +69,7 @@ export function OverviewStrip({ overview, viewport, cursorMs, onSetCursor }: Pro
   }
 
   return (
-    <GestureDetector gesture={scrub}>
+    <GestureDetector gesture={Gesture.Race(scrub, tap)}>
       <View
         accessible
         accessibilityRole="adjustable"

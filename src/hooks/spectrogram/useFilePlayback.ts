@@ -1,4 +1,10 @@
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import type { Analysis } from '@/src/data/analyses';
@@ -8,6 +14,8 @@ import { borrowSession, POLL_MS } from '@/src/services/analyses/borrowSession';
 import { useLiveSound, type Sound } from '../useSound';
 
 const FILE = 'spectrogram/file';
+/** Skipped under Reduce Motion, it would leave the playhead jerking along ahead of the sound. */
+const GLIDE = { duration: POLL_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 interface FilePlayback extends Sound {
   /** Meaningful only while playing. */
@@ -39,8 +47,7 @@ export function useFilePlayback(analysis: Analysis | undefined): FilePlayback {
       await loan.pollUntilOver(() => {
         const positionMs = playback.positionMs();
         // Once it moves, it glides to where the sound will be at the next reading.
-        const glide = { duration: POLL_MS, easing: Easing.linear };
-        if (positionMs > fromMs) playheadMs.set(withTiming(positionMs + POLL_MS, glide));
+        if (positionMs > fromMs) playheadMs.set(withTiming(positionMs + POLL_MS, GLIDE));
       });
       playback.stop();
     });

@@ -5,7 +5,9 @@ import type { Plot } from '@/src/components/spectrogram/plot';
 import { panned, valueAt, zoomed, type ViewportLimits } from '@/src/dsp/spectrum/viewport';
 
 /** Less than a scroll view's own threshold, so that a drag on the picture moves the picture. */
-const DRAG_DISTANCE = 6;
+export const DRAG_DISTANCE = 6;
+/** A finger that takes aim rests for longer than the half second that a tap gets by default. */
+export const LONGEST_TAP_MS = 10_000;
 
 /** A tap gives a time, a drag pans, and a pinch zooms along the line between the fingers. */
 export function usePlotGestures(
@@ -17,6 +19,7 @@ export function usePlotGestures(
 
   const tap = Gesture.Tap()
     .withTestId('spectrogram-tap')
+    .maxDuration(LONGEST_TAP_MS)
     .onEnd(({ x }, isTap) => {
       const share = clamp((x - area.x) / area.width, 0, 1);
       if (isTap) scheduleOnRN(onTap, valueAt(share, view.get().timeMs));
