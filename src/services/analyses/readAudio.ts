@@ -12,10 +12,10 @@ const MAX_SAMPLE_RATE = 48_000;
 /** The decoder holds each sample twice, as a float, so this many take about 460 MiB. */
 const MAX_DECODED_SAMPLES = 60e6;
 
-/** A whole fraction of the file's own rate, since the decoder's resampler distorts at any other. */
+/** The file's own rate where there is room for it, or else the most whole kilohertz that fit. */
 function decodingRate({ sampleRate, channelCount }: AudioFormat, seconds: number): number {
-  const highest = Math.min(MAX_SAMPLE_RATE, MAX_DECODED_SAMPLES / (seconds * channelCount));
-  return Math.round(sampleRate / Math.ceil(sampleRate / highest));
+  const fittingKilohertz = Math.floor(MAX_DECODED_SAMPLES / (seconds * channelCount) / 1000);
+  return Math.min(sampleRate, MAX_SAMPLE_RATE, fittingKilohertz * 1000);
 }
 
 /** Uncompressed samples are read in place, which takes no memory. Others are decoded whole. */

@@ -77,9 +77,9 @@ describe('a readable file', () => {
 
   it.each([
     ['a short MP3 at its own rate', MP3_HEADER, 180, 44_100],
-    ['a quarter of an hour of stereo at half its rate', MP3_HEADER, 900, 22_050],
-    ['half an hour of stereo, with its padding, at a third', MP3_HEADER, 1800.05, 14_700],
-    ['half an hour of mono at half its rate', M4A_HEADER, 1800, 24_000],
+    ['a quarter of an hour of stereo at 33 kHz', MP3_HEADER, 900, 33_000],
+    ['half an hour of stereo, with its padding, at 16 kHz', MP3_HEADER, 1800.05, 16_000],
+    ['half an hour of mono at 33 kHz', M4A_HEADER, 1800, 33_000],
     ['a 96 kHz file at 48 kHz', FLAC_HEADER, 10, 48_000],
   ])('decodes %s', async (_, header, seconds, sampleRate) => {
     const { result } = await importFile('Take', header, { encoded: lasting(seconds) });
