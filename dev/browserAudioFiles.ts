@@ -1,4 +1,4 @@
-import { INCOMING_FOLDER, type AudioFiles } from '@/src/services/analyses/audioFiles';
+import { INCOMING_FOLDER, TAKES_FOLDER, type AudioFiles } from '@/src/services/analyses/audioFiles';
 import { memoryFolder, type Contents } from './memoryFolder';
 
 const CACHE_NAME = 'sesqui-audio';
@@ -26,8 +26,8 @@ async function keepForNextVisit(): Promise<void> {
     if (!contents.has(path)) await cache.delete(`/${path}`);
   }
   for (const [path, content] of contents) {
-    const isNew = !cached.includes(path) && !path.startsWith(INCOMING_FOLDER);
-    if (isNew) await cache.put(`/${path}`, new Response(content));
+    const isSaved = !path.startsWith(INCOMING_FOLDER) && !path.startsWith(TAKES_FOLDER);
+    if (isSaved && !cached.includes(path)) await cache.put(`/${path}`, new Response(content));
   }
 }
 

@@ -35,6 +35,10 @@ export const browserTapeDeck: TapeDeck = {
     };
   },
 
+  salvage() {
+    // A take is held in memory here, and goes with its page.
+  },
+
   async play({ path, fromMs, volume, onEnded }) {
     const audio = audioElementFor(path);
     audio.volume = volume;

@@ -1,5 +1,5 @@
 import { bytesOf } from '@/src/dsp/files/bytes';
-import { INCOMING_FOLDER, type AudioFiles } from '@/src/services/analyses/audioFiles';
+import type { AudioFiles } from '@/src/services/analyses/audioFiles';
 
 export type Contents = Map<string, Uint8Array<ArrayBuffer>>;
 
@@ -32,6 +32,7 @@ export function memoryFolder(
       const content = contents.get(path);
       return content ? bytesOf(content) : null;
     },
+    list: (folder) => filesAt(folder).map(([path]) => path.slice(folder.length + 1)),
     append(path, bytes) {
       contents.set(path, extended(contents.get(path) ?? new Uint8Array(), bytes));
     },
@@ -43,7 +44,6 @@ export function memoryFolder(
     },
     remove,
     freeBytes: () => Infinity,
-    deleteUnfinished: async () => remove(INCOMING_FOLDER),
     deleteAll: async () => contents.clear(),
   };
 }

@@ -1,10 +1,20 @@
-import { wavFile } from '@/src/dsp/files/writeWav';
+import { wavData, wavHeader } from '@/src/dsp/files/writeWav';
 import type { AudioFiles } from '@/src/services/analyses/audioFiles';
 import type { PlayRequest, TapeDeck } from '@/src/services/analyses/tapeDeck';
 import { tone } from './signals';
 
 /** Low, so that ten minutes of it are quick to make. */
 const SAMPLE_RATE = 8000;
+const RUNNING_PATH = 'recorder/take.wav';
+/** A whole number of cycles of A4, so that one follows another without a click. */
+const BLOCK_MS = 25;
+const BLOCK = wavData(
+  tone(
+    440,
+    { sampleRate: SAMPLE_RATE, length: (SAMPLE_RATE * BLOCK_MS) / 1000 },
+    { partials: [1] },
+  ),
+);
 
 interface FakeTapeDeck extends TapeDeck {
   denyMic(): void;
@@ -12,7 +22,10 @@ interface FakeTapeDeck extends TapeDeck {
   playing(): PlayRequest | null;
 }
 
-/** Its microphone hears A4 for as long as it records, by `Date.now()`. */
+/**
+ * Its microphone hears A4 for as long as it records, by `Date.now()`. It writes as it goes, under a
+ * header that gives no length, as a recorder does until it is stopped.
+ */
 export function createFakeTapeDeck(files: AudioFiles): FakeTapeDeck {
   let isAllowed = true;
   let openTakes = 0;
@@ -24,15 +37,29 @@ export function createFakeTapeDeck(files: AudioFiles): FakeTapeDeck {
     async record(maxMs) {
       const startMs = Date.now();
       const elapsedMs = (): number => Math.min(maxMs, Date.now() - startMs);
+      let writtenMs = 0;
+
+      function write(): void {
+        for (; writtenMs < elapsedMs(); writtenMs += BLOCK_MS) files.append(RUNNING_PATH, BLOCK);
+      }
+
+      files.append(RUNNING_PATH, wavHeader(0, SAMPLE_RATE));
       openTakes += 1;
       return {
-        status: () => ({ isRecording: elapsedMs() < maxMs, elapsedMs: elapsedMs(), levelDb: -15 }),
+        status() {
+          write();
+          return { isRecording: elapsedMs() < maxMs, elapsedMs: elapsedMs(), levelDb: -15 };
+        },
         async finish(path) {
           openTakes -= 1;
-          const span = { sampleRate: SAMPLE_RATE, length: (elapsedMs() * SAMPLE_RATE) / 1000 };
-          files.append(path, wavFile(tone(440, span, { partials: [1] }), SAMPLE_RATE));
+          write();
+          files.move(RUNNING_PATH, path);
         },
       };
+    },
+
+    salvage(newPath) {
+      if (files.open(RUNNING_PATH)) files.move(RUNNING_PATH, newPath());
     },
 
     async play(request) {

@@ -3,14 +3,20 @@ import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { showError } from '@/src/components/ui/Toasts';
+import { showConfirmation, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import { appSettings } from '@/src/data/settings';
+import { recoverTakes } from '@/src/services/analyses/takes';
 import { fontFiles } from '@/src/theme';
+
+function showRecovered(name: string): void {
+  showConfirmation(`“${name}” recovered in Spectrogram`);
+}
 
 /** Connects the services, and loads what must be there before the splash screen goes. */
 export function useStartup(): boolean {
-  const { access, audio, audioFiles, store } = useServices();
+  const services = useServices();
+  const { access, audio, store } = services;
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -32,14 +38,11 @@ export function useStartup(): boolean {
     const fonts = loadAsync({ ...fontFiles, ...Ionicons.font });
     Promise.allSettled([access.load(), store.load(), fonts]).then(() => {
       audio.setVolume(store.get(appSettings).volume);
+      // What cannot be done now is tried again at the next start.
+      recoverTakes(services, showRecovered).catch(() => {});
       setReady(true);
     });
-  }, [access, audio, store]);
-
-  useEffect(() => {
-    // What cannot be deleted now is tried again at the next start.
-    audioFiles.deleteUnfinished().catch(() => {});
-  }, [audioFiles]);
+  }, [access, audio, services, store]);
 
   useEffect(() => {
     if (ready) hide();

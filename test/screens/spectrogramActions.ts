@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { wavFile } from '@/src/dsp/files/writeWav';
 import { press, settle } from '../actions';
+import { createFakeAudioFiles } from '../audioFiles.fake';
+import { launch } from '../launch';
 import { tone } from '../signals';
 
 /** Where the picture lies across a drawing of the tests' size. */
@@ -27,6 +29,16 @@ export async function importFile({ audioFiles }, name, bytes, encoded?) {
   audioFiles.offer(name, bytes, encoded);
   await press('Import');
   await catchUp();
+}
+
+/** Starts anew on the audio folder as it is at this instant, with no chance to finish or tidy up. */
+export async function killAndRelaunch(app) {
+  const audioFiles = createFakeAudioFiles();
+  app.audioFiles.contents.forEach((bytes, path) => audioFiles.append(path, bytes));
+  await act(async () => screen.unmount());
+  const relaunched = await launch('/', { audioFiles });
+  await catchUp();
+  return relaunched;
 }
 
 export async function gesture(testId, events) {

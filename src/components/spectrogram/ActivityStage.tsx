@@ -27,7 +27,7 @@ export function ActivityStage({ activity }: Props): ReactNode {
           <View style={styles.row}>
             <Icon name="ellipse" color={colors.error} />
             <Text variant="headline" accessibilityRole="timer">
-              {formatClock(activity.elapsedMs)}
+              {formatClock(1000 * activity.seconds)}
             </Text>
           </View>
         }
@@ -41,16 +41,15 @@ export function ActivityStage({ activity }: Props): ReactNode {
     );
   }
 
-  const { name, share } = activity;
-  const percent = Math.floor(100 * (share ?? 0));
+  const { name, percent } = activity;
   return (
     <StageMessage
       figure={<ActivityIndicator size="large" color={colors.accent} aria-hidden />}
       title={name}
-      detail={share === null ? 'Decoding…' : `Importing… ${percent}%`}
+      detail={percent === null ? 'Decoding…' : `Importing… ${percent}%`}
     >
       <View style={[styles.row, styles.progress]}>
-        <Gauge share={share ?? 0} color={colors.accent} />
+        <Gauge share={(percent ?? 0) / 100} color={colors.accent} />
       </View>
     </StageMessage>
   );

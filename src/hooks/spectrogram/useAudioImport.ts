@@ -11,7 +11,8 @@ import {
   type ImportProgress,
   type ImportResult,
 } from '@/src/services/analyses/importAudio';
-import { exampleFile, pickedFile, recording } from '@/src/services/analyses/sources';
+import { exampleFile, pickedFile } from '@/src/services/analyses/sources';
+import { recording } from '@/src/services/analyses/takes';
 import type { TakeStatus } from '@/src/services/analyses/tapeDeck';
 import { MIC_FAILURE } from '@/src/services/audio/micControl';
 import { useInputs } from '../useInputs';
@@ -19,7 +20,7 @@ import { useStored } from '../useStored';
 
 export type Activity =
   | { kind: 'idle' }
-  | { kind: 'recording'; elapsedMs: number; levelDb: SharedValue<number> }
+  | { kind: 'recording'; seconds: number; levelDb: SharedValue<number> }
   | ({ kind: 'importing'; cancel?(): void } & ImportProgress);
 
 export interface AudioImport {
@@ -30,6 +31,7 @@ export interface AudioImport {
 }
 
 const IDLE: Activity = { kind: 'idle' };
+const TAKE_KEPT = 'The recording is kept, and is added when Sesqui next starts.';
 
 /** Brings in one sound at a time, and opens it. */
 export function useAudioImport(): AudioImport {
@@ -42,12 +44,13 @@ export function useAudioImport(): AudioImport {
   const levelDb = useSharedValue(-Infinity);
   const running = useRef<{ cancel?(): void }>(null);
 
-  function finish({ id }: AudioSource, result: ImportResult): void {
+  function finish({ id, keptPath }: AudioSource, result: ImportResult): void {
     if (result?.ok) {
       change({ analysis: id });
       setMicDenied(false);
     } else {
-      if (result) showError(result.message);
+      const isKept = keptPath !== undefined && services.audioFiles.open(keptPath) !== null;
+      if (result) showError(isKept ? `${result.message} ${TAKE_KEPT}` : result.message);
       // Or it would be asked for again at once.
       if (id === EXAMPLE.id) change({ analysis: null });
     }
@@ -70,7 +73,12 @@ export function useAudioImport(): AudioImport {
 
   function showTake(status: Omit<TakeStatus, 'isRecording'>): void {
     levelDb.set(status.levelDb);
-    setActivity({ kind: 'recording', elapsedMs: status.elapsedMs, levelDb });
+    const seconds = Math.floor(status.elapsedMs / 1000);
+    setActivity((shown) =>
+      shown.kind === 'recording' && shown.seconds === seconds
+        ? shown
+        : { kind: 'recording', seconds, levelDb },
+    );
   }
 
   function recordIfAllowed(isAllowed: boolean): void {

@@ -1,7 +1,9 @@
 import type { Bytes } from '@/src/dsp/files/bytes';
 
-/** Where audio waits until its analysis is saved. */
+/** Where an import works. Nothing in it outlasts a restart. */
 export const INCOMING_FOLDER = 'incoming';
+/** Where a recording waits, named by its id, until its analysis is saved. */
+export const TAKES_FOLDER = 'takes';
 
 export interface DecodedAudio {
   sampleRate: number;
@@ -14,19 +16,18 @@ export interface AudioFiles {
   pick(path: string): Promise<string | null>;
   /** Without decoding. This and `decode` choose their decoder by the path's extension. */
   durationSeconds(path: string): Promise<number>;
-  /** The whole file at once, resampled if need be. */
+  /** The whole file at once, resampled without aliasing if need be. */
   decode(path: string, sampleRate: number): Promise<DecodedAudio>;
 
   /** Null if there is no such file. */
   open(path: string): Bytes | null;
+  /** The names of the files in a folder. */
+  list(folder: string): string[];
   /** Creates the file if need be. */
   append(path: string, bytes: Uint8Array): void;
   /** This and `remove` take a file or a folder. */
   move(fromPath: string, toPath: string): void;
   remove(path: string): void;
   freeBytes(): number;
-
-  /** Deletes whatever an import or a recording left behind when the app was killed. */
-  deleteUnfinished(): Promise<void>;
   deleteAll(): Promise<void>;
 }

@@ -21,24 +21,26 @@ export interface AudioSource {
   type: Analysis['sourceType'];
   /** Leaves a file at `path`, and gives the analysis's name. Null if the user backed out. */
   deliver(path: string): Promise<Parsed<string> | null>;
+  /** A file of its own, which is deleted once the analysis is saved. */
+  keptPath?: string;
 }
 
 export interface ImportProgress {
   name: string;
-  /** From 0 to 1. Null while the decoder works, since it tells nothing. */
-  share: number | null;
+  /** Null while the decoder works, since it tells nothing. */
+  percent: number | null;
 }
 
 interface ImportControl {
-  signal: AbortSignal;
-  onProgress(progress: ImportProgress): void;
+  signal?: AbortSignal;
+  onProgress?(progress: ImportProgress): void;
 }
 
 /** Null if it was canceled. */
 export type ImportResult = Parsed<Analysis> | null;
 
-function whenAborted(signal: AbortSignal): Promise<null> {
-  return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
+function whenAborted(signal?: AbortSignal): Promise<null> {
+  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(null)));
 }
 
 async function prepare(
@@ -49,8 +51,8 @@ async function prepare(
 ): Promise<ImportResult> {
   const name = await source.deliver(`${folder}/original`);
   if (!name?.ok) return name;
-  if (signal.aborted) return null;
-  onProgress({ name: name.value, share: null });
+  if (signal?.aborted) return null;
+  onProgress?.({ name: name.value, percent: null });
 
   const file = files.open(`${folder}/original`);
   const format = file && audioFormat(file);
@@ -65,10 +67,13 @@ async function prepare(
   if (!audio?.ok) return audio;
   if (audio.value.frameCount * WAV_BYTES_PER_FRAME > files.freeBytes()) return refuse(DISK_FULL);
 
+  let shownPercent = 0;
   for (const share of writeAnalysisAudio(files, folder, audio.value)) {
-    onProgress({ name: name.value, share });
+    const percent = Math.floor(100 * share);
+    if (percent > shownPercent) onProgress?.({ name: name.value, percent });
+    shownPercent = percent;
     await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal.aborted) return null;
+    if (signal?.aborted) return null;
   }
 
   return accept({
@@ -98,7 +103,7 @@ async function save(
   const others = (): Analysis[] => store.get(savedAnalyses).filter(({ id }) => id !== analysis.id);
   try {
     if (!(await store.set(savedAnalyses, [analysis, ...others()]))) throw new Error(NOT_SAVED);
-    // The example always has the same id, and its folder can outlive a corrupt record.
+    // The example and a recovered take come with an id that may have been saved before.
     audioFiles.remove(analysis.id);
     audioFiles.move(folder, analysis.id);
     return accept(analysis);
@@ -108,25 +113,27 @@ async function save(
   }
 }
 
-function discard(files: AudioFiles, folder: string): void {
+function discard(files: AudioFiles, path: string): void {
   try {
-    files.remove(folder);
+    files.remove(path);
   } catch {
-    // It is deleted at the next start.
+    // The next start deals with it.
   }
 }
 
-/** Saves the source as an analysis. If it is refused or canceled, no record and no file is left. */
+/** Saves the source as an analysis. If it is refused or canceled, it leaves no record and no file. */
 export async function importAudio(
   services: Shelves,
   source: AudioSource,
-  control: ImportControl,
+  control: ImportControl = {},
 ): Promise<ImportResult> {
   const { audioFiles } = services;
   const folder = `${INCOMING_FOLDER}/${source.id}`;
   try {
     const prepared = await prepare(audioFiles, folder, source, control);
-    return prepared?.ok ? await save(services, folder, prepared.value) : prepared;
+    const saved = prepared?.ok ? await save(services, folder, prepared.value) : prepared;
+    if (saved?.ok && source.keptPath) discard(audioFiles, source.keptPath);
+    return saved;
   } catch {
     return refuse(audioFiles.freeBytes() < NEARLY_FULL_BYTES ? DISK_FULL : UNREADABLE);
   } finally {

@@ -1,11 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { decodeAudioData, getAudioDuration } from 'react-native-audio-api';
-import { INCOMING_FOLDER, type AudioFiles } from './audioFiles';
+import type { AudioFiles } from './audioFiles';
 
 const AUDIO_FOLDER = 'audio';
-/** In the caches. expo-audio chooses it. */
-const RECORDER_FOLDER = 'ExpoAudio';
 
 /** A picture takes a thousand reads of one file, so the file last read is left open. */
 let reading: { path: string; handle: FileHandle } | null = null;
@@ -16,6 +14,15 @@ export function fileAt(path: string): File {
 
 function folderAt(path: string): Directory {
   return new Directory(Paths.document, AUDIO_FOLDER, path);
+}
+
+/** Where a take is written while it runs. expo-audio chooses the name. */
+export function recorderFolder(): Directory {
+  return new Directory(Paths.document, 'ExpoAudio');
+}
+
+export function filesIn(folder: Directory): File[] {
+  return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
 }
 
 function closeHandle(): void {
@@ -54,6 +61,7 @@ export const nativeAudioFiles: AudioFiles = {
   durationSeconds: (path) => getAudioDuration(fileAt(path).uri),
 
   async decode(path, sampleRate) {
+    // Our patch to the library is what keeps a lower rate from aliasing.
     const buffer = await decodeAudioData(fileAt(path).uri, sampleRate);
     const channels = Array.from({ length: buffer.numberOfChannels }, (_, channel) =>
       buffer.getChannelData(channel),
@@ -74,6 +82,8 @@ export const nativeAudioFiles: AudioFiles = {
     };
   },
 
+  list: (folder) => filesIn(folderAt(folder)).map(({ name }) => name),
+
   append(path, bytes) {
     const file = fileAt(path);
     if (!file.exists) file.create({ intermediates: true });
@@ -93,11 +103,7 @@ export const nativeAudioFiles: AudioFiles = {
   remove: (path) => deleteEntries(folderAt(path), fileAt(path)),
   freeBytes: () => Paths.availableDiskSpace,
 
-  async deleteUnfinished() {
-    deleteEntries(folderAt(INCOMING_FOLDER), new Directory(Paths.cache, RECORDER_FOLDER));
-  },
-
   async deleteAll() {
-    deleteEntries(new Directory(Paths.document, AUDIO_FOLDER));
+    deleteEntries(new Directory(Paths.document, AUDIO_FOLDER), recorderFolder());
   },
 };

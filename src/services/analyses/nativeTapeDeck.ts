@@ -11,13 +11,15 @@ import {
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { nativeMicrophone } from '../audio/nativeMicrophone';
-import { fileAt, moveEntry } from './nativeAudioFiles';
+import { fileAt, filesIn, moveEntry, recorderFolder } from './nativeAudioFiles';
 import type { TapeDeck } from './tapeDeck';
 
 /** Uncompressed, because a lossy encoder drops the quiet partials. */
 const MONO_WAV: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
   extension: '.wav',
+  // iOS may empty the caches before a killed take is salvaged.
+  directory: 'document',
   sampleRate: 48_000,
   numberOfChannels: 1,
   bitRate: 48_000 * 16,
@@ -54,6 +56,8 @@ export const nativeTapeDeck: TapeDeck = {
     try {
       await recorder.prepareToRecordAsync();
       recorder.record({ forDuration: maxMs / 1000 });
+      // The library's own status says that it records even when iOS has refused.
+      if (!recorder.isRecording) throw new Error('The recorder did not start');
     } catch (error) {
       recorder.release();
       throw error;
@@ -61,8 +65,8 @@ export const nativeTapeDeck: TapeDeck = {
 
     return {
       status() {
-        const { isRecording, durationMillis, metering } = recorder.getStatus();
-        return { isRecording, elapsedMs: durationMillis, levelDb: metering ?? -Infinity };
+        const { durationMillis: elapsedMs, metering: levelDb = -Infinity } = recorder.getStatus();
+        return { isRecording: recorder.isRecording, elapsedMs, levelDb };
       },
       async finish(path) {
         try {
@@ -73,6 +77,10 @@ export const nativeTapeDeck: TapeDeck = {
         }
       },
     };
+  },
+
+  salvage(newPath) {
+    filesIn(recorderFolder()).forEach((file) => moveEntry(file, fileAt(newPath())));
   },
 
   async play({ path, fromMs, volume, onEnded, onFailed }) {

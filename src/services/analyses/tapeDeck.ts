@@ -8,7 +8,7 @@ export interface TakeStatus {
 /** A recording in progress. */
 export interface Take {
   status(): TakeStatus;
-  /** Ends it for good, and leaves its file at `path`. */
+  /** Ends it for good, and leaves its file, a mono 16-bit WAV, at `path`. */
   finish(path: string): Promise<void>;
 }
 
@@ -33,5 +33,7 @@ export interface Playback {
 export interface TapeDeck {
   requestPermission(): Promise<boolean>;
   record(maxMs: number): Promise<Take>;
+  /** Moves each take that was never finished, because the app was killed, to a path of its own. */
+  salvage(newPath: () => string): void;
   play(request: PlayRequest): Promise<Playback>;
 }

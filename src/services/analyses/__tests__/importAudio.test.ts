@@ -25,16 +25,16 @@ async function importFile(
   audioFiles.offer(name, bytes, encoded);
 
   const control = new AbortController();
-  const shares = [];
+  const percents = [];
   const result = await importAudio(services, pickedFile(services), {
     signal: control.signal,
-    onProgress({ share }) {
-      shares.push(share);
-      if (cancelIf?.(share)) setTimeout(() => control.abort());
+    onProgress({ percent }) {
+      percents.push(percent);
+      if (cancelIf?.(percent)) setTimeout(() => control.abort());
     },
   });
   const left = { records: store.get(savedAnalyses), paths: [...audioFiles.contents.keys()] };
-  return { result, shares, left, audioFiles };
+  return { result, percents, left, audioFiles };
 }
 
 function lasting(durationSeconds) {
@@ -56,8 +56,8 @@ describe('a readable file', () => {
   });
 
   it('reports progress that rises to the whole', async () => {
-    const { shares } = await importFile('Cello.wav', NOTE_WAV);
-    expect(shares).toEqual([null, expect.closeTo(0.4, 1), expect.closeTo(0.8, 1), 1]);
+    const { percents } = await importFile('Cello.wav', NOTE_WAV);
+    expect(percents).toEqual([null, 41, 82, 100]);
   });
 
   it('is kept under the extension of what it holds, whatever it was called', async () => {
@@ -126,7 +126,7 @@ describe('no record and no file is left', () => {
   });
 
   it('when it is canceled while the samples are written', async () => {
-    const outcome = await importFile('Cello.wav', NOTE_WAV, { cancelIf: (share) => share > 0 });
+    const outcome = await importFile('Cello.wav', NOTE_WAV, { cancelIf: (percent) => percent > 0 });
     expect(outcome).toMatchObject({ result: null, left: NOTHING });
   });
 
