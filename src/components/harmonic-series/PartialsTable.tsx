@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
@@ -12,21 +12,19 @@ import { GUTTER, Table, type Column } from '../ui/Table';
 import { CentsBar } from './CentsBar';
 import { centsColor, describePartial } from './partialLook';
 
-interface RowProps extends SeriesPartial, PitchReference {
+interface PartialRow extends SeriesPartial, PitchReference {
   highlighted: boolean;
-  selected: boolean;
-  onToggle(number: number): void;
 }
 
-function familyColor({ highlighted }: RowProps): string {
+function familyColor({ highlighted }: PartialRow): string {
   return highlighted ? colors.accent : colors.text;
 }
 
-const COLUMNS: Column<RowProps>[] = [
+const COLUMNS: Column<PartialRow>[] = [
   {
     title: '',
     width: 20,
-    cell: ({ selected }) =>
+    cell: (_, selected) =>
       selected ? (
         <Icon name="checkmark-circle-outline" />
       ) : (
@@ -60,26 +58,21 @@ const COLUMNS: Column<RowProps>[] = [
   },
 ];
 
-function describeRow(row: RowProps): string {
+function describeRow(row: PartialRow): string {
   return capitalize(
     describePartial(row, row.highlighted, { a4Hz: row.a4Hz, spelling: row.spelling }),
   );
 }
 
-/** Each row is a memoized table of its own, so that a tap redraws one row and not all 64. */
-const PartialRow = memo(function PartialRow(row: RowProps): ReactNode {
-  return (
-    <Table
-      hideHeader
-      columns={COLUMNS}
-      items={[row]}
-      describe={describeRow}
-      isSelected={({ selected }) => selected}
-      isDimmed={({ hz }) => !isAudible(hz)}
-      onPress={({ number, onToggle }) => onToggle(number)}
-    />
-  );
-});
+/** They are made apart from the selection, so that a tap redraws one row and not all 64. */
+function usePartialRows(series: SeriesPartial[], family: Family): PartialRow[] {
+  const reference = usePitchReference();
+  return series.map((partial) => ({
+    ...partial,
+    ...reference,
+    highlighted: isInFamily(partial.number, family),
+  }));
+}
 
 interface Props {
   series: SeriesPartial[];
@@ -90,29 +83,24 @@ interface Props {
 
 export function PartialsTable({ series, family, selected, onToggle }: Props): ReactNode {
   const { compact } = useLayout();
-  const reference = usePitchReference();
+  const rows = usePartialRows(series, family);
+  const half = Math.ceil(rows.length / 2);
 
-  function renderRows(partials: SeriesPartial[]): ReactNode {
+  function renderTable(items: PartialRow[]): ReactNode {
     return (
-      <>
-        <Table columns={COLUMNS} items={[]} describe={describeRow} />
-        {partials.map((partial) => (
-          <PartialRow
-            key={partial.number}
-            {...partial}
-            {...reference}
-            highlighted={isInFamily(partial.number, family)}
-            selected={selected.includes(partial.number)}
-            onToggle={onToggle}
-          />
-        ))}
-      </>
+      <Table
+        columns={COLUMNS}
+        items={items}
+        describe={describeRow}
+        isSelected={({ number }) => selected.includes(number)}
+        isDimmed={({ hz }) => !isAudible(hz)}
+        onPress={({ number }) => onToggle(number)}
+      />
     );
   }
 
-  if (compact || series.length === 1) return renderRows(series);
-  const half = Math.ceil(series.length / 2);
+  if (compact || rows.length === 1) return renderTable(rows);
   return (
-    <SideBySide left={renderRows(series.slice(0, half))} right={renderRows(series.slice(half))} />
+    <SideBySide left={renderTable(rows.slice(0, half))} right={renderTable(rows.slice(half))} />
   );
 }

@@ -11,7 +11,7 @@ const ROWS_PER_GROUP = 6;
 export interface Column<T> {
   title: string;
   /** A string is set as a number. Anything else is drawn as it is. */
-  cell(item: T): ReactNode;
+  cell(item: T, selected?: boolean): ReactNode;
   color?(item: T): string | undefined;
   /** In points. Columns without one share the rest by `flex`. */
   width?: number;
@@ -82,7 +82,7 @@ interface RowProps<T> extends Pick<Props<T>, 'columns' | 'describe' | 'onPress' 
   dimmed: boolean | undefined;
 }
 
-/** A component of its own, so that its cells are worked out again only when its item changes. */
+/** A component of its own, so that its cells are worked out again only when this row changes. */
 function TableRow<T>(props: RowProps<T>): ReactNode {
   const { columns, item, describe, onPress, selected, dimmed, accessory } = props;
   return (
@@ -101,7 +101,7 @@ function TableRow<T>(props: RowProps<T>): ReactNode {
           variant="number"
           color={dimmed ? colors.textDimmed : color?.(item)}
         >
-          {cell(item)}
+          {cell(item, selected)}
         </Cell>
       ))}
     </Row>
