@@ -1,4 +1,3 @@
-import { spacing } from '@/src/theme';
 import { formatPosition, type AttackPoint } from '@/src/theory/time/polyrhythm';
 
 const FULL = { laneHeight: 24, dotSize: 12, numberSize: 14, positionLines: 1 };
@@ -6,6 +5,8 @@ const FULL = { laneHeight: 24, dotSize: 12, numberSize: 14, positionLines: 1 };
 const COMPACT = { laneHeight: 15, dotSize: 8, numberSize: 11, positionLines: 2 };
 const NUMBER_HEIGHT = 24;
 const CHARACTER_ROOM = 6.6;
+const COLUMN_GAP = 4;
+const MARGIN = { right: 16, bottom: 12 };
 
 export const POSITION_LINE_HEIGHT = 13;
 
@@ -65,8 +66,8 @@ export function layOutStrip(
     String(attacks.length).length,
     ...texts.map((text) => text.length),
   );
-  const columnWidth = characters * CHARACTER_ROOM + spacing.xs;
-  const room = viewWidth - columnWidth / 2 - spacing.lg;
+  const columnWidth = characters * CHARACTER_ROOM + COLUMN_GAP;
+  const room = viewWidth - columnWidth / 2 - MARGIN.right;
   const phases = attacks.map(({ phase }) => phase);
   const offsets = spreadAttacks(phases, room, columnWidth);
   const lanesHeight = laneCount * measures.laneHeight;
@@ -76,7 +77,7 @@ export function layOutStrip(
     ...measures,
     lanesHeight,
     numbersBottom,
-    height: numbersBottom + measures.positionLines * POSITION_LINE_HEIGHT + spacing.md,
+    height: numbersBottom + measures.positionLines * POSITION_LINE_HEIGHT + MARGIN.bottom,
     columnWidth,
     xs: offsets.map((offset) => offset + columnWidth / 2),
     overflow: Math.max(0, Math.round(offsets[attacks.length] - room)),
