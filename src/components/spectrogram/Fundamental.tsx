@@ -46,7 +46,7 @@ export function Fundamental({ hz, stacked, dimmed }: Props): ReactNode {
         </Text>
         {label || (
           <Text variant="caption" style={styles.filling}>
-            No harmonic series fits these peaks better than chance.
+            Too few peaks lie on one series.
           </Text>
         )}
       </View>
