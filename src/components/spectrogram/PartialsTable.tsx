@@ -21,6 +21,16 @@ const secondary = (): string => colors.textSecondary;
 
 const COLUMNS: Column<PartialPeak>[] = [
   {
+    title: '',
+    width: 20,
+    cell: (_, selected) =>
+      selected ? (
+        <Icon name="checkmark-circle-outline" />
+      ) : (
+        <Icon name="ellipse-outline" color={colors.label} />
+      ),
+  },
+  {
     title: '#',
     width: 27,
     cell: ({ harmonic, isStray }) => String(harmonic ?? (isStray ? STRAY_MARK : '–')),
@@ -58,23 +68,12 @@ interface Props {
 
 export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactNode {
   const reference = usePitchReference();
-  const isSelected = ({ hz }: PartialPeak): boolean => selectedHz.includes(hz);
-  const checks: Column<PartialPeak> = {
-    title: '',
-    width: 20,
-    cell: (partial) =>
-      isSelected(partial) ? (
-        <Icon name="checkmark-circle-outline" />
-      ) : (
-        <Icon name="ellipse-outline" color={colors.label} />
-      ),
-  };
   return (
     <Table
-      columns={[checks, ...COLUMNS]}
+      columns={COLUMNS}
       items={partials}
       describe={(partial) => describePartial(partial, reference)}
-      isSelected={isSelected}
+      isSelected={({ hz }) => selectedHz.includes(hz)}
       isDimmed={({ isStray }) => isStray}
       onPress={({ hz }) => onToggle(hz)}
     />

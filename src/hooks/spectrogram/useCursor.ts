@@ -40,20 +40,24 @@ export function useCursor(audio: MonoAudio | undefined): Cursor {
   const selected = partials.filter(({ hz }) => pickedHz.includes(hz));
   const marked = selected.length > 0 ? selected : strongest(partials, MARKED_COUNT);
 
+  function moveTo(timeMs: number): void {
+    tick();
+    setPickedHz([]);
+    // Whole milliseconds, so that the time shown is the time read.
+    change({ cursorMs: Math.floor(timeMs) });
+  }
+
+  function toggle(hz: number): void {
+    tick();
+    setPickedHz((all) => (all.includes(hz) ? all.filter((each) => each !== hz) : [...all, hz]));
+  }
+
   return {
     moment,
     isPastEnd,
     selectedHz: selected.map(({ hz }) => hz),
     markedHz: marked.map(({ hz }) => hz),
-    moveTo(timeMs) {
-      tick();
-      setPickedHz([]);
-      // Whole milliseconds, so that the time shown is the time read.
-      change({ cursorMs: Math.floor(timeMs) });
-    },
-    toggle(hz) {
-      tick();
-      setPickedHz((all) => (all.includes(hz) ? all.filter((each) => each !== hz) : [...all, hz]));
-    },
+    moveTo,
+    toggle,
   };
 }
