@@ -121,7 +121,7 @@ function Cell({ width, flex = 1, align, variant, color, children }: CellProps): 
       {children}
     </Text>
   ) : (
-    <View style={[styles.cell, size, align && styles.cellAtRight]}>{children}</View>
+    <View style={[styles.cell, size, align && styles.cellAtRight]}>{children || null}</View>
   );
 }
 
