@@ -49,8 +49,7 @@ export async function goBack() {
 
 export async function followLink(url) {
   act(() => router.navigate(url));
-  // The new screen's frame callbacks register a tick later, and must do so before it unmounts.
-  await settle(1);
+  await settle();
 }
 
 /** Drags a slider to one of its whole positions. */

@@ -17,10 +17,6 @@ const WINDOWS = {
   iphone: { width: 390, height: 844, scale: 3, fontScale: 1 },
 };
 
-// Reanimated drops an unmounted frame callback a frame later. Lost with the test's fake timers, that
-// would keep its frame loop from starting in any later test.
-afterEach(() => jest.advanceTimersByTimeAsync(1));
-
 /**
  * Starts the app on its real routes, at `url`, and returns the fakes that it was handed.
  * `install` is 'unlocked', 'fresh' or `{ trialDaysUsed }`.
