@@ -21,14 +21,17 @@ const recordSchema = z.object({
   deviceClockAt: instant,
 });
 
-const storedSchema = z.object({ version: z.literal(FORMAT_VERSION), data: recordSchema });
+const entitlementSchema = recordSchema.extend({
+  status: z.enum(['free', 'trial', 'expired_trial', 'unlocked']),
+});
 
-/** What the keychain keeps. The status follows from it. */
+const storedSchema = z.object({ version: z.literal(FORMAT_VERSION), data: entitlementSchema });
+
+/** The facts that the status follows from. */
 export type EntitlementRecord = z.output<typeof recordSchema>;
 
-export interface Entitlement extends EntitlementRecord {
-  status: 'free' | 'trial' | 'expired_trial' | 'unlocked';
-}
+/** What the keychain keeps. Each check works the status out afresh. */
+export type Entitlement = z.output<typeof entitlementSchema>;
 
 export function freshRecord(clockMs: number): EntitlementRecord {
   return {
@@ -45,7 +48,8 @@ export function decodeRecord(text: string): EntitlementRecord {
 }
 
 export function encodeRecord(record: EntitlementRecord): string {
-  return JSON.stringify(storedSchema.encode({ version: FORMAT_VERSION, data: record }));
+  const data = { ...record, status: statusOf(record) };
+  return JSON.stringify(storedSchema.encode({ version: FORMAT_VERSION, data }));
 }
 
 export function trialLeftMs({ trialStartedAt, lastVerifiedAt }: EntitlementRecord): number {

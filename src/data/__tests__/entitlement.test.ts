@@ -54,12 +54,18 @@ it.each([
   expect(trialDaysLeft(entitlementAt(trial, hour(hours)))).toBe(days);
 });
 
-it('stores its times as ISO dates, under a format version', () => {
+it('stores its status, and its times as ISO dates, under a format version', () => {
   const start = '2027-01-05T09:00:00.000Z';
 
   expect(JSON.parse(encodeRecord(trial))).toEqual({
     version: 1,
-    data: { trialStartedAt: start, fullUnlock: false, lastVerifiedAt: start, deviceClockAt: start },
+    data: {
+      trialStartedAt: start,
+      fullUnlock: false,
+      lastVerifiedAt: start,
+      deviceClockAt: start,
+      status: 'trial',
+    },
   });
 });
 
