@@ -17,7 +17,7 @@ const OTHER_SPELLINGS: Record<string, string[] | undefined> = {
 };
 
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?$/;
-const FRACTION = /^(?:(\d+) )?(\d+) ?\/ ?(\d+)$/;
+const FRACTION = /^(?:(\d+)[ +])?(\d+) ?\/ ?(\d+)$/;
 const DECIMAL_OR_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
 /** 1,234.5, 1.234,5 or 1 234: the decimal mark, if any, differs from the grouping mark. */
 const GROUPED = /^([1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
