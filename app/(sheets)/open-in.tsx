@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleRow } from '@/src/components/home/ModuleRow';
+import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Hint } from '@/src/components/ui/Hint';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { canOpen } from '@/src/data/entitlement';
@@ -14,6 +15,8 @@ export default function OpenInSheet(): ReactNode {
   const entitlement = useEntitlement();
   const moduleHref = useModuleHref();
   const handovers = HANDOVERS.filter((handover) => handover.kind === kind && handover.to !== from);
+  if (handovers.length === 0 || !value) return <BrokenLink />;
+
   return (
     <Sheet title="Open in…">
       <Hint>{summary}</Hint>

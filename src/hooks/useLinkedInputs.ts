@@ -26,8 +26,12 @@ export function useLinkedInputs(inputs: Inputs): void {
   useLayoutEffect(() => {
     if (Object.keys(params ?? {}).length === 0) return;
     takeLink();
-    // A navigator that is still mounting would put its first state back, with the values in it.
-    const timer = setTimeout(() => navigation.replaceParams({}));
-    return () => clearTimeout(timer);
+    // Left on the route, the values would come back through the paywall and undo later edits. They
+    // go once the stack reports their arrival: any sooner, a stack that is mounting restores them.
+    const stopListening = navigation.addListener('state', () => {
+      stopListening();
+      navigation.replaceParams({});
+    });
+    return stopListening;
   }, [navigation, params]);
 }
