@@ -3,14 +3,20 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppStack } from '@/src/components/navigation/AppStack';
+import { Failure, ScreenFailure } from '@/src/components/navigation/Failure';
 import { Toasts } from '@/src/components/ui/Toasts';
 import { TypefacesProvider } from '@/src/context/typefaces';
 import { useStartup } from '@/src/hooks/useStartup';
 
 preventAutoHideAsync();
 
-/** Home lies under whatever a link opens. */
-export const unstable_settings = { anchor: 'index' };
+export const unstable_settings = {
+  // Home lies under whatever a link opens.
+  anchor: 'index',
+  screenErrorBoundary: ScreenFailure,
+};
+
+export const ErrorBoundary = Failure;
 
 export default function RootLayout(): ReactNode {
   const ready = useStartup();

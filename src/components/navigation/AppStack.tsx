@@ -1,14 +1,13 @@
 import { Stack } from 'expo-router';
 import { DarkTheme, ThemeProvider } from 'expo-router/react-navigation';
 import { type ComponentProps, type ReactNode } from 'react';
-import { useServices } from '@/src/context/services';
 import { MODULES } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
+import { useSilence } from '@/src/hooks/useSilence';
 import { useStackRules } from '@/src/hooks/useStackRules';
 import { colors } from '@/src/theme';
 import { AccessGate } from './AccessGate';
 import { isSheet } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
 import { PAYWALL_ROUTE } from './stackRules';
 
 type ScreenOptions = Extract<ComponentProps<typeof Stack>['screenOptions'], { title?: string }>;
@@ -48,14 +47,8 @@ function sheetOptions(routeName: string, compact: boolean): ScreenOptions {
 }
 
 export function AppStack(): ReactNode {
-  const { audio } = useServices();
   const { compact, cramped } = useLayout();
-
-  function silence(): void {
-    audio.stop();
-    audio.stopMic();
-  }
-
+  const silence = useSilence();
   useStackRules(silence);
 
   return (
@@ -66,11 +59,7 @@ export function AppStack(): ReactNode {
             ? sheetOptions(route.name, compact)
             : screenOptions(route.name, cramped)
         }
-        screenLayout={({ children, route }) => (
-          <AccessGate route={route}>
-            <ScreenBoundary onError={silence}>{children}</ScreenBoundary>
-          </AccessGate>
-        )}
+        screenLayout={({ children, route }) => <AccessGate route={route}>{children}</AccessGate>}
       >
         <Stack.Screen name="index" options={{ title: 'Sesqui', headerShown: false }} />
       </Stack>

@@ -1,5 +1,6 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Button } from '../ui/Button';
 import { DeadEnd } from './DeadEnd';
 
 export function BrokenLink(): ReactNode {
@@ -9,8 +10,9 @@ export function BrokenLink(): ReactNode {
       <DeadEnd
         title="Nothing here"
         detail="That link doesn’t lead to anything in Sesqui. Your saved data is as it was."
-        onGoHome={() => router.dismissTo('/')}
-      />
+      >
+        <Button label="Back to Home" look="primary" onPress={() => router.dismissTo('/')} />
+      </DeadEnd>
     </>
   );
 }

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme';
-import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 interface Props {
   title: string;
   detail: string;
-  onGoHome(): void;
+  /** The buttons that lead out. */
+  children: ReactNode;
 }
 
 /** What stands in for a screen that failed or does not exist. */
-export function DeadEnd({ title, detail, onGoHome }: Props): ReactNode {
+export function DeadEnd({ title, detail, children }: Props): ReactNode {
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.center}>
       <View style={styles.message}>
@@ -19,7 +19,7 @@ export function DeadEnd({ title, detail, onGoHome }: Props): ReactNode {
           {title}
         </Text>
         <Text color={colors.textSecondary}>{detail}</Text>
-        <Button label="Back to Home" look="primary" onPress={onGoHome} />
+        {children}
       </View>
     </ScrollView>
   );
