@@ -1,0 +1,80 @@
+import { screen } from 'expo-router/testing-library';
+import { HANDOVERS } from '@/src/data/handovers';
+import { moduleById } from '@/src/data/modules';
+import { durationInputs } from '@/src/data/modules/duration';
+import { intervalInputs } from '@/src/data/modules/interval';
+import { metronomeInputs } from '@/src/data/modules/metronome';
+import { followLink, goBack, press } from '../actions';
+import { launch } from '../launch';
+
+/** Each opens on a result that no decimal spells out. */
+const MATRIX = '/tempo-modulation?bpm=800/9';
+const DOTTED_BEAT = '/metronome?meter=6/8&bpm=800/9';
+const MIDDLE_C = '/frequency-pitch?frequency=C4';
+const SUBHARMONICS = '/harmonic-series?fundamental=1000&mode=subharmonic&selected=';
+
+const ROUTES = [
+  { from: MATRIX, to: 'metronome', arrives: { bpm: 400 / 3 } },
+  { from: MATRIX, to: 'duration', arrives: { bpm: 400 / 3 } },
+  { from: DOTTED_BEAT, to: 'tempo-modulation', arrives: { bpm: 400 / 3 } },
+  { from: MATRIX, to: 'planner', arrives: { startBpm: 400 / 3 } },
+  { from: `${SUBHARMONICS}7`, to: 'frequency-pitch', arrives: { frequency: 1000 / 7 } },
+  { from: MIDDLE_C, to: 'harmonic-series', arrives: { fundamental: 440 * 2 ** (-9 / 12) } },
+  {
+    from: '/ratio?expression=(81/80)^12',
+    to: 'interval',
+    arrives: { interval: { form: 'ratio', text: `${81n ** 12n}/${80n ** 12n}` } },
+  },
+  { from: '/interval?interval=969', to: 'ratio', arrives: { expression: '7/4' } },
+  { from: `${SUBHARMONICS}3,7`, to: 'spectral', arrives: { tones: [1000 / 3, 1000 / 7] } },
+];
+
+async function openIn(title) {
+  await press('Open in…');
+  await press(title);
+}
+
+it('has a case here for every hand-over', () => {
+  expect(ROUTES.map(({ to }) => to)).toEqual(HANDOVERS.map(({ to }) => to));
+});
+
+it.each(ROUTES)(
+  'takes a result to $to unrounded, and Back returns',
+  async ({ from, to, arrives }) => {
+    const { title, inputs } = moduleById(to);
+    const { store } = await launch(from);
+    await openIn(title);
+    expect(screen).toHavePathname(`/${to}`);
+    expect(store.get(inputs)).toMatchObject(arrives);
+
+    await goBack();
+    expect(screen).toHavePathname(from.split('?')[0]);
+  },
+);
+
+it('takes a result through the paywall unrounded, and Back returns', async () => {
+  const { store } = await launch(MATRIX, { install: 'fresh' });
+  await openIn('Duration, locked');
+  await press('Start 7-day free trial');
+  expect(screen).toHavePathname('/duration');
+  expect(store.get(durationInputs).bpm).toBe(400 / 3);
+
+  await goBack();
+  expect(screen).toHavePathname('/tempo-modulation');
+});
+
+it('has the Metronome play a tempo as quarter notes, whatever it counted or ramped', async () => {
+  const { store } = await launch('/metronome?meter=6/8&rampEndBpm=160');
+  await followLink(MATRIX);
+  await openIn('Metronome');
+
+  expect(store.get(metronomeInputs)).toMatchObject({ beatUnit: 'quarter', ramp: false });
+});
+
+it('says why a result does not fit, and leaves the saved inputs alone', async () => {
+  const { store } = await launch('/ratio?expression=2^11');
+  await openIn('Interval & Tuning');
+
+  expect(screen.getByText(/^Nothing was changed.*that is 13,200¢/)).toBeOnTheScreen();
+  expect(store.get(intervalInputs)).toEqual(intervalInputs.initial);
+});
