@@ -4,6 +4,7 @@ import { deviceKeychain } from '@/src/services/access/deviceKeychain';
 import { start } from '@/src/start';
 import { createFakeBilling } from './billing.fake';
 import { loadBrowserAudio } from './browserAudioFiles';
+import { paywallDetour } from './browserGate';
 import { browserKeychain } from './browserKeychain';
 import { browserServices } from './browserServices';
 import { addControls, addDevMenu } from './controls';
@@ -26,7 +27,9 @@ if (Platform.OS === 'web') {
   // Skia reads the global as it is imported, which happens when the routes load.
   Promise.all([CanvasKitInit(), loadBrowserAudio().catch(console.warn)]).then(([CanvasKit]) => {
     Object.assign(globalThis, { CanvasKit });
-    start(services);
+    const detour = paywallDetour(services.access);
+    if (detour) location.replace(detour);
+    else start(services);
   });
 } else {
   const services = deviceServices(billing);
