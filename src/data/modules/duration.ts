@@ -94,7 +94,7 @@ export const durationGuide: Guide = {
     '“Copy table” pastes into a spreadsheet as columns.',
   ],
   example: {
-    text: 'A cue starts at 01:12.500, and twenty quarter notes must fill 12.4 s: ♩ = 96.774.',
+    text: 'A cue starts at 01:12.500, and twenty quarter notes must fill 12.4 s. The solver gives ♩ = 96.774.',
     params: { bpm: '97.5', offset: '1:12.5', duration: '12.4 s', note: 'quarter', count: '20' },
   },
 };
