@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { DAY_MS } from '@/src/data/entitlement';
 import { MODULES } from '@/src/data/modules';
