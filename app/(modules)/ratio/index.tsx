@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { DyadButtons } from '@/src/components/ratio/DyadButtons';
 import { ExpressionBox } from '@/src/components/ratio/ExpressionBox';
@@ -21,7 +21,8 @@ import { describeSound } from '@/src/theory/pitch/ratioResult';
 export default function RatioScreen(): ReactNode {
   const [{ recent }, change] = useInputs(ratioInputs);
   const entry = useRatioEntry();
-  const result = useRatioResult();
+  // The expression is typed on this screen, so its result yields to it.
+  const result = useDeferredValue(useRatioResult());
   const { wide, compact } = useLayout();
   const { keyHeight, recentHeight, formsAboveKeys } = useKeypadLayout();
   const forms = <ResultForms result={result} onSelect={(form) => change({ form })} />;

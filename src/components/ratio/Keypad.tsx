@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TWELVE_FIFTHS } from '@/src/data/modules/ratio';
+import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
-import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
+import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { colors, fonts, sizes, spacing, withOpacity } from '@/src/theme';
 import { deleteBackward, typeRatio, typeSign } from '@/src/theory/parse/keypad';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -50,10 +51,9 @@ interface Props {
 
 export function Keypad({ entry, keyHeight }: Props): ReactNode {
   const tick = useHapticTick();
-  const chips =
-    useLayout().stageWidth < ALL_CHIPS_FROM ? COMMON_RATIOS.slice(0, -1) : COMMON_RATIOS;
+  const { stageWidth } = useLayout();
 
-  function press(key: string): void {
+  const press = useStableHandler((key: string) => {
     tick();
     if (key === '=') entry.submit();
     else if (key === 'AC') entry.replace('');
@@ -61,7 +61,8 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
     else if (key === '⌫') entry.edit(deleteBackward(entry));
     else if (COMMON_RATIOS.includes(key)) entry.edit(typeRatio(entry, key));
     else entry.edit(typeSign(entry, key));
-  }
+  });
+  const chips = stageWidth < ALL_CHIPS_FROM ? COMMON_RATIOS.slice(0, -1) : COMMON_RATIOS;
 
   return (
     <View style={styles.keypad}>

@@ -28,7 +28,8 @@ interface Props {
 }
 
 export function RatioWheel({ calculation, size }: Props): ReactNode {
-  const wheel = ratioWheel(calculation, usePitchReference().spelling);
+  const { spelling } = usePitchReference();
+  const wheel = ratioWheel(calculation, spelling);
   const isSpiral = wheel.shape === 'spiral';
   const center = { x: size / 2, y: size / 2 };
   const nameRadius = size / 2 - 12;
