@@ -14,10 +14,10 @@ import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { spectrumOf } from '@/src/theory/pitch/combinationTones';
 
 export default function SpectralScreen(): ReactNode {
-  const inputsHz = useInputTones().tonesHz;
+  const { tonesHz } = useInputTones();
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
-  const spectrum = spectrumOf(inputsHz);
+  const spectrum = spectrumOf(tonesHz);
   const { tones, fundamentals, pitches } = spectrum;
 
   return (

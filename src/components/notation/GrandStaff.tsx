@@ -116,7 +116,8 @@ const Column = memo(function Column(props: ColumnProps): ReactNode {
 
 const styles = StyleSheet.create({
   staff: { overflow: 'hidden' },
-  columns: { flexGrow: 1 },
+  // A glyph's box is wider than its ink, and must not add to what scrolls.
+  columns: { flexGrow: 1, overflow: 'hidden' },
   column: {
     flexGrow: 1,
     alignItems: 'center',
