@@ -1,10 +1,10 @@
-import { useServices } from '@/src/context/services';
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
 import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { harmonicSeries, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
 import { useHapticTick } from '../useHapticTick';
 import { useInputs } from '../useInputs';
 import { usePitchReference } from '../usePitchReference';
+import { useStableHandler } from '../useStableHandler';
 
 interface HarmonicSeries {
   series: SeriesPartial[];
@@ -12,22 +12,19 @@ interface HarmonicSeries {
 }
 
 export function useHarmonicSeries(): HarmonicSeries {
-  const { store } = useServices();
-  const [{ fundamental, mode, partials }, change] = useInputs(harmonicSeriesInputs);
+  const [{ fundamental, mode, partials, selected }, change] = useInputs(harmonicSeriesInputs);
   const { a4Hz } = usePitchReference();
   const tick = useHapticTick();
   const series = harmonicSeries(frequencyToHz(fundamental, a4Hz), mode, partials, a4Hz);
 
-  // It reads the store at the tap, so that it stays the same function and no other row redraws.
-  function toggle(number: number): void {
-    const current = store.get(harmonicSeriesInputs).selected;
+  const toggle = useStableHandler((number: number) => {
     tick();
     change({
-      selected: current.includes(number)
-        ? current.filter((each) => each !== number)
-        : [...new Set(current), number],
+      selected: selected.includes(number)
+        ? selected.filter((each) => each !== number)
+        : [...new Set(selected), number],
     });
-  }
+  });
 
   return { series, toggle };
 }
