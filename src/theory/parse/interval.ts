@@ -35,7 +35,7 @@ export function formOf(text: string, expected: IntervalForm): IntervalForm {
   if (plain === '') return expected;
   if (/\d ?(¢|c|ct|cents?)$/.test(plain)) return 'cents';
   // An x alone multiplies.
-  if (/[a-wyz]/.test(plain)) return 'name';
+  if (/[a-wyz#♯♭]/.test(plain)) return 'name';
   return expected !== 'ratio' && /^[-+]?[\d., ]*$/.test(plain) ? 'cents' : 'ratio';
 }
 

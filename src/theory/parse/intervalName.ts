@@ -36,14 +36,13 @@ const SYNONYMS = new Map(
     d: 'diminished',
     pure: 'just',
     tt: 'tritone',
-    step: 'tone',
   }),
 );
 
 const STEP_NAMES = new Map(
   Object.entries({
     'quarter tone': { cents: 50, short: '¼ tone' },
-    semitone: { cents: 100, short: 'm2' },
+    'semi tone': { cents: 100, short: 'm2' },
     'half tone': { cents: 100, short: 'm2' },
     tone: { cents: 200, short: 'M2' },
     'whole tone': { cents: 200, short: 'M2' },
@@ -67,7 +66,8 @@ function plainWords(name: string): string {
   const lowered = tidy(name)
     .replace(/\bM(?![a-zA-Z])/, 'major ')
     .toLowerCase()
-    .replace(/(\d)(st|nd|rd|th|ve)\b/, '$1');
+    .replace(/(\d)(st|nd|rd|th|ve)\b/, '$1')
+    .replace(/\b(semi|half|whole|quarter|)(tone|step)\b/, '$1 tone');
   return (lowered.match(/[a-z]+|\d+|^-|[^ .-]/g) ?? [])
     .map((word) =>
       ORDINALS.includes(word) ? ORDINALS.indexOf(word) + 1 : (SYNONYMS.get(word) ?? word),

@@ -1,3 +1,6 @@
+import { isNumber } from './ratioReader';
+import { ratioTokens } from './ratioTokens';
+
 /** An expression being typed. A selection that starts where it ends is the cursor. */
 export interface Entry {
   text: string;
@@ -19,11 +22,18 @@ export function typeSign(entry: Entry, sign: string): Entry {
     : entryBetween(before + sign, after);
 }
 
+function tokensIn(text: string): string[] {
+  const tokens = ratioTokens(text);
+  return tokens.ok ? tokens.value : [];
+}
+
 /** In brackets, so that a power raises all of it, and multiplied by whatever it stands next to. */
 export function typeRatio(entry: Entry, ratio: string): Entry {
   const [before, after] = around(entry);
-  const lead = /(^|[×÷*/:^(-])$/.test(before.trimEnd()) ? before : `${before.trimEnd()} × `;
-  const tail = /^[\d(]/.test(after.trimStart()) ? ` × ${after.trimStart()}` : after;
+  const previous = tokensIn(before).pop() ?? '';
+  const [next = ''] = tokensIn(after);
+  const lead = isNumber(previous) || previous === ')' ? `${before.trimEnd()} × ` : before;
+  const tail = isNumber(next) || next === '(' ? ` × ${after.trimStart()}` : after;
   return entryBetween(`${lead}(${ratio})`, tail);
 }
 

@@ -23,6 +23,11 @@ it.each([
   ['D7', 900],
   ['half-step', 100],
   ['quarter tone', 50],
+  ['quartertone', 50],
+  ['semitone', 100],
+  ['semi-tone', 100],
+  ['Wholetone', 200],
+  ['tritone', 600],
   ['equal-tempered major sixth', 900],
 ])('reads the name %j as a tempered %i cents', (name, cents) => {
   expect(read(name)).toBe(cents);
@@ -31,6 +36,8 @@ it.each([
 it.each([
   ['just major third', '5/4'],
   ['pure m3', '6/5'],
+  ['just semitone', '16/15'],
+  ['just whole step', '9/8'],
   ['Just Fifth', '3/2'],
   [' pythagorean  comma\n', '531441/524288'],
   ['harmonic 7th', '7/4'],
@@ -70,6 +77,7 @@ it.each([
   ['majestic third', /^Unknown interval name/],
   ['constructor', /^Unknown interval name/],
   ['-M3', /^Unknown interval name/],
+  ['♭3', /^Unknown interval name/],
   ['third', /can be major, minor, augmented or diminished/],
   ['M5', /can be perfect, augmented or diminished/],
   ['5/0', /^Invalid ratio$/],

@@ -25,6 +25,9 @@ it.each([
   ['|', '(5/4)|'],
   ['3/2|', '3/2 × (5/4)|'],
   ['2 ÷ |', '2 ÷ (5/4)|'],
+  ['3/2 x |', '3/2 x (5/4)|'],
+  ['[|', '[(5/4)|'],
+  ['3²|', '3² × (5/4)|'],
   ['|3/2', '(5/4)| × 3/2'],
 ])('puts a whole ratio into %s to make %s', (before, after) => {
   expect(marked(typeRatio(entry(before), '5/4'))).toBe(after);
