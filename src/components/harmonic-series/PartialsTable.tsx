@@ -6,9 +6,8 @@ import { capitalize, formatFixed, formatSigned } from '@/src/theory/format';
 import { isAudible } from '@/src/theory/pitch/frequency';
 import { isInFamily, type Family, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
 import { pitchName, type PitchReference } from '@/src/theory/pitch/names';
-import { Icon } from '../ui/Icon';
 import { SideBySide } from '../ui/SideBySide';
-import { GUTTER, Table, type Column } from '../ui/Table';
+import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { CentsBar } from './CentsBar';
 import { centsColor, describePartial } from './partialLook';
 
@@ -21,16 +20,7 @@ function familyColor({ highlighted }: PartialRow): string {
 }
 
 const COLUMNS: Column<PartialRow>[] = [
-  {
-    title: '',
-    width: 20,
-    cell: (_, selected) =>
-      selected ? (
-        <Icon name="checkmark-circle-outline" />
-      ) : (
-        <Icon name="ellipse-outline" color={colors.label} />
-      ),
-  },
+  CHECKS,
   { title: '#', width: 22, cell: ({ number }) => String(number), color: familyColor },
   // Seven figures and two decimals would not fit the narrowest phone.
   { title: 'Hz', width: 78, align: 'right', cell: ({ hz }) => formatFixed(hz, hz < 1e6 ? 2 : 1) },

@@ -5,8 +5,7 @@ import type { PartialPeak } from '@/src/dsp/spectrum/moment';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
-import { Icon } from '../ui/Icon';
-import { GUTTER, Table, type Column } from '../ui/Table';
+import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { Gauge } from './Gauge';
 import { describePartial } from './shareText';
@@ -20,16 +19,7 @@ export function partialColor({ isStray }: PartialPeak): string {
 const secondary = (): string => colors.textSecondary;
 
 const COLUMNS: Column<PartialPeak>[] = [
-  {
-    title: '',
-    width: 20,
-    cell: (_, selected) =>
-      selected ? (
-        <Icon name="checkmark-circle-outline" />
-      ) : (
-        <Icon name="ellipse-outline" color={colors.label} />
-      ),
-  },
+  CHECKS,
   {
     title: '#',
     width: 27,

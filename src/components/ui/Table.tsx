@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, type TextVariant } from '@/src/theme';
 import { chunks } from './chunks';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
 import { Text } from './Text';
@@ -21,6 +22,18 @@ export interface Column<T> {
 
 /** Keeps a right-aligned column clear of the left-aligned one after it. */
 export const GUTTER: Column<unknown> = { title: '', width: 0, cell: () => null };
+
+/** For a table in which several rows can be selected. */
+export const CHECKS: Column<unknown> = {
+  title: '',
+  width: 20,
+  cell: (_, selected) =>
+    selected ? (
+      <Icon name="checkmark-circle-outline" />
+    ) : (
+      <Icon name="ellipse-outline" color={colors.label} />
+    ),
+};
 
 interface Props<T> {
   columns: Column<T>[];
