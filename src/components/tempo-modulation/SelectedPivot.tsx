@@ -7,9 +7,9 @@ import {
   describeMarking,
   describePivot,
   describeTempoChange,
-  pivotWorking,
+  pivotEquation,
 } from '@/src/theory/time/pivot';
-import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
+import { formatBpm } from '@/src/theory/time/tempo';
 import type { MatrixCell } from '@/src/theory/time/tempoMatrix';
 import { PivotMarking } from '../notation/PivotMarking';
 import { Button } from '../ui/Button';
@@ -56,7 +56,7 @@ export function SelectedPivot({ startBpm, cell, moment, onContinue }: Props): Re
           <Text variant="caption">{describeMarking(cell)}</Text>
           <Text variant="caption">{describeTempoChange(startBpm, cell.bpm)}</Text>
           <Text variant="number" color={colors.textSecondary}>
-            {pivotWorking(startBpm, cell)} = {formatExactBpm(cell.bpm)}
+            {pivotEquation(startBpm, cell)}
           </Text>
         </View>
         <PivotStrip pivot={cell} moment={moment} />

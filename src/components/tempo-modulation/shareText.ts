@@ -3,9 +3,9 @@ import {
   describeMarking,
   describePivot,
   describeTempoChange,
-  pivotWorking,
+  pivotEquation,
 } from '@/src/theory/time/pivot';
-import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
+import { formatBpm } from '@/src/theory/time/tempo';
 import type { MatrixCell, MatrixQuery } from '@/src/theory/time/tempoMatrix';
 
 export function tempoModulationText(
@@ -14,18 +14,16 @@ export function tempoModulationText(
   onTarget: MatrixCell[],
 ): string {
   const { bpm, targetBpm, tolerance, maxTuplet } = query;
-  const working = (cell: MatrixCell): string =>
-    `${pivotWorking(bpm, cell)} = ${formatExactBpm(cell.bpm)}`;
 
   const lines = [
     'Tempo Modulation',
     describeTempoChange(bpm, selected.bpm),
     describeMarking(selected),
     capitalize(describePivot(selected)),
-    working(selected),
+    pivotEquation(bpm, selected),
   ];
   if (targetBpm !== null) {
-    const ways = onTarget.map((cell) => `${describeMarking(cell)} (${working(cell)})`);
+    const ways = onTarget.map((cell) => `${describeMarking(cell)} (${pivotEquation(bpm, cell)})`);
     lines.push(
       '',
       `To ${formatBpm(targetBpm)} ±${tolerance} BPM, with tuplets up to ${maxTuplet}:`,

@@ -1,4 +1,5 @@
 import type { Fraction } from 'fraction.js';
+import { exactFraction } from '../exact';
 import { formatDecimal } from '../format';
 import { integersFrom } from '../range';
 import { noteBeats, noteTerms, noteText, type NoteValue } from './noteValue';
@@ -59,6 +60,11 @@ export function describeMarking({ row, column }: Pivot): string {
 /** @example '90 × 3/2' */
 export function pivotWorking(bpm: number, pivot: Pivot): string {
   return `${formatExactBpm(bpm)} × ${pivotRatio(pivot).toFraction()}`;
+}
+
+/** @example '100 × 4/3 = 133 1/3' */
+export function pivotEquation(bpm: number, pivot: Pivot): string {
+  return `${pivotWorking(bpm, pivot)} = ${formatExactBpm(exactFraction(bpm).mul(pivotRatio(pivot)))}`;
 }
 
 /** @example '♩ = 90 becomes ♩ = 135' */

@@ -1,7 +1,7 @@
 import { assert, integer, property } from 'fast-check';
 import { Fraction } from 'fraction.js';
 import { noteBeats } from '../noteValue';
-import { describePivot, pivotNotes, pivotRatio } from '../pivot';
+import { describePivot, pivotEquation, pivotNotes, pivotRatio } from '../pivot';
 import { formatBpm } from '../tempo';
 import { tempoMatrix } from '../tempoMatrix';
 
@@ -107,4 +107,9 @@ it.each([
   [{ division: 8, dotted: true }, '♩ becomes dotted ♪ (×1.333)'],
 ])('describes the move from a quarter to %j', (column, text) => {
   expect(describePivot({ row: { division: 4 }, column })).toBe(text);
+});
+
+it('keeps the working exact where a double could not hold the result', () => {
+  const pivot = { row: { division: 4, tuplet: 13 }, column: { division: 4, tuplet: 11 } };
+  expect(pivotEquation(133.333333, pivot)).toBe('133.333333 × 11/13 = 112 10666663/13000000');
 });
