@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DurationTable } from '@/src/components/duration/DurationTable';
 import { durationText, spreadsheetText } from '@/src/components/duration/shareText';
 import { Solver } from '@/src/components/duration/Solver';
@@ -9,21 +9,20 @@ import { Inset } from '@/src/components/ui/Inset';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { Segments } from '@/src/components/ui/Segments';
 import { ValueGrid } from '@/src/components/ui/ValueGrid';
-import { durationInputs, noteId, NOTES_BY_ID } from '@/src/data/modules/duration';
+import {
+  durationInputs,
+  durationViewField,
+  noteId,
+  NOTES_BY_ID,
+} from '@/src/data/modules/duration';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useSharing } from '@/src/hooks/useSharing';
 import { formatDecimal } from '@/src/theory/format';
 import { durationTable, timeNote } from '@/src/theory/time/duration';
 
-const TABS = [
-  { value: 'table', label: 'Table' },
-  { value: 'solver', label: 'Solver' },
-];
-
 export default function DurationScreen(): ReactNode {
   const [inputs, change] = useInputs(durationInputs);
-  const [tab, setTab] = useState('table');
   const { wide } = useLayout();
   const { copy } = useSharing();
   const table = durationTable(inputs.bpm, inputs.offset);
@@ -49,7 +48,12 @@ export default function DurationScreen(): ReactNode {
             <SectionBar title="Parameters" />
           ) : (
             <Inset>
-              <Segments label="View" options={TABS} value={tab} onChange={setTab} />
+              <Segments
+                label="View"
+                options={durationViewField.options}
+                value={inputs.view}
+                onChange={(view) => change({ view })}
+              />
             </Inset>
           )}
           <ValueGrid>
@@ -58,7 +62,7 @@ export default function DurationScreen(): ReactNode {
           </ValueGrid>
         </>
       }
-      details={wide || tab === 'solver' ? <Solver table={table} /> : tableView}
+      details={wide || inputs.view === 'solver' ? <Solver table={table} /> : tableView}
       actions={
         <>
           <Button

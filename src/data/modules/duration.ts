@@ -37,6 +37,16 @@ function timeField(
   };
 }
 
+/** A narrow window shows one of the two. */
+export const durationViewField = choiceField({
+  label: 'View',
+  initial: 'table',
+  options: [
+    { value: 'table', label: 'Table' },
+    { value: 'solver', label: 'Solver' },
+  ],
+});
+
 export const durationInputs = moduleInputs(
   'duration',
   {
@@ -75,6 +85,7 @@ export const durationInputs = moduleInputs(
       presets: [1, 4, 8, 16, 32],
       format: (count) => `${count} ×`,
     }),
+    view: durationViewField,
   },
   {
     result({ bpm, offset, duration, count, note: id }) {
@@ -95,6 +106,13 @@ export const durationGuide: Guide = {
   ],
   example: {
     text: 'A cue starts at 01:12.500, and twenty quarter notes must fill 12.4 s. The solver gives ♩ = 96.774.',
-    params: { bpm: '97.5', offset: '1:12.5', duration: '12.4 s', note: 'quarter', count: '20' },
+    params: {
+      bpm: '97.5',
+      offset: '1:12.5',
+      duration: '12.4 s',
+      note: 'quarter',
+      count: '20',
+      view: 'solver',
+    },
   },
 };
