@@ -5,6 +5,8 @@ import { chromium } from 'playwright-core';
 const PORT = 8099;
 /** A cold bundle takes minutes on a small machine. */
 const BUNDLE_TIMEOUT_MS = 600_000;
+/** Without a GPU, an animated screen can keep a small machine busy for this long. */
+const STEP_TIMEOUT_MS = 120_000;
 
 /** Starts `npm run dev`, which ends with this process, and resolves to its address. */
 export async function startDevServer(...flags) {
@@ -51,6 +53,7 @@ export async function openApp(browser, url, viewport, install = 'unlocked') {
     (sesquiInstall) => Object.assign(globalThis, { sesquiInstall }),
     install,
   );
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
