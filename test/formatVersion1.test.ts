@@ -24,11 +24,15 @@ it.each(Object.entries(sample))('opens %s whole', async (key, stored) => {
 });
 
 it('opens the keychain’s record of the trial and the purchase', () => {
-  const text =
-    '{"version":1,"trialStartedAt":"2027-01-07T12:00:00.000Z","fullUnlock":true,' +
-    '"lastVerifiedAt":"2027-01-09T12:00:00.000Z","deviceClockAt":"2027-01-08T12:00:00.000Z","status":"unlocked"}';
+  const data = {
+    trialStartedAt: '2027-01-07T12:00:00.000Z',
+    fullUnlock: true,
+    lastVerifiedAt: '2027-01-09T12:00:00.000Z',
+    deviceClockAt: '2027-01-08T12:00:00.000Z',
+    status: 'unlocked',
+  };
 
-  expect(decodeRecord(text)).toMatchObject({
+  expect(decodeRecord(JSON.stringify({ version: 1, data }))).toMatchObject({
     trialStartedAt: Date.UTC(2027, 0, 7, 12),
     fullUnlock: true,
     lastVerifiedAt: Date.UTC(2027, 0, 9, 12),
