@@ -1,6 +1,6 @@
 import type { MetronomeSetup } from '@/src/data/metronomeSetup';
 import { barClock, barSlots, countInSlots, type BarSlot } from '@/src/theory/time/metronome';
-import type { ClickSequence } from './clickSequence';
+import type { Click, ClickSequence } from './clickSequence';
 import { cyclicSequence, type Attack } from './loopSequence';
 
 function slotAttacks(slots: BarSlot[], soundSetId: MetronomeSetup['soundSetId']): Attack[] {
@@ -29,4 +29,9 @@ export function metronomeSequence(setup: MetronomeSetup, rampFromBar = 0): Click
       return clock.secondsAt(place + missingBars);
     },
   };
+}
+
+/** Every click from the start of the count-in, which is frame 0. */
+export function metronomeClicks(setup: MetronomeSetup, sampleRate: number): Iterable<Click> {
+  return metronomeSequence(setup).clicks(sampleRate, 0);
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { clicksBetween, placesPerSecondAt } from '../clickSequence';
-import { metronomeSequence } from '../metronomeSequence';
+import { metronomeClicks, metronomeSequence } from '../metronomeSequence';
 import { setupWith } from './clickSupport';
 
 const SYMBOLS = { strong: 'S', medium: 'M', off: 'o', subdivision: '.', countIn: 'C' };
@@ -8,7 +8,7 @@ const RAMP = { startBpm: 60, endBpm: 120, bars: 4, curve: 'linear' };
 
 function firstClicks(changes, count, sampleRate = 48_000) {
   const clicks = [];
-  for (const click of metronomeSequence(setupWith(changes)).clicks(sampleRate, 0)) {
+  for (const click of metronomeClicks(setupWith(changes), sampleRate)) {
     if (clicks.push(click) === count) break;
   }
   return clicks;
@@ -17,7 +17,7 @@ function firstClicks(changes, count, sampleRate = 48_000) {
 const framesOf = (clicks) => clicks.map(({ frame }) => frame);
 const patternOf = (clicks) => clicks.map(({ role }) => SYMBOLS[role]).join('');
 
-describe('the metronome’s clicks', () => {
+describe('metronomeClicks', () => {
   it.each([
     {
       does: 'accents pulses 1, 3 and 5 of 2+2+3',
