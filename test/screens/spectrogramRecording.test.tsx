@@ -86,7 +86,7 @@ describe('recording', () => {
     const { tapeDeck } = await launch('/spectrogram');
     tapeDeck.record = () => Promise.reject(new Error('Failed to configure audio session'));
     await press('Record');
-    expect(screen.getByText(/Can't use the microphone/)).toBeOnTheScreen();
+    expect(screen.getByText(/Can’t use the microphone/)).toBeOnTheScreen();
     expect(button('Record')).toBeOnTheScreen();
   });
 });

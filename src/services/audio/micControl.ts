@@ -2,7 +2,7 @@ import type { Microphone } from './audioDevice';
 import type { MicStatus, SampleListener } from './audioEngine';
 import type { AudioSession } from './audioSession';
 
-export const MIC_FAILURE = "Can't use the microphone. Another app may be using it.";
+export const MIC_FAILURE = 'Can’t use the microphone. Another app may be using it.';
 
 /** Whether the microphone is on, and who hears it. */
 interface MicControl {

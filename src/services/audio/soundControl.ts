@@ -3,7 +3,7 @@ import type { AudioEngine } from './audioEngine';
 import type { AudioSession } from './audioSession';
 import { FADE_OUT_SECONDS, startSound, type Sound, type SoundPlayer } from './soundPlayer';
 
-const FAILURE_MESSAGE = "Can't play sound. A call or another app may be using the audio.";
+const FAILURE_MESSAGE = 'Can’t play sound. A call or another app may be using the audio.';
 
 /** Which one thing is sounding. */
 interface SoundControl extends Pick<

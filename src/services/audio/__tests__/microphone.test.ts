@@ -99,7 +99,7 @@ describe('the microphone', () => {
     engine.startMic(jest.fn());
     await pass(2);
     expect(engine.micStatus()).toBe('off');
-    expect(failures).toEqual([expect.stringContaining("Can't use the microphone")]);
+    expect(failures).toEqual([expect.stringContaining('Can’t use the microphone')]);
   });
 
   it('turns off with a message when it is lost', async () => {

@@ -58,7 +58,7 @@ describe('the device', () => {
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.2);
     expect(engine.soundingId()).toBeNull();
-    expect(failures).toEqual([expect.stringContaining("Can't play sound")]);
+    expect(failures).toEqual([expect.stringContaining('Can’t play sound')]);
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.2);
     expect(peakOf(heard())).toBeGreaterThan(0);
