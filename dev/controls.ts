@@ -1,7 +1,8 @@
 import { registerDevMenuItems } from 'expo-dev-client';
-import { DAY_MS, encodeRecord, TRIAL_DAYS, type EntitlementRecord } from '@/src/data/entitlement';
+import { encodeRecord, TRIAL_DAYS, type EntitlementRecord } from '@/src/data/entitlement';
 import type { Access } from '@/src/services/access/access';
 import type { Keychain } from '@/src/services/access/keychain';
+import { DAY_MS } from '@/src/theory/time/units';
 import { STORE_MODES, type FakeBilling } from './billing.fake';
 
 /** The global `sesqui` in the JavaScript console. Each control takes effect at once. */

@@ -1,4 +1,5 @@
-import { DAY_MS, encodeRecord, freshRecord } from '@/src/data/entitlement';
+import { encodeRecord, freshRecord } from '@/src/data/entitlement';
+import { DAY_MS } from '@/src/theory/time/units';
 
 /** A state to start the app in, for tests, screenshots and the dev controls. */
 export type Install = 'fresh' | 'unlocked' | { trialDaysUsed: number };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { DAY_MS } from '@/src/theory/time/units';
 
 export const TRIAL_DAYS = 7;
-export const DAY_MS = 86_400_000;
 
 const FORMAT_VERSION = 1;
 

@@ -1,8 +1,8 @@
 import { act } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { DAY_MS } from '@/src/data/entitlement';
 import { MODULES } from '@/src/data/modules';
 import { durationInputs } from '@/src/data/modules/duration';
+import { DAY_MS } from '@/src/theory/time/units';
 import { edit, followLink, press, settle } from '../actions';
 import { launch } from '../launch';
 import { receiveLink, stack } from '../navigation';

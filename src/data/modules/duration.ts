@@ -4,15 +4,13 @@ import { solveTempo, STANDARD_NOTES, timeNote } from '@/src/theory/time/duration
 import { noteBeats, noteName, noteText, type NoteValue } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { formatTimecode } from '@/src/theory/time/timecode';
+import { DAY_MS, HOUR_MS } from '@/src/theory/time/units';
 import { choiceField } from '../fields/choiceField';
 import type { TypedField } from '../fields/field';
 import { numberField } from '../fields/numberField';
 import { tempoField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
-
-const DAY_MS = 86_400_000;
-const HOUR_MS = 3_600_000;
 
 /** By the name that is stored and linked: 'dotted-quarter'. */
 export const NOTES_BY_ID: Record<string, NoteValue> = Object.fromEntries(

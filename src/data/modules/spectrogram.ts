@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accept, refuse } from '@/src/theory/parse/parsed';
+import { MINUTE_MS } from '@/src/theory/time/units';
 import { EXAMPLE, MAX_IMPORT_MINUTES } from '../analyses';
 import { customField } from '../fields/customField';
 import type { CustomField } from '../fields/field';
@@ -20,7 +21,7 @@ const cursorField = numberField({
   initial: 0,
   min: 0,
   // A file may run a little over the limit.
-  max: MAX_IMPORT_MINUTES * 60_000 + 1000,
+  max: MAX_IMPORT_MINUTES * MINUTE_MS + 1000,
 });
 
 export const spectrogramInputs = moduleInputs(

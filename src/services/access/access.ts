@@ -7,6 +7,7 @@ import {
   type Entitlement,
   type EntitlementRecord,
 } from '@/src/data/entitlement';
+import { HOUR_MS } from '@/src/theory/time/units';
 import type { Billing, Ownership, StoreOutcome } from '../billing/billing';
 import { createEmitter } from '../emitter';
 import { withDeadline } from '../withDeadline';
@@ -29,7 +30,6 @@ export interface Access {
   restore(): Promise<StoreOutcome>;
 }
 
-const HOUR_MS = 3_600_000;
 const LAUNCH_WAIT_MS = 2000;
 
 export function createAccess(billing: Billing, keychain: Keychain): Access {

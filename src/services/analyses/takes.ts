@@ -2,6 +2,7 @@ import { MAX_RECORDING_MINUTES, nextRecordingName, savedAnalyses } from '@/src/d
 import { audioFormat } from '@/src/dsp/files/audioFormat';
 import { WAV_BYTES_PER_FRAME, wavHeader } from '@/src/dsp/files/writeWav';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
+import { MINUTE_MS } from '@/src/theory/time/units';
 import { MIC_FAILURE } from '../audio/micControl';
 import type { Services } from '../services';
 import { newId } from '../storage/newId';
@@ -47,7 +48,7 @@ export function recording(services: Services, onStatus: (status: TakeStatus) => 
 
   function record(): Promise<boolean> {
     return borrowSession(audio, RECORDING, async (loan) => {
-      const take = await tapeDeck.record(MAX_RECORDING_MINUTES * 60_000);
+      const take = await tapeDeck.record(MAX_RECORDING_MINUTES * MINUTE_MS);
       await loan.pollUntilOver(() => {
         const status = take.status();
         if (status.isRecording) onStatus(status);

@@ -1,5 +1,6 @@
 import { inRange, type Range } from '../range';
 import { formatTimecode } from '../time/timecode';
+import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { parseNumber } from './number';
 import { accept, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
@@ -12,8 +13,8 @@ export interface TimeRule extends Range {
 
 /** `next` is what a bare number after the unit counts, as in 1′12. */
 const UNITS = [
-  { ms: 3_600_000, spellings: /^(h|hrs?|hours?)$/, next: 'min' },
-  { ms: 60_000, spellings: /^(m|mins?|minutes?|['’′])$/, next: 's' },
+  { ms: HOUR_MS, spellings: /^(h|hrs?|hours?)$/, next: 'min' },
+  { ms: MINUTE_MS, spellings: /^(m|mins?|minutes?|['’′])$/, next: 's' },
   { ms: 1000, spellings: /^(s|secs?|seconds?|["”″]|['’′]{2})$/ },
   { ms: 1, spellings: /^(ms|msecs?|milliseconds?)$/ },
 ];

@@ -2,8 +2,7 @@ import type { Fraction } from 'fraction.js';
 import { exactFraction } from '../exact';
 import { noteBeats, type NoteValue } from './noteValue';
 import { formatTimecode } from './timecode';
-
-const MS_PER_MINUTE = 60_000;
+import { MINUTE_MS } from './units';
 
 export const STANDARD_DIVISIONS = [1, 2, 4, 8, 16, 32, 64];
 
@@ -22,7 +21,7 @@ export interface TimedNote {
 }
 
 function lengthMs(beats: Fraction, bpm: number): Fraction {
-  return beats.mul(MS_PER_MINUTE).div(exactFraction(bpm));
+  return beats.mul(MINUTE_MS).div(exactFraction(bpm));
 }
 
 export function timeNote(note: NoteValue, bpm: number, offsetMs: number): TimedNote {
@@ -40,11 +39,11 @@ export function durationTable(bpm: number, offsetMs: number): TimedNote[] {
 
 /** The quarter-note tempo at which `beats` quarter notes last `durationMs`. */
 export function solveTempo(durationMs: number, beats: Fraction): number {
-  return beats.mul(MS_PER_MINUTE).div(exactFraction(durationMs)).valueOf();
+  return beats.mul(MINUTE_MS).div(exactFraction(durationMs)).valueOf();
 }
 
 export function beatsIn(durationMs: number, bpm: number): number {
-  return (durationMs * bpm) / MS_PER_MINUTE;
+  return (durationMs * bpm) / MINUTE_MS;
 }
 
 /** The table's notes, nearest to `durationMs` first. */

@@ -1,5 +1,6 @@
 import { gcd, type Terms } from '../exact';
 import { formatCount, formatDecimal } from '../format';
+import { MINUTE_MS } from './units';
 
 /** A moment of the cycle at which at least one stream has a pulse. */
 export interface AttackPoint {
@@ -19,7 +20,7 @@ export interface Composite {
 
 /** A cycle lasts as many beats as the first stream has pulses. */
 export function cycleMs(baseBpm: number, pulses: number[]): number {
-  return (pulses[0] * 60_000) / baseBpm;
+  return (pulses[0] * MINUTE_MS) / baseBpm;
 }
 
 export function isCoincidence({ streamIndexes }: AttackPoint): boolean {

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from './units';
+
 const TAPS_AVERAGED = 4;
 const LONGEST_GAP_MS = 2000;
 
@@ -11,5 +13,5 @@ export function addTap(tapsMs: number[], nowMs: number): number[] {
 /** From the mean interval, or null before the second tap. */
 export function tappedBpm(tapsMs: number[]): number | null {
   const intervals = tapsMs.length - 1;
-  return intervals < 1 ? null : (60_000 * intervals) / (tapsMs[intervals] - tapsMs[0]);
+  return intervals < 1 ? null : (MINUTE_MS * intervals) / (tapsMs[intervals] - tapsMs[0]);
 }

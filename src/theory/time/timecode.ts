@@ -1,4 +1,5 @@
 import { roundHalfUp } from '../exact';
+import { MINUTE_MS } from './units';
 
 function padded(count: number, digits: number): string {
   return String(Math.floor(count)).padStart(digits, '0');
@@ -7,7 +8,7 @@ function padded(count: number, digits: number): string {
 /** Rounded once, and with minutes that go past 59. @example formatTimecode(59999.6) // '01:00.000' */
 export function formatTimecode(timeMs: number): string {
   const ms = roundHalfUp(timeMs);
-  return `${padded(ms / 60_000, 2)}:${padded((ms % 60_000) / 1000, 2)}.${padded(ms % 1000, 3)}`;
+  return `${padded(ms / MINUTE_MS, 2)}:${padded((ms % MINUTE_MS) / 1000, 2)}.${padded(ms % 1000, 3)}`;
 }
 
 /** As a clock shows it: cut off, not rounded. @example formatClock(61_590, 1) // '1:01.5' */

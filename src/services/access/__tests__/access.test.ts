@@ -1,5 +1,6 @@
 import { createFakeBilling } from '@/dev/billing.fake';
-import { DAY_MS, trialDaysLeft } from '@/src/data/entitlement';
+import { trialDaysLeft } from '@/src/data/entitlement';
+import { DAY_MS } from '@/src/theory/time/units';
 import { createFakeKeychain } from '@/test/keychain.fake';
 import { createAccess } from '../access';
 

@@ -1,6 +1,7 @@
 import { Fraction } from 'fraction.js';
 import type { Terms } from '../../exact';
 import { BEAT_UNITS, type BeatUnit } from '../noteValue';
+import { MINUTE_MS } from '../units';
 import type { Located } from './edits';
 import { isTuplet, itemTicks, type Item, type ItemPath, type Note, type Tuplet } from './tree';
 
@@ -50,7 +51,7 @@ export function timeRhythm({ bpm, beatUnit, rhythm }: RhythmSetup): TimedRhythm 
   const tuplets: TimedTuplet[] = [];
   const rhythmTicks = itemTicks(rhythm);
   const beatTicks = itemTicks(BEAT_UNITS[beatUnit]);
-  const msPerTick = 60_000 / bpm / beatTicks;
+  const msPerTick = MINUTE_MS / bpm / beatTicks;
 
   function visit({ item, path, inside }: Located<Item>, grid: Grid): void {
     const { start, perWrittenTick, perTrueTick } = grid;
