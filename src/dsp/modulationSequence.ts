@@ -1,3 +1,4 @@
+import { sum } from '@/src/theory/sum';
 import {
   modulationClicks,
   type ModulationBar,
@@ -20,6 +21,6 @@ export function modulationSequence(bars: ModulationBar[]): ClickSequence {
       seconds: bar.startSeconds.add(bar.lengthSeconds.mul(position)),
     })),
   );
-  const durationSeconds = bars.reduce((sum, bar) => sum + bar.lengthSeconds.valueOf(), 0);
+  const durationSeconds = sum(bars.map((bar) => bar.lengthSeconds.valueOf()));
   return finiteSequence(clicks, durationSeconds);
 }

@@ -10,6 +10,12 @@ export function gcd(a: number, b: number): number {
   return b === 0 ? a : gcd(b, a % b);
 }
 
+/** @example lowestTerms(6, 4) // { numerator: 3, denominator: 2 } */
+export function lowestTerms(numerator: number, denominator: number): Terms {
+  const divisor = gcd(numerator, denominator);
+  return { numerator: numerator / divisor, denominator: denominator / divisor };
+}
+
 /**
  * The fraction that a non-negative double stands for: the first continued-fraction convergent that
  * rounds to it. Tempos are stored as plain numbers, and this gets 560/3 or 72.1 back exactly.
@@ -44,4 +50,9 @@ export function exactFraction(value: number): Fraction {
 /** The nearest integer to a non-negative value, where a half that doubles just missed still goes up. */
 export function roundHalfUp(value: number): number {
   return Math.floor(value * (1 + 4 * Number.EPSILON) + 0.5);
+}
+
+/** The nearest integer to a non-negative quotient, half up. @example roundedQuotient(5n, 2n) // 3n */
+export function roundedQuotient(dividend: bigint, divisor: bigint): bigint {
+  return (2n * dividend + divisor) / (2n * divisor);
 }

@@ -1,4 +1,5 @@
 import { centsBetween, centsToRatio } from '@/src/theory/pitch/frequency';
+import { clamp } from '@/src/theory/range';
 import type { PartialMeter, PartialOffset } from './partials';
 
 /** How far a string's fundamental may be expected to lie from its period, before any evidence. */
@@ -34,7 +35,7 @@ export function createStiffnessCorrector(
     if (!second) return { ...first, cents };
     // Stiffness leaves the second partial with at least half the gap. Hum pulls the first alone.
     const limit = 2 * (guessCents + second.cents);
-    return { ...first, cents: Math.min(Math.max(cents, Math.min(0, limit)), Math.max(0, limit)) };
+    return { ...first, cents: clamp(cents, { min: Math.min(0, limit), max: Math.max(0, limit) }) };
   }
 
   return (lag, isNewNote, measure) => {

@@ -1,6 +1,7 @@
 import { gcd } from '@/src/theory/exact';
 import { centsToRatio } from '@/src/theory/pitch/frequency';
 import { FIT_CENTS } from '@/src/theory/pitch/impliedFundamental';
+import { sum } from '@/src/theory/sum';
 import type { Peak } from './findPartials';
 
 interface Fit {
@@ -21,7 +22,7 @@ const TELLING_RANGE_DB = 20;
 /** How many of these peaks any series this dense would explain. From harmonic 87 up, all fit. */
 function shareByChance(peaks: Peak[], fundamentalHz: number): number {
   const chances = peaks.map(({ hz }) => Math.min(1, (FIT_WIDTH * hz) / fundamentalHz));
-  return chances.reduce((sum, chance) => sum + chance) / peaks.length;
+  return sum(chances) / peaks.length;
 }
 
 /** Not so for 5, 10, 15, 41: the low ones are 1, 2, 3 of a higher note, and the rest is luck. */

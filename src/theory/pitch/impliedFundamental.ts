@@ -1,4 +1,5 @@
 import { HZ_RANGE } from '../range';
+import { sum } from '../sum';
 import { centsBetween, centsToRatio } from './frequency';
 
 export interface ImpliedFundamental {
@@ -66,7 +67,7 @@ function bestFitHz(tonesHz: number[], harmonics: (number | null)[]): number {
     harmonic === null ? [] : [tonesHz[index] / harmonic],
   );
   // Measured from the first, so that estimates which agree give that very number back.
-  const totalCents = estimates.reduce((sum, hz) => sum + centsBetween(estimates[0], hz), 0);
+  const totalCents = sum(estimates.map((hz) => centsBetween(estimates[0], hz)));
   return estimates[0] * centsToRatio(totalCents / estimates.length);
 }
 
@@ -106,7 +107,7 @@ export function impliedFundamentals(tonesHz: number[]): ImpliedFundamental[] {
 function highestExplainingHz(peaks: Peak[]): number | null {
   const amplitudes = peaks.map((peak) => 10 ** (peak.magnitudeDb / 20));
   const countNeeded = MIN_SHARE_OF_PEAKS * peaks.length - ROUNDING;
-  const amplitudeNeeded = (MIN_SHARE_OF_AMPLITUDE - ROUNDING) * amplitudes.reduce((a, b) => a + b);
+  const amplitudeNeeded = (MIN_SHARE_OF_AMPLITUDE - ROUNDING) * sum(amplitudes);
 
   return descend(Math.max(...peaks.map((peak) => peak.hz)) * FIT_RATIO, (ceilingHz) => {
     const fits = peaks

@@ -1,4 +1,5 @@
 import type { Fraction } from 'fraction.js';
+import { roundedQuotient } from '../exact';
 import { inRange, type Range } from '../range';
 import type { PrimePower } from './factors';
 import { justIntervalName } from './namedIntervals';
@@ -39,10 +40,7 @@ function superscript(power: number): string {
 function roundedDecimal({ n, d }: Fraction, power: number, decimals: number): string {
   const numerator = n * 10n ** BigInt(Math.max(0, decimals - power));
   const denominator = d * 10n ** BigInt(Math.max(0, power - decimals));
-  const digits = String((2n * numerator + denominator) / (2n * denominator)).padStart(
-    decimals + 1,
-    '0',
-  );
+  const digits = String(roundedQuotient(numerator, denominator)).padStart(decimals + 1, '0');
   return `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`.replace(/\.?0+$/, '');
 }
 

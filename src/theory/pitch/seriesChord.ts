@@ -1,4 +1,4 @@
-import { gcd } from '../exact';
+import { gcd, lowestTerms } from '../exact';
 import { oddPart, type SeriesMode } from './harmonicSeries';
 import { justIntervalName } from './namedIntervals';
 
@@ -27,8 +27,8 @@ interface SeriesChord {
 }
 
 function stepBetween(lower: number, higher: number): string {
-  const divisor = gcd(higher, lower);
-  return `${higher / divisor}/${lower / divisor}`;
+  const { numerator, denominator } = lowestTerms(higher, lower);
+  return `${numerator}/${denominator}`;
 }
 
 function chordName(numbers: number[], mode: SeriesMode): string | null {

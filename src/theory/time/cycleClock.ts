@@ -1,6 +1,6 @@
 import type { Fraction } from 'fraction.js';
 import { firstIndexWhere } from '../bisect';
-import { roundHalfUp } from '../exact';
+import { roundedQuotient, roundHalfUp } from '../exact';
 
 /** A non-negative `Fraction`, or only its terms, which need not be reduced. */
 export type Exact = Pick<Fraction, 'n' | 'd'>;
@@ -22,7 +22,7 @@ export function compareExact(a: Exact, b: Exact): number {
 
 /** Rounded once, half up. @example exactFrame(new Fraction(1, 8), 44100) // 5513 */
 export function exactFrame(seconds: Exact, sampleRate: number): number {
-  return Number((2n * seconds.n * BigInt(Math.round(sampleRate)) + seconds.d) / (2n * seconds.d));
+  return Number(roundedQuotient(seconds.n * BigInt(Math.round(sampleRate)), seconds.d));
 }
 
 /** Equal cycles, of which `firstCycle` starts at 0 s. */

@@ -1,4 +1,5 @@
 import type { Range } from '../range';
+import { sum } from '../sum';
 import type { BeatUnit } from './noteValue';
 
 export const PULSE_RANGE: Range = { min: 1, max: 32 };
@@ -15,7 +16,7 @@ export interface Meter {
 }
 
 export function pulseCount(meterGroups: number[]): number {
-  return meterGroups.reduce((sum, pulses) => sum + pulses, 0);
+  return sum(meterGroups);
 }
 
 /** @example '7/8' */

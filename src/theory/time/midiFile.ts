@@ -1,4 +1,5 @@
 import { writeMidi, type MidiEvent, type MidiHeader } from 'midi-file';
+import { sum } from '../sum';
 
 /** Divides a 32nd note by each number up to 9, and is a multiple of the usual 960. */
 export const TICKS_PER_QUARTER = 20_160;
@@ -22,7 +23,7 @@ export function midiFile(
   secondTrack: Uint8Array[],
 ): Uint8Array<ArrayBuffer> {
   const head = writeMidi({ header: HEADER, tracks: [firstTrack, []] });
-  const trackLength = secondTrack.reduce((sum, piece) => sum + piece.length, 0);
+  const trackLength = sum(secondTrack.map((piece) => piece.length));
   const file = new Uint8Array(head.length + trackLength);
   let offset = 0;
   for (const piece of [head, ...secondTrack]) {

@@ -1,4 +1,4 @@
-import { gcd, type Terms } from '../exact';
+import { lowestTerms, type Terms } from '../exact';
 import { formatCount, formatDecimal } from '../format';
 import { MINUTE_MS } from './units';
 
@@ -33,10 +33,9 @@ export function compositePattern(pulses: number[]): Composite {
   const byPhase = new Map<number, Pick<AttackPoint, 'position' | 'streamIndexes'>>();
   pulses.forEach((count, streamIndex) => {
     for (let pulse = 0; pulse < count; pulse += 1) {
-      const factor = gcd(pulse, count);
       const others = byPhase.get(pulse / count)?.streamIndexes ?? [];
       byPhase.set(pulse / count, {
-        position: { numerator: pulse / factor, denominator: count / factor },
+        position: lowestTerms(pulse, count),
         streamIndexes: [...others, streamIndex],
       });
     }

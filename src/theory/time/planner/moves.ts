@@ -1,4 +1,4 @@
-import { gcd, type Terms } from '../../exact';
+import { lowestTerms, type Terms } from '../../exact';
 import { noteTerms, type NoteValue } from '../noteValue';
 import { pivotNotes, type Pivot } from '../pivot';
 
@@ -33,10 +33,10 @@ export function movesByRatio(maxTuplet: number): Map<number, Move> {
       const cost = row.cost + column.cost;
       if (ratio === 1 || cost >= (moves.get(ratio)?.cost ?? Infinity)) continue;
 
-      const divisor = gcd(numerator, denominator);
+      const reduced = lowestTerms(numerator, denominator);
       moves.set(ratio, {
-        numerator: numerator / divisor,
-        denominator: denominator / divisor,
+        numerator: reduced.numerator,
+        denominator: reduced.denominator,
         logRatio: Math.log(ratio),
         pivot: { row: row.note, column: column.note },
         cost,

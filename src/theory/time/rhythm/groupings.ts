@@ -1,4 +1,4 @@
-import { gcd } from '../../exact';
+import { lowestTerms } from '../../exact';
 import type { Located } from './edits';
 import { formatTuplet, itemTicks, TICKS_PER_WHOLE, type Note, type Tuplet } from './tree';
 
@@ -21,13 +21,15 @@ function groupingOf({ item: { division, dotted }, inside }: Located<Note>): Grou
   while (count >= 2 * span * shortening && division * shortening < TICKS_PER_WHOLE) shortening *= 2;
   while (count < span * shortening && division * shortening > 1) shortening /= 2;
 
-  const n = count / Math.min(shortening, 1);
-  const m = span * Math.max(shortening, 1);
+  const { numerator: n, denominator: m } = lowestTerms(
+    count / Math.min(shortening, 1),
+    span * Math.max(shortening, 1),
+  );
   return {
     written: { division, dotted },
     inside,
-    n: n / gcd(n, m),
-    m: m / gcd(n, m),
+    n,
+    m,
     value: { division: division * shortening, dotted },
   };
 }

@@ -1,5 +1,6 @@
 import { accept, refuse, type Parsed } from '../../parse/parsed';
 import { integersFrom, type Range } from '../../range';
+import { sum } from '../../sum';
 import { sameNote } from '../noteValue';
 
 /** A note or a rest, by its written value. */
@@ -54,7 +55,7 @@ export function itemTicks(item: Item): number {
 }
 
 export function totalTicks(items: Item[]): number {
-  return items.reduce((sum, item) => sum + itemTicks(item), 0);
+  return sum(items.map(itemTicks));
 }
 
 /** @example formatTuplet({ n: 5, m: 4 }) // '5:4' */
