@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatDecimal } from '@/src/theory/format';
-import { parseFrequency } from '@/src/theory/parse/frequency';
+import { DETUNING_CENTS, parseFrequency } from '@/src/theory/parse/frequency';
 import {
   formatHz,
   frequencyToHz,
@@ -47,7 +47,7 @@ export function frequencyField(label: string, initial: Frequency): TypedField<Fr
       z.number().min(HZ_RANGE.min).max(HZ_RANGE.max),
       z.object({
         midi: z.int().min(MIDI_RANGE.min).max(HIGHEST_AUDIBLE_MIDI),
-        cents: z.number().min(-100).max(100),
+        cents: z.number().min(DETUNING_CENTS.min).max(DETUNING_CENTS.max),
       }),
     ]),
     parse: (text, { a4Hz }) => parseFrequency(text, a4Hz),

@@ -1,6 +1,7 @@
 import { capitalize, formatDecimal } from '@/src/theory/format';
 import { BPM_RANGE } from '@/src/theory/range';
 import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
+import { PLAN_LIMITS } from '@/src/theory/time/planner/plan';
 import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
 import { choiceField } from './choiceField';
 import type { ChoiceField, TypedField } from './field';
@@ -22,7 +23,7 @@ export function toleranceField(initial: number, help: string): TypedField<number
     help,
     initial,
     min: 0,
-    max: 0.5,
+    max: PLAN_LIMITS.tolerance,
     unit: 'BPM',
     stepSize: 0.01,
     presets: [0, 0.01, 0.05, 0.1, 0.5],
@@ -35,7 +36,7 @@ export const maxTupletField: TypedField<number> = numberField({
   help: 'The largest tuplet that a pivot may use. Even ones add nothing: a sextuplet is a triplet.',
   initial: 5,
   min: 2,
-  max: 13,
+  max: PLAN_LIMITS.maxTuplet,
   integer: true,
   presets: [3, 5, 7, 9, 13],
 });

@@ -1,14 +1,8 @@
 import { gcd } from '@/src/theory/exact';
 import { centsToRatio } from '@/src/theory/pitch/frequency';
-import { FIT_CENTS } from '@/src/theory/pitch/impliedFundamental';
+import { FIT_CENTS, type MeasuredFundamental } from '@/src/theory/pitch/impliedFundamental';
 import { sum } from '@/src/theory/sum';
 import type { Peak } from './findPartials';
-
-interface Fit {
-  hz: number;
-  /** Each peak's harmonic number, or null for a stray. */
-  harmonics: (number | null)[];
-}
 
 /** The tolerance from edge to edge, as a share of a harmonic's frequency: about 1/87. */
 const FIT_WIDTH = centsToRatio(FIT_CENTS) - centsToRatio(-FIT_CENTS);
@@ -26,7 +20,7 @@ function shareByChance(peaks: Peak[], fundamentalHz: number): number {
 }
 
 /** Not so for 5, 10, 15, 41: the low ones are 1, 2, 3 of a higher note, and the rest is luck. */
-function isNeededByLowHarmonics({ harmonics }: Fit, peaks: Peak[]): boolean {
+function isNeededByLowHarmonics({ harmonics }: MeasuredFundamental, peaks: Peak[]): boolean {
   const floorDb = Math.max(...peaks.map((peak) => peak.magnitudeDb)) - TELLING_RANGE_DB;
   const telling = harmonics
     .filter((_, index) => peaks[index].magnitudeDb >= floorDb)
@@ -36,6 +30,6 @@ function isNeededByLowHarmonics({ harmonics }: Fit, peaks: Peak[]): boolean {
 }
 
 /** A low enough series fits any peaks at all, noise included, and says nothing about them. */
-export function isChanceFit(fit: Fit, peaks: Peak[]): boolean {
+export function isChanceFit(fit: MeasuredFundamental, peaks: Peak[]): boolean {
   return shareByChance(peaks, fit.hz) > MAX_SHARE_BY_CHANCE || !isNeededByLowHarmonics(fit, peaks);
 }

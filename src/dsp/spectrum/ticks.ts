@@ -1,4 +1,5 @@
 import { midiToHz } from '@/src/theory/pitch/frequency';
+import { NATURALS } from '@/src/theory/pitch/namedIntervals';
 import { pitchClass, pitchName } from '@/src/theory/pitch/names';
 import { inRange, integersFrom, type Range } from '@/src/theory/range';
 import { formatClock } from '@/src/theory/time/timecode';
@@ -29,7 +30,7 @@ const LABEL_HEIGHT = 18;
 
 /** The fullest first, each with the semitones between its closest two. */
 const PITCH_SETS = [
-  { pitchClasses: [0, 2, 4, 5, 7, 9, 11], semitones: 1 },
+  { pitchClasses: NATURALS, semitones: 1 },
   { pitchClasses: [0, 7], semitones: 5 },
 ];
 /** E0 to D10. */

@@ -1,10 +1,13 @@
 import { formatRange } from '../format';
 import { formatHz, frequencyToHz, type Frequency, type Pitch } from '../pitch/frequency';
-import { HZ_RANGE, inRange } from '../range';
+import { HZ_RANGE, inRange, type Range } from '../range';
 import { parseNumber } from './number';
 import { accept, refuse, type Parsed } from './parsed';
 import { parsePitch } from './pitch';
 import { tidy } from './tidy';
+
+/** How far a typed pitch may lie from its name. */
+export const DETUNING_CENTS: Range = { min: -100, max: 100 };
 
 /** Cents start at the first sign after a digit, so the minus in C-1 stays with the octave. */
 const NAME_AND_CENTS = /^(\D*\d+) ?([+-].*)$/;
@@ -14,7 +17,7 @@ export function parseDetunedPitch(text: string): Parsed<Pitch> {
   const [, name = text, offset = '0'] = NAME_AND_CENTS.exec(tidy(text)) ?? [];
   const midi = parsePitch(name);
   if (!midi.ok) return midi;
-  const cents = parseNumber(offset, { unit: '¢', min: -100, max: 100 });
+  const cents = parseNumber(offset, { unit: '¢', ...DETUNING_CENTS });
   return cents.ok ? accept({ midi: midi.value, cents: cents.value }) : cents;
 }
 

@@ -8,7 +8,7 @@ export interface ImpliedFundamental {
   harmonics: number[];
 }
 
-interface MeasuredFundamental {
+export interface MeasuredFundamental {
   hz: number;
   /** Each peak's harmonic number, or null for a stray. */
   harmonics: (number | null)[];
