@@ -23,12 +23,3 @@ export function recordsSlot<T>(key: string, schema: z.ZodType<T>): Slot<T[]> {
     toStored: (records) => records,
   };
 }
-
-/** Undefined where the text is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}

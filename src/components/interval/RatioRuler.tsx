@@ -5,11 +5,11 @@ import { colors } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import { abridgeRatio } from '@/src/theory/pitch/ratioText';
-import { placeLabels, roundTicks } from '@/src/theory/pitch/rulerLayout';
 import type { Range } from '@/src/theory/range';
 import { DrawnText } from '../drawing/DrawnText';
 import { Ruler } from '../drawing/Ruler';
 import { MONO_ADVANCE } from '../ui/FittedNumber';
+import { placeLabels, roundTicks } from './rulerLayout';
 
 const LABEL_SIZE = 12;
 const SELECTED_SIZE = 15;

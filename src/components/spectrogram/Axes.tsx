@@ -1,11 +1,11 @@
 import { Rect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { pitchTicks, timeTicks } from '@/src/dsp/spectrum/ticks';
 import type { Viewport } from '@/src/dsp/spectrum/viewport';
 import { colors, withOpacity } from '@/src/theme';
 import { DrawnText } from '../drawing/DrawnText';
 import { AtRow, AtTime } from './Anchors';
 import type { Plot } from './plot';
+import { pitchTicks, timeTicks } from './ticks';
 
 const OCTAVE_LINE = withOpacity(colors.text, 0.14);
 /** Any nearer the right edge, a long time label would be cut off. */

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
+import { parseJson } from '@/src/theory/parse/json';
 import { accept, refuse } from '@/src/theory/parse/parsed';
-import { parseJson } from '../slot';
 import type { CustomField } from './field';
 
 /** A link gives its value as JSON. */

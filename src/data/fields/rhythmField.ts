@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '@/src/theory/parse/json';
 import { refuse } from '@/src/theory/parse/parsed';
 import {
   checkRhythm,
@@ -8,7 +9,6 @@ import {
   N_RANGE,
   type Tuplet,
 } from '@/src/theory/time/rhythm/tree';
-import { parseJson } from '../slot';
 import type { CustomField } from './field';
 
 const division = z.literal(DIVISIONS);

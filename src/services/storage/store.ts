@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { parseJson, type Slot } from '@/src/data/slot';
+import type { Slot } from '@/src/data/slot';
+import { parseJson } from '@/src/theory/parse/json';
 import { createEmitter } from '../emitter';
 
 /** The part of Async Storage that the store uses. */

@@ -1,7 +1,8 @@
-import { exactFraction, exactTerms, type Terms } from '../exact';
-import { BPM_RANGE, inRange, type Range } from '../range';
+import { exactTerms, type Terms } from '../exact';
+import { BPM_RANGE, inRange } from '../range';
 import { BEAT_UNITS, noteTerms, sameNote, type NoteValue } from './noteValue';
 import { pivotNotes, type Pivot } from './pivot';
+import { toleranceRange } from './tempo';
 
 export interface MatrixQuery {
   bpm: number;
@@ -43,13 +44,6 @@ export function tempoMatrix({ bpm, tolerance, maxTuplet, targetBpm }: MatrixQuer
       };
     }),
   );
-}
-
-/** The tempos within `tolerance` of `bpm`, with each end summed exactly and rounded once. */
-export function toleranceRange(bpm: number, tolerance: number): Range {
-  const center = exactFraction(bpm);
-  const reach = exactFraction(tolerance);
-  return { min: center.sub(reach).valueOf(), max: center.add(reach).valueOf() };
 }
 
 function distanceToInteger({ numerator, denominator }: Terms): number {

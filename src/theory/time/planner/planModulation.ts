@@ -1,5 +1,5 @@
 import { inRange, integersFrom } from '../../range';
-import { toleranceRange } from '../tempoMatrix';
+import { toleranceRange } from '../tempo';
 import { compareEffort, type Effort } from './effort';
 import { tooManyVias, unreachableVia } from './obstacle';
 import { pathOf } from './path';

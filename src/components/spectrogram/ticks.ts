@@ -1,10 +1,10 @@
+import { hzToRow, ROWS_PER_OCTAVE } from '@/src/dsp/spectrum/column';
+import { spanOf, valueAt } from '@/src/dsp/spectrum/viewport';
 import { midiToHz } from '@/src/theory/pitch/frequency';
 import { NATURALS } from '@/src/theory/pitch/namedIntervals';
 import { pitchClass, pitchName } from '@/src/theory/pitch/names';
 import { inRange, integersFrom, type Range } from '@/src/theory/range';
 import { formatClock } from '@/src/theory/time/timecode';
-import { hzToRow, ROWS_PER_OCTAVE } from './column';
-import { spanOf, valueAt } from './viewport';
 
 interface TimeTick {
   timeMs: number;

@@ -1,4 +1,4 @@
-import { clamp, integersFrom } from '../range';
+import { clamp, integersFrom } from '@/src/theory/range';
 
 /** A stem that rises from a ruler, and the width of the label that goes on top of it. */
 interface Pin {
