@@ -1,7 +1,7 @@
 import { encodeRecord, freshRecord } from '@/src/data/entitlement';
 import { DAY_MS } from '@/src/theory/time/units';
 
-/** A state to start the app in, for tests, screenshots and the dev controls. */
+/** A state to start the app in, for tests and screenshots. */
 export type Install = 'fresh' | 'unlocked' | { trialDaysUsed: number };
 
 /** What the keychain of such an install holds. */

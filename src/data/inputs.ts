@@ -9,8 +9,8 @@ type Fields<V> = { [Name in keyof V]: Field<V[Name]> };
 interface Rules<V> {
   /** What else must change along with `change`, wherever it came from. */
   consequences?(change: Partial<V>, current: V): Partial<V>;
-  /** Joins the parameters of a link that spell one field between them. */
-  joinParams?(params: Values): Values;
+  /** Runs before a link is read: to join parameters that spell one field, or add an implied one. */
+  rewriteParams?(params: Values): Values;
   /** Why a link's values, each good by itself, do not go together. */
   linkConflict?(change: Partial<V>, current: V): string | null;
   /** The result in one line, for the edit sheet: it and the keyboard can cover the stage. */

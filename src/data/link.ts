@@ -7,12 +7,12 @@ export type LinkParams = Record<string, string>;
 
 /** Reads a link's parameters with the module's own parsers. One bad value refuses them all. */
 export function readLink(
-  { fields, joinParams }: Inputs,
+  { fields, rewriteParams }: Inputs,
   params: Record<string, unknown>,
   reference: PitchReference,
 ): Parsed<Values> {
   const change: Values = {};
-  for (const [name, text] of Object.entries(joinParams?.(params) ?? params)) {
+  for (const [name, text] of Object.entries(rewriteParams?.(params) ?? params)) {
     if (!Object.keys(fields).includes(name)) return refuse(`There is no input named “${name}”.`);
     const field = fields[name];
     if (typeof text !== 'string') return refuse(`${field.label} is given more than once.`);

@@ -14,7 +14,7 @@ export interface MetronomeSetup extends MetronomeTiming, BarPattern {
   soundSetId: SoundSetId | 'silent';
 }
 
-/** The same as the screen edits it. A ramp that is switched off keeps its values. */
+/** A setup as the screen's fields hold it. A ramp that is switched off keeps its values. */
 export type MetronomeValues = {
   bpm: number;
   beatUnit: BeatUnit;

@@ -12,7 +12,7 @@ export interface Stream {
 }
 
 export const STREAM_COUNT_RANGE: Range = { min: 2, max: 6 };
-export const PULSES_RANGE: Range = { min: 1, max: 32 };
+export const STREAM_PULSE_RANGE: Range = { min: 1, max: 32 };
 
 /** As many as there can be streams, so that one is always free. */
 const SUGGESTED_PULSES = [3, 4, 5, 6, 7, 2];

@@ -10,6 +10,7 @@ export function optionalField<T>(field: TypedField<T>, initial: T | null): Typed
   return {
     ...field,
     initial,
+    // None takes the first preset's place, so that the row keeps its length.
     presets: [NONE, ...field.presets.slice(1)],
     schema: field.schema.nullable(),
     parse: (text, reference) =>

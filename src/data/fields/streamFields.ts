@@ -4,7 +4,13 @@ import { accept, refuse } from '@/src/theory/parse/parsed';
 import { tidy } from '@/src/theory/parse/tidy';
 import { inRange } from '@/src/theory/range';
 import { SOUND_SETS } from '../soundSets';
-import { PULSES_RANGE, pulsesOf, STREAM_COUNT_RANGE, withPulses, type Stream } from '../streams';
+import {
+  pulsesOf,
+  STREAM_COUNT_RANGE,
+  STREAM_PULSE_RANGE,
+  withPulses,
+  type Stream,
+} from '../streams';
 import type { TypedField } from './field';
 import { listField } from './listField';
 import { numberField } from './numberField';
@@ -15,7 +21,7 @@ const SEPARATORS = /against|over|vs\.?|[:∶,;/x× ]/i;
 export const pulseCountField: TypedField<number> = numberField({
   label: 'Pulses',
   initial: INITIAL_PULSES[0],
-  ...PULSES_RANGE,
+  ...STREAM_PULSE_RANGE,
   unit: 'pulses',
   integer: true,
 });
@@ -35,7 +41,7 @@ export function formatPulses(streams: Stream[]): string {
 
 /** All the streams, typed as their counts: 4:5:6. The rest of each stream is taken from `base`. */
 export function streamsField(base: Stream[]): TypedField<Stream[]> {
-  const hint = `${formatRange(STREAM_COUNT_RANGE)} counts from ${formatRange(PULSES_RANGE)}, such as 4:5:6.`;
+  const hint = `${formatRange(STREAM_COUNT_RANGE)} counts from ${formatRange(STREAM_PULSE_RANGE)}, such as 4:5:6.`;
   return {
     kind: 'typed',
     label: 'Pulses',

@@ -63,6 +63,7 @@ export const harmonicSeriesInputs = moduleInputs(
     ),
   },
   {
+    // The list grows to take in every partial that is being selected.
     consequences: ({ selected = [] }, { partials }) => ({
       partials: Math.max(partials, ...selected),
     }),

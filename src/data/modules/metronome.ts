@@ -92,7 +92,7 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
       ...rampConsequences(change),
       ...(change.meter && meterConsequences(change.meter, current.meter)),
     }),
-    joinParams: joinGroups,
+    rewriteParams: joinGroups,
     linkConflict({ accents, meter }, current) {
       const pulses = pulseCount((meter ?? current.meter).meterGroups);
       if (!accents || accents.length === pulses) return null;

@@ -50,8 +50,8 @@ export const ratioInputs = moduleInputs(
   },
   {
     // A ratio that arrives by link is shown as it was sent.
-    joinParams: (params) => ('expression' in params ? { form: 'full', ...params } : params),
-    // So only a link brings both, and the expression that it replaces goes to Recent.
+    rewriteParams: (params) => ('expression' in params ? { form: 'full', ...params } : params),
+    // Only a link sets the form and the expression at once. What it replaces goes to Recent.
     consequences: (change, { expression, recent }) =>
       change.form && change.expression && change.expression !== expression
         ? { recent: withRecent(recent, expression) }

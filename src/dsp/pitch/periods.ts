@@ -8,7 +8,7 @@ export interface Period {
   misfit: number;
 }
 
-interface Peak {
+interface CorrelationPeak {
   lag: number;
   height: number;
 }
@@ -43,7 +43,7 @@ function midpointAfter(correlation: Float64Array, lag: number): number {
 }
 
 /** The top of the cosine through three values half a lag apart, the highest of them at `lag`. */
-function cosineTop(lag: number, before: number, middle: number, after: number): Peak {
+function cosineTop(lag: number, before: number, middle: number, after: number): CorrelationPeak {
   const step = Math.acos((before + after) / (2 * middle));
   if (!(step > 0)) return { lag, height: middle };
   const phase = Math.atan((after - before) / (2 * middle * Math.sin(step)));
@@ -55,7 +55,7 @@ function cosineTop(lag: number, before: number, middle: number, after: number): 
  * that lands on one. Sinc reconstruction and a cosine fit recover it: Céspedes and others,
  * "Methods for Estimation of Subsample Time Delays of Digitized Echo Signals" (1995).
  */
-function interpolatePeak(correlation: Float64Array, lag: number): Peak {
+function interpolatePeak(correlation: Float64Array, lag: number): CorrelationPeak {
   const before = midpointAfter(correlation, lag - 1);
   const middle = correlation[lag];
   const after = midpointAfter(correlation, lag);

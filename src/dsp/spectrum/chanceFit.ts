@@ -19,7 +19,10 @@ function shareByChance(peaks: Peak[], fundamentalHz: number): number {
   return sum(chances) / peaks.length;
 }
 
-/** Not so for 5, 10, 15, 41: the low ones are 1, 2, 3 of a higher note, and the rest is luck. */
+/**
+ * Whether the loud, low harmonics share no factor. Of 5, 10, 15 and 41, the low ones are 1, 2 and 3
+ * of a higher note, and the last fits by luck.
+ */
 function isNeededByLowHarmonics({ harmonics }: MeasuredFundamental, peaks: Peak[]): boolean {
   const floorDb = Math.max(...peaks.map((peak) => peak.magnitudeDb)) - TELLING_RANGE_DB;
   const telling = harmonics

@@ -18,7 +18,7 @@ export interface Picture {
   timeMs: Range;
 }
 
-/** Each pass computes every so-manyth column that is still missing. */
+/** The first pass computes every 32nd column, the next every 16th that is missing, and so on. */
 const PASSES = [32, 16, 8, 4, 2, 1];
 /** About 5 MiB: the largest screen, three times over. */
 const MAX_CACHED_COLUMNS = 4096;

@@ -89,14 +89,14 @@ async function prepare(
   });
 }
 
-type Shelves = Pick<Services, 'audioFiles' | 'store'>;
+type ImportServices = Pick<Services, 'audioFiles' | 'store'>;
 
 /**
  * The record goes first. If the app is killed in between, that leaves a record that the user can
  * delete, and not audio that nothing lists.
  */
 async function save(
-  { audioFiles, store }: Shelves,
+  { audioFiles, store }: ImportServices,
   folder: string,
   analysis: Analysis,
 ): Promise<Parsed<Analysis>> {
@@ -123,7 +123,7 @@ function discard(files: AudioFiles, path: string): void {
 
 /** Saves the source as an analysis. If it is refused or canceled, it leaves no record and no file. */
 export async function importAudio(
-  services: Shelves,
+  services: ImportServices,
   source: AudioSource,
   control: ImportControl = {},
 ): Promise<ImportResult> {

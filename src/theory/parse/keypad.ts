@@ -41,11 +41,7 @@ export function typeRatio(entry: Entry, ratio: string): Entry {
 export function deleteBackward(entry: Entry): Entry {
   const [before, after] = around(entry);
   if (entry.selection.end > entry.selection.start) return entryBetween(before, after);
-  return entryBetween(
-    [...before.trimEnd()]
-      .slice(0, -1)
-      .join('')
-      .replace(/([^×÷]) $/, '$1'),
-    after,
-  );
+  const shortened = [...before.trimEnd()].slice(0, -1).join('');
+  // Only × and ÷ keep the space after them.
+  return entryBetween(shortened.replace(/([^×÷]) $/, '$1'), after);
 }

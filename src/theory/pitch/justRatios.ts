@@ -65,7 +65,7 @@ const byComplexity: Order = (a, b) => complexity(a) - complexity(b);
 const higherFirst: Order = (a, b) => b.errorCents - a.errorCents;
 
 /** The list with these terms in their place, if they earn one. */
-function offer(list: Match[], terms: Terms, cents: number, order: Order): Match[] {
+function withMatch(list: Match[], terms: Terms, cents: number, order: Order): Match[] {
   const errorCents = ratioToCents(terms.numerator / terms.denominator) - cents;
   return [...list, { ...terms, errorCents }].sort(order).slice(0, LIST_LENGTH);
 }
@@ -87,7 +87,7 @@ export function closestRatios(cents: number, primeLimit: number): Candidate[] {
 
   function consider(numerator: number, denominator: number): void {
     if (gcd(numerator, denominator) > 1) return;
-    list = offer(list, { numerator, denominator }, cents, order);
+    list = withMatch(list, { numerator, denominator }, cents, order);
     const last = list[LIST_LENGTH - 1];
     if (last) reach = centsToRatio(Math.abs(last.errorCents) + TIE_CENTS);
   }
@@ -119,7 +119,7 @@ export function simplestRatios(cents: number, primeLimit: number): Candidate[] {
     if (last && terms[first] * denominator > complexity(last)) break;
     for (let at = first; terms[at] <= denominator * highest; at += 1) {
       if (gcd(terms[at], denominator) > 1) continue;
-      list = offer(list, { numerator: terms[at], denominator }, cents, order);
+      list = withMatch(list, { numerator: terms[at], denominator }, cents, order);
     }
   }
   return list.map(toCandidate);

@@ -17,7 +17,7 @@ export interface Pivot {
 
 const COUNT_WORDS: Record<number, string> = { 1: '', 2: 'two ', 4: 'four ' };
 
-function length(note: NoteValue): number {
+function lengthInBeats(note: NoteValue): number {
   const { numerator, denominator } = noteTerms(note);
   return numerator / denominator;
 }
@@ -30,7 +30,7 @@ export function pivotNotes(maxTuplet: number): NoteValue[] {
     ...[2, 4, 8].map((division) => ({ division, dotted: true })),
     ...oddTuplets.flatMap((tuplet) => [2, 4, 8].map((division) => ({ division, tuplet }))),
   ];
-  return notes.sort((a, b) => length(b) - length(a));
+  return notes.sort((a, b) => lengthInBeats(b) - lengthInBeats(a));
 }
 
 /** What the pivot multiplies the tempo by. */
