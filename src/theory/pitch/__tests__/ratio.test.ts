@@ -45,7 +45,9 @@ describe('cents', () => {
   it.each([
     ['531441/524288', 23.46],
     ['3/4', -498.045],
+    ['3/2', 701.955],
     ['21/10', 1284.4672],
+    ['21/20', 84.4672],
   ])('measures %s as %f', (ratio, cents) => {
     expect(centsOf(new Fraction(ratio))).toBeCloseTo(cents, 3);
   });
