@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
-import { OpenInButton } from '@/src/components/frame/OpenInButton';
+import { OpenTempoButton } from '@/src/components/frame/OpenTempoButton';
 import { PathList } from '@/src/components/planner/PathList';
 import { PathStage } from '@/src/components/planner/PathStage';
 import { PlannerParameters } from '@/src/components/planner/PlannerParameters';
@@ -14,7 +14,6 @@ import { useModulationSound } from '@/src/hooks/useModulationSound';
 import { usePlan } from '@/src/hooks/planner/usePlan';
 import { useSharing } from '@/src/hooks/useSharing';
 import { useStored } from '@/src/hooks/useStored';
-import { formatBpm } from '@/src/theory/time/tempo';
 
 export default function PlannerScreen(): ReactNode {
   const { cramped } = useLayout();
@@ -43,14 +42,7 @@ export default function PlannerScreen(): ReactNode {
             flex={1}
             onPress={() => selected && copy(pathText(selected), 'the path')}
           />
-          <OpenInButton
-            from="planner"
-            kind="tempo"
-            value={String(finalBpm)}
-            summary={`♩ = ${formatBpm(finalBpm)}`}
-            disabled={!selected}
-            flex={1}
-          />
+          <OpenTempoButton from="planner" bpm={finalBpm} disabled={!selected} flex={1} />
         </>
       }
     />

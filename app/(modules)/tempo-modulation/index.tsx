@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
-import { OpenInButton } from '@/src/components/frame/OpenInButton';
+import { OpenTempoButton } from '@/src/components/frame/OpenTempoButton';
 import { Matrix } from '@/src/components/tempo-modulation/Matrix';
 import { MatrixLegend } from '@/src/components/tempo-modulation/MatrixLegend';
 import { MatrixParameters } from '@/src/components/tempo-modulation/MatrixParameters';
@@ -79,11 +79,9 @@ export default function TempoModulationScreen(): ReactNode {
             flex={1}
             onPress={() => copy(formatBpm(selected.bpm))}
           />
-          <OpenInButton
+          <OpenTempoButton
             from="tempo-modulation"
-            kind="tempo"
-            value={String(selected.bpm)}
-            summary={`♩ = ${formatBpm(selected.bpm)}`}
+            bpm={selected.bpm}
             disabled={selected.outOfRange}
             flex={1}
           />

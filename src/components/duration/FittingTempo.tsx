@@ -6,7 +6,7 @@ import { BPM_RANGE, inRange } from '@/src/theory/range';
 import { solveTempo } from '@/src/theory/time/duration';
 import { BEAT_UNITS } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
-import { OpenInButton } from '../frame/OpenInButton';
+import { OpenTempoButton } from '../frame/OpenTempoButton';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -41,13 +41,7 @@ export function FittingTempo({ durationMs, beats, onUse }: Props): ReactNode {
       {inRange(bpm, BPM_RANGE) ? (
         <View style={styles.row}>
           <Button label="Use this tempo" flex={1} onPress={() => onUse(bpm)} />
-          <OpenInButton
-            from="duration"
-            kind="tempo"
-            value={String(bpm)}
-            summary={`♩ = ${formatBpm(bpm)}`}
-            flex={1}
-          />
+          <OpenTempoButton from="duration" bpm={bpm} flex={1} />
         </View>
       ) : (
         <Text variant="caption" color={colors.warning}>

@@ -5,9 +5,8 @@ import { useSharing } from '@/src/hooks/useSharing';
 import { BPM_RANGE, inRange } from '@/src/theory/range';
 import { quarterBpm } from '@/src/theory/time/metronome';
 import { metronomeBars, metronomeTitle } from '@/src/theory/time/metronomeMap';
-import { formatBpm } from '@/src/theory/time/tempo';
 import { tempoMapFile } from '@/src/theory/time/tempoMap';
-import { OpenInButton } from '../frame/OpenInButton';
+import { OpenTempoButton } from '../frame/OpenTempoButton';
 import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
 
@@ -27,11 +26,9 @@ export function ExportButtons({ metronome: { setup, bpm } }: Props): ReactNode {
   return (
     <Inset row>
       <Button label="Export MIDI" icon="musical-notes-outline" flex={1} onPress={exportMidi} />
-      <OpenInButton
+      <OpenTempoButton
         from="metronome"
-        kind="tempo"
-        value={String(quarters)}
-        summary={`♩ = ${formatBpm(quarters)}`}
+        bpm={quarters}
         disabled={!inRange(quarters, BPM_RANGE)}
         flex={1}
       />
