@@ -1,13 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleRow } from '@/src/components/home/ModuleRow';
+import { openHelp } from '@/src/components/navigation/routes';
 import { SettingsGroup } from '@/src/components/settings/SettingsGroup';
 import { SettingsPage } from '@/src/components/settings/SettingsPage';
-import { MODULE_GROUPS, MODULES, type ModuleId } from '@/src/data/modules';
-
-function openHelp(moduleId: ModuleId): void {
-  router.navigate({ pathname: '/help/[moduleId]', params: { moduleId } });
-}
+import { MODULE_GROUPS, MODULES } from '@/src/data/modules';
 
 export default function GuideScreen(): ReactNode {
   return (

@@ -1,9 +1,10 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { ModuleId } from '@/src/data/modules';
 import { useSharing } from '@/src/hooks/useSharing';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
+import { openHelp } from '../navigation/routes';
 import { IconButton } from '../ui/IconButton';
 
 interface Props {
@@ -25,11 +26,7 @@ export function ModuleHeader({ moduleId, shareText, children }: Props): ReactNod
     return (
       <View style={styles.buttons}>
         {children}
-        <IconButton
-          icon="help-circle-outline"
-          label="Help"
-          onPress={() => router.navigate({ pathname: '/help/[moduleId]', params: { moduleId } })}
-        />
+        <IconButton icon="help-circle-outline" label="Help" onPress={() => openHelp(moduleId)} />
         <IconButton
           icon="share-outline"
           label="Share as text"

@@ -11,6 +11,7 @@ import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { colors, withOpacity } from '@/src/theme';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { ORIGIN } from '../drawing/circle';
+import { adjustable } from '../ui/adjustable';
 import { DialFace } from './DialFace';
 import { dialOffset, draggedBpm, RING_INSET } from './dialGeometry';
 
@@ -72,14 +73,9 @@ export function Dial({ size, bpm, rampEndBpm, onChange, onStep, children }: Prop
       {children}
       <GestureDetector gesture={drag}>
         <Animated.View
-          accessible
-          accessibilityRole="adjustable"
+          {...adjustable(onStep)}
           accessibilityLabel="Tempo dial"
           accessibilityValue={{ text: `${formatBpm(bpm)} BPM` }}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
           style={[styles.grip, knobPosition]}
         >
           <View style={styles.halo}>

@@ -29,6 +29,10 @@ export function openEditor<V extends Values>(
   router.navigate({ pathname: '/edit/[owner]/[name]', params: { owner: inputs.key, name, index } });
 }
 
+export function openHelp(moduleId: ModuleId): void {
+  router.navigate({ pathname: '/help/[moduleId]', params: { moduleId } });
+}
+
 /** Sheets are the routes in `(sheets)`, and all of a module's routes but its index. */
 export function isSheet(routeName: string): boolean {
   const isInModule = routeName.startsWith('(modules)/');

@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, sizes, spacing } from '@/src/theme';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
+import { RemoveButton } from '../ui/RowButtons';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -98,13 +98,7 @@ export function ViaRow({ bpm, index, count, drag, onEdit, onMove, onRemove }: Pr
         <Text variant="value">{formatBpm(bpm)}</Text>
         <Text variant="caption">BPM</Text>
       </Touchable>
-      <IconButton
-        icon="remove-circle-outline"
-        label={`Remove ${name}`}
-        color={colors.label}
-        size={22}
-        onPress={onRemove}
-      />
+      <RemoveButton label={`Remove ${name}`} onPress={onRemove} />
     </Animated.View>
   );
 }

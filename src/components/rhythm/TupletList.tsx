@@ -6,8 +6,8 @@ import { colors, seriesColors, spacing } from '@/src/theme';
 import { formatTuplet } from '@/src/theory/time/rhythm/tree';
 import { describeExtent, describeTuplet } from '@/src/theory/time/rhythm/words';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { MoreButton } from '../ui/RowButtons';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 
@@ -30,11 +30,8 @@ export function TupletList({ editing }: Props): ReactNode {
             selected={tuplet === selected}
             onPress={() => select(tuplet)}
             accessory={
-              <IconButton
-                icon="ellipsis-horizontal"
+              <MoreButton
                 label={`Change ${describeTuplet(tuplet)}`}
-                color={colors.label}
-                size={18}
                 onPress={() => {
                   select(tuplet);
                   router.navigate('/rhythm/tuplet');

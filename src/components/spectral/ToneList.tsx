@@ -8,8 +8,8 @@ import { toneLetter } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { describeFrequency, detunedName } from '@/src/theory/pitch/names';
 import { AddRow } from '../ui/AddRow';
-import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { RemoveButton } from '../ui/RowButtons';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 
@@ -29,11 +29,8 @@ export function ToneList(): ReactNode {
             label={`Tone ${letter}, ${describeFrequency(hz, reference)}`}
             onPress={() => edit(index)}
             accessory={
-              <IconButton
-                icon="remove-circle-outline"
+              <RemoveButton
                 label={`Remove tone ${letter}`}
-                color={colors.label}
-                size={22}
                 disabled={!canRemove}
                 onPress={() => remove(index)}
               />

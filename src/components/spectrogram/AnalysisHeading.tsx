@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Analysis } from '@/src/data/analyses';
-import { colors, spacing } from '@/src/theme';
-import { IconButton } from '../ui/IconButton';
+import { spacing } from '@/src/theme';
 import { Row } from '../ui/Row';
+import { MoreButton } from '../ui/RowButtons';
 import { Text } from '../ui/Text';
 import { manageAnalysis } from './AnalysisList';
 import { summarize } from './shareText';
@@ -17,15 +17,7 @@ export function AnalysisHeading({ analysis }: Props): ReactNode {
   return (
     <Row
       label={`${name}, ${summarize(analysis)}`}
-      accessory={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="Rename or delete"
-          color={colors.label}
-          size={18}
-          onPress={() => manageAnalysis(id)}
-        />
-      }
+      accessory={<MoreButton label="Rename or delete" onPress={() => manageAnalysis(id)} />}
     >
       <View style={styles.lines}>
         <Text variant="strong">{name}</Text>

@@ -11,13 +11,13 @@ import type { ViewportState } from '@/src/hooks/spectrogram/useViewport';
 import { colors, sizes } from '@/src/theme';
 import { formatTimecode } from '@/src/theory/time/timecode';
 import { Drawing } from '../drawing/Drawing';
+import { adjustable } from '../ui/adjustable';
 
 const HEIGHT = sizes.touchTarget;
 const BAR = { width: 2, spacing: 4, maxHeight: 32 };
 const MIN_FRAME_WIDTH = 10;
 /** VoiceOver crosses the view in this many swipes, so zooming in makes its steps finer. */
 const STEPS_PER_VIEW = 40;
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function barsPath(overview: Float32Array, width: number): SkPath {
   const peaks = peaksOf(overview, (overview.length * BAR.spacing) / width);
@@ -71,14 +71,9 @@ export function OverviewStrip({ overview, viewport, cursorMs, onSetCursor }: Pro
   return (
     <GestureDetector gesture={Gesture.Race(scrub, tap)}>
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...adjustable(step)}
         accessibilityLabel="Cursor"
         aria-valuetext={cursorMs === null ? 'Not set' : formatTimecode(cursorMs)}
-        accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          step(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
         style={styles.strip}
       >
         <Drawing

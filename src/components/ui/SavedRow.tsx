@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/src/theme';
-import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { MoreButton } from './RowButtons';
 import { Text } from './Text';
 
 interface Props {
@@ -20,15 +20,7 @@ export function SavedRow({ name, summary, selected, onOpen, onManage }: Props): 
       label={`${name}, ${summary}`}
       selected={selected}
       onPress={onOpen}
-      accessory={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`Rename or delete ${name}`}
-          color={colors.label}
-          size={18}
-          onPress={onManage}
-        />
-      }
+      accessory={<MoreButton label={`Rename or delete ${name}`} onPress={onManage} />}
     >
       <Text color={selected ? colors.accent : colors.text} style={styles.name}>
         {name}

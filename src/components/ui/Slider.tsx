@@ -1,7 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '@/src/theme';
+import { adjustable } from './adjustable';
 
 interface Props {
   label: string;
@@ -14,21 +15,14 @@ interface Props {
 
 /** Moves over whole positions from 0. */
 export function Slider({ label, valueText, position, lastPosition, onChange }: Props): ReactNode {
-  function adjust({ nativeEvent }: AccessibilityActionEvent): void {
-    const next = position + (nativeEvent.actionName === 'increment' ? 1 : -1);
+  function step(direction: 1 | -1): void {
+    const next = position + direction;
     if (next >= 0 && next <= lastPosition) onChange(next);
   }
 
   return (
     // The native slider's own wrapper hides it from VoiceOver, and passes on no swipe.
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      accessibilityLabel={label}
-      accessibilityValue={{ text: valueText }}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={adjust}
-    >
+    <View {...adjustable(step)} accessibilityLabel={label} accessibilityValue={{ text: valueText }}>
       <NativeSlider
         minimumValue={0}
         maximumValue={lastPosition}
