@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { StayAwake } from '@/src/components/frame/StayAwake';
 import { MicNotice } from '@/src/components/microphone/MicNotice';
 import { ActivityStage } from '@/src/components/spectrogram/ActivityStage';
 import { AnalysisList } from '@/src/components/spectrogram/AnalysisList';
@@ -49,6 +50,8 @@ export default function SpectrogramScreen(): ReactNode {
 
   return (
     <>
+      {/* A screen that locked itself would end a recording. */}
+      {activity.kind !== 'idle' && <StayAwake />}
       <SpectrogramBar analysisName={analysis?.name} />
       <ModuleFrame
         moduleId="spectrogram"

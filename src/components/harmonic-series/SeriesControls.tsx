@@ -20,12 +20,10 @@ import { SectionBar } from '../ui/SectionBar';
 import { Segments } from '../ui/Segments';
 import { ValueCell, ValueGrid } from '../ui/ValueGrid';
 
-/** What it takes to set “Subharmonic” in a third of a row, and four chips in another. */
-const TWO_ROWS_FROM = 360;
-
+/** The panel and a cramped window have no room for “Subharmonic” in a third of a row. */
 export function SeriesControls(): ReactNode {
-  const { wide, stageWidth } = useLayout();
-  return wide || stageWidth < TWO_ROWS_FROM ? (
+  const { wide, cramped } = useLayout();
+  return wide || cramped ? (
     <>
       {wide && <SectionBar title="Series" />}
       <PanelValues />

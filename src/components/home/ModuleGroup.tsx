@@ -6,7 +6,6 @@ import { colors, spacing } from '@/src/theme';
 import { Text } from '../ui/Text';
 import { ModuleTile, type TileShape } from './ModuleTile';
 
-const THREE_ACROSS_FROM = 360;
 const BROAD_TILE_FROM = 340;
 
 interface Props {
@@ -22,8 +21,8 @@ function inRows(modules: Module[], across: number): Module[][] {
 
 export function ModuleGroup({ title, modules }: Props): ReactNode {
   const { width } = useWindowDimensions();
-  const { wide, compact } = useLayout();
-  const narrowAcross = width >= THREE_ACROSS_FROM ? 3 : 2;
+  const { wide, compact, cramped } = useLayout();
+  const narrowAcross = cramped ? 2 : 3;
   const rows = inRows(modules, wide ? 5 : narrowAcross);
   const gap = compact ? spacing.sm : spacing.md;
 

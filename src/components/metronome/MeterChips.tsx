@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { integersFrom } from '@/src/theory/range';
 import type { Meter } from '@/src/theory/time/meter';
 import { Chip, ChipRow } from '../ui/Chip';
+import { chunks } from '../ui/chunks';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -17,16 +17,15 @@ interface Props {
 }
 
 export function MeterChips({ title, choices, labelOf, meter, onChoose, across }: Props): ReactNode {
-  const rowLength = across ?? choices.length;
-  const rows = integersFrom(0, Math.ceil(choices.length / rowLength) - 1);
+  const rows = chunks(choices, across ?? choices.length);
   return (
     <View style={styles.section}>
       <Text variant="label" accessibilityRole="header">
         {title}
       </Text>
-      {rows.map((row) => (
-        <ChipRow key={row}>
-          {choices.slice(row * rowLength, (row + 1) * rowLength).map((choice) => (
+      {rows.map((row, index) => (
+        <ChipRow key={index}>
+          {row.map((choice) => (
             <Chip
               key={labelOf(choice)}
               label={labelOf(choice)}

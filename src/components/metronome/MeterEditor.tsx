@@ -27,8 +27,6 @@ import { Text } from '../ui/Text';
 import { MeterBox } from './MeterBox';
 import { MeterChips } from './MeterChips';
 
-const SIX_ACROSS_FROM_WIDTH = 360;
-
 interface Props {
   meter: Meter;
   onChange(meter: Meter): void;
@@ -38,7 +36,7 @@ interface Props {
 export function MeterEditor({ meter, onChange }: Props): ReactNode {
   const { meterGroups, denominator } = meter;
   const pulses = pulseCount(meterGroups);
-  const across = useLayout().stageWidth < SIX_ACROSS_FROM_WIDTH ? 3 : 6;
+  const across = useLayout().cramped ? 3 : 6;
   const signature = useTypedText({
     value: meter,
     restingText: formatSignature(meter),

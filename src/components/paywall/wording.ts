@@ -1,11 +1,12 @@
 import { trialLeftMs, type Entitlement } from '@/src/data/entitlement';
 import { MODULES } from '@/src/data/modules';
+import { formatList } from '@/src/theory/format';
 
 const FREE_NAMES = MODULES.filter(({ free }) => free).map(({ name }) => name);
 
 export const PAID_MODULE_COUNT = MODULES.length - FREE_NAMES.length;
 
-export const FREE_MODULES_STAY = `${FREE_NAMES.slice(0, -1).join(', ')} and ${FREE_NAMES.at(-1)} stay free.`;
+export const FREE_MODULES_STAY = `${formatList(FREE_NAMES)} stay free.`;
 
 /** By the device's own calendar. @example 'January 12' */
 export function trialEndDate(entitlement: Entitlement): string {

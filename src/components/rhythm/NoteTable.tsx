@@ -16,8 +16,6 @@ import { levelColor } from './levelColor';
 /** What the column holds on the narrowest phone. */
 const LONGEST_FRACTION = 7;
 
-const secondary = (): string => colors.textSecondary;
-
 /** A deeply nested note's fraction is set small, and may wrap after its slash. */
 function beatsCell({ beats }: TimedNote): ReactNode {
   const text = beats.toFraction();
@@ -42,7 +40,12 @@ const INSIDE: Column<TimedNote> = {
 };
 
 const COLUMNS: Column<TimedNote>[] = [
-  { title: '#', width: 26, cell: ({ number }) => String(number), color: secondary },
+  {
+    title: '#',
+    width: 26,
+    cell: ({ number }) => String(number),
+    color: () => colors.textSecondary,
+  },
   {
     title: 'Note',
     width: 48,
@@ -63,12 +66,12 @@ const COLUMNS: Column<TimedNote>[] = [
     ),
   },
   INSIDE,
-  { title: 'Beats', align: 'right', cell: beatsCell, color: secondary },
+  { title: 'Beats', align: 'right', cell: beatsCell, color: () => colors.textSecondary },
   {
     title: 'Starts',
     align: 'right',
     cell: ({ startMs }) => formatFixed(startMs, 1),
-    color: secondary,
+    color: () => colors.textSecondary,
   },
   { title: 'Lasts ms', align: 'right', cell: ({ durationMs }) => formatFixed(durationMs, 1) },
 ];

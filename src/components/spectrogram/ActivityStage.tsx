@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MAX_RECORDING_MINUTES } from '@/src/data/analyses';
@@ -17,9 +16,6 @@ interface Props {
 
 /** The stage during a recording or an import. */
 export function ActivityStage({ activity }: Props): ReactNode {
-  // A screen that locked itself would end the take.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
   if (activity.kind === 'recording') {
     return (
       <StageMessage

@@ -16,15 +16,13 @@ export function partialColor({ isStray }: PartialPeak): string {
   return isStray ? colors.textDimmed : colors.teal;
 }
 
-const secondary = (): string => colors.textSecondary;
-
 const COLUMNS: Column<PartialPeak>[] = [
   CHECKS,
   {
     title: '#',
     width: 27,
     cell: ({ harmonic, isStray }) => String(harmonic ?? (isStray ? STRAY_MARK : '–')),
-    color: secondary,
+    color: () => colors.textSecondary,
   },
   { title: 'Hz', width: 60, align: 'right', cell: ({ hz }) => formatFixed(hz, 1) },
   GUTTER,
@@ -34,7 +32,7 @@ const COLUMNS: Column<PartialPeak>[] = [
     width: 39,
     align: 'right',
     cell: ({ cents }) => formatSigned(cents, 0),
-    color: secondary,
+    color: () => colors.textSecondary,
   },
   {
     title: 'Level dB',

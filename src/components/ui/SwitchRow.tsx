@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { colors, spacing } from '@/src/theme';
+import { colors, sizes, spacing } from '@/src/theme';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -39,6 +39,6 @@ export function Toggle({ label, value, onChange }: Omit<Props, 'detail'>): React
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, justifyContent: 'center', minHeight: 44 },
+  words: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   toggle: { alignSelf: 'center', marginHorizontal: spacing.lg },
 });
