@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ModuleRow } from '@/src/components/home/ModuleRow';
+import { ModuleRow } from '@/src/components/catalog/ModuleRow';
 import { openHelp } from '@/src/components/navigation/routes';
 import { SettingsGroup } from '@/src/components/settings/SettingsGroup';
 import { SettingsPage } from '@/src/components/settings/SettingsPage';

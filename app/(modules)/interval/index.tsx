@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DyadButtons } from '@/src/components/frame/DyadButtons';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { BeatsSection } from '@/src/components/interval/BeatsSection';
 import { CandidateLists } from '@/src/components/interval/CandidateLists';
@@ -7,7 +8,6 @@ import { IntervalStage } from '@/src/components/interval/IntervalStage';
 import { RatioActions } from '@/src/components/interval/RatioActions';
 import { intervalShareText } from '@/src/components/interval/shareText';
 import { TemperedNeighbors } from '@/src/components/interval/TemperedNeighbors';
-import { DyadButtons } from '@/src/components/ratio/DyadButtons';
 import { useIntervalStudy } from '@/src/hooks/interval/useIntervalStudy';
 import { useLayout } from '@/src/hooks/useLayout';
 import { transposeHz } from '@/src/theory/pitch/ratio';

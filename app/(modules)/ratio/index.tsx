@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
+import { DyadButtons } from '@/src/components/frame/DyadButtons';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
-import { DyadButtons } from '@/src/components/ratio/DyadButtons';
 import { ExpressionBox } from '@/src/components/ratio/ExpressionBox';
 import { Keypad } from '@/src/components/ratio/Keypad';
 import { RatioStage } from '@/src/components/ratio/RatioStage';

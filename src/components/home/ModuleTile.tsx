@@ -6,10 +6,10 @@ import type { Module } from '@/src/data/modules';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useModuleHref } from '@/src/hooks/useModuleHref';
 import { colors, sizes, spacing } from '@/src/theme';
+import { LockBadge } from '../catalog/LockBadge';
+import { ModuleArt } from '../catalog/ModuleArt';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { LockBadge } from './LockBadge';
-import { ModuleArt } from './ModuleArt';
 
 /** The drawing stands over the words, beside them, or small over the name alone. */
 export type TileShape = 'tall' | 'broad' | 'small';

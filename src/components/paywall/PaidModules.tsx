@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MODULES, type Module } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, sizes, spacing } from '@/src/theme';
-import { ModuleArt } from '../home/ModuleArt';
+import { ModuleArt } from '../catalog/ModuleArt';
 import { Text } from '../ui/Text';
 
 interface Props {

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MODULES } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, spacing } from '@/src/theme';
-import { Logo } from '../home/Logo';
 import { IconButton } from '../ui/IconButton';
+import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 
 interface Props {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme';
-import { Logo } from '../home/Logo';
+import { Logo } from '../ui/Logo';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { SettingRow } from './SettingRow';
