@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { DurationTable } from '@/src/components/duration/DurationTable';
-import { durationText, spreadsheetText } from '@/src/components/duration/shareText';
+import { durationText, durationTableText } from '@/src/components/duration/shareText';
 import { Solver } from '@/src/components/duration/Solver';
 import { FieldCell } from '@/src/components/editor/FieldCell';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
@@ -76,7 +76,7 @@ export default function DurationScreen(): ReactNode {
             label="Copy table"
             icon="grid-outline"
             flex={1}
-            onPress={() => copy(spreadsheetText(table), 'the table')}
+            onPress={() => copy(durationTableText(table), 'the table')}
           />
         </>
       }

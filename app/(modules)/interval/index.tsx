@@ -6,7 +6,7 @@ import { CandidateLists } from '@/src/components/interval/CandidateLists';
 import { IntervalControls } from '@/src/components/interval/IntervalControls';
 import { IntervalStage } from '@/src/components/interval/IntervalStage';
 import { RatioActions } from '@/src/components/interval/RatioActions';
-import { intervalShareText } from '@/src/components/interval/shareText';
+import { intervalText } from '@/src/components/interval/shareText';
 import { TemperedNeighbors } from '@/src/components/interval/TemperedNeighbors';
 import { useIntervalStudy } from '@/src/hooks/interval/useIntervalStudy';
 import { useLayout } from '@/src/hooks/useLayout';
@@ -22,7 +22,7 @@ export default function IntervalScreen(): ReactNode {
   return (
     <ModuleFrame
       moduleId="interval"
-      shareText={() => intervalShareText(study, beatingRootHz)}
+      shareText={() => intervalText(study, beatingRootHz)}
       stage={<IntervalStage study={study} rootHz={rootHz} />}
       controls={<IntervalControls form={form} label={interval.label} />}
       results={<CandidateLists study={study} rootHz={rootHz} onSelect={select} />}

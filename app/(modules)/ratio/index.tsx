@@ -8,7 +8,7 @@ import { RatioStructure } from '@/src/components/ratio/RatioStructure';
 import { RecentList } from '@/src/components/ratio/RecentList';
 import { ResultActions } from '@/src/components/ratio/ResultActions';
 import { ResultForms } from '@/src/components/ratio/ResultForms';
-import { ratioShareText } from '@/src/components/ratio/shareText';
+import { ratioText } from '@/src/components/ratio/shareText';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { ratioInputs } from '@/src/data/modules/ratio';
 import { useKeypadLayout } from '@/src/hooks/ratio/useKeypadLayout';
@@ -30,7 +30,7 @@ export default function RatioScreen(): ReactNode {
   return (
     <ModuleFrame
       moduleId="ratio"
-      shareText={() => ratioShareText(result)}
+      shareText={() => ratioText(result)}
       stage={
         <>
           <ExpressionBox entry={entry} />

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
-import { summarize } from '@/src/components/spectrogram/shareText';
+import { summarizeAnalysis } from '@/src/components/spectrogram/analysisText';
 import { NameSheet } from '@/src/components/ui/NameSheet';
 import { useAnalyses } from '@/src/hooks/spectrogram/useAnalyses';
 
@@ -16,7 +16,7 @@ export default function AnalysisSheet(): ReactNode {
       key={analysis.id}
       title="Analysis"
       initialName={analysis.name}
-      summary={summarize(analysis)}
+      summary={summarizeAnalysis(analysis)}
       onSave={(name) => rename(analysis.id, name)}
       onDelete={() => remove(analysis.id)}
     />

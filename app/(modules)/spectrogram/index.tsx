@@ -23,8 +23,8 @@ import { usePitchReference } from '@/src/hooks/usePitchReference';
 export default function SpectrogramScreen(): ReactNode {
   const { compact } = useLayout();
   const reference = usePitchReference();
-  const intake = useAudioImport();
-  const { activity, micDenied } = intake;
+  const audioImport = useAudioImport();
+  const { activity, micDenied } = audioImport;
   const { current } = useAnalyses();
   const analysis = activity.kind === 'idle' ? current : undefined;
   const audio = useAnalysisAudio(analysis);
@@ -77,7 +77,11 @@ export default function SpectrogramScreen(): ReactNode {
           )
         }
         actions={
-          <SpectrogramActions intake={intake} playback={playback} canPlay={audio !== null} />
+          <SpectrogramActions
+            audioImport={audioImport}
+            playback={playback}
+            canPlay={audio !== null}
+          />
         }
       />
     </>

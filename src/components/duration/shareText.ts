@@ -13,7 +13,7 @@ export function solverWorking(durationMs: number, beats: Fraction): string {
 }
 
 /** With tabs between columns. Beats are decimals, as a spreadsheet takes 1/3 for a date. */
-export function spreadsheetText(table: TimedNote[]): string {
+export function durationTableText(table: TimedNote[]): string {
   const rows = table.map(({ note, ms, timecode }) => [
     capitalize(noteName(note)),
     formatDecimal(noteBeats(note).valueOf(), 6),

@@ -7,7 +7,7 @@ import { integersFrom } from '@/src/theory/range';
 import { Drawing } from '../drawing/Drawing';
 import { Text } from '../ui/Text';
 
-const BAR_PITCH = 3;
+const BAR_SPACING = 3;
 const MOST_BEATS = 12;
 
 /** One second, unless the beats are too slow to show in it or too many to tell apart. */
@@ -32,8 +32,8 @@ export function BeatWave({ beatHz }: Props): ReactNode {
         {({ width, height }) => (
           <Points
             mode="lines"
-            points={integersFrom(0, Math.floor(width / BAR_PITCH) - 1).flatMap((bar) => {
-              const x = (bar + 0.5) * BAR_PITCH;
+            points={integersFrom(0, Math.floor(width / BAR_SPACING) - 1).flatMap((bar) => {
+              const x = (bar + 0.5) * BAR_SPACING;
               const level = Math.abs(Math.cos((Math.PI * beatHz * seconds * x) / width));
               const reach = Math.max(1, (level * height) / 2);
               return [vec(x, height / 2 - reach), vec(x, height / 2 + reach)];

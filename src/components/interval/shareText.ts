@@ -22,7 +22,7 @@ function beatsLine(rootHz: number, ratio: Fraction): string {
   return `${lead}: ${formatFixed(beatHz, 2)} a second, between the root’s partial ${root.partial} (${formatHz(root.hz)} Hz) and the tempered note’s partial ${tempered.partial} (${formatHz(tempered.hz)} Hz)`;
 }
 
-export function intervalShareText(study: IntervalStudy, rootHz: number | null): string {
+export function intervalText(study: IntervalStudy, rootHz: number | null): string {
   const { interval, selected } = study;
   const size = `${formatDecimal(interval.cents, 3)}¢`;
   const name = ratioName(selected);

@@ -23,7 +23,7 @@ interface Props {
   metronome: Metronome;
 }
 
-export function MetronomeStage({ metronome: { setup, place, bar, bpm } }: Props): ReactNode {
+export function MetronomeStage({ metronome: { setup, playhead, bar, bpm } }: Props): ReactNode {
   const [{ meter, accents }, change] = useInputs(metronomeInputs);
   const { wide, compact, stageWidth } = useLayout();
   const { height } = useWindowDimensions();
@@ -43,7 +43,7 @@ export function MetronomeStage({ metronome: { setup, place, bar, bpm } }: Props)
       <Pulses
         meterGroups={meter.meterGroups}
         savedAccents={accents}
-        place={place}
+        playhead={playhead}
         onChange={(next) => change({ accents: next })}
       />
     </View>

@@ -19,12 +19,12 @@ const NAMED_FROM_WIDTH = 60;
 interface Props {
   meterGroups: number[];
   savedAccents: Accent[];
-  place: SharedValue<number | null>;
+  playhead: SharedValue<number | null>;
   onChange(accents: Accent[]): void;
 }
 
 /** The bar, a column for each pulse. A tap raises that pulse's accent. */
-export function Pulses({ meterGroups, savedAccents, place, onChange }: Props): ReactNode {
+export function Pulses({ meterGroups, savedAccents, playhead, onChange }: Props): ReactNode {
   const { compact, stageWidth } = useLayout();
   const tick = useHapticTick();
   const { margin, groupGap, blockHeights } = compact ? MEASURES.compact : MEASURES.regular;
@@ -36,7 +36,7 @@ export function Pulses({ meterGroups, savedAccents, place, onChange }: Props): R
   const accents = fitAccents(meterGroups, savedAccents);
   const pulsesInBar = accents.length;
   const litPulse = useDerivedValue(() => {
-    const bars = place.get();
+    const bars = playhead.get();
     return bars === null ? null : litPulseAt(bars, pulsesInBar);
   });
 

@@ -15,7 +15,7 @@ function describe(ratio: Fraction): string {
   return `${formatRatio(ratio)} (${size}${name ? `, ${name}` : ''})`;
 }
 
-export function ratioShareText({ expression, forms, calculation }: RatioResult): string {
+export function ratioText({ expression, forms, calculation }: RatioResult): string {
   return [
     'Ratio Calculator',
     `${expression.trim()} = ${describe(forms.full)}`,

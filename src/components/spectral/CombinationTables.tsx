@@ -8,9 +8,9 @@ import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
 import { SideBySide } from '../ui/SideBySide';
 import { GUTTER, type Column } from '../ui/Table';
-import { Marked } from './Marked';
 import { ToneTable } from './ToneTable';
 import { describeTone, KIND_TITLES, TABLE_FOOTNOTE } from './toneText';
+import { WithReinforcedBadge } from './WithReinforcedBadge';
 
 const COLUMNS: Column<CombinationTone>[] = [
   { title: 'From', width: 42, cell: ({ source }) => source, color: () => colors.textSecondary },
@@ -25,9 +25,9 @@ const COLUMNS: Column<CombinationTone>[] = [
   {
     title: 'Pitch',
     cell: (tone) => (
-      <Marked tone={tone}>
+      <WithReinforcedBadge tone={tone}>
         <PitchLabel hz={tone.hz} />
-      </Marked>
+      </WithReinforcedBadge>
     ),
   },
 ];

@@ -9,9 +9,9 @@ import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
-import { Marked } from './Marked';
 import { ToneTable } from './ToneTable';
 import { describePitch, sourcesOf, TABLE_FOOTNOTE } from './toneText';
+import { WithReinforcedBadge } from './WithReinforcedBadge';
 
 const SHORT_KINDS: Record<CombinationKind, string> = {
   difference: 'Tartini',
@@ -30,7 +30,7 @@ const COLUMNS: Column<SpectrumPitch>[] = [
   {
     title: 'From',
     cell: (pitch) => (
-      <Marked tone={pitch}>
+      <WithReinforcedBadge tone={pitch}>
         <Text variant="smallNumber" style={styles.sources}>
           {sourcesOf(pitch)}
         </Text>
@@ -39,7 +39,7 @@ const COLUMNS: Column<SpectrumPitch>[] = [
             {SHORT_KINDS[pitch.tones[0].kind]}
           </Text>
         )}
-      </Marked>
+      </WithReinforcedBadge>
     ),
   },
 ];

@@ -6,7 +6,7 @@ import { Row } from '../ui/Row';
 import { MoreButton } from '../ui/RowButtons';
 import { Text } from '../ui/Text';
 import { manageAnalysis } from './AnalysisList';
-import { summarize } from './shareText';
+import { summarizeAnalysis } from './analysisText';
 
 interface Props {
   analysis: Analysis;
@@ -16,12 +16,12 @@ export function AnalysisHeading({ analysis }: Props): ReactNode {
   const { id, name } = analysis;
   return (
     <Row
-      label={`${name}, ${summarize(analysis)}`}
+      label={`${name}, ${summarizeAnalysis(analysis)}`}
       accessory={<MoreButton label="Rename or delete" onPress={() => manageAnalysis(id)} />}
     >
       <View style={styles.lines}>
         <Text variant="strong">{name}</Text>
-        <Text variant="caption">{summarize(analysis)}</Text>
+        <Text variant="caption">{summarizeAnalysis(analysis)}</Text>
       </View>
     </Row>
   );

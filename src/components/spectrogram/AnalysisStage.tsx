@@ -8,10 +8,10 @@ import { useViewport } from '@/src/hooks/spectrogram/useViewport';
 import type { AnalysisAudio } from '@/src/services/analyses/analysisFolder';
 import { spacing } from '@/src/theme';
 import { Text } from '../ui/Text';
+import { describeRate } from './analysisText';
 import { ColorScale } from './ColorScale';
 import { OverviewStrip } from './OverviewStrip';
 import { plotMargins } from './plot';
-import { describeRate } from './shareText';
 import { SpectrogramPlot } from './SpectrogramPlot';
 import { ZoomButtons } from './ZoomButtons';
 

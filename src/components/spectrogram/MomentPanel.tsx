@@ -16,9 +16,9 @@ import { GrandStaff } from '../notation/GrandStaff';
 import { Hint } from '../ui/Hint';
 import { PlayButton } from '../ui/PlayButton';
 import { SectionBar } from '../ui/SectionBar';
+import { listingRule } from './analysisText';
 import { Fundamental, SoundingNote } from './Fundamental';
 import { partialColor, PartialsTable, STRAY_MARK } from './PartialsTable';
-import { listingRule } from './shareText';
 
 interface Props {
   moment: Moment;

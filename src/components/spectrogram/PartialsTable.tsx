@@ -7,8 +7,8 @@ import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
+import { describePartial } from './analysisText';
 import { Gauge } from './Gauge';
-import { describePartial } from './shareText';
 
 export const STRAY_MARK = '×';
 

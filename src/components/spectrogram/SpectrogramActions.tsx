@@ -6,14 +6,14 @@ import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 
 interface Props {
-  intake: AudioImport;
+  audioImport: AudioImport;
   playback: Sound;
   canPlay: boolean;
 }
 
-export function SpectrogramActions({ intake, playback, canPlay }: Props): ReactNode {
+export function SpectrogramActions({ audioImport, playback, canPlay }: Props): ReactNode {
   const { audio } = useServices();
-  const { activity, record, importFile } = intake;
+  const { activity, record, importFile } = audioImport;
 
   if (activity.kind === 'recording') {
     return (

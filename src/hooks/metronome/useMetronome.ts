@@ -15,7 +15,7 @@ export interface Metronome {
   setup: MetronomeSetup;
   sound: Sound;
   /** In bars, on the UI thread. Null when stopped. */
-  place: SharedValue<number | null>;
+  playhead: SharedValue<number | null>;
   /** The bar that is sounding, from 0. Negative in the count-in, and null when stopped. */
   bar: number | null;
   /** That bar's tempo, or the first bar's. */
@@ -32,7 +32,7 @@ export function useMetronome(): Metronome {
   const setup = valuesToSetup(useStored(metronomeInputs));
   const [rampRun, setRampRun] = useState<RampRun>({ ramp: null, fromBar: 0 });
   const [bar, setBar] = useState<number | null>(null);
-  const place = usePlayhead(SOUND_ID);
+  const playhead = usePlayhead(SOUND_ID);
 
   const sound = useLiveSound(SOUND_ID, metronomeInputs, (audio, values) => {
     const next = valuesToSetup(values);
@@ -43,7 +43,7 @@ export function useMetronome(): Metronome {
 
   useAnimatedReaction(
     () => {
-      const bars = place.get();
+      const bars = playhead.get();
       return bars === null ? null : Math.floor(bars);
     },
     (current, previous) => {
@@ -51,7 +51,13 @@ export function useMetronome(): Metronome {
     },
   );
 
-  return { setup, sound, place, bar, bpm: barBpm(setup, bar === null ? 0 : bar - rampRun.fromBar) };
+  return {
+    setup,
+    sound,
+    playhead,
+    bar,
+    bpm: barBpm(setup, bar === null ? 0 : bar - rampRun.fromBar),
+  };
 }
 
 /** A ramp that is switched on or changed during play begins in the bar then sounding. */

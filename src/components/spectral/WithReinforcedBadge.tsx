@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** The last cell of a row, with a badge if its tone is reinforced. Short of room, the badge drops a line. */
-export function Marked({ tone, children }: Props): ReactNode {
+export function WithReinforcedBadge({ tone, children }: Props): ReactNode {
   return (
     <View style={styles.cell}>
       {children}

@@ -1,0 +1,39 @@
+import type { Analysis } from '@/src/data/analyses';
+import { MAX_PARTIALS, PARTIALS_RANGE_DB } from '@/src/dsp/spectrum/findPartials';
+import type { Moment, PartialPeak } from '@/src/dsp/spectrum/moment';
+import { topHz } from '@/src/dsp/spectrum/viewport';
+import { formatDecimal, formatFixed } from '@/src/theory/format';
+import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
+import { HZ_RANGE } from '@/src/theory/range';
+import { formatTimecode } from '@/src/theory/time/timecode';
+
+function formatKilohertz(hz: number): string {
+  return `${formatDecimal(hz / 1000, 2)} kHz`;
+}
+
+/** With the top frequency, where that is an audible one. @example '16 kHz · up to 8 kHz' */
+export function describeRate(sampleRate: number): string {
+  const rate = formatKilohertz(sampleRate);
+  const top = topHz(sampleRate);
+  return top < HZ_RANGE.max ? `${rate} · up to ${formatKilohertz(top - (top % 100))}` : rate;
+}
+
+/** @example '00:06.000 · 44.1 kHz' */
+export function summarizeAnalysis({ durationMs, sampleRate }: Analysis): string {
+  return `${formatTimecode(durationMs)} · ${describeRate(sampleRate)}`;
+}
+
+/** Which peaks are listed. */
+export function listingRule({ partials }: Moment): string {
+  return partials.length < MAX_PARTIALS
+    ? `Peaks within ${PARTIALS_RANGE_DB} dB of the strongest`
+    : `The ${MAX_PARTIALS} strongest peaks`;
+}
+
+/** @example '660 Hz, E5 +2.0¢, −21.6 dB, harmonic 3' */
+export function describePartial(partial: PartialPeak, reference: PitchReference): string {
+  const { hz, magnitudeDb, harmonic, isStray } = partial;
+  const description = `${describeFrequency(hz, reference)}, ${formatFixed(magnitudeDb, 1)} dB`;
+  if (isStray) return `${description}, left out of the fundamental`;
+  return harmonic === null ? description : `${description}, harmonic ${harmonic}`;
+}
