@@ -42,7 +42,7 @@ export function CentsRuler({ cents }: Props): ReactNode {
   );
 }
 
-/** Apart from the pin, so that an edit does not lay its labels out again. */
+/** A component of its own, so that moving the pin does not lay the labels out again. */
 function Scale({ width }: Pick<Size, 'width'>): ReactNode {
   return (
     <Ruler

@@ -54,7 +54,7 @@ function describeRow(row: PartialRow): string {
   );
 }
 
-/** They are made apart from the selection, so that a tap redraws one row and not all 64. */
+/** A hook, so that the rows outlast a change of selection and a tap redraws one, not all 64. */
 function usePartialRows(series: SeriesPartial[], family: Family): PartialRow[] {
   const reference = usePitchReference();
   return series.map((partial) => ({

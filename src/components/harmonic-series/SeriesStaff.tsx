@@ -23,7 +23,7 @@ interface PartialNote {
   note: StaffNote;
 }
 
-/** The audible partials. They are made apart from the selection, so that a tap remakes none. */
+/** The audible partials. A hook, so that the notes outlast a change of selection. */
 function usePartialNotes(series: SeriesPartial[], family: Family): PartialNote[] {
   const { compact } = useLayout();
   const reference = usePitchReference();

@@ -20,7 +20,7 @@ function isOnlyLowerFundamental(pitch: SpectrumPitch): boolean {
   return pitch.fundamental === 'lower' && !isSounded(pitch);
 }
 
-/** Upward, and then down through the lower fundamentals. First, they would fill a phone's staff. */
+/** Lowest first, except that the lower fundamentals go last, as they would fill a phone's staff. */
 function inStaffOrder(pitches: SpectrumPitch[]): SpectrumPitch[] {
   return [
     ...pitches.filter((pitch) => !isOnlyLowerFundamental(pitch)),

@@ -10,7 +10,7 @@ interface Props {
 
 interface AtTimeProps extends Props {
   timeMs: number;
-  /** How far before the right edge they are hidden. */
+  /** The children are hidden from this many points before the right edge. */
   endMargin?: number;
 }
 

@@ -44,7 +44,8 @@ export function Fundamental({ hz, stacked, dimmed }: Props): ReactNode {
         <Text variant="figure" color={colors.textSecondary}>
           None
         </Text>
-        {label || (
+        {label}
+        {!stacked && (
           <Text variant="caption" style={styles.filling}>
             Too few peaks lie on one series.
           </Text>

@@ -51,7 +51,7 @@ export function useAudioImport(): AudioImport {
     } else {
       const isKept = keptPath !== undefined && services.audioFiles.open(keptPath) !== null;
       if (result) showError(isKept ? `${result.message} ${TAKE_KEPT}` : result.message);
-      // Or it would be asked for again at once.
+      // Left open, the example would be imported again at once.
       if (id === EXAMPLE.id) change({ analysis: null });
     }
     running.current = null;

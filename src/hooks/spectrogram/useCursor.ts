@@ -23,6 +23,7 @@ export interface Cursor {
   toggle(hz: number): void;
 }
 
+/** A hook of its own, so that selecting a partial does not analyze the moment again. */
 function useMoment(audio: MonoAudio | undefined, timeMs: number | null): Moment | null {
   const reference = usePitchReference();
   return audio && timeMs !== null ? readMoment(audio, timeMs, reference) : null;
