@@ -14,29 +14,33 @@ interface Props<T> {
 }
 
 export function ChoiceList<T>({ options, value, onChange }: Props<T>): ReactNode {
-  return options.map((option) => {
-    const selected = option.value === value;
-    const color = selected ? colors.accent : colors.text;
-    return (
-      <Row
-        key={option.label}
-        label={option.detail ? `${option.label}, ${option.detail}` : option.label}
-        selected={selected}
-        onPress={() => onChange(option.value)}
-      >
-        {option.note && (
-          <View style={styles.glyph}>
-            <NoteGlyph note={option.note} color={color} />
-          </View>
-        )}
-        <View style={styles.words}>
-          <Text color={color}>{option.label}</Text>
-          {option.detail !== undefined && <Text variant="caption">{option.detail}</Text>}
-        </View>
-        {selected && <Icon name="checkmark" />}
-      </Row>
-    );
-  });
+  return (
+    <>
+      {options.map((option) => {
+        const selected = option.value === value;
+        const color = selected ? colors.accent : colors.text;
+        return (
+          <Row
+            key={option.label}
+            label={option.detail ? `${option.label}, ${option.detail}` : option.label}
+            selected={selected}
+            onPress={() => onChange(option.value)}
+          >
+            {option.note && (
+              <View style={styles.glyph}>
+                <NoteGlyph note={option.note} color={color} />
+              </View>
+            )}
+            <View style={styles.words}>
+              <Text color={color}>{option.label}</Text>
+              {option.detail !== undefined && <Text variant="caption">{option.detail}</Text>}
+            </View>
+            {selected && <Icon name="checkmark" />}
+          </Row>
+        );
+      })}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

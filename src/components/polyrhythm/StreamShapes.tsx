@@ -18,9 +18,13 @@ interface Props {
 
 /** The faint circles that the pulses lie on. */
 export function GuideCircles({ wheel: { center, radii } }: Pick<Props, 'wheel'>): ReactNode {
-  return [...new Set(radii)].map((r) => (
-    <Circle key={r} c={center} r={r} color={colors.border} style="stroke" strokeWidth={1} />
-  ));
+  return (
+    <>
+      {[...new Set(radii)].map((r) => (
+        <Circle key={r} c={center} r={r} color={colors.border} style="stroke" strokeWidth={1} />
+      ))}
+    </>
+  );
 }
 
 /** Each stream as a polygon or a ring, with a dot on every pulse. */

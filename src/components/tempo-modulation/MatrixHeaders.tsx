@@ -13,11 +13,15 @@ interface Props {
 
 /** The note values along one edge of the matrix. They share their parent's length. */
 export function MatrixHeaders({ maxTuplet, selectedIndex }: Props): ReactNode {
-  return pivotNotes(maxTuplet).map((note, index) => (
-    <View key={index} style={[styles.header, index === selectedIndex && styles.selected]}>
-      <NoteGlyph note={note} color={index === selectedIndex ? colors.accent : colors.text} />
-    </View>
-  ));
+  return (
+    <>
+      {pivotNotes(maxTuplet).map((note, index) => (
+        <View key={index} style={[styles.header, index === selectedIndex && styles.selected]}>
+          <NoteGlyph note={note} color={index === selectedIndex ? colors.accent : colors.text} />
+        </View>
+      ))}
+    </>
+  );
 }
 
 export function MatrixCorner(): ReactNode {

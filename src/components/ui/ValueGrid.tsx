@@ -14,11 +14,15 @@ interface GridProps {
 
 export function ValueGrid({ children, across }: GridProps): ReactNode {
   const cells = Children.toArray(children);
-  return chunks(cells, across ?? cells.length).map((row, index) => (
-    <View key={index} style={styles.row}>
-      {row}
-    </View>
-  ));
+  return (
+    <>
+      {chunks(cells, across ?? cells.length).map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row}
+        </View>
+      ))}
+    </>
+  );
 }
 
 interface CellProps {
