@@ -11,13 +11,14 @@ import {
   describeValue,
 } from '@/src/theory/time/rhythm/words';
 import { formatBpm } from '@/src/theory/time/tempo';
+import { MINUTE_MS } from '@/src/theory/time/units';
 
 export function rhythmText(timed: TimedRhythm): string {
   const { bpm, beatUnit } = timed;
   const beat = noteText(BEAT_UNITS[beatUnit]);
   return [
     'Rhythm & Subdivision',
-    `${beat} = ${formatBpm(bpm)}, so a beat lasts ${formatFixed(60_000 / bpm, 1)} ms`,
+    `${beat} = ${formatBpm(bpm)}, so a beat lasts ${formatFixed(MINUTE_MS / bpm, 1)} ms`,
     ...timed.tuplets.map((tuplet) => '  '.repeat(tuplet.inside.length) + describeTuplet(tuplet)),
     describeTotal(timed),
     '',

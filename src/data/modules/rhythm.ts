@@ -55,7 +55,7 @@ export const rhythmInputs = moduleInputs(
 
 export const rhythmGuide: Guide = {
   answers: 'When does each note of a nested tuplet start, and how long does it last?',
-  formula: 'ms = 60,000 ÷ BPM × written beats × m ÷ n, for each n:m around the note',
+  formula: 'ms = 60000 ÷ BPM × written beats × m ÷ n, for each n:m around the note',
   tips: [
     'Select a note, then nest a tuplet in it, make it a rest or change its length. A longer note or tuplet takes over the notes after it.',
     'For a tuplet over several slots, make a note that long and nest it. For a whole bar of 4/4, set the outermost tuplet to 4:4 quarters.',
