@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { savedAnalyses } from '@/src/data/analyses';
 import { metronomePresets } from '@/src/data/metronomePresets';
 import { MODULES } from '@/src/data/modules';
