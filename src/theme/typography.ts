@@ -2,6 +2,9 @@ import { StyleSheet } from 'react-native';
 import { colors } from './colors';
 import { fonts } from './fonts';
 
+/** In points. No text is smaller, in a drawing or out of one. */
+export const MIN_FONT_SIZE = 11;
+
 export const typography = StyleSheet.create({
   largeTitle: { fontSize: 28, fontWeight: '700', color: colors.text },
   title: { fontSize: 17, fontWeight: '600', color: colors.text },
@@ -17,9 +20,9 @@ export const typography = StyleSheet.create({
     color: colors.accent,
   },
   label: {
-    fontSize: 10,
+    fontSize: MIN_FONT_SIZE,
     fontWeight: '600',
-    letterSpacing: 0.8,
+    letterSpacing: 0.4,
     textTransform: 'uppercase',
     color: colors.label,
   },
@@ -27,7 +30,7 @@ export const typography = StyleSheet.create({
   figure: { fontFamily: fonts.monoBold, fontSize: 22, color: colors.text },
   value: { fontFamily: fonts.monoBold, fontSize: 16, color: colors.text },
   number: { fontFamily: fonts.mono, fontSize: 14, color: colors.text },
-  smallNumber: { fontFamily: fonts.mono, fontSize: 11, color: colors.textSecondary },
+  smallNumber: { fontFamily: fonts.mono, fontSize: MIN_FONT_SIZE, color: colors.textSecondary },
 });
 
 export type TextVariant = keyof typeof typography;

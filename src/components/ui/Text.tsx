@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { textScaleLimit, typography, type TextVariant } from '@/src/theme';
 
 const PROSE: TextVariant[] = ['body', 'caption', 'strong', 'section'];
@@ -17,11 +17,23 @@ export const Text = memo(function Text(props: Props): ReactNode {
   const isProse = !fit && PROSE.includes(variant);
   return (
     <NativeText
-      style={[typography[variant], color !== undefined && { color }, style]}
+      style={[
+        styles.text,
+        fit && styles.fitted,
+        typography[variant],
+        color !== undefined && { color },
+        style,
+      ]}
       maxFontSizeMultiplier={isProse ? textScaleLimit.prose : textScaleLimit.fitted}
       numberOfLines={fit ? 1 : undefined}
       adjustsFontSizeToFit={fit}
       {...rest}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  // Text wraps at its parent's width, but makes room for others in a row only if its style says so.
+  text: { flexShrink: 0, minWidth: 0, maxWidth: '100%' },
+  fitted: { flexShrink: 1 },
 });
