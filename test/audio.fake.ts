@@ -110,7 +110,7 @@ export function createFakeAudio(): FakeAudio {
       if (tones.length > 0) replaceWith({ soundId, tones, timbre }, tonesSeconds(tones));
       else stop();
     },
-    async lendSession(soundId, reclaim) {
+    async lendSession(soundId, _mode, reclaim) {
       const loan = { soundId, reclaim };
       stopMic();
       replaceWith(loan);

@@ -33,7 +33,7 @@ export function useFilePlayback(analysis: Analysis | undefined): FilePlayback {
 
   function play(path: string, fromMs: number): Promise<unknown> {
     playheadMs.set(fromMs);
-    return borrowSession(audio, FILE, async (loan) => {
+    return borrowSession(audio, FILE, 'playback', async (loan) => {
       const playback = await tapeDeck.play({
         path,
         fromMs,

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
+import type { SessionMode } from '../audio/audioDevice';
 import type { AudioEngine } from '../audio/audioEngine';
-import { createEmitter } from '../emitter';
+import { whenAborted } from '../whenAborted';
 
 export const POLL_MS = 100;
 
@@ -18,39 +19,37 @@ interface Loan {
 export function borrowSession(
   audio: AudioEngine,
   soundId: string,
+  mode: SessionMode,
   work: (loan: Loan) => Promise<void>,
 ): Promise<boolean> {
-  const reclaims = createEmitter();
-  const over = new Promise<void>((resolve) => reclaims.subscribe(resolve));
-  let isOver = false;
+  const over = new AbortController();
 
-  const loan: Loan = {
-    pollUntilOver(poll) {
-      const timer = setInterval(poll, POLL_MS);
-      return over.then(() => clearInterval(timer));
-    },
-    end() {
-      if (!isOver) audio.stop();
-    },
-  };
+  async function pollUntilOver(poll: () => void): Promise<void> {
+    const timer = setInterval(poll, POLL_MS);
+    await whenAborted(over.signal);
+    clearInterval(timer);
+  }
+
+  function end(): void {
+    if (!over.signal.aborted) audio.stop();
+  }
 
   async function reclaim(): Promise<void> {
-    isOver = true;
-    reclaims.emit();
+    over.abort();
     await Promise.allSettled([done]);
   }
 
   async function borrow(): Promise<boolean> {
     const leaving = AppState.addEventListener('change', (state) => {
-      if (state === 'background') loan.end();
+      if (state === 'background') end();
     });
     try {
-      const isLent = await audio.lendSession(soundId, reclaim);
-      if (isLent) await work(loan);
+      const isLent = await audio.lendSession(soundId, mode, reclaim);
+      if (isLent) await work({ pollUntilOver, end });
       return isLent;
     } finally {
       leaving.remove();
-      loan.end();
+      end();
     }
   }
 

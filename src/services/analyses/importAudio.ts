@@ -5,6 +5,7 @@ import { durationMs } from '@/src/dsp/files/monoAudio';
 import { WAV_BYTES_PER_FRAME } from '@/src/dsp/files/writeWav';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import type { Services } from '../services';
+import { whenAborted } from '../whenAborted';
 import { writeAnalysisAudio } from './analysisFolder';
 import { INCOMING_FOLDER, type AudioFiles } from './audioFiles';
 import { readAudio, UNREADABLE } from './readAudio';
@@ -32,16 +33,12 @@ export interface ImportProgress {
 }
 
 interface ImportControl {
-  signal?: AbortSignal;
+  signal: AbortSignal;
   onProgress?(progress: ImportProgress): void;
 }
 
 /** Null if it was canceled. */
 export type ImportResult = Parsed<Analysis> | null;
-
-function whenAborted(signal?: AbortSignal): Promise<null> {
-  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(null)));
-}
 
 async function prepare(
   files: AudioFiles,
@@ -51,7 +48,7 @@ async function prepare(
 ): Promise<ImportResult> {
   const name = await source.deliver(`${folder}/original`);
   if (!name?.ok) return name;
-  if (signal?.aborted) return null;
+  if (signal.aborted) return null;
   onProgress?.({ name: name.value, percent: null });
 
   const file = files.open(`${folder}/original`);
@@ -73,7 +70,7 @@ async function prepare(
     if (percent > shownPercent) onProgress?.({ name: name.value, percent });
     shownPercent = percent;
     await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal?.aborted) return null;
+    if (signal.aborted) return null;
   }
 
   return accept({
@@ -125,7 +122,7 @@ function discard(files: AudioFiles, path: string): void {
 export async function importAudio(
   services: ImportServices,
   source: AudioSource,
-  control: ImportControl = {},
+  control: ImportControl = { signal: new AbortController().signal },
 ): Promise<ImportResult> {
   const { audioFiles } = services;
   const folder = `${INCOMING_FOLDER}/${source.id}`;

@@ -4,7 +4,6 @@ import {
   createAudioPlayer,
   IOSOutputFormat,
   RecordingPresets,
-  setAudioModeAsync,
   type AudioRecorder,
   type NativeAudioModule,
   type RecordingOptions,
@@ -38,23 +37,19 @@ function createRecorder(library: NativeAudioModule): AudioRecorder {
   return new library.AudioRecorder({ ...MONO_WAV, ...MONO_WAV.ios });
 }
 
-function setSession({ allowsRecording }: { allowsRecording: boolean }): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
-  });
-}
-
-/** expo-audio resumes whatever is only paused, so each recorder and player is released after use. */
+/**
+ * It leaves the audio session as the engine has set it. So it never calls `setAudioModeAsync`, which
+ * picks a headset's call microphone, or `prepareToRecordAsync`, which turns voice filtering on.
+ *
+ * expo-audio resumes whatever is only paused, so each recorder and player is released after use.
+ */
 export const nativeTapeDeck: TapeDeck = {
   requestPermission: nativeMicrophone.requestPermission,
 
   async record(maxMs) {
-    await setSession({ allowsRecording: true });
     const recorder = createRecorder(AudioModule);
     try {
-      await recorder.prepareToRecordAsync();
+      // Given a duration, the library goes straight to iOS's recorder, which prepares itself.
       recorder.record({ forDuration: maxMs / 1000 });
       // The library's own status says that it records even when iOS has refused.
       if (!recorder.isRecording) throw new Error('The recorder did not start');
@@ -84,7 +79,6 @@ export const nativeTapeDeck: TapeDeck = {
   },
 
   async play({ path, fromMs, volume, onEnded, onFailed }) {
-    await setSession({ allowsRecording: false });
     // Otherwise it ends the session 100 ms after stopping, under whichever tone has started since.
     const player = createAudioPlayer(fileAt(path).uri, { keepAudioSessionActive: true });
     player.volume = volume;

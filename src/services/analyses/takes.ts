@@ -47,7 +47,7 @@ export function recording(services: Services, onStatus: (status: TakeStatus) => 
   const source = storedTake(services, newId());
 
   function record(): Promise<boolean> {
-    return borrowSession(audio, RECORDING, async (loan) => {
+    return borrowSession(audio, RECORDING, 'playAndRecord', async (loan) => {
       const take = await tapeDeck.record(MAX_RECORDING_MINUTES * MINUTE_MS);
       await loan.pollUntilOver(() => {
         const status = take.status();

@@ -26,10 +26,7 @@ export interface Playback {
   stop(): void;
 }
 
-/**
- * Records to and plays from the audio folder. It sets the audio session its own way, so borrow
- * that from the engine first.
- */
+/** Records to and plays from the audio folder. Borrow the engine's audio session for it first. */
 export interface TapeDeck {
   requestPermission(): Promise<boolean>;
   record(maxMs: number): Promise<Take>;

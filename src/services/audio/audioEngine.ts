@@ -1,5 +1,6 @@
 import type { ClickSequence } from '@/src/dsp/clickSequence';
 import type { Tone } from '@/src/theory/pitch/tones';
+import type { SessionMode } from './audioDevice';
 
 /** A rich tone has harmonics: intervals beat, and a phone's speaker can play a low one. */
 export type Timbre = 'sine' | 'rich';
@@ -26,11 +27,11 @@ export interface AudioEngine {
   /** Plays a chord or a melody, which ends by itself. With no audible tone, it acts as `stop`. */
   playTones(tones: Tone[], soundId: string, timbre: Timbre): void;
   /**
-   * Stops sound and microphone, and frees the audio session for another library, which then counts
-   * as sounding. `reclaim` is called when that must end: on `stop`, `startMic`, an interruption or
-   * the next sound. Resolves to false if that came first.
+   * Stops sound and microphone, and sets the audio session to `mode` for another library, which then
+   * counts as sounding. `reclaim` is called when that must end: on `stop`, `startMic`, an
+   * interruption or the next sound. Resolves to false if that came first.
    */
-  lendSession(soundId: string, reclaim: () => Promise<void>): Promise<boolean>;
+  lendSession(soundId: string, mode: SessionMode, reclaim: () => Promise<void>): Promise<boolean>;
   /** Stops whatever is sounding. The microphone is left as it is. */
   stop(): void;
   setVolume(volume: number): void;

@@ -10,6 +10,8 @@ export interface AudioSession {
   withContext(isWanted: () => boolean, play: (context: AudioContext) => void): Promise<void>;
   openMicrophone(isWanted: () => boolean, open: () => Promise<OpenMicrophone>): Promise<void>;
   closeMicrophone(): void;
+  /** Closes everything, and leaves the session active in `mode` for another library to use. */
+  lend(isWanted: () => boolean, mode: SessionMode): Promise<void>;
   /** Closes everything and gives the session up. It never rejects. */
   release(): Promise<void>;
   /** Holds later steps back until `work` has finished or failed. */
@@ -77,6 +79,13 @@ export function createAudioSession(device: AudioDevice): AudioSession {
         if (mode === 'playAndRecord') await activate('playback');
       });
     },
+
+    lend: (isWanted, lentMode) =>
+      inTurn(async () => {
+        await closeContext();
+        await stopMicrophone();
+        if (isWanted()) await activate(lentMode);
+      }),
 
     release: () =>
       inTurn(async () => {

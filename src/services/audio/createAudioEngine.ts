@@ -47,9 +47,9 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
       if (tones.length > 0) sound.play({ kind: 'tones', tones, timbre }, soundId);
       else sound.stop();
     },
-    lendSession(soundId, reclaim) {
+    lendSession(soundId, mode, reclaim) {
       mic.stop();
-      return sound.lendSession(soundId, reclaim);
+      return sound.lendSession(soundId, mode, reclaim);
     },
     stop: sound.stop,
     setVolume: sound.setVolume,

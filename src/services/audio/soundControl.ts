@@ -78,12 +78,12 @@ export function createSoundControl(
         });
     },
 
-    async lendSession(soundId, reclaim) {
+    async lendSession(soundId, mode, reclaim) {
       const loan: Sounding = { soundId, reclaim };
       replaceWith(loan);
       // Closing the context under a sound that is still fading would pop.
       session.waitFor(faded);
-      await session.release();
+      await session.lend(() => current === loan, mode);
       return current === loan;
     },
 

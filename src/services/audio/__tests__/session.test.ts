@@ -117,10 +117,10 @@ describe('a lent session', () => {
     engine.startMic(jest.fn());
     await pass(2);
     const handedOver = engine
-      .lendSession('file', async () => {})
+      .lendSession('take', 'playAndRecord', async () => {})
       .then((isLent) => ({ isLent, mode: device.mode, microphones: microphone.openCount }));
     await pass(1);
-    expect(await handedOver).toEqual({ isLent: true, mode: null, microphones: 0 });
+    expect(await handedOver).toEqual({ isLent: true, mode: 'playAndRecord', microphones: 0 });
   });
 
   it('waits for a tone that has just been stopped to fade', async () => {
@@ -128,7 +128,7 @@ describe('a lent session', () => {
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.2);
     engine.stop();
-    void engine.lendSession('file', async () => {});
+    void engine.lendSession('take', 'playAndRecord', async () => {});
     await pass(1);
     expect(peakOf(heard().slice(-128))).toBeLessThan(0.001);
   });
@@ -141,24 +141,32 @@ describe('a lent session', () => {
   ])('is reclaimed once by %s', async (_, act) => {
     const rig = createRig();
     const reclaim = jest.fn(async () => rig.engine.stop());
-    await rig.engine.lendSession('file', reclaim);
+    await rig.engine.lendSession('take', 'playAndRecord', reclaim);
     act(rig);
     expect(reclaim).toHaveBeenCalledTimes(1);
   });
 
   it('is not taken back until the borrower has let go', async () => {
     const { engine, device } = createRig();
-    await engine.lendSession('file', slowly());
+    await engine.lendSession('take', 'playAndRecord', slowly());
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.9);
-    expect(device.mode).toBeNull();
+    expect(device.mode).toBe('playAndRecord');
     await pass(0.2);
     expect(device.mode).toBe('playback');
   });
 
+  it('is given up for other apps once it has lain idle', async () => {
+    const { engine, device } = createRig();
+    await engine.lendSession('take', 'playAndRecord', async () => {});
+    engine.stop();
+    await pass(21);
+    expect(device.mode).toBeNull();
+  });
+
   it('is refused when a stop comes first', async () => {
     const { engine } = createRig();
-    const lent = engine.lendSession('file', async () => {});
+    const lent = engine.lendSession('take', 'playAndRecord', async () => {});
     engine.stop();
     expect(await lent).toBe(false);
   });
