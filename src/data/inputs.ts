@@ -10,9 +10,11 @@ interface Rules<V> {
   /** What else must change along with `change`, wherever it came from. */
   consequences?(change: Partial<V>, current: V): Partial<V>;
   /** Runs before a link is read: to join parameters that spell one field, or add an implied one. */
-  rewriteParams?(params: Values): Values;
+  rewriteParams?(params: Values, current: V): Values;
   /** Why a link's values, each good by itself, do not go together. */
   linkConflict?(change: Partial<V>, current: V): string | null;
+  /** The inputs that a shared link and a saved item hold, where that is not all of them. */
+  portable?(values: V): Partial<V>;
   /** The result in one line, for the edit sheet: it and the keyboard can cover the stage. */
   result?(values: V, reference: PitchReference): string;
 }
@@ -23,6 +25,11 @@ export interface Inputs<V extends Values = Values> extends Slot<V>, Rules<V> {
 }
 
 export type ValuesOf<I extends Inputs> = I['initial'];
+
+/** What a shared link or a saved item holds. Loading it leaves the other inputs alone. */
+export function portableValues(inputs: Inputs, values: Values): Values {
+  return inputs.portable?.(values) ?? values;
+}
 
 export function defineInputs<V extends Values>(key: string, fields: Fields<V>): Inputs<V> {
   const entries = Object.entries<Field<unknown>>(fields);

@@ -15,7 +15,7 @@ export function useLinkedInputs(inputs: Inputs): void {
   const { params } = useRoute();
 
   const takeLink = useEffectEvent(() => {
-    const change = readLink(inputs, { ...params }, store.get(appSettings));
+    const change = readLink(inputs, { ...params }, store.get(appSettings), store.get(inputs));
     const problem = change.ok
       ? inputs.linkConflict?.(change.value, store.get(inputs))
       : change.message;

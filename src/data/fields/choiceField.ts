@@ -25,6 +25,7 @@ export function choiceField<const T extends string | number | boolean>(
       );
       return match ? accept(match.value) : refuse(`Use one of: ${values.join(', ')}.`);
     },
+    toLink: String,
   };
 }
 
@@ -33,5 +34,5 @@ export function switchField(label: string, initial: boolean): ChoiceField<boolea
     { value: true, label: 'On' },
     { value: false, label: 'Off' },
   ];
-  return choiceField({ label, initial, options });
+  return { ...choiceField({ label, initial, options }), toLink: (on) => (on ? 'on' : 'off') };
 }

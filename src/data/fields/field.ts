@@ -12,6 +12,10 @@ interface FieldBase<T> {
   schema: z.ZodType<T>;
   /** Checks what was typed, or came in a link. */
   parse(text: string, reference: PitchReference): Parsed<T>;
+  /** As a link gives it: with nothing rounded, so that it is read back as the same value. */
+  toLink(value: T, reference: PitchReference): string;
+  /** Reads a link in place of `parse`, where a link can say more than can be typed. */
+  fromLink?(text: string, reference: PitchReference, current: T): Parsed<T>;
   /** The setting that sets this field too when it changes. */
   follows?: 'a4Hz' | 'defaultTemperamentId';
 }

@@ -7,7 +7,7 @@ import {
   type IntervalForm,
   type WrittenInterval,
 } from '@/src/theory/parse/interval';
-import { accept, acceptedValue } from '@/src/theory/parse/parsed';
+import { accept, acceptedValue, type Parsed } from '@/src/theory/parse/parsed';
 import { clamp, type Range } from '@/src/theory/range';
 import type { Option, TypedField } from './field';
 
@@ -20,6 +20,8 @@ export const INTERVAL_FORMS: Option<IntervalForm>[] = [
 ];
 
 const SLIDER_CENTS: Range = { min: 0, max: 1200 };
+/** In a link a bare number is cents, unless it follows this. */
+const RATIO_PREFIX = 'ratio:';
 
 function centsIn(written: WrittenInterval): number {
   return acceptedValue(parseInterval(written)).cents;
@@ -27,6 +29,12 @@ function centsIn(written: WrittenInterval): number {
 
 function writeCents(cents: number): WrittenInterval {
   return { form: 'cents', text: formatDecimal(cents, 3) };
+}
+
+function parseWritten(text: string, expected: IntervalForm): Parsed<WrittenInterval> {
+  const written = { form: formOf(text, expected), text: text.trim() };
+  const interval = parseInterval(written);
+  return interval.ok ? accept(written) : interval;
 }
 
 /** Its box is empty while the interval stands in another form, but it reads any of the three. */
@@ -42,11 +50,13 @@ function intervalField(form: IntervalForm, hint: string, presets: string[]): Int
     schema: z
       .object({ form: z.literal(INTERVAL_FORMS.map(({ value }) => value)), text: z.string() })
       .refine((written) => parseInterval(written).ok),
-    parse(text) {
-      const written = { form: formOf(text, form), text: text.trim() };
-      const interval = parseInterval(written);
-      return interval.ok ? accept(written) : interval;
-    },
+    parse: (text) => parseWritten(text, form),
+    toLink: (written) =>
+      formOf(written.text, 'cents') === written.form ? written.text : RATIO_PREFIX + written.text,
+    fromLink: (text) =>
+      text.startsWith(RATIO_PREFIX)
+        ? parseWritten(text.slice(RATIO_PREFIX.length), 'ratio')
+        : parseWritten(text, 'cents'),
     toText: (written) => (written.form === form ? written.text : ''),
     format: (written) => acceptedValue(parseInterval(written)).label,
   };

@@ -13,7 +13,7 @@ export function listField<T>(item: TypedField<T>, initial: T[], length: Range): 
     initial,
     schema: z.array(item.schema).min(length.min).max(length.max),
     parse(text, reference) {
-      const parts = text.split(',').filter((part) => part.trim() !== '');
+      const parts = text.split(',').filter((part) => !/^(none)?$/i.test(part.trim()));
       if (!inRange(parts.length, length)) {
         return refuse(`Give ${formatRange(length)} values, with commas between them.`);
       }
@@ -25,5 +25,7 @@ export function listField<T>(item: TypedField<T>, initial: T[], length: Range): 
       }
       return accept(values);
     },
+    toLink: (values, reference) =>
+      values.map((value) => item.toLink(value, reference)).join(',') || 'none',
   };
 }

@@ -4,7 +4,13 @@ import { parseMeter } from '@/src/theory/parse/meter';
 import { accept, refuse } from '@/src/theory/parse/parsed';
 import { tidy } from '@/src/theory/parse/tidy';
 import { inRange, integersFrom } from '@/src/theory/range';
-import { DENOMINATORS, PULSE_RANGE, pulseCount, type Meter } from '@/src/theory/time/meter';
+import {
+  DENOMINATORS,
+  PULSE_RANGE,
+  pulseCount,
+  usualMeter,
+  type Meter,
+} from '@/src/theory/time/meter';
 import { ACCENTS, type Accent } from '@/src/theory/time/metronome';
 import { SOUND_SETS, type SoundSetId } from '../soundSets';
 import { choiceField } from './choiceField';
@@ -22,6 +28,13 @@ export const meterField: CustomField<Meter> = {
   schema: meterSchema,
   // Additive meters nearly always count eighths.
   parse: (text) => parseMeter(text, 8),
+  toLink({ meterGroups, denominator }) {
+    const meter = `${meterGroups.join('-')}/${denominator}`;
+    if (meterGroups.length > 1) return meter;
+    // 7/8 alone is read with its usual groups, so one group of seven is 7/8:7.
+    const [pulses] = meterGroups;
+    return usualMeter(pulses, denominator).meterGroups.length > 1 ? `${meter}:${pulses}` : meter;
+  },
 };
 
 const accentsSchema = z.array(z.literal(ACCENTS)).max(PULSE_RANGE.max);
@@ -35,6 +48,7 @@ export const accentsField: CustomField<Accent[]> = {
     const { data } = accentsSchema.safeParse(tidy(text).toLowerCase().split(/[, ]+/));
     return data ? accept(data) : refuse(`Give each pulse one of: ${ACCENTS.join(', ')}.`);
   },
+  toLink: (accents) => accents.join(','),
 };
 
 export const subdivisionField: ChoiceField<number> = choiceField<number>({

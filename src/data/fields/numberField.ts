@@ -36,6 +36,7 @@ export function numberField(options: NumberOptions): TypedField<number> {
     presets: (options.presets ?? []).map(toText),
     schema: (integer ? z.int() : z.number()).min(min).max(max),
     parse: (text) => parseNumber(text, { unit, min, max, integer }),
+    toLink: String,
     toText,
     format: options.format ?? ((value) => withUnit(toText(value), unit)),
     step(value, direction) {

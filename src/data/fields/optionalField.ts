@@ -15,6 +15,7 @@ export function optionalField<T>(field: TypedField<T>, initial: T | null): Typed
     schema: field.schema.nullable(),
     parse: (text, reference) =>
       /^(none)?$/i.test(tidy(text)) ? accept(null) : field.parse(text, reference),
+    toLink: (value, reference) => (value === null ? 'none' : field.toLink(value, reference)),
     toText: (value, reference) => (value === null ? '' : field.toText(value, reference)),
     format: (value, reference) => (value === null ? NONE : field.format(value, reference)),
     step:

@@ -7,7 +7,7 @@ import {
   readFrequency,
   type Frequency,
 } from '@/src/theory/pitch/frequency';
-import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
+import { detunedName, pitchName, type PitchReference } from '@/src/theory/pitch/names';
 import { clamp, HZ_RANGE, MIDI_RANGE, type Range } from '@/src/theory/range';
 import type { TypedField } from './field';
 import { numberField } from './numberField';
@@ -33,6 +33,14 @@ function toText(frequency: Frequency, reference: PitchReference): string {
     : detunedName(frequencyToHz(frequency, reference.a4Hz), reference, 1);
 }
 
+/** @example '261.625565', 'Bb3', 'F#4+3.91' */
+function toLink(frequency: Frequency, { spelling }: PitchReference): string {
+  if (typeof frequency === 'number') return String(frequency);
+  const { midi, cents } = frequency;
+  const name = pitchName(midi, spelling).replace('♯', '#').replace('♭', 'b');
+  return cents === 0 ? name : `${name}${cents > 0 ? '+' : ''}${cents}`;
+}
+
 /** Takes Hz or a pitch name. */
 export function frequencyField(label: string, initial: Frequency): TypedField<Frequency> {
   return {
@@ -51,6 +59,7 @@ export function frequencyField(label: string, initial: Frequency): TypedField<Fr
       }),
     ]),
     parse: (text, { a4Hz }) => parseFrequency(text, a4Hz),
+    toLink,
     toText,
     format: (frequency, reference) =>
       typeof frequency === 'number' ? `${formatHz(frequency)} Hz` : toText(frequency, reference),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { parseJson } from '@/src/theory/parse/json';
 import { refuse } from '@/src/theory/parse/parsed';
+import { parseRhythm, writeRhythm } from '@/src/theory/parse/rhythm';
 import {
   checkRhythm,
   DIVISIONS,
@@ -23,7 +24,7 @@ function tupletSchema(levels: number): z.ZodType<Tuplet> {
   return z.strictObject({ n, m, division, items: z.array(item) });
 }
 
-/** A tuplet tree. A link gives it as JSON. */
+/** A tuplet tree. A link gives it as `writeRhythm` does, or as JSON. */
 export function rhythmField(initial: Tuplet): CustomField<Tuplet> {
   const tree = z.lazy(() => tupletSchema(MAX_LEVELS));
   return {
@@ -32,9 +33,12 @@ export function rhythmField(initial: Tuplet): CustomField<Tuplet> {
     initial,
     schema: tree.refine((rhythm) => checkRhythm(rhythm).ok),
     parse(text) {
-      const rhythm = tree.safeParse(parseJson(text)).data;
+      const json = parseJson(text);
+      if (typeof json !== 'object') return parseRhythm(text);
+      const rhythm = tree.safeParse(json).data;
       if (rhythm) return checkRhythm(rhythm);
       return refuse(`Give a tree of tuplets up to ${N_RANGE.max}, at most ${MAX_LEVELS} deep.`);
     },
+    toLink: writeRhythm,
   };
 }

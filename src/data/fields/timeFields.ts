@@ -1,3 +1,4 @@
+import { exactTerms } from '@/src/theory/exact';
 import { capitalize, formatDecimal } from '@/src/theory/format';
 import { BPM_RANGE } from '@/src/theory/range';
 import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
@@ -13,6 +14,11 @@ export function tempoField(label: string, initial: number): TypedField<number> {
     hint: '20 to 400, with decimals or a fraction.',
     toText: formatExactBpm,
     format: formatBpm,
+    toLink(bpm) {
+      const { numerator, denominator } = exactTerms(bpm);
+      const isShortDecimal = 1_000_000 % denominator === 0;
+      return isShortDecimal ? String(bpm) : `${numerator}/${denominator}`;
+    },
     tapTempo: true,
   };
 }

@@ -31,6 +31,7 @@ function timeField(
   return {
     ...numberField({ label, initial, stepSize, ...rule, unit: 'ms' }),
     parse: (text) => parseTime(text, rule),
+    toLink: (ms) => `${ms}ms`,
     scale: undefined,
   };
 }

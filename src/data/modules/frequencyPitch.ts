@@ -1,5 +1,6 @@
 import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
 import { detunedName } from '@/src/theory/pitch/names';
+import { MIDI_RANGE } from '@/src/theory/range';
 import { a4Field, frequencyField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
@@ -11,6 +12,11 @@ export const frequencyPitchInputs = moduleInputs(
     a4Hz: { ...a4Field, follows: 'a4Hz' },
   },
   {
+    portable({ frequency, a4Hz }) {
+      // A pitch above G9 has no name that a link can give.
+      const isNameless = typeof frequency !== 'number' && frequency.midi > MIDI_RANGE.max;
+      return { frequency: isNameless ? frequencyToHz(frequency, a4Hz) : frequency, a4Hz };
+    },
     result({ frequency, a4Hz }, { spelling }) {
       const hz = frequencyToHz(frequency, a4Hz);
       return `${formatHz(hz)} Hz is ${detunedName(hz, { a4Hz, spelling }, 1)}`;

@@ -33,7 +33,10 @@ export const intervalInputs = moduleInputs(
       ...optionalField(frequencyField('Root', USUAL_ROOT), USUAL_ROOT),
       help: 'The note that the interval is measured from. With none, it sounds from A3 and beats aren’t counted.',
     },
-    chosenRatio: customField('Chosen ratio', z.string().nullable(), null),
+    chosenRatio: customField('Chosen ratio', z.string().nullable(), null, {
+      write: (ratio) => ratio ?? 'none',
+      read: (text) => (text === 'none' ? null : /^\d+\/\d+$/.exec(text)?.[0]),
+    }),
   },
   {
     consequences: (change) =>

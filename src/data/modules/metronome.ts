@@ -98,6 +98,10 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
       if (!accents || accents.length === pulses) return null;
       return `Accents: Give one for each pulse. The bar has ${pulses}, not ${accents.length}.`;
     },
+    portable(values) {
+      const { rampStartBpm, rampEndBpm, rampBars, rampCurve, ...steady } = values;
+      return { ...(values.ramp ? values : steady), accents: valuesToSetup(values).accents };
+    },
     result(values) {
       const setup = valuesToSetup(values);
       if (setup.ramp) return `${describeTempo(setup)} in ${formatCount(setup.ramp.bars, 'bar')}`;

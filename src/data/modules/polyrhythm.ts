@@ -31,7 +31,10 @@ export const polyrhythmInputs = moduleInputs(
     streams: streamsField([]),
     view: polyrhythmViewField,
   },
-  { result: ({ baseBpm, streams }) => describeCycle(baseBpm, pulsesOf(streams)) },
+  {
+    portable: ({ id, ...setup }) => setup,
+    result: ({ baseBpm, streams }) => describeCycle(baseBpm, pulsesOf(streams)),
+  },
 );
 
 export type PolyrhythmSetup = ValuesOf<typeof polyrhythmInputs>;
@@ -46,6 +49,6 @@ export const polyrhythmGuide: Guide = {
   ],
   example: {
     text: '4:5:6 at 90 BPM has 12 attacks. All three meet on the first, and 4 meets 6 halfway.',
-    params: { baseBpm: '90', streams: '4:5:6', view: 'circle' },
+    params: { baseBpm: '90', streams: '4-wood:5-bell:6-rim', view: 'circle' },
   },
 };

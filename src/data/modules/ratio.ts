@@ -26,6 +26,7 @@ const expressionField: CustomField<string> = {
     const ratio = evaluateRatio(text);
     return ratio.ok ? accept(text.trim()) : ratio;
   },
+  toLink: String,
 };
 
 export const formField = choiceField<RatioForm>({
@@ -56,6 +57,7 @@ export const ratioInputs = moduleInputs(
       change.form && change.expression && change.expression !== expression
         ? { recent: withRecent(recent, expression) }
         : {},
+    portable: ({ recent, ...calculation }) => calculation,
     result: ({ expression, form, root }, { a4Hz }) =>
       describeSound(ratioResult(expression, form, frequencyToHz(root, a4Hz))),
   },

@@ -10,7 +10,6 @@ import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
 const QUARTER = { division: 4 };
-const EIGHTH = { division: 8 };
 
 function evenTuplet(n: number, m: number, division: number): Tuplet {
   return { n, m, division, items: Array.from({ length: n }, () => ({ division })) };
@@ -21,21 +20,6 @@ const FIVE_INSIDE_THREE: Tuplet = {
   m: 2,
   division: 4,
   items: [QUARTER, evenTuplet(5, 4, 16), QUARTER],
-};
-
-const THREE_LEVELS: Tuplet = {
-  n: 3,
-  m: 2,
-  division: 4,
-  items: [
-    QUARTER,
-    {
-      n: 5,
-      m: 4,
-      division: 8,
-      items: [EIGHTH, { ...EIGHTH, rest: true }, EIGHTH, evenTuplet(3, 2, 8)],
-    },
-  ],
 };
 
 export const rhythmInputs = moduleInputs(
@@ -50,7 +34,10 @@ export const rhythmInputs = moduleInputs(
     rhythm: rhythmField(FIVE_INSIDE_THREE),
     selected: customField('Selected note', z.array(z.int().min(0)).max(MAX_LEVELS), [1, 0]),
   },
-  { result: (setup) => describeTotal(timeRhythm(setup)) },
+  {
+    portable: ({ selected, ...setup }) => setup,
+    result: (setup) => describeTotal(timeRhythm(setup)),
+  },
 );
 
 export const rhythmGuide: Guide = {
@@ -66,7 +53,7 @@ export const rhythmGuide: Guide = {
     params: {
       bpm: '72',
       beatUnit: 'quarter',
-      rhythm: JSON.stringify(THREE_LEVELS),
+      rhythm: '3:2/4,4,5:4/8,8,r8,8,3:2/8,8x3',
       selected: '[1,2]',
     },
   },

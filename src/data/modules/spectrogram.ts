@@ -9,10 +9,14 @@ import { optionalField } from '../fields/optionalField';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
-/** The id of the one that is open. No one knows an id, so a link can name only the example. */
+/** The id of the one that is open. A link may also say `example`. */
 const analysisField: CustomField<string | null> = {
   ...customField('Analysis', z.uuid().nullable(), null),
-  parse: (text) => (text === 'example' ? accept(EXAMPLE.id) : refuse('Use “example”.')),
+  parse(text) {
+    const id = z.uuid().safeParse(text === 'example' ? EXAMPLE.id : text).data;
+    return id ? accept(id) : refuse('Use “example”, or the id in a shared link.');
+  },
+  toLink: (id) => (id === EXAMPLE.id ? 'example' : String(id)),
 };
 
 const cursorField = numberField({
@@ -30,6 +34,7 @@ export const spectrogramInputs = moduleInputs(
   {
     consequences: ({ analysis }, current) =>
       analysis === undefined || analysis === current.analysis ? {} : { cursorMs: null },
+    portable: (values) => (values.analysis === null ? {} : values),
   },
 );
 

@@ -1,17 +1,10 @@
-import { z } from 'zod';
 import { describeTempoChange, pivotNotes, pivotRatio } from '@/src/theory/time/pivot';
 import { locatePivot } from '@/src/theory/time/tempoMatrix';
-import { customField } from '../fields/customField';
 import { optionalField } from '../fields/optionalField';
+import { pivotField } from '../fields/pivotField';
 import { maxTupletField, tempoField, toleranceField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
-
-const noteSchema = z.object({
-  division: z.int(),
-  dotted: z.boolean().optional(),
-  tuplet: z.int().optional(),
-});
 
 const TRIPLET_PIVOT = { row: { division: 4 }, column: { division: 4, tuplet: 3 } };
 
@@ -28,11 +21,7 @@ export const tempoModulationInputs = moduleInputs(
       ...optionalField(tempoField('Target BPM', 120), null),
       help: 'The tempo that you want to reach. The cells that reach it are ringed and listed.',
     },
-    pivot: customField(
-      'Selected cell',
-      z.object({ row: noteSchema, column: noteSchema }),
-      TRIPLET_PIVOT,
-    ),
+    pivot: pivotField(TRIPLET_PIVOT),
   },
   {
     result({ bpm, pivot, maxTuplet }) {
@@ -58,7 +47,7 @@ export const tempoModulationGuide: Guide = {
       tolerance: '0.01',
       maxTuplet: '5',
       targetBpm: '144',
-      pivot: JSON.stringify(TRIPLET_PIVOT),
+      pivot: 'triplet-quarter,quarter',
     },
   },
 };

@@ -1,0 +1,119 @@
+import { array, assert, constantFrom, double, integer, oneof, property, tuple } from 'fast-check';
+import { portableValues } from '../inputs';
+import { readLink, writeLink } from '../link';
+import { moduleById, MODULES } from '../modules';
+
+const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
+
+/** The inputs after a link with these parameters, or as they were if it is refused. */
+function follow(inputs, params, current = inputs.initial) {
+  const { ok, value: change } = readLink(inputs, params, REFERENCE, current);
+  if (!ok || inputs.linkConflict?.(change, current)) return current;
+  return { ...current, ...inputs.consequences?.(change, current), ...change };
+}
+
+function paramsOf(link) {
+  return Object.fromEntries(new URL(link).searchParams);
+}
+
+const count = (max) => integer({ min: 1, max });
+const joined = (...parts) => tuple(...parts).map((texts) => texts.join(''));
+const listOf = (item, separator) =>
+  array(item, { minLength: 2, maxLength: 5 }).map((items) => items.join(separator));
+
+const decimal = (max) => double({ min: 0.001, max, noNaN: true }).map(String);
+const longDecimal = integer({ min: 1, max: 1e9 }).map((steps) => String(Math.sqrt(steps) / 70));
+const pitch = joined(
+  constantFrom('C', 'F#', 'Bb', 'A'),
+  count(8),
+  oneof(constantFrom(''), joined(constantFrom('+', '-'), decimal(100))),
+);
+const stream = joined(count(32), constantFrom('', '-rim', '-hi-hat-muted', '-bell-muted-solo'));
+
+/** Each field accepts some of these. */
+const typedText = oneof(
+  count(32).map(String),
+  decimal(20_000),
+  longDecimal,
+  joined(count(4000), constantFrom('/'), count(30)),
+  pitch,
+  listOf(oneof(pitch, longDecimal), ','),
+  listOf(count(64), ','),
+  listOf(stream, ':'),
+  joined(oneof(count(32), listOf(count(5), '+')), constantFrom('/4', '/8', '/16')),
+  constantFrom('none', 'on', 'off', '7/8 (7)', 'm3', 'just major third', 'ratio:3', '386 ¢'),
+  constantFrom('(3/2)^4 ÷ 5', '3/2 * 5/4', '1:12.5', '3:2/4,r4.,4.', '7:4/8,8x5,3:2/8,4,r8'),
+);
+
+describe.each(MODULES)('a link to $id', ({ inputs }) => {
+  const anyEdit = oneof(
+    ...Object.entries(inputs.fields).map(([name, field]) =>
+      (field.options
+        ? constantFrom(...field.options.map(({ value }) => String(value)))
+        : typedText
+      ).map((text) => ({ [name]: text })),
+    ),
+  );
+  const anyValues = array(anyEdit, { minLength: 40, maxLength: 40 }).map((edits) =>
+    edits.reduce((values, edit) => follow(inputs, edit, values), inputs.initial),
+  );
+  const SEEDED = { seed: 12, numRuns: 60 };
+
+  it('brings back exactly the inputs that were shared, whatever was there', () => {
+    assert(
+      property(anyValues, anyValues, (shared, before) => {
+        const after = follow(inputs, paramsOf(writeLink(inputs, shared, REFERENCE)), before);
+        expect(after).toMatchObject(portableValues(inputs, shared));
+      }),
+      SEEDED,
+    );
+  });
+
+  it('holds nothing that a message would end it at', () => {
+    assert(
+      property(anyValues, (values) => {
+        const link = writeLink(inputs, values, REFERENCE);
+        expect(link).toMatch(/^sesqui:\/\/[a-z-]+\?([a-z\d%&=:/,.-]*[a-z\d])?$/i);
+      }),
+      SEEDED,
+    );
+  });
+});
+
+it.each([
+  ['metronome', { bpm: '186 2/3' }, 'bpm=560/3&'],
+  ['metronome', { bpm: '72.1' }, 'bpm=72.1&'],
+  ['metronome', { meter: '3+2+2/8' }, 'meter=3-2-2/8&'],
+  ['frequency-pitch', { frequency: '261.6255653' }, 'frequency=261.6255653&'],
+  ['frequency-pitch', { frequency: 'F♯4 +3.91' }, 'frequency=F%234%2B3.91&'],
+  ['planner', { viaBpms: '' }, 'viaBpms=none&'],
+  ['polyrhythm', {}, 'streams=4-wood:3-bell&'],
+  ['rhythm', {}, 'rhythm=3:2/4,4,5:4/16,16x5,4'],
+  ['tempo-modulation', {}, 'pivot=triplet-quarter,quarter'],
+])('writes %s with %j as %s', (id, params, expected) => {
+  const { inputs } = moduleById(id);
+  expect(writeLink(inputs, follow(inputs, params), REFERENCE)).toContain(expected);
+});
+
+it('still reads JSON where a value has a short form', () => {
+  const pivot = { row: { division: 8, dotted: true }, column: { division: 4 } };
+  const { inputs } = moduleById('tempo-modulation');
+  expect(follow(inputs, { pivot: JSON.stringify(pivot) }).pivot).toEqual(pivot);
+});
+
+describe('a polyrhythm’s streams', () => {
+  const { inputs } = moduleById('polyrhythm');
+
+  it('keep their timbres and mutes when a link gives only counts', () => {
+    const before = follow(inputs, { streams: '4-clap-muted:3-hi-hat-solo' });
+    expect(follow(inputs, { streams: '7:3' }, before).streams).toEqual([
+      { pulses: 7, timbreId: 'clap', muted: true, solo: false },
+      { pulses: 3, timbreId: 'hi-hat', muted: false, solo: true },
+    ]);
+  });
+
+  it('are refused with a timbre that there is not', () => {
+    const { message } = readLink(inputs, { streams: '4-gong:3' }, REFERENCE, inputs.initial);
+    expect(message).toMatch(/A timbre is one of: wood, bell/);
+  });
+});
