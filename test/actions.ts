@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AppState } from 'react-native';
 
 const DRAWING_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 600, height: 300 } } };
 
@@ -17,9 +18,33 @@ export function textBox(label) {
   return screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
 }
 
+/** Moves the clock alone, so that the next tap is not taken for the second half of a double tap. */
+function pause() {
+  jest.setSystemTime(Date.now() + 500);
+}
+
 export async function press(name, role = 'button') {
+  pause();
   await userEvent.press(screen.getByRole(role, { name }));
   await settle();
+}
+
+/** The second tap goes to whatever has that name by then. */
+export async function doubleTap(name, nameAfterFirstTap = name) {
+  pause();
+  await userEvent.press(button(name));
+  await userEvent.press(button(nameAfterFirstTap));
+  await settle();
+}
+
+export async function pressReturn(label) {
+  fireEvent(textBox(label), 'submitEditing');
+  await settle();
+}
+
+/** Types over what is in a text box, one character at a time. */
+export async function keyIn(label, text) {
+  for (let length = 1; length <= text.length; length += 1) await type(label, text.slice(0, length));
 }
 
 /** Replaces what is in a text box, as pasting would. */
@@ -40,6 +65,13 @@ export async function choose(label, option) {
   await press(label);
   await press(option);
   await press('Done');
+}
+
+export async function leaveApp() {
+  const { calls, results } = AppState.addEventListener.mock;
+  const listening = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  act(() => listening.forEach(([, listener]) => listener('background')));
+  await settle();
 }
 
 export async function goBack() {

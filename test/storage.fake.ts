@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/src/services/storage/store';
+import type { KeyValueStorage } from '@/src/services/storage/disk';
 
 interface FakeStorage extends KeyValueStorage {
   /** What is on the "disk". */

@@ -25,7 +25,7 @@ export default function OpenInSheet(): ReactNode {
           key={to}
           module={moduleById(to)}
           locked={!canOpen(moduleById(to), entitlement)}
-          onPress={() => router.replace(moduleHref(to, params(value)))}
+          onPress={() => router.dismissTo(moduleHref(to, params(value)))}
         />
       ))}
     </Sheet>

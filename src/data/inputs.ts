@@ -31,6 +31,11 @@ export function portableValues(inputs: Inputs, values: Values): Values {
   return inputs.portable?.(values) ?? values;
 }
 
+/** The values after a change, and all that follows from it. */
+export function withChange<V extends Values>(inputs: Inputs<V>, current: V, change: Partial<V>): V {
+  return { ...current, ...inputs.consequences?.(change, current), ...change };
+}
+
 export function defineInputs<V extends Values>(key: string, fields: Fields<V>): Inputs<V> {
   const entries = Object.entries<Field<unknown>>(fields);
   const initial = Object.fromEntries(entries.map(([name, field]) => [name, field.initial])) as V;
@@ -38,9 +43,18 @@ export function defineInputs<V extends Values>(key: string, fields: Fields<V>): 
     key,
     fields,
     initial,
-    fromStored(data) {
-      const shape = entries.map(([name, field]) => [name, field.schema.catch(field.initial)]);
-      return { ...initial, ...z.object(Object.fromEntries(shape)).safeParse(data).data };
+    fromStored(data, onDamage) {
+      const stored = z.record(z.string(), z.unknown()).safeParse(data).data;
+      if (!stored) onDamage?.();
+      const values: Values = { ...initial };
+      for (const [name, { schema }] of entries) {
+        // A field that is newer than what was stored keeps its first value.
+        if (stored?.[name] === undefined) continue;
+        const checked = schema.safeParse(stored[name]);
+        if (checked.success) values[name] = checked.data;
+        else onDamage?.();
+      }
+      return values as V;
     },
     toStored: (values) => values,
   };
@@ -62,8 +76,8 @@ export function moduleInputs<V extends Values>(
   return {
     ...inputs,
     ...rules,
-    fromStored: (data) =>
-      inputs.fromStored(z.object({ params: z.unknown() }).safeParse(data).data?.params),
+    fromStored: (data, onDamage) =>
+      inputs.fromStored(z.object({ params: z.unknown() }).safeParse(data).data?.params, onDamage),
     toStored: (params): ModulationQuery => ({
       moduleId,
       params,

@@ -34,6 +34,10 @@ export function withPulses(streams: Stream[], counts: number[]): Stream[] {
   return counts.map((pulses, index) => ({ ...streams[index], pulses }));
 }
 
+export function withStream(streams: Stream[], index: number, change: Partial<Stream>): Stream[] {
+  return streams.map((stream, at) => (at === index ? { ...stream, ...change } : stream));
+}
+
 export function timbreName({ timbreId }: Stream): string {
   return SOUND_SETS.find(({ id }) => id === timbreId)?.name ?? timbreId;
 }

@@ -1,10 +1,23 @@
+import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import type { Inputs, Values } from '@/src/data/inputs';
 import { changeInputs } from '@/src/services/storage/changeInputs';
+import { commitDrafts } from './openDrafts';
 import { useStored } from './useStored';
 
-/** A module's saved inputs, or the settings, and the function that changes some of them. */
-export function useInputs<V extends Values>(inputs: Inputs<V>): [V, (change: Partial<V>) => void] {
+/** Give a function where the change builds on a value that is perhaps still being typed. */
+type Commit<V> = (change: Partial<V> | ((current: V) => Partial<V>)) => void;
+
+/** A module's committed inputs, or the settings, and the function that commits a change to them. */
+export function useInputs<V extends Values>(inputs: Inputs<V>): [V, Commit<V>] {
   const { store } = useServices();
-  return [useStored(inputs), (change) => changeInputs(store, inputs, change)];
+
+  const commit: Commit<V> = (change) => {
+    commitDrafts();
+    const values = typeof change === 'function' ? change(store.get(inputs)) : change;
+    const outcome = changeInputs(store, inputs, values);
+    if (!outcome.ok) showError(outcome.message);
+  };
+
+  return [useStored(inputs), commit];
 }

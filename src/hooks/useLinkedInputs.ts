@@ -1,12 +1,23 @@
 import { useNavigation } from 'expo-router';
 import { useRoute, type NavigationProp, type ParamListBase } from 'expo-router/react-navigation';
 import { useEffectEvent, useLayoutEffect } from 'react';
-import { showError } from '@/src/components/ui/Toasts';
+import { offerUndo, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
-import type { Inputs } from '@/src/data/inputs';
+import type { Inputs, Values } from '@/src/data/inputs';
 import { readLink } from '@/src/data/link';
 import { appSettings } from '@/src/data/settings';
-import { changeInputs } from '@/src/services/storage/changeInputs';
+import { changeInputs, undoBackTo } from '@/src/services/storage/changeInputs';
+import type { Store } from '@/src/services/storage/store';
+import { commitDrafts } from './openDrafts';
+
+function replaceInputs(store: Store, inputs: Inputs, change: Values): void {
+  const before = store.get(inputs);
+  const outcome = changeInputs(store, inputs, change);
+  if (!outcome.ok) showError(`Nothing was changed. ${outcome.message}`);
+  else if (outcome.value.isUndoStep) {
+    offerUndo('Inputs replaced', () => undoBackTo(store, inputs, before));
+  }
+}
 
 /** Takes a link's values into the module's inputs, once. */
 export function useLinkedInputs(inputs: Inputs): void {
@@ -15,12 +26,13 @@ export function useLinkedInputs(inputs: Inputs): void {
   const { params } = useRoute();
 
   const takeLink = useEffectEvent(() => {
+    commitDrafts();
     const change = readLink(inputs, { ...params }, store.get(appSettings), store.get(inputs));
     const problem = change.ok
       ? inputs.linkConflict?.(change.value, store.get(inputs))
       : change.message;
     if (problem) showError(`Nothing was changed. ${problem}`);
-    else if (change.ok) changeInputs(store, inputs, change.value);
+    else if (change.ok) replaceInputs(store, inputs, change.value);
   });
 
   useLayoutEffect(() => {

@@ -1,6 +1,7 @@
 import type { GestureResponderEvent } from 'react-native';
 import { showConfirmation, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
+import { commitDrafts } from './openDrafts';
 
 interface SharingActions {
   /** `summary` names what was copied, where the text is too long for the toast. */
@@ -20,11 +21,13 @@ function showShareError(): void {
 export function useSharing(): SharingActions {
   const { sharing } = useServices();
   return {
-    copy: (text, summary) =>
+    copy(text, summary) {
+      commitDrafts();
       sharing.copy(text).then(
         () => showConfirmation(`Copied ${summary ?? text}`),
         () => showError('Couldn’t copy that. Try again.'),
-      ),
+      );
+    },
     shareText: (text, tap) => sharing.shareText(text, anchorOf(tap)).catch(showShareError),
     shareFile: (name, bytes, tap) =>
       sharing.shareFile(name, bytes, anchorOf(tap)).catch(showShareError),

@@ -55,3 +55,6 @@ export function withOpacity(hexColor: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
+
+/** Of a result while the text on screen is refused. */
+export const OUTDATED_OPACITY = 0.25;

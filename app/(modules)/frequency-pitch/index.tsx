@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FieldCell } from '@/src/components/editor/FieldCell';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenInButton } from '@/src/components/frame/OpenInButton';
@@ -8,6 +8,7 @@ import { PitchStage } from '@/src/components/frequency-pitch/PitchStage';
 import { frequencyPitchText } from '@/src/components/frequency-pitch/shareText';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
+import { Outdated } from '@/src/components/ui/Outdated';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { ValueGrid } from '@/src/components/ui/ValueGrid';
 import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
@@ -15,19 +16,20 @@ import { appSettings } from '@/src/data/settings';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useInputs } from '@/src/hooks/useInputs';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useLinkedDraft } from '@/src/hooks/frequency-pitch/useLinkedDraft';
 import { usePitchSound } from '@/src/hooks/frequency-pitch/usePitchSound';
 import { useSharing } from '@/src/hooks/useSharing';
-import { formatHz, frequencyToHz, isAudible, readFrequency } from '@/src/theory/pitch/frequency';
+import { formatHz, isAudible, readFrequency } from '@/src/theory/pitch/frequency';
 
 export default function FrequencyPitchScreen(): ReactNode {
-  const [{ frequency, a4Hz }, change] = useInputs(frequencyPitchInputs);
+  const [{ a4Hz }, change] = useInputs(frequencyPitchInputs);
+  const draft = useLinkedDraft();
   const reference = { a4Hz, spelling: usePitchReference().spelling };
   const { heldTone, strike } = usePitchSound();
   const { copy } = useSharing();
   const tick = useHapticTick();
-  const hz = frequencyToHz(frequency, a4Hz);
-  // The fields are typed in on this screen, so the drawings and the table yield to them.
-  const { midi, cents } = readFrequency(useDeferredValue(frequency), a4Hz);
+  const { hz, midi, cents } = readFrequency(draft.value, a4Hz);
+  const refused = draft.message !== null;
 
   function pressKey(key: number): void {
     tick();
@@ -38,37 +40,40 @@ export default function FrequencyPitchScreen(): ReactNode {
   return (
     <ModuleFrame
       moduleId="frequency-pitch"
-      shareText={() => frequencyPitchText(hz, reference)}
+      shareText={refused ? null : () => frequencyPitchText(hz, reference)}
       stage={
-        <PitchStage
-          midi={midi}
-          cents={cents}
-          reference={reference}
-          onPressNote={strike}
-          onPressKey={pressKey}
-        />
+        <Outdated when={refused} grows>
+          <PitchStage
+            midi={midi}
+            cents={cents}
+            reference={reference}
+            onPressNote={strike}
+            onPressKey={pressKey}
+          />
+        </Outdated>
       }
       controls={
         <>
           <SectionBar title="Linked fields" note="Edit one and the others follow" />
-          <LinkedFields
-            frequency={frequency}
-            reference={reference}
-            onChange={(next) => change({ frequency: next })}
-          />
+          <LinkedFields draft={draft} reference={reference} />
           <ValueGrid>
             <FieldCell inputs={frequencyPitchInputs} name="a4Hz" />
             <FieldCell inputs={appSettings} name="spelling" />
           </ValueGrid>
         </>
       }
-      details={<Neighbors midi={midi} cents={cents} reference={reference} />}
+      details={
+        <Outdated when={refused}>
+          <Neighbors midi={midi} cents={cents} reference={reference} />
+        </Outdated>
+      }
       actions={
         <>
-          <PlayButton sound={heldTone} disabled={!isAudible(hz)} flex={1} />
+          <PlayButton sound={heldTone} disabled={refused || !isAudible(hz)} flex={1} />
           <Button
             label="Copy"
             icon="copy-outline"
+            disabled={refused}
             flex={1}
             onPress={() => copy(formatHz(hz), `${formatHz(hz)} Hz`)}
           />
@@ -77,7 +82,7 @@ export default function FrequencyPitchScreen(): ReactNode {
             kind="frequency"
             value={String(hz)}
             summary={`${formatHz(hz)} Hz`}
-            disabled={!isAudible(hz)}
+            disabled={refused || !isAudible(hz)}
             flex={0.5}
           />
         </>

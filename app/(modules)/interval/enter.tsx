@@ -8,13 +8,13 @@ import { Sheet } from '@/src/components/ui/Sheet';
 import { INTERVAL_FORMS, intervalFields } from '@/src/data/fields/intervalFields';
 import { intervalInputs } from '@/src/data/modules/interval';
 import { useInputs } from '@/src/hooks/useInputs';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { usePreview } from '@/src/hooks/usePreview';
 import type { WrittenInterval } from '@/src/theory/parse/interval';
 
 export default function EnterIntervalSheet(): ReactNode {
   const params = useLocalSearchParams();
   const [values, change] = useInputs(intervalInputs);
-  const reference = usePitchReference();
+  const preview = usePreview(intervalInputs);
   const asked = INTERVAL_FORMS.find(({ value }) => value === params.form);
   const [form, setForm] = useState(asked?.value ?? values.interval.form);
   const field = intervalFields[form];
@@ -32,7 +32,7 @@ export default function EnterIntervalSheet(): ReactNode {
         key={form}
         field={field}
         value={values.interval}
-        result={intervalInputs.result?.(values, reference)}
+        preview={(interval) => preview({ interval })}
         onChange={enter}
       />
       {form === 'name' && (

@@ -8,7 +8,7 @@ import { SectionBar } from '@/src/components/ui/SectionBar';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { formatPulses, pulseCountField } from '@/src/data/fields/streamFields';
 import { SOUND_SETS } from '@/src/data/soundSets';
-import { STREAM_COUNT_RANGE, type Stream } from '@/src/data/streams';
+import { STREAM_COUNT_RANGE, withStream, type Stream } from '@/src/data/streams';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
 
@@ -36,7 +36,7 @@ export default function StreamSheet(): ReactNode {
       <TypedEditor
         field={pulseCountField}
         value={stream.pulses}
-        result={formatPulses(streams)}
+        preview={(pulses) => formatPulses(withStream(streams, index, { pulses }))}
         onChange={(pulses) => !removed && changeStream(index, { pulses })}
       />
       <SectionBar title="Timbre" />

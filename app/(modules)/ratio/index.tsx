@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DyadButtons } from '@/src/components/frame/DyadButtons';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { ExpressionBox } from '@/src/components/ratio/ExpressionBox';
@@ -9,6 +9,7 @@ import { RecentList } from '@/src/components/ratio/RecentList';
 import { ResultActions } from '@/src/components/ratio/ResultActions';
 import { ResultForms } from '@/src/components/ratio/ResultForms';
 import { ratioText } from '@/src/components/ratio/shareText';
+import { Outdated } from '@/src/components/ui/Outdated';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { ratioInputs } from '@/src/data/modules/ratio';
 import { useKeypadLayout } from '@/src/hooks/ratio/useKeypadLayout';
@@ -21,20 +22,26 @@ import { describeSound } from '@/src/theory/pitch/ratioResult';
 export default function RatioScreen(): ReactNode {
   const [{ recent }, change] = useInputs(ratioInputs);
   const entry = useRatioEntry();
-  // The expression is typed on this screen, so its result yields to it.
-  const result = useDeferredValue(useRatioResult());
+  const result = useRatioResult(entry.expression);
+  const refused = entry.trouble !== null;
   const { wide, compact } = useLayout();
   const { keyHeight, recentHeight, formsAboveKeys } = useKeypadLayout();
-  const forms = <ResultForms result={result} onSelect={(form) => change({ form })} />;
+  const forms = (
+    <Outdated when={refused}>
+      <ResultForms result={result} onSelect={(form) => change({ form })} />
+    </Outdated>
+  );
 
   return (
     <ModuleFrame
       moduleId="ratio"
-      shareText={() => ratioText(result)}
+      shareText={refused ? null : () => ratioText(result)}
       stage={
         <>
           <ExpressionBox entry={entry} />
-          <RatioStage result={result} stale={entry.trouble !== null} />
+          <Outdated when={refused} grows>
+            <RatioStage result={result} />
+          </Outdated>
         </>
       }
       controls={
@@ -48,12 +55,18 @@ export default function RatioScreen(): ReactNode {
       results={
         <>
           {!formsAboveKeys && forms}
-          <ResultActions result={result} />
+          <Outdated when={refused}>
+            <ResultActions result={result} />
+          </Outdated>
         </>
       }
       details={
         <>
-          {compact && <RatioStructure result={result} />}
+          {compact && (
+            <Outdated when={refused}>
+              <RatioStructure result={result} />
+            </Outdated>
+          )}
           {!wide && <RecentList expressions={recent} entry={entry} />}
         </>
       }
@@ -62,6 +75,7 @@ export default function RatioScreen(): ReactNode {
           rootHz={result.rootHz}
           otherHz={result.otherHz}
           whySilent={describeSound(result)}
+          disabled={refused}
         />
       }
     />

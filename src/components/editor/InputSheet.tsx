@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Field } from '@/src/data/fields/field';
-import type { Inputs } from '@/src/data/inputs';
+import type { Inputs, Values } from '@/src/data/inputs';
+import { appSettings } from '@/src/data/settings';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { useInputs } from '@/src/hooks/useInputs';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { usePreview } from '@/src/hooks/usePreview';
+import { useStored } from '@/src/hooks/useStored';
 import { BrokenLink } from '../navigation/BrokenLink';
 import { FieldSheet } from './FieldSheet';
 
@@ -17,23 +19,26 @@ interface Props {
 /** The edit sheet, joined to one saved input. */
 export function InputSheet({ inputs, name, index }: Props): ReactNode {
   const [values, change] = useInputs(inputs);
-  const reference = usePitchReference();
+  const settings = useStored(appSettings);
+  const preview = usePreview(inputs);
   const close = useCloseSheet();
   const field: Field<unknown> | undefined = inputs.fields[name];
   const value = values[name];
-  const result = inputs.result?.(values, reference);
 
   if (field?.kind === 'typed' || field?.kind === 'choice') {
     return (
       <FieldSheet
-        field={field}
+        field={field.follows ? { ...field, initial: settings[field.follows] } : field}
         value={value}
-        result={result}
+        preview={(next) => preview({ [name]: next })}
         onChange={(next) => change({ [name]: next })}
       />
     );
   }
   if (field?.kind === 'list' && Array.isArray(value) && index in value) {
+    const withItem = (item: unknown): Values => ({
+      [name]: value.map((each, at) => (at === index ? item : each)),
+    });
     const others = value.filter((_, at) => at !== index);
     const remove = (): void => {
       close();
@@ -43,11 +48,9 @@ export function InputSheet({ inputs, name, index }: Props): ReactNode {
       <FieldSheet
         field={field.item}
         value={value[index]}
-        result={result}
+        preview={(item) => preview(withItem(item))}
         onRemove={field.schema.safeParse(others).success ? remove : undefined}
-        onChange={(next) =>
-          change({ [name]: value.map((item, at) => (at === index ? next : item)) })
-        }
+        onChange={(item) => change(withItem(item))}
       />
     );
   }

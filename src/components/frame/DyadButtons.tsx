@@ -8,16 +8,23 @@ interface Props {
   otherHz: number;
   /** What to say if a note is beyond hearing. */
   whySilent?: string;
+  disabled?: boolean;
 }
 
 /** Plays an interval harmonically or melodically. */
-export function DyadButtons({ rootHz, otherHz, whySilent }: Props): ReactNode {
+export function DyadButtons({ rootHz, otherHz, whySilent, disabled }: Props): ReactNode {
   const together = useIntervalSound('dyad/together', [rootHz, otherHz], chord, whySilent);
   const inSequence = useIntervalSound('dyad/in-sequence', [rootHz, otherHz], melody, whySilent);
   return (
     <>
-      <PlayButton sound={together} label="Together" flex={1} />
-      <PlayButton sound={inSequence} label="In sequence" look="secondary" flex={1} />
+      <PlayButton sound={together} label="Together" disabled={disabled} flex={1} />
+      <PlayButton
+        sound={inSequence}
+        label="In sequence"
+        look="secondary"
+        disabled={disabled}
+        flex={1}
+      />
     </>
   );
 }

@@ -1,31 +1,37 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
+import type { LinkedBox, LinkedDraft } from '@/src/hooks/frequency-pitch/useLinkedDraft';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useTypedText } from '@/src/hooks/useTypedText';
-import { colors, sizes, spacing, typography } from '@/src/theme';
-import type { Parsed } from '@/src/theory/parse/parsed';
-import type { Frequency } from '@/src/theory/pitch/frequency';
+import { colors, OUTDATED_OPACITY, sizes, spacing, typography } from '@/src/theme';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 import { TextBox } from '../ui/TextBox';
 
 interface Props {
-  label: string;
+  label: LinkedBox;
   range: string;
   /** The value came from another field, and lies outside this one's range. */
   outOfRange?: boolean;
   keyboard: 'numbers' | 'letters';
-  value: Frequency;
+  draft: LinkedDraft;
+  /** What the box shows while nobody is typing in it. */
   restingText: string;
-  parse(text: string, valueBeforeTyping: Frequency): Parsed<Frequency>;
-  onChange(value: Frequency): void;
 }
 
-export function LinkedField({ label, range, outOfRange, keyboard, ...entry }: Props): ReactNode {
+export function LinkedField({
+  label,
+  range,
+  outOfRange,
+  keyboard,
+  draft,
+  restingText,
+}: Props): ReactNode {
   const { wide } = useLayout();
   const box = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
-  const typed = useTypedText(entry);
+  const typedHere = draft.typed?.box === label ? draft.typed : null;
+  const message = typedHere && draft.message;
+  const isOutdated = !typedHere && draft.message !== null;
 
   return (
     <Pressable
@@ -35,21 +41,21 @@ export function LinkedField({ label, range, outOfRange, keyboard, ...entry }: Pr
         styles.card,
         wide && styles.tall,
         focused && styles.focused,
-        typed.message !== null && styles.refused,
+        message !== null && styles.refused,
       ]}
     >
       <TextBox
         ref={box}
         label={label}
         keyboard={keyboard}
-        value={typed.text}
-        onChangeText={typed.type}
+        value={typedHere?.text ?? restingText}
+        onChangeText={(text) => draft.type({ box: label, text })}
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);
-          typed.finish();
+          draft.commit();
         }}
-        style={[typography.figure, focused && styles.focusedText]}
+        style={[typography.figure, focused && styles.focusedText, isOutdated && styles.outdated]}
       />
       <View style={styles.labels}>
         <Text variant="label" aria-hidden>
@@ -59,7 +65,7 @@ export function LinkedField({ label, range, outOfRange, keyboard, ...entry }: Pr
           {outOfRange ? 'Out of range' : range}
         </Text>
       </View>
-      {typed.message !== null && <Problem message={typed.message} />}
+      {message !== null && <Problem message={message} />}
     </Pressable>
   );
 }
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
   tall: { minHeight: 100 },
   focused: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   focusedText: { color: colors.accent },
+  outdated: { opacity: OUTDATED_OPACITY },
   refused: { borderColor: colors.error },
   labels: {
     flexDirection: 'row',

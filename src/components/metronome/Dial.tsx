@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
+import { useUndoStep } from '@/src/hooks/useUndoStep';
 import { colors, withOpacity } from '@/src/theme';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { ORIGIN } from '../drawing/circle';
@@ -32,6 +33,7 @@ interface Props {
 /** As on a system slider, only the knob drags. A swipe anywhere else scrolls the page. */
 export function Dial({ size, bpm, rampEndBpm, onChange, onStep, children }: Props): ReactNode {
   const tick = useHapticTick();
+  const turn = useUndoStep();
   const radius = size / 2 - RING_INSET;
   const grabbedAt = useSharedValue(ORIGIN);
   const heldBpm = useSharedValue<number | null>(null);
@@ -39,11 +41,12 @@ export function Dial({ size, bpm, rampEndBpm, onChange, onStep, children }: Prop
 
   function turnTo(nextBpm: number): void {
     tick();
-    onChange(nextBpm);
+    turn.add(() => onChange(nextBpm));
   }
 
   function release(): void {
     heldBpm.set(null);
+    turn.start();
   }
 
   const drag = Gesture.Pan()

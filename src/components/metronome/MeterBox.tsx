@@ -1,35 +1,39 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TypedText } from '@/src/hooks/useTypedText';
-import { colors, sizes, spacing, typography } from '@/src/theme';
+import type { Draft } from '@/src/hooks/useDraft';
+import { typography } from '@/src/theme';
+import type { Meter } from '@/src/theory/time/meter';
+import { SheetBox } from '../editor/SheetBox';
 import { Text } from '../ui/Text';
-import { TextBox } from '../ui/TextBox';
 
 const LONGEST_FIGURE = 9;
 
 interface Props {
   label: string;
-  typed: TypedText;
+  draft: Draft<Meter>;
+  /** What the box shows while nobody is typing in it. */
+  restingText: string;
   flex: number;
+  autoFocus?: boolean;
 }
 
-export function MeterBox({ label, typed, flex }: Props): ReactNode {
+export function MeterBox({ label, draft, restingText, flex, autoFocus }: Props): ReactNode {
+  const text = draft.typed ?? restingText;
   return (
     <View style={[styles.field, { flex }]}>
       <Text variant="label" aria-hidden>
         {label}
       </Text>
-      <TextBox
+      <SheetBox
         label={label}
         keyboard="numbers"
-        value={typed.text}
-        onChangeText={typed.type}
-        onBlur={typed.finish}
-        style={[
-          typed.text.length > LONGEST_FIGURE ? typography.number : typography.figure,
-          styles.box,
-          typed.message !== null && styles.refused,
-        ]}
+        autoFocus={autoFocus}
+        value={text}
+        refused={draft.message !== null}
+        onChangeText={draft.type}
+        onReturn={draft.submit}
+        onBlur={draft.commit}
+        style={[text.length > LONGEST_FIGURE ? typography.number : typography.figure, styles.box]}
       />
     </View>
   );
@@ -37,14 +41,5 @@ export function MeterBox({ label, typed, flex }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  box: {
-    height: 56,
-    paddingHorizontal: spacing.sm,
-    textAlign: 'center',
-    borderWidth: 1,
-    borderColor: colors.track,
-    borderRadius: sizes.radius,
-    backgroundColor: colors.background,
-  },
-  refused: { borderColor: colors.error },
+  box: { height: 56 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDraft } from '@/src/hooks/useDraft';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useTypedText } from '@/src/hooks/useTypedText';
 import { sizes, spacing } from '@/src/theme';
 import { formatCount } from '@/src/theory/format';
 import { parseGroups, parseMeter } from '@/src/theory/parse/meter';
@@ -20,6 +20,7 @@ import {
   withDenominator,
   type Meter,
 } from '@/src/theory/time/meter';
+import { ResultLine } from '../editor/ResultLine';
 import { Inset } from '../ui/Inset';
 import { Problem } from '../ui/Problem';
 import { StepButton } from '../ui/StepButton';
@@ -30,55 +31,53 @@ import { MeterChips } from './MeterChips';
 interface Props {
   meter: Meter;
   onChange(meter: Meter): void;
+  /** What a meter leads to, for the result line. */
+  preview(meter: Meter): string | undefined;
 }
 
 /** Sets the meter and its groups by typing, or by tapping alone. */
-export function MeterEditor({ meter, onChange }: Props): ReactNode {
+export function MeterEditor({ meter: committed, onChange, preview }: Props): ReactNode {
+  const across = useLayout().cramped ? 3 : 6;
+  const signature = useDraft({
+    value: committed,
+    parse: (text: string) => parseMeter(text, committed.denominator),
+    onCommit: onChange,
+  });
+  const groups = useDraft({
+    value: committed,
+    parse(text: string) {
+      const parsed = parseGroups(text);
+      return parsed.ok ? accept({ ...committed, meterGroups: parsed.value }) : parsed;
+    },
+    onCommit: onChange,
+  });
+  const { value: meter, message } = groups.typed === null ? signature : groups;
   const { meterGroups, denominator } = meter;
   const pulses = pulseCount(meterGroups);
-  const across = useLayout().cramped ? 3 : 6;
-  const signature = useTypedText({
-    value: meter,
-    restingText: formatSignature(meter),
-    parse: (text, before) => parseMeter(text, before.denominator),
-    onChange,
-  });
-  const groups = useTypedText({
-    value: meter,
-    restingText: formatGroups(meterGroups),
-    parse(text) {
-      const parsed = parseGroups(text);
-      return parsed.ok ? accept({ meterGroups: parsed.value, denominator }) : parsed;
-    },
-    onChange,
-  });
-  const message = signature.message ?? groups.message;
-
-  function choose(chosen: Meter): void {
-    signature.finish();
-    groups.finish();
-    onChange(chosen);
-  }
 
   function stepPulses(direction: 1 | -1): void {
     if (inRange(pulses + direction, PULSE_RANGE))
-      choose(usualMeter(pulses + direction, denominator));
+      onChange(usualMeter(pulses + direction, denominator));
   }
 
   return (
     <Inset>
+      <ResultLine text={preview(meter) ?? ''} outdated={message !== null} />
       <View style={styles.row}>
-        <MeterBox label="Meter" typed={signature} flex={2} />
-        <MeterBox label="Groups" typed={groups} flex={3} />
+        <MeterBox
+          label="Meter"
+          draft={signature}
+          restingText={formatSignature(meter)}
+          flex={2}
+          autoFocus
+        />
+        <MeterBox label="Groups" draft={groups} restingText={formatGroups(meterGroups)} flex={3} />
       </View>
       {message !== null && <Problem message={message} />}
       <View style={styles.row}>
         <StepButton subject="pulses" direction={-1} onStep={stepPulses} size={sizes.touchTarget} />
         <StepButton subject="pulses" direction={1} onStep={stepPulses} size={sizes.touchTarget} />
-        <View style={styles.pulses}>
-          <Text>{formatCount(pulses, 'pulse')} in a bar</Text>
-          <Text variant="caption">Tap a box to type.</Text>
-        </View>
+        <Text style={styles.pulses}>{formatCount(pulses, 'pulse')} in a bar</Text>
       </View>
       <MeterChips
         title="Common meters"
@@ -86,14 +85,14 @@ export function MeterEditor({ meter, onChange }: Props): ReactNode {
         choices={commonMeters()}
         labelOf={formatSignature}
         meter={meter}
-        onChoose={choose}
+        onChoose={onChange}
       />
       <MeterChips
         title="Grouping"
         choices={likelyGroupings(pulses).map((each) => ({ meterGroups: each, denominator }))}
         labelOf={(each) => summarizeGroups(each.meterGroups)}
         meter={meter}
-        onChoose={choose}
+        onChoose={onChange}
       />
       <MeterChips
         title="Pulse value"
@@ -101,7 +100,7 @@ export function MeterEditor({ meter, onChange }: Props): ReactNode {
         choices={DENOMINATORS.map((each) => withDenominator(meter, each))}
         labelOf={(each) => `/${each.denominator}`}
         meter={meter}
-        onChoose={choose}
+        onChoose={onChange}
       />
     </Inset>
   );

@@ -35,13 +35,18 @@ function screenOptions(routeName: string, cramped: boolean): ScreenOptions {
   };
 }
 
+/** On a phone the result stays in view above the sheet. */
+function sheetHeights(routeName: string, compact: boolean): ScreenOptions['sheetAllowedDetents'] {
+  if (routeName === PAYWALL_ROUTE) return [1];
+  return compact ? [0.55, 1] : 'fitToContents';
+}
+
 function sheetOptions(routeName: string, compact: boolean): ScreenOptions {
   return {
     presentation: 'formSheet',
     headerShown: false,
     sheetGrabberVisible: compact,
-    // On a phone the result stays in view above the sheet. An iPad's sheet floats at its own size.
-    sheetAllowedDetents: compact && routeName !== PAYWALL_ROUTE ? [0.55, 1] : [1],
+    sheetAllowedDetents: sheetHeights(routeName, compact),
     contentStyle: { backgroundColor: colors.surface },
   };
 }

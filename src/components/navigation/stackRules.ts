@@ -43,10 +43,12 @@ export function isLocked(route: StackRoute, entitlement: Entitlement): boolean {
   return module !== undefined && !canOpen(module, entitlement);
 }
 
-/** Home has no Back button, so a link to it returns to the Home at the foot of the stack. */
-function withOneHome(routes: StackRoute[]): StackRoute[] {
-  const [home] = routes;
-  return [home, ...routes.slice(routes.findLastIndex(({ name }) => name === home.name) + 1)];
+/** A link to a screen that is already open returns to that screen. */
+function withEachScreenOnce(routes: StackRoute[]): StackRoute[] {
+  const [top, ...sheets] = routes.slice(routes.findLastIndex(isScreen));
+  const index = routes.findIndex(({ name }) => name === top.name);
+  if (routes[index] === top) return routes;
+  return [...routes.slice(0, index), { ...top, key: routes[index].key }, ...sheets];
 }
 
 /**
@@ -55,14 +57,7 @@ function withOneHome(routes: StackRoute[]): StackRoute[] {
  */
 function withoutBuriedSheets(routes: StackRoute[]): StackRoute[] {
   const topIndex = routes.findLastIndex(isScreen);
-  const below = routes.slice(0, topIndex).filter(isScreen);
-  const [top, ...sheets] = routes.slice(topIndex);
-  const covered = below.at(-1);
-  // As with no sheet open, a link to the screen in view changes that screen.
-  if (below.length < topIndex && covered?.name === top.name) {
-    return [...below.slice(0, -1), { ...top, key: covered.key }, ...sheets];
-  }
-  return [...below, top, ...sheets];
+  return routes.filter((route, index) => isScreen(route) || index > topIndex);
 }
 
 /** Takes out every locked route. One that is in view gives way, with its sheets, to the paywall. */
@@ -84,7 +79,7 @@ function withoutLocked(routes: StackRoute[], entitlement: Entitlement): StackRou
 }
 
 export function allowedStack(routes: StackRoute[], entitlement: Entitlement): StackRoute[] {
-  return withoutBuriedSheets(withoutLocked(withOneHome(routes), entitlement));
+  return withoutBuriedSheets(withoutLocked(withEachScreenOnce(routes), entitlement));
 }
 
 export function withoutModulesOrSheets(routes: StackRoute[]): StackRoute[] {

@@ -40,7 +40,6 @@ export function ExpressionBox({ entry }: Props): ReactNode {
           value={text}
           selection={entry.selection}
           showSoftInputOnFocus={false}
-          selectTextOnFocus={false}
           smartInsertDelete={false}
           disableKeyboardShortcuts
           submitBehavior="submit"

@@ -6,7 +6,7 @@ import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { colors, fonts, sizes, spacing, withOpacity } from '@/src/theme';
-import { deleteBackward, typeRatio, typeSign } from '@/src/theory/parse/keypad';
+import { deleteBackward, entryBetween, typeRatio, typeSign } from '@/src/theory/parse/keypad';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -56,8 +56,8 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
   const press = useStableHandler((key: string) => {
     tick();
     if (key === '=') entry.submit();
-    else if (key === 'AC') entry.replace('');
-    else if (key === TWELVE_FIFTHS) entry.replace(key);
+    else if (key === 'AC') entry.edit(entryBetween(''));
+    else if (key === TWELVE_FIFTHS) entry.load(key);
     else if (key === '⌫') entry.edit(deleteBackward(entry));
     else if (COMMON_RATIOS.includes(key)) entry.edit(typeRatio(entry, key));
     else entry.edit(typeSign(entry, key));

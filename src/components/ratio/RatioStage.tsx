@@ -18,11 +18,9 @@ const COMPACT_HEIGHTS = { min: 124, max: 140 };
 
 interface Props {
   result: RatioResult;
-  /** The text has moved on, and this is the last result that it had. */
-  stale: boolean;
 }
 
-export function RatioStage({ result, stale }: Props): ReactNode {
+export function RatioStage({ result }: Props): ReactNode {
   const { compact, stageWidth } = useLayout();
   const decimal = formatRatioDecimal(result.ratio, 6);
   const cents = formatFixed(result.cents, 2);
@@ -30,13 +28,7 @@ export function RatioStage({ result, stale }: Props): ReactNode {
   if (compact) {
     const room = stageWidth - 2 * spacing.lg;
     return (
-      <View
-        style={[
-          styles.compact,
-          { minHeight: clamp(room * 0.4, COMPACT_HEIGHTS) },
-          stale && styles.stale,
-        ]}
-      >
+      <View style={[styles.compact, { minHeight: clamp(room * 0.4, COMPACT_HEIGHTS) }]}>
         <BigFraction ratio={result.ratio} width={room * 0.58} large={false} />
         <View style={styles.side}>
           <SideStat label="Decimal" value={decimal} width={room * 0.4} />
@@ -47,7 +39,7 @@ export function RatioStage({ result, stale }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.stage, stale && styles.stale]}>
+    <View style={styles.stage}>
       <View style={styles.pair}>
         <View style={styles.fraction}>
           <BigFraction ratio={result.ratio} width={stageWidth * 0.45} large />
@@ -83,7 +75,6 @@ function SideStat({ label, value, width, color }: SideStatProps): ReactNode {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'space-evenly', paddingTop: spacing.sm },
-  stale: { opacity: 0.6 },
   pair: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xl },
   fraction: { flex: 1, alignItems: 'center' },
   compact: {

@@ -32,7 +32,7 @@ export function RecentList({ expressions, entry, height }: Props): ReactNode {
             key={expression}
             expression={expression}
             selected={expression === entry.text}
-            onPress={() => entry.replace(expression)}
+            onPress={() => entry.load(expression)}
           />
         ))}
       </ScrollView>

@@ -28,8 +28,8 @@ interface Action {
   onPress(): void;
 }
 
-function openTupletSheet(): void {
-  router.navigate('/rhythm/tuplet');
+function openTupletSheet(focus: 'n' | 'm'): void {
+  router.navigate({ pathname: '/rhythm/tuplet', params: { focus } });
 }
 
 interface Props {
@@ -61,30 +61,33 @@ export function SelectionEditor({ editing }: Props): ReactNode {
         note={note ? `${capitalize(describeSlots(note))} of the ${name}` : `The whole ${name}`}
       />
       <ValueGrid>
-        <ValueCell label="Notes" value={String(n)} onPress={openTupletSheet} />
-        <ValueCell label="In the time of" value={String(m)} onPress={openTupletSheet} />
+        <ValueCell label="Notes" value={String(n)} onPress={() => openTupletSheet('n')} />
+        <ValueCell label="In the time of" value={String(m)} onPress={() => openTupletSheet('m')} />
         <ValueCell
           label="Value"
           value={noteName({ division })}
           picture={<NoteGlyph note={{ division }} size={24} />}
-          onPress={openTupletSheet}
+          onPress={() => openTupletSheet('n')}
         />
       </ValueGrid>
       <Inset>
         <View style={styles.buttons}>
           <Button
             label="Nest"
+            once="nest"
             icon={compact ? undefined : 'git-network-outline'}
             flex={1}
             {...editNote(nestTuplet)}
           />
           <Button
             label={note?.item.rest ? 'Make note' : 'Make rest'}
+            once="rest"
             flex={1}
             {...editNote(toggleRest)}
           />
           <Button
             label={`Remove ${name}`}
+            once="remove"
             icon={compact ? undefined : 'trash-outline'}
             flex={1}
             disabled={tuplet.inside.length === 0}

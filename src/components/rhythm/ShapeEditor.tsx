@@ -1,60 +1,69 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '@/src/theme';
+import type { Draft } from '@/src/hooks/useDraft';
+import { spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
-import { clamp, type Range } from '@/src/theory/range';
+import { typedShape, type TypedShape } from '@/src/theory/parse/tuplet';
 import { noteName } from '@/src/theory/time/noteValue';
-import { shapesOfSameLength } from '@/src/theory/time/rhythm/edits';
-import type { TimedTuplet } from '@/src/theory/time/rhythm/timing';
 import {
   DIVISIONS,
   formatTuplet,
   M_RANGE,
   N_RANGE,
+  type Tuplet,
   type TupletShape,
 } from '@/src/theory/time/rhythm/tree';
-import { describeTuplet } from '@/src/theory/time/rhythm/words';
+import { ResultLine } from '../editor/ResultLine';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Inset } from '../ui/Inset';
 import { Problem } from '../ui/Problem';
-import { StepButton } from '../ui/StepButton';
 import { Text } from '../ui/Text';
+import { CountBox } from './CountBox';
 
 const DIVISION_ROWS = [DIVISIONS.slice(0, 4), DIVISIONS.slice(4)];
 
 interface Props {
-  shape: TupletShape;
-  /** The tuplet as the rhythm has it, which differs from `shape` while there is a problem. */
-  saved: TimedTuplet;
-  problem: string | null;
-  onChange(shape: TupletShape): void;
+  draft: Draft<Tuplet, TypedShape>;
+  shape: TypedShape;
+  /** The number that is selected as the sheet opens. */
+  focus: 'n' | 'm';
+  result: string;
+  presets: TupletShape[];
 }
 
-export function ShapeEditor({ shape, saved, problem, onChange }: Props): ReactNode {
-  const alternatives = shapesOfSameLength(saved.item);
+export function ShapeEditor({ draft, shape, focus, result, presets }: Props): ReactNode {
+  const box = { refused: draft.message !== null, onReturn: draft.submit };
+
+  function choose(preset: TupletShape): void {
+    draft.type(typedShape(preset));
+    draft.submit();
+  }
+
   return (
     <Inset>
       <View style={styles.status}>
-        {problem === null ? (
-          <Text variant="number" color={colors.accent} style={styles.centered}>
-            {describeTuplet(saved)}
-          </Text>
+        {draft.message === null ? (
+          <ResultLine text={result} outdated={false} />
         ) : (
-          <Problem message={problem} style={styles.centered} />
+          <Problem message={draft.message} style={styles.centered} />
         )}
       </View>
       <View style={styles.counts}>
-        <Count
+        <CountBox
+          {...box}
           label="Notes"
-          value={shape.n}
+          text={shape.n}
           range={N_RANGE}
-          onChange={(n) => onChange({ ...shape, n })}
+          autoFocus={focus === 'n'}
+          onChangeText={(n) => draft.type({ ...shape, n })}
         />
-        <Count
+        <CountBox
+          {...box}
           label="In the time of"
-          value={shape.m}
+          text={shape.m}
           range={M_RANGE}
-          onChange={(m) => onChange({ ...shape, m })}
+          autoFocus={focus === 'm'}
+          onChangeText={(m) => draft.type({ ...shape, m })}
         />
       </View>
 
@@ -69,26 +78,26 @@ export function ShapeEditor({ shape, saved, problem, onChange }: Props): ReactNo
                 key={division}
                 label={capitalize(noteName({ division }))}
                 selected={division === shape.division}
-                onPress={() => onChange({ ...shape, division })}
+                onPress={() => draft.type({ ...shape, division })}
               />
             ))}
           </ChipRow>
         ))}
       </View>
 
-      {alternatives.length > 0 && (
+      {presets.length > 0 && (
         <>
           <Text variant="section" accessibilityRole="header">
             In the same time
           </Text>
           <ChipRow>
-            {alternatives.map((other) => (
+            {presets.map((preset) => (
               <Chip
-                key={formatTuplet(other)}
-                label={formatTuplet(other)}
+                key={formatTuplet(preset)}
+                label={formatTuplet(preset)}
                 numeric
-                selected={problem === null && formatTuplet(other) === formatTuplet(shape)}
-                onPress={() => onChange(other)}
+                selected={!box.refused && formatTuplet(preset) === `${shape.n}:${shape.m}`}
+                onPress={() => choose(preset)}
               />
             ))}
           </ChipRow>
@@ -98,38 +107,10 @@ export function ShapeEditor({ shape, saved, problem, onChange }: Props): ReactNo
   );
 }
 
-interface CountProps {
-  label: string;
-  value: number;
-  range: Range;
-  onChange(value: number): void;
-}
-
-function Count({ label, value, range, onChange }: CountProps): ReactNode {
-  const step = (direction: 1 | -1): void => onChange(clamp(value + direction, range));
-  return (
-    <View style={styles.count}>
-      <View style={styles.stepper}>
-        <StepButton subject={label} direction={-1} size={sizes.touchTarget} onStep={step} />
-        <Text variant="figure" accessibilityLabel={`${label}: ${value}`} style={styles.figure}>
-          {value}
-        </Text>
-        <StepButton subject={label} direction={1} size={sizes.touchTarget} onStep={step} />
-      </View>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   // Two lines tall, so that a message does not move the steppers under the finger.
   status: { minHeight: 36, justifyContent: 'center' },
   centered: { textAlign: 'center' },
   values: { gap: 6 },
-  counts: { flexDirection: 'row', justifyContent: 'space-around' },
-  count: { alignItems: 'center', gap: spacing.xs },
-  stepper: { flexDirection: 'row', alignItems: 'center' },
-  figure: { minWidth: 44, textAlign: 'center' },
+  counts: { flexDirection: 'row', justifyContent: 'space-around', gap: spacing.md },
 });

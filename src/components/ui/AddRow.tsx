@@ -11,7 +11,7 @@ interface Props {
 
 export function AddRow({ label, onPress }: Props): ReactNode {
   return (
-    <Row label={label} onPress={onPress}>
+    <Row label={label} once={label} onPress={onPress}>
       <Icon name="add" />
       <Text color={colors.accent}>{label}</Text>
     </Row>

@@ -24,6 +24,8 @@ interface Props {
   disabled?: boolean;
   /** Its share of a row of buttons. */
   flex?: number;
+  /** Names an action that a double tap must do only once. */
+  once?: string;
 }
 
 export function Button({
@@ -34,12 +36,14 @@ export function Button({
   look = 'secondary',
   disabled,
   flex,
+  once,
 }: Props): ReactNode {
   const { background, ink } = LOOKS[look];
   return (
     <Touchable
       accessibilityLabel={label}
       disabled={disabled}
+      once={once}
       onPress={onPress}
       style={[
         styles.button,

@@ -11,16 +11,13 @@ interface Props {
   color?: string;
   size?: number;
   disabled?: boolean;
+  /** Names an action that a double tap must do only once. */
+  once?: string;
 }
 
-export function IconButton({ icon, label, onPress, color, size = 24, disabled }: Props): ReactNode {
+export function IconButton({ icon, label, color, size = 24, ...touch }: Props): ReactNode {
   return (
-    <Touchable
-      accessibilityLabel={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.button}
-    >
+    <Touchable accessibilityLabel={label} style={styles.button} {...touch}>
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );

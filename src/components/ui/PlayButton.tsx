@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { commitDrafts } from '@/src/hooks/openDrafts';
 import type { Sound } from '@/src/hooks/useSound';
 import { Button, type ButtonLook } from './Button';
 
@@ -24,7 +25,11 @@ export function PlayButton({
       look={look}
       disabled={disabled && !sound.playing}
       flex={flex}
-      onPress={sound.toggle}
+      once={label}
+      onPress={() => {
+        commitDrafts();
+        sound.toggle();
+      }}
     />
   );
 }

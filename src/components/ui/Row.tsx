@@ -8,13 +8,15 @@ interface Props {
   label: string;
   children: ReactNode;
   onPress?(): void;
+  /** Names an action that a double tap must do only once. */
+  once?: string;
   selected?: boolean;
   /** Controls at the end of the row, which VoiceOver reaches apart from it. */
   accessory?: ReactNode;
 }
 
 /** A line of a list or a table. */
-export function Row({ label, children, onPress, selected, accessory }: Props): ReactNode {
+export function Row({ label, children, onPress, once, selected, accessory }: Props): ReactNode {
   const content = {
     accessibilityLabel: label,
     accessibilityState: { selected },
@@ -23,7 +25,11 @@ export function Row({ label, children, onPress, selected, accessory }: Props): R
   };
   return (
     <View style={[styles.row, selected && styles.selected]}>
-      {onPress ? <Touchable {...content} onPress={onPress} /> : <View {...content} accessible />}
+      {onPress ? (
+        <Touchable {...content} once={once} onPress={onPress} />
+      ) : (
+        <View {...content} accessible />
+      )}
       {accessory}
     </View>
   );

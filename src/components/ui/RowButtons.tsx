@@ -15,5 +15,13 @@ export function MoreButton(props: Props): ReactNode {
 
 /** At the end of a row: takes its item out of the list. */
 export function RemoveButton(props: Props): ReactNode {
-  return <IconButton icon="remove-circle-outline" color={colors.label} size={22} {...props} />;
+  return (
+    <IconButton
+      icon="remove-circle-outline"
+      color={colors.label}
+      size={22}
+      once="remove"
+      {...props}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { colors, sizes, spacing } from '@/src/theme';
 import { Text } from './Text';
@@ -21,10 +21,12 @@ interface Props {
 /** A sheet route's content. The scroll view must be the root, where a form sheet looks for it. */
 export function Sheet({ title, children, leading, trailing }: Props): ReactNode {
   const close = useCloseSheet();
+  const { height } = useWindowDimensions();
   const { label, onPress } = trailing ?? { label: 'Done', onPress: close };
   return (
     <ScrollView
-      style={styles.sheet}
+      // A sheet that fits its content sets no bound of its own.
+      style={[styles.sheet, { maxHeight: height }]}
       contentContainerStyle={styles.content}
       stickyHeaderIndices={[0]}
       contentInsetAdjustmentBehavior="automatic"
@@ -37,6 +39,7 @@ export function Sheet({ title, children, leading, trailing }: Props): ReactNode 
             {leading && (
               <Touchable
                 accessibilityLabel={leading.label}
+                once="sheet"
                 onPress={leading.onPress}
                 style={styles.action}
               >

@@ -1,6 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUndoStep } from '@/src/hooks/useUndoStep';
 import { colors, sizes } from '@/src/theme';
 import { adjustable } from './adjustable';
 
@@ -15,6 +16,8 @@ interface Props {
 
 /** Moves over whole positions from 0. */
 export function Slider({ label, valueText, position, lastPosition, onChange }: Props): ReactNode {
+  const drag = useUndoStep();
+
   function step(direction: 1 | -1): void {
     const next = position + direction;
     if (next >= 0 && next <= lastPosition) onChange(next);
@@ -28,7 +31,8 @@ export function Slider({ label, valueText, position, lastPosition, onChange }: P
         maximumValue={lastPosition}
         step={1}
         value={position}
-        onValueChange={(next) => next !== position && onChange(next)}
+        onSlidingStart={drag.start}
+        onValueChange={(next) => next !== position && drag.add(() => onChange(next))}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.text}

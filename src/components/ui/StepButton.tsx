@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
+import { useUndoStep } from '@/src/hooks/useUndoStep';
 import { colors } from '@/src/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -19,13 +20,14 @@ interface Props {
 export function StepButton({ subject, direction, onStep, size = 56 }: Props): ReactNode {
   const [held, setHeld] = useState(false);
   const tick = useHapticTick();
+  const hold = useUndoStep();
 
   function step(): void {
     tick();
     onStep(direction);
   }
 
-  const repeat = useEffectEvent(step);
+  const repeat = useEffectEvent(() => hold.add(step));
   useEffect(() => {
     if (!held) return;
     const timer = setInterval(() => repeat(), REPEAT_MS);
@@ -36,6 +38,7 @@ export function StepButton({ subject, direction, onStep, size = 56 }: Props): Re
     <Touchable
       accessibilityLabel={`${direction > 0 ? 'Increase' : 'Decrease'} ${subject}`}
       onPress={step}
+      onPressIn={hold.start}
       onLongPress={() => setHeld(true)}
       onPressOut={() => setHeld(false)}
       style={[styles.button, { width: size, height: size, borderRadius: size / 2 }]}

@@ -1,14 +1,19 @@
-import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { useState, type ComponentPropsWithRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, textScaleLimit } from '@/src/theme';
 
 interface Props extends ComponentPropsWithRef<typeof TextInput> {
   label: string;
+  value: string;
   keyboard: 'numbers' | 'letters';
 }
 
-/** A text input that leaves what is typed alone. */
-export function TextBox({ label, keyboard, style, ...rest }: Props): ReactNode {
+/** A text input that leaves what is typed alone. Its text is selected as it gains the focus. */
+export function TextBox({ label, keyboard, value, onFocus, style, ...rest }: Props): ReactNode {
+  // On iOS `selectTextOnFocus` answers only a call to `focus()`, which `autoFocus` does not make.
+  const [isNewlyFocused, setIsNewlyFocused] = useState(false);
+  const freeSelection = isNewlyFocused ? () => setIsNewlyFocused(false) : undefined;
+
   return (
     <TextInput
       accessibilityLabel={label}
@@ -20,7 +25,14 @@ export function TextBox({ label, keyboard, style, ...rest }: Props): ReactNode {
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
-      selectTextOnFocus
+      value={value}
+      selection={isNewlyFocused ? { start: 0, end: value.length } : undefined}
+      onFocus={(event) => {
+        setIsNewlyFocused(true);
+        onFocus?.(event);
+      }}
+      onSelectionChange={freeSelection}
+      onChange={freeSelection}
       selectionColor={colors.accent}
       placeholderTextColor={colors.textDimmed}
       maxFontSizeMultiplier={textScaleLimit.fitted}

@@ -7,9 +7,10 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, sizes, spacing } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-function show(type: string, message: string, visibilityTime: number): void {
-  Toast.show({ type, text1: message, visibilityTime });
+function show(type: string, message: string, visibilityTime: number, onUndo?: () => void): void {
+  Toast.show({ type, text1: message, visibilityTime, props: { onUndo } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -21,8 +22,14 @@ export function showError(message: string): void {
   show('error', message, 5000);
 }
 
+export function offerUndo(message: string, onUndo: () => void): void {
+  show('success', message, 8000, onUndo);
+}
+
 const config: ToastConfig = {
-  success: ({ text1 }) => <Message icon="checkmark-circle" color={colors.green} text={text1} />,
+  success: ({ text1, props }) => (
+    <Message icon="checkmark-circle" color={colors.green} text={text1} onUndo={props.onUndo} />
+  ),
   error: ({ text1 }) => <Message icon="alert-circle" color={colors.error} text={text1} />,
 };
 
@@ -49,15 +56,28 @@ interface MessageProps {
   icon: IconName;
   color: string;
   text: string | undefined;
+  onUndo?(): void;
 }
 
-function Message({ icon, color, text }: MessageProps): ReactNode {
+function Message({ icon, color, text, onUndo }: MessageProps): ReactNode {
+  function undo(): void {
+    Toast.hide();
+    onUndo?.();
+  }
+
   return (
     <View style={styles.message}>
       <Icon name={icon} color={color} />
       <Text numberOfLines={4} style={styles.text}>
         {text}
       </Text>
+      {onUndo && (
+        <Touchable accessibilityLabel="Undo that" once="undo" hitSlop={spacing.md} onPress={undo}>
+          <Text variant="strong" color={colors.accent} style={styles.undo}>
+            Undo
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -77,4 +97,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   text: { flexShrink: 1 },
+  undo: { paddingLeft: spacing.sm },
 });

@@ -2,19 +2,25 @@ import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
+import { isSecondTap } from './doubleTap';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Names an action that a double tap must do only once. */
+  once?: string;
 }
 
 /** A button unless given another role. It dims while pressed, and more when disabled. */
-export function Touchable({ style, disabled, onPress, ...rest }: Props): ReactNode {
-  const press = useStableHandler(onPress);
+export function Touchable({ style, disabled, once, onPress, ...rest }: Props): ReactNode {
+  const press = useStableHandler((tap: GestureResponderEvent) => {
+    if (once === undefined || !isSecondTap(once)) onPress?.(tap);
+  });
   return (
     <Pressable
       accessibilityRole="button"

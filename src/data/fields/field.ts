@@ -18,6 +18,8 @@ interface FieldBase<T> {
   fromLink?(text: string, reference: PitchReference, current: T): Parsed<T>;
   /** The setting that sets this field too when it changes. */
   follows?: 'a4Hz' | 'defaultTemperamentId';
+  /** It says where the user is looking, as a picked cell does, so changing it is no Undo step. */
+  cursor?: boolean;
 }
 
 /** A slider moves over whole positions, from 0 to `lastPosition`. */

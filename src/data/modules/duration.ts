@@ -84,7 +84,7 @@ export const durationInputs = moduleInputs(
       presets: [1, 4, 8, 16, 32],
       format: (count) => `${count} ×`,
     }),
-    view: durationViewField,
+    view: { ...durationViewField, cursor: true },
   },
   {
     result({ bpm, offset, duration, count, note: id }) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { accept } from '@/src/theory/parse/parsed';
+import { accept, type Parsed } from '@/src/theory/parse/parsed';
 import { evaluateRatio } from '@/src/theory/parse/ratio';
 import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { describeSound, ratioResult, type RatioForm } from '@/src/theory/pitch/ratioResult';
@@ -20,12 +20,14 @@ export function withRecent(recent: string[], expression: string): string[] {
 
 const expressionSchema = z.string().refine((text) => evaluateRatio(text).ok);
 
+export function parseExpression(text: string): Parsed<string> {
+  const ratio = evaluateRatio(text);
+  return ratio.ok ? accept(text.trim()) : ratio;
+}
+
 const expressionField: CustomField<string> = {
   ...customField('Expression', expressionSchema, '3/2 × 5/4'),
-  parse(text) {
-    const ratio = evaluateRatio(text);
-    return ratio.ok ? accept(text.trim()) : ratio;
-  },
+  parse: parseExpression,
   toLink: String,
 };
 
@@ -52,11 +54,6 @@ export const ratioInputs = moduleInputs(
   {
     // A ratio that arrives by link is shown as it was sent.
     rewriteParams: (params) => ('expression' in params ? { form: 'full', ...params } : params),
-    // Only a link sets the form and the expression at once. What it replaces goes to Recent.
-    consequences: (change, { expression, recent }) =>
-      change.form && change.expression && change.expression !== expression
-        ? { recent: withRecent(recent, expression) }
-        : {},
     portable: ({ recent, ...calculation }) => calculation,
     result: ({ expression, form, root }, { a4Hz }) =>
       describeSound(ratioResult(expression, form, frequencyToHz(root, a4Hz))),

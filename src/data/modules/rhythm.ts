@@ -32,7 +32,10 @@ export const rhythmInputs = moduleInputs(
       help: 'A click on every beat under the loop. It stays steady even if the loop ends between beats.',
     },
     rhythm: rhythmField(FIVE_INSIDE_THREE),
-    selected: customField('Selected note', z.array(z.int().min(0)).max(MAX_LEVELS), [1, 0]),
+    selected: {
+      ...customField('Selected note', z.array(z.int().min(0)).max(MAX_LEVELS), [1, 0]),
+      cursor: true,
+    },
   },
   {
     portable: ({ selected, ...setup }) => setup,

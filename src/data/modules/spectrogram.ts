@@ -30,7 +30,7 @@ const cursorField = numberField({
 
 export const spectrogramInputs = moduleInputs(
   'spectrogram',
-  { analysis: analysisField, cursorMs: optionalField(cursorField, null) },
+  { analysis: analysisField, cursorMs: { ...optionalField(cursorField, null), cursor: true } },
   {
     consequences: ({ analysis }, current) =>
       analysis === undefined || analysis === current.analysis ? {} : { cursorMs: null },

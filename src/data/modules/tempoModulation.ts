@@ -21,7 +21,7 @@ export const tempoModulationInputs = moduleInputs(
       ...optionalField(tempoField('Target BPM', 120), null),
       help: 'The tempo that you want to reach. The cells that reach it are ringed and listed.',
     },
-    pivot: pivotField(TRIPLET_PIVOT),
+    pivot: { ...pivotField(TRIPLET_PIVOT), cursor: true },
   },
   {
     result({ bpm, pivot, maxTuplet }) {

@@ -2,6 +2,7 @@ import { useServices } from '@/src/context/services';
 import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { melody } from '@/src/theory/pitch/tones';
+import { commitDrafts } from '../openDrafts';
 import { useLiveSound, type Sound } from '../useSound';
 
 const HELD_TONE = 'frequency-pitch/held';
@@ -20,6 +21,7 @@ export function usePitchSound(): PitchSound {
   );
 
   function strike(): void {
+    commitDrafts();
     if (audio.soundingId() === HELD_TONE) return;
     const { frequency, a4Hz } = store.get(frequencyPitchInputs);
     audio.playTones(melody([frequencyToHz(frequency, a4Hz)]), 'frequency-pitch/struck', 'sine');

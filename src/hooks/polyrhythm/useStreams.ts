@@ -1,5 +1,5 @@
 import { polyrhythmInputs } from '@/src/data/modules/polyrhythm';
-import type { Stream } from '@/src/data/streams';
+import { withStream, type Stream } from '@/src/data/streams';
 import { newId } from '@/src/services/storage/newId';
 import { useInputs } from '../useInputs';
 
@@ -13,12 +13,14 @@ interface Streams {
 export function useStreams(): Streams {
   const [{ id, streams }, changeSetup] = useInputs(polyrhythmInputs);
 
+  const ownId = (): string => (id === polyrhythmInputs.initial.id ? newId() : id);
+
   function setStreams(next: Stream[]): void {
-    changeSetup({ streams: next, id: id === polyrhythmInputs.initial.id ? newId() : id });
+    changeSetup({ streams: next, id: ownId() });
   }
 
   function changeStream(index: number, change: Partial<Stream>): void {
-    setStreams(streams.map((stream, at) => (at === index ? { ...stream, ...change } : stream)));
+    changeSetup((setup) => ({ streams: withStream(setup.streams, index, change), id: ownId() }));
   }
 
   return { streams, setStreams, changeStream };

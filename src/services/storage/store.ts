@@ -1,21 +1,7 @@
-import { z } from 'zod';
 import type { Slot } from '@/src/data/slot';
-import { parseJson } from '@/src/theory/parse/json';
 import { createEmitter } from '../emitter';
-
-/** The part of Async Storage that the store uses. */
-export interface KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, text: string): Promise<void>;
-  multiRemove(keys: readonly string[]): Promise<void>;
-}
-
-export interface Write {
-  slot: Slot<unknown>;
-  before: unknown;
-  after: unknown;
-}
+import { createDisk, type KeyValueStorage } from './disk';
+import { createHistory, type History } from './history';
 
 /** Everything saved, held in memory. A change is made there first and then written. */
 export interface Store {
@@ -25,94 +11,105 @@ export interface Store {
   set<T>(slot: Slot<T>, value: T): Promise<boolean>;
   /** Resolves to whether the data is gone. If it is not, memory is left as it was. */
   clear(): Promise<boolean>;
-  /** For a change to anything. Each of these four returns its unsubscribe. */
-  subscribe(listener: () => void): () => void;
-  /** For a change to one slot. */
+  /** Tells of each change to `slot`, and returns its unsubscribe. */
   watch<T>(slot: Slot<T>, listener: (value: T) => void): () => void;
-  /** For each `set`, with the value that it replaces. */
-  onWrite(listener: (write: Write) => void): () => void;
-  /** The message is for the user. */
+  /** The message is for the user. Returns its unsubscribe. */
   onFailed(listener: (message: string) => void): () => void;
+  history: History;
 }
 
-const KEY_PREFIX = 'sesqui.';
-const FORMAT_VERSION = 1;
-
-const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
+const UNREADABLE = 'Some saved data couldn’t be read. Reopen Sesqui to try again.';
+const DAMAGED = 'Some saved data is damaged and can’t be opened. Sesqui has kept a copy of it.';
+const NOT_SAVED = 'Couldn’t save. Your change lasts until you close Sesqui.';
+const NOT_DELETED = 'Couldn’t delete the saved data. Try again.';
 
 export function createStore(storage: KeyValueStorage): Store {
+  const disk = createDisk(storage);
+  const history = createHistory();
   /** Carries the slot's key, or null when everything changed. */
   const changed = createEmitter<string | null>();
-  const written = createEmitter<Write>();
   const failed = createEmitter<string>();
   /** As loaded. Each is checked against its schema when it is first asked for. */
   const loaded = new Map<string, unknown>();
   const values = new Map<string, unknown>();
-  /** What could not be read may still be whole on disk, so nothing is written over it. */
+  /** These hold more on disk than memory has, so nothing is written over them. */
   const unreadKeys = new Set<string>();
   let keysAreKnown = false;
+  let lastJob = Promise.resolve(true);
 
-  async function storedKeys(): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  /** Work on the disk is done one job at a time, so that writes land in order. */
+  function inTurn(job: () => Promise<void>, failure: string): Promise<boolean> {
+    lastJob = lastJob.then(job).then(
+      () => true,
+      () => {
+        failed.emit(failure);
+        return false;
+      },
+    );
+    return lastJob;
   }
 
   async function loadKey(key: string): Promise<void> {
     unreadKeys.add(key);
-    const envelope = envelopeSchema.safeParse(parseJson((await storage.getItem(key)) ?? '')).data;
-    const isFromLaterRelease = envelope && envelope.version > FORMAT_VERSION;
-    if (isFromLaterRelease) return;
-    loaded.set(key, envelope?.data);
+    loaded.set(key, await disk.read(key));
     unreadKeys.delete(key);
   }
 
-  async function attempt(work: () => Promise<void>, failure: string): Promise<boolean> {
-    try {
-      await work();
-      return true;
-    } catch {
-      failed.emit(failure);
-      return false;
-    }
+  async function write<T>(slot: Slot<T>): Promise<void> {
+    if (!keysAreKnown || unreadKeys.has(slot.key)) throw new Error('The key was not read');
+    await disk.write(slot.key, slot.toStored(get(slot)));
+  }
+
+  /** Keeps the damaged text, and only then puts what could be read of it in its place. */
+  function salvage<T>(slot: Slot<T>): void {
+    if (unreadKeys.has(slot.key)) return;
+    unreadKeys.add(slot.key);
+    inTurn(async () => {
+      await disk.keepAside(slot.key);
+      unreadKeys.delete(slot.key);
+      await write(slot);
+      failed.emit(DAMAGED);
+    }, UNREADABLE);
   }
 
   function get<T>(slot: Slot<T>): T {
-    const key = KEY_PREFIX + slot.key;
-    if (!values.has(key)) {
-      values.set(key, loaded.has(key) ? slot.fromStored(loaded.get(key)) : slot.initial);
+    const { key } = slot;
+    if (loaded.has(key)) {
+      values.set(
+        key,
+        slot.fromStored(loaded.get(key), () => salvage(slot)),
+      );
+      loaded.delete(key);
     }
-    return values.get(key) as T;
+    return values.has(key) ? (values.get(key) as T) : slot.initial;
   }
 
   return {
     async load() {
-      await attempt(async () => {
-        await Promise.allSettled((await storedKeys()).map(loadKey));
+      await inTurn(async () => {
+        await Promise.allSettled((await disk.keys()).map(loadKey));
         keysAreKnown = true;
         if (unreadKeys.size > 0) throw new Error('A key was not read');
-      }, 'Some saved data couldn’t be read. Reopen Sesqui to try again.');
+      }, UNREADABLE);
     },
 
     get,
 
     set(slot, value) {
-      const key = KEY_PREFIX + slot.key;
-      written.emit({ slot, before: get(slot), after: value });
-      values.set(key, value);
-      changed.emit(slot.key);
-      return attempt(async () => {
-        if (!keysAreKnown || unreadKeys.has(key)) throw new Error('The key was not read');
-        const envelope = { version: FORMAT_VERSION, data: slot.toStored(value) };
-        await storage.setItem(key, JSON.stringify(envelope));
-      }, 'Couldn’t save. Your change lasts until you close Sesqui.');
+      if (value !== get(slot)) {
+        values.set(slot.key, value);
+        changed.emit(slot.key);
+      }
+      return inTurn(() => write(slot), NOT_SAVED);
     },
 
     clear() {
-      return attempt(async () => {
-        await storage.multiRemove(await storedKeys());
-        [loaded, values, unreadKeys].forEach((collection) => collection.clear());
+      return inTurn(async () => {
+        await disk.erase();
+        [loaded, values, unreadKeys, history].forEach((each) => each.clear());
         keysAreKnown = true;
         changed.emit(null);
-      }, 'Couldn’t delete the saved data. Try again.');
+      }, NOT_DELETED);
     },
 
     watch(slot, listener) {
@@ -121,8 +118,7 @@ export function createStore(storage: KeyValueStorage): Store {
       });
     },
 
-    subscribe: changed.subscribe,
-    onWrite: written.subscribe,
     onFailed: failed.subscribe,
+    history,
   };
 }

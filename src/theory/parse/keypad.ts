@@ -22,6 +22,12 @@ export function typeSign(entry: Entry, sign: string): Entry {
     : entryBetween(before + sign, after);
 }
 
+/** As on a calculator, a number typed after = starts a new sum, and an operator goes on with the old. */
+export function afterEquals(sum: string, typed: Entry): Entry {
+  const added = typed.text.startsWith(sum) ? typed.text.slice(sum.length) : '';
+  return /^[\d(]/.test(added) ? entryBetween(added) : typed;
+}
+
 function tokensIn(text: string): string[] {
   const tokens = ratioTokens(text);
   return tokens.ok ? tokens.value : [];

@@ -3,7 +3,6 @@ import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { appSettings } from '@/src/data/settings';
 import { recordsSlot } from '@/src/data/slot';
 import { createFakeStorage } from '@/test/storage.fake';
-import { changeInputs } from '../changeInputs';
 import { createStore } from '../store';
 
 const names = recordsSlot('names', z.string());
@@ -59,7 +58,51 @@ describe('reading', () => {
   });
 });
 
+describe.each([
+  ['text that does not parse', '{"version":1,"data":["Etude","Wal', []],
+  ['a list with a corrupt record', stored(['Etude', 7]), ['Etude']],
+])('%s', (_, text, readable) => {
+  async function saveOver(storage) {
+    const { store, messages } = await open(storage);
+    await store.set(names, [...store.get(names), 'Gigue']);
+    return messages;
+  }
+
+  it('is kept under another key', async () => {
+    const storage = createFakeStorage({ 'sesqui.names': text });
+    await saveOver(storage);
+    expect([...storage.items.values()]).toEqual([stored([...readable, 'Gigue'], 2), text]);
+  });
+
+  it('is reported, at one launch only', async () => {
+    const storage = createFakeStorage({ 'sesqui.names': text });
+    expect(await saveOver(storage)).toEqual([expect.stringContaining('damaged')]);
+    expect(await saveOver(storage)).toEqual([]);
+  });
+
+  it('is not written over if no copy could be kept', async () => {
+    const storage = createFakeStorage({ 'sesqui.names': text });
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(failure);
+    await saveOver(storage);
+    expect(storage.items.get('sesqui.names')).toBe(text);
+  });
+});
+
 describe('writing', () => {
+  it('ends with the last value, however slow an earlier write is', async () => {
+    const storage = createFakeStorage();
+    const { store } = await open(storage);
+    let laterWrite;
+    jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, text) => {
+      laterWrite = store.set(names, ['Waltz']);
+      await new Promise(setImmediate);
+      storage.items.set(key, text);
+    });
+    await store.set(names, ['Etude']);
+    await laterWrite;
+    expect(storage.items.get('sesqui.names')).toBe(stored(['Waltz'], 2));
+  });
+
   it.each(['getItem', 'getAllKeys'])('never writes over a list after %s failed', async (call) => {
     const storage = {
       ...createFakeStorage({ 'sesqui.names': stored(['Etude']) }),
@@ -70,9 +113,9 @@ describe('writing', () => {
   });
 
   it('never writes over what a later release saved', async () => {
-    const storage = createFakeStorage({ 'sesqui.names': stored(['Etude'], 2) });
+    const storage = createFakeStorage({ 'sesqui.names': stored(['Etude'], 99) });
     await (await open(storage)).store.set(names, ['Waltz']);
-    expect(storage.items.get('sesqui.names')).toBe(stored(['Etude'], 2));
+    expect(storage.items.get('sesqui.names')).toBe(stored(['Etude'], 99));
   });
 
   it('keeps the value in memory when the write fails', async () => {
@@ -83,21 +126,15 @@ describe('writing', () => {
 
   it('saves a module’s inputs with its id and the time', async () => {
     const storage = createFakeStorage();
-    changeInputs((await open(storage)).store, frequencyPitchInputs, { frequency: 372 });
+    await (await open(storage)).store.set(frequencyPitchInputs, { frequency: 372, a4Hz: 440 });
     expect(JSON.parse(storage.items.get('sesqui.frequency-pitch'))).toEqual({
-      version: 1,
+      version: 2,
       data: {
         moduleId: 'frequency-pitch',
         params: { frequency: 372, a4Hz: 440 },
         updatedAt: expect.stringMatching(/^\d{4}-.*Z$/),
       },
     });
-  });
-
-  it('sets a module’s own A4 when the default changes', async () => {
-    const { store } = await open(createFakeStorage());
-    changeInputs(store, appSettings, { a4Hz: 415 });
-    expect(store.get(frequencyPitchInputs).a4Hz).toBe(415);
   });
 });
 

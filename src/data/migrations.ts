@@ -1,0 +1,15 @@
+/** For each key whose shape changed in a version: from the data of the version before, to its own. */
+type Migration = Record<string, (data: unknown) => unknown>;
+
+/** The first leads from format version 1 to 2, and so on. None may throw, whatever it is given. */
+const MIGRATIONS: Migration[] = [{}];
+
+export const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+/** Brings what an earlier release stored under `key` into today's shape. */
+export function migrate(key: string, data: unknown, version: number): unknown {
+  return MIGRATIONS.slice(version - 1).reduce(
+    (older, migration) => (key in migration ? migration[key](older) : older),
+    data,
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import type { Parsed } from '@/src/theory/parse/parsed';
+import { listOpenDraft } from './openDrafts';
+
+interface Options<T, Typed> {
+  /** The committed value. */
+  value: T;
+  parse(typed: Typed): Parsed<T>;
+  onCommit(value: T): void;
+}
+
+/** `Typed` is a box's text, or the texts of several boxes that spell one value. */
+export interface Draft<T, Typed = string> {
+  /** Null while nobody is typing. */
+  typed: Typed | null;
+  /** For a preview: what was typed if that is valid, and otherwise the committed value. */
+  value: T;
+  /** Why the draft is refused. */
+  message: string | null;
+  type(typed: Typed): void;
+  /** Ends the typing: commits a valid draft, or drops a refused one. Returns what then stands. */
+  commit(): T;
+  /** For Return: as `commit`, but a refused draft stays to be mended. Returns whether it ended. */
+  submit(): boolean;
+  drop(): void;
+}
+
+/** Holds what is typed until it is committed, as it also is on leaving the screen or the app. */
+export function useDraft<T, Typed = string>({
+  value,
+  parse,
+  onCommit,
+}: Options<T, Typed>): Draft<T, Typed> {
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState<Typed | null>(null);
+  // A last keystroke, Return and the blur after it can all arrive before the next render.
+  const latest = useRef<Typed | null>(null);
+  const parsed = typed === null ? null : parse(typed);
+  const isOpen = typed !== null;
+
+  function type(next: Typed | null): void {
+    latest.current = next;
+    setTyped(next);
+  }
+
+  function commit(): T {
+    if (latest.current === null) return value;
+    const final = parse(latest.current);
+    type(null);
+    if (!final.ok) return value;
+    onCommit(final.value);
+    return final.value;
+  }
+
+  function submit(): boolean {
+    if (latest.current !== null && !parse(latest.current).ok) return false;
+    commit();
+    return true;
+  }
+
+  const leave = useEffectEvent(commit);
+  useEffect(() => {
+    if (!isOpen) return;
+    const unlist = listOpenDraft(() => leave());
+    const stopWatchingScreen = navigation.addListener('blur', () => leave());
+    const appState = AppState.addEventListener('change', () => leave());
+    return () => {
+      unlist();
+      stopWatchingScreen();
+      appState.remove();
+      leave();
+    };
+  }, [isOpen, navigation]);
+
+  return {
+    typed,
+    value: parsed?.ok ? parsed.value : value,
+    message: parsed?.ok === false ? parsed.message : null,
+    type,
+    commit,
+    submit,
+    drop: () => type(null),
+  };
+}
