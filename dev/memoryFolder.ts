@@ -32,7 +32,11 @@ export function memoryFolder(
       const content = contents.get(path);
       return content ? bytesOf(content) : null;
     },
-    list: (folder) => filesAt(folder).map(([path]) => path.slice(folder.length + 1)),
+    list(folder) {
+      const prefix = folder && `${folder}/`;
+      const paths = [...contents.keys()].filter((path) => path.startsWith(prefix));
+      return [...new Set(paths.map((path) => path.slice(prefix.length).split('/')[0]))];
+    },
     append(path, bytes) {
       contents.set(path, extended(contents.get(path) ?? new Uint8Array(), bytes));
     },

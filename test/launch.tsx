@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { createFakeBilling } from '@/dev/billing.fake';
 import { ServicesContext } from '@/src/context/services';
 import { createAccess } from '@/src/services/access/access';
+import { createServices } from '@/src/services/services';
 import { createStore } from '@/src/services/storage/store';
 import { settle } from './actions';
 import { createFakeAudio } from './audio.fake';
@@ -33,14 +34,14 @@ export async function launch(
   } = {},
 ) {
   Dimensions.set({ window: WINDOWS[device], screen: WINDOWS[device] });
-  const services = {
+  const services = createServices({
     access: createAccess(billing, keychain),
     audio: createFakeAudio(),
     audioFiles,
     tapeDeck: createFakeTapeDeck(audioFiles),
     sharing: createFakeSharing(),
     store: createStore(storage),
-  };
+  });
 
   renderRouter('./app', {
     initialUrl: url,

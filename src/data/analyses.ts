@@ -49,8 +49,9 @@ export function nameFromFile(fileName: string): string {
   return name.ok ? name.value : 'Untitled';
 }
 
-/** @example nextRecordingName([]) // 'Recording 1' */
-export function nextRecordingName(analyses: Analysis[]): string {
-  const numbers = analyses.map(({ name }) => Number(/^Recording (\d{1,6})$/.exec(name)?.[1] ?? 0));
-  return `Recording ${Math.max(0, ...numbers) + 1}`;
+/** @example nextNumberedName('Recording', []) // 'Recording 1' */
+export function nextNumberedName(word: 'Recording' | 'Sound', analyses: Analysis[]): string {
+  const numbered = new RegExp(`^${word} (\\d{1,6})$`);
+  const numbers = analyses.map(({ name }) => Number(numbered.exec(name)?.[1] ?? 0));
+  return `${word} ${Math.max(0, ...numbers) + 1}`;
 }

@@ -5,28 +5,30 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { showConfirmation, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
+import type { Analysis } from '@/src/data/analyses';
 import { appSettings } from '@/src/data/settings';
-import { recoverTakes } from '@/src/services/analyses/takes';
 import { fontFiles } from '@/src/theme';
 
-function showRecovered(name: string): void {
-  showConfirmation(`“${name}” recovered in Spectrogram`);
+function showRecovered(analyses: Analysis[]): void {
+  if (analyses.length === 0) return;
+  const what = analyses.length === 1 ? `“${analyses[0].name}”` : `${analyses.length} sounds`;
+  showConfirmation(`${what} recovered in Spectrogram`);
 }
 
 /** Connects the services, and loads what must be there before the splash screen goes. */
 export function useStartup(): boolean {
-  const services = useServices();
-  const { access, audio, store } = services;
+  const { access, audio, intake, store } = useServices();
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
     const unsubscribes = [
       store.onFailed(showError),
       audio.onFailed(showError),
+      intake.onFailed(showError),
       store.watch(appSettings, ({ volume }) => audio.setVolume(volume)),
     ];
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-  }, [audio, store]);
+  }, [audio, intake, store]);
 
   // Timers stand still while the app is suspended, and its clock can be changed meanwhile.
   useEffect(() => {
@@ -39,10 +41,10 @@ export function useStartup(): boolean {
     Promise.allSettled([access.load(), store.load(), fonts]).then(() => {
       audio.setVolume(store.get(appSettings).volume);
       // What cannot be done now is tried again at the next start.
-      recoverTakes(services, showRecovered).catch(() => {});
+      intake.recover().then(showRecovered, () => {});
       setReady(true);
     });
-  }, [access, audio, services, store]);
+  }, [access, audio, intake, store]);
 
   useEffect(() => {
     if (ready) hide();

@@ -1,5 +1,6 @@
 import type { Access } from './access/access';
 import type { AudioFiles } from './analyses/audioFiles';
+import { createIntake, type Intake } from './analyses/intake';
 import type { TapeDeck } from './analyses/tapeDeck';
 import type { AudioEngine } from './audio/audioEngine';
 import type { Sharing } from './sharing/sharing';
@@ -11,6 +12,12 @@ export interface Services {
   audio: AudioEngine;
   audioFiles: AudioFiles;
   tapeDeck: TapeDeck;
+  intake: Intake;
   sharing: Sharing;
   store: Store;
+}
+
+/** Adds the intake, which needs nothing of the device but the other services. */
+export function createServices(device: Omit<Services, 'intake'>): Services {
+  return { ...device, intake: createIntake(device) };
 }

@@ -32,11 +32,11 @@ export async function importFile({ audioFiles }, name, bytes, encoded?) {
 }
 
 /** Starts anew on the audio folder as it is at this instant, with no chance to finish or tidy up. */
-export async function killAndRelaunch(app) {
+export async function killAndRelaunch(app, storage?) {
   const audioFiles = createFakeAudioFiles();
   app.audioFiles.contents.forEach((bytes, path) => audioFiles.append(path, bytes));
   await act(async () => screen.unmount());
-  const relaunched = await launch('/', { audioFiles });
+  const relaunched = await launch('/', { audioFiles, storage });
   await catchUp();
   return relaunched;
 }

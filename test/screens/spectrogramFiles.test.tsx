@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { savedAnalyses } from '@/src/data/analyses';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { EXAMPLE, savedAnalyses } from '@/src/data/analyses';
+import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { wavFile } from '@/src/dsp/files/writeWav';
+import { changeInputs } from '@/src/services/storage/changeInputs';
 import { button, goBack, press, settle, type } from '../actions';
 import { MP3_HEADER } from '../audioBytes';
 import { launch } from '../launch';
@@ -51,8 +53,38 @@ describe('importing', () => {
     const { audioFiles } = await killAndRelaunch(app);
     expect(audioFiles.contents.size).toBe(0);
   });
+});
 
-  it('loads the help sheet’s example, and only once', async () => {
+describe('the example', () => {
+  it('is offered while nothing is open', async () => {
+    await launch('/spectrogram');
+    await press('Open the example');
+    await catchUp();
+    expect(screen.getByLabelText('Implied fundamental: 220 Hz (A3)')).toBeOnTheScreen();
+  });
+
+  it('is whole when it is asked for twice at once', async () => {
+    const { store } = await launch('/spectrogram');
+    act(() => {
+      changeInputs(store, spectrogramInputs, { analysis: EXAMPLE.id, cursorMs: 500 });
+      changeInputs(store, spectrogramInputs, { analysis: EXAMPLE.id, cursorMs: 1000 });
+    });
+    await catchUp();
+    expect(pictureInWords()).toMatch('from 00:00.000 to 00:02.000');
+  });
+
+  it('is made again at the next start if its audio is broken', async () => {
+    const { audioFiles, storage } = await launch('/spectrogram?analysis=example');
+    await catchUp();
+    screen.unmount();
+    audioFiles.remove(`${EXAMPLE.id}/original.wav`);
+
+    await launch('/spectrogram', { audioFiles, storage });
+    await catchUp();
+    expect(pictureInWords()).toMatch('from 00:00.000 to 00:02.000');
+  });
+
+  it('is loaded by the help sheet, and only once', async () => {
     const { store } = await launch('/spectrogram');
     for (let count = 0; count < 2; count += 1) {
       await press('Help');
@@ -99,6 +131,19 @@ describe('saved analyses', () => {
     await press('Delete for good');
     expect(screen.getByText(/^No analyses yet/)).toBeOnTheScreen();
     expect(app.audioFiles.contents.size).toBe(0);
+  });
+
+  it('are listed again at the next start if their record is lost', async () => {
+    const app = await launch('/spectrogram');
+    await importFile(app, 'Blip.wav', BLIP_WAV);
+    screen.unmount();
+
+    const { store } = await launch('/', { audioFiles: app.audioFiles });
+    const [{ id, audioUri }] = app.store.get(savedAnalyses);
+    expect(store.get(savedAnalyses)).toMatchObject([
+      { id, audioUri, name: 'Sound 1', sampleRate: 48_000, durationMs: 20 },
+    ]);
+    expect(screen.getByText('“Sound 1” recovered in Spectrogram')).toBeOnTheScreen();
   });
 
   it('say when their audio is gone, and can then be deleted', async () => {

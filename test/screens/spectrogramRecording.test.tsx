@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { savedAnalyses } from '@/src/data/analyses';
 import { durationMs, fromPcmFile } from '@/src/dsp/files/monoAudio';
@@ -48,6 +49,32 @@ describe('recording', () => {
     expect(app.store.get(savedAnalyses)).toMatchObject([
       { name: 'Recording 1', sourceType: 'mic' },
     ]);
+  });
+
+  it('goes on after a double tap on Record', async () => {
+    const { tapeDeck } = await launch('/spectrogram');
+    await press('Record');
+    await press('Stop recording');
+    expect(tapeDeck.isRecording()).toBe(true);
+  });
+
+  it('does not begin again after a double tap on Stop', async () => {
+    const { tapeDeck } = await recordTwoSeconds();
+    await press('Stop recording');
+    await settle(50);
+    await press('Record');
+    expect(tapeDeck.isRecording()).toBe(false);
+  });
+
+  it('does not come back if all data is deleted during its import', async () => {
+    const { audioFiles, store } = await launch('/spectrogram');
+    await press('Record');
+    jest.setSystemTime(Date.now() + 590_000);
+    await act(async () => router.navigate('/delete-data'));
+    await act(async () => fireEvent.press(button('Delete for good')));
+    await catchUp();
+    expect(store.get(savedAnalyses)).toEqual([]);
+    expect(audioFiles.contents.size).toBe(0);
   });
 
   it('stops and is kept at ten minutes', async () => {
@@ -120,7 +147,7 @@ describe('at the next start', () => {
     const app = await recordTwoSeconds();
     await press('Stop recording');
     await catchUp();
-    await killAndRelaunch(app);
+    await killAndRelaunch(app, app.storage);
     expect(screen.queryByText(/recovered/)).toBeNull();
   });
 

@@ -3,37 +3,36 @@ import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { StayAwake } from '@/src/components/frame/StayAwake';
 import { MicNotice } from '@/src/components/microphone/MicNotice';
-import { ActivityStage } from '@/src/components/spectrogram/ActivityStage';
 import { AnalysisList } from '@/src/components/spectrogram/AnalysisList';
 import { AnalysisPanel } from '@/src/components/spectrogram/AnalysisPanel';
 import { AnalysisStage } from '@/src/components/spectrogram/AnalysisStage';
 import { EmptyStage } from '@/src/components/spectrogram/EmptyStage';
+import { IntakeStage } from '@/src/components/spectrogram/IntakeStage';
 import { spectrogramText } from '@/src/components/spectrogram/shareText';
 import { SpectrogramActions } from '@/src/components/spectrogram/SpectrogramActions';
 import { SpectrogramBar } from '@/src/components/spectrogram/SpectrogramBar';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { useAnalyses, useAnalysisAudio } from '@/src/hooks/spectrogram/useAnalyses';
-import { useAudioImport } from '@/src/hooks/spectrogram/useAudioImport';
 import { useCursor } from '@/src/hooks/spectrogram/useCursor';
 import { useFilePlayback } from '@/src/hooks/spectrogram/useFilePlayback';
+import { useIntake } from '@/src/hooks/spectrogram/useIntake';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 
 export default function SpectrogramScreen(): ReactNode {
   const { compact } = useLayout();
   const reference = usePitchReference();
-  const audioImport = useAudioImport();
-  const { activity, micDenied } = audioImport;
+  const { state, micDenied, record, importFile } = useIntake();
   const { current } = useAnalyses();
-  const analysis = activity.kind === 'idle' ? current : undefined;
+  const analysis = state.phase === 'idle' ? current : undefined;
   const audio = useAnalysisAudio(analysis);
   const cursor = useCursor(audio?.samples);
   const playback = useFilePlayback(analysis);
   const { moment } = cursor;
 
   function renderStage(): ReactNode {
-    if (activity.kind !== 'idle') return <ActivityStage activity={activity} />;
+    if (state.phase !== 'idle') return <IntakeStage state={state} />;
     if (!analysis || !audio) return <EmptyStage missing={analysis} />;
     return (
       <AnalysisStage
@@ -51,7 +50,7 @@ export default function SpectrogramScreen(): ReactNode {
   return (
     <>
       {/* A screen that locked itself would end a recording. */}
-      {activity.kind !== 'idle' && <StayAwake />}
+      {state.phase !== 'idle' && <StayAwake />}
       <SpectrogramBar analysisName={analysis?.name} />
       <ModuleFrame
         moduleId="spectrogram"
@@ -78,9 +77,11 @@ export default function SpectrogramScreen(): ReactNode {
         }
         actions={
           <SpectrogramActions
-            audioImport={audioImport}
+            state={state}
             playback={playback}
             canPlay={audio !== null}
+            onRecord={record}
+            onImport={importFile}
           />
         }
       />

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
+import { spectrogramGuide } from '@/src/data/modules/spectrogram';
 import { useAnalyses } from '@/src/hooks/spectrogram/useAnalyses';
 import { colors } from '@/src/theme';
 import { Button } from '../ui/Button';
@@ -31,6 +33,13 @@ export function EmptyStage({ missing }: Props): ReactNode {
       figure={<Icon name="pulse" size={48} />}
       title="See inside a sound"
       detail={`Record one, or import a WAV, AIFF, FLAC, MP3 or M4A file of up to ${MAX_IMPORT_MINUTES} minutes.`}
-    />
+    >
+      <Button
+        label="Open the example"
+        icon="musical-notes-outline"
+        look="plain"
+        onPress={() => router.setParams(spectrogramGuide.example.params)}
+      />
+    </StageMessage>
   );
 }

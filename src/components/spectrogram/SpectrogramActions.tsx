@@ -1,44 +1,73 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useServices } from '@/src/context/services';
-import type { AudioImport } from '@/src/hooks/spectrogram/useAudioImport';
 import type { Sound } from '@/src/hooks/useSound';
+import type { IntakeState } from '@/src/services/analyses/intake';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 
+const DOUBLE_TAP_MS = 400;
+
 interface Props {
-  audioImport: AudioImport;
+  state: IntakeState;
   playback: Sound;
   canPlay: boolean;
+  onRecord(): void;
+  onImport(): void;
 }
 
-export function SpectrogramActions({ audioImport, playback, canPlay }: Props): ReactNode {
-  const { audio } = useServices();
-  const { activity, record, importFile } = audioImport;
+export function SpectrogramActions(props: Props): ReactNode {
+  const { state, playback, canPlay, onRecord, onImport } = props;
+  const { intake } = useServices();
+  const lastSwapMs = useRef(-Infinity);
 
-  if (activity.kind === 'recording') {
+  function tap(action: () => void): void {
+    if (performance.now() - lastSwapMs.current > DOUBLE_TAP_MS) action();
+  }
+
+  /** For a button that gives way to others, on one of which the second of two taps would land. */
+  function tapAndSwap(action: () => void): void {
+    tap(() => {
+      lastSwapMs.current = performance.now();
+      action();
+    });
+  }
+
+  if (state.phase === 'recording') {
     return (
-      <Button label="Stop recording" icon="stop" look="primary" flex={1} onPress={audio.stop} />
+      <Button
+        label="Stop recording"
+        icon="stop"
+        look="primary"
+        flex={1}
+        onPress={() => tapAndSwap(intake.stopRecording)}
+      />
     );
   }
-  if (activity.kind === 'importing') {
-    const { cancel } = activity;
-    return <Button label="Cancel" disabled={!cancel} flex={1} onPress={() => cancel?.()} />;
+  if (state.phase === 'importing') {
+    return (
+      <Button
+        label="Cancel"
+        disabled={!state.canCancel}
+        flex={1}
+        onPress={() => tapAndSwap(intake.cancel)}
+      />
+    );
   }
   return (
     <>
       <PlayButton
-        sound={playback}
+        sound={{ ...playback, toggle: () => tap(playback.toggle) }}
         look={canPlay ? 'primary' : 'secondary'}
         disabled={!canPlay}
         flex={1}
       />
-      <Button label="Record" icon="mic-outline" flex={1} onPress={record} />
+      <Button label="Record" icon="mic-outline" flex={1} onPress={() => tapAndSwap(onRecord)} />
       <Button
         label="Import"
         icon="download-outline"
         look={canPlay ? 'secondary' : 'primary'}
         flex={1}
-        onPress={importFile}
+        onPress={() => tap(onImport)}
       />
     </>
   );

@@ -42,7 +42,7 @@ export function* writeAnalysisAudio(
 /** Null if any of its files is gone or cannot be read. */
 export function openAnalysisAudio(
   files: AudioFiles,
-  { id, audioUri }: Analysis,
+  { id, audioUri }: Pick<Analysis, 'id' | 'audioUri'>,
 ): AnalysisAudio | null {
   try {
     const samplesFile = files.open(`${id}/${SAMPLES_FILE}`);

@@ -21,7 +21,7 @@ export interface AudioFiles {
 
   /** Null if there is no such file. */
   open(path: string): Bytes | null;
-  /** The names of the files in a folder. */
+  /** The names of the files and folders in a folder. '' is the audio folder itself. */
   list(folder: string): string[];
   /** Creates the file if need be. */
   append(path: string, bytes: Uint8Array): void;

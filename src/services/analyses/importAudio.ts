@@ -1,10 +1,11 @@
 import { savedAnalyses, type Analysis } from '@/src/data/analyses';
 import { FFT_SIZE, HOP_SIZE } from '@/src/data/analysisWindow';
 import { audioFormat } from '@/src/dsp/files/audioFormat';
-import { durationMs } from '@/src/dsp/files/monoAudio';
+import { durationMs, type MonoAudio } from '@/src/dsp/files/monoAudio';
 import { WAV_BYTES_PER_FRAME } from '@/src/dsp/files/writeWav';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import type { Services } from '../services';
+import type { Store } from '../storage/store';
 import { whenAborted } from '../whenAborted';
 import { writeAnalysisAudio } from './analysisFolder';
 import { INCOMING_FOLDER, type AudioFiles } from './audioFiles';
@@ -13,6 +14,8 @@ import { readAudio, UNREADABLE } from './readAudio';
 export const DISK_FULL = 'There isn’t enough storage on this device. Free some up and try again.';
 const NOT_SAVED = 'Couldn’t save this analysis. Try again.';
 
+/** The untouched copy's name, before its extension. */
+export const ORIGINAL = 'original';
 /** With less than this left, a failure is put down to the disk. */
 const NEARLY_FULL_BYTES = 1e6;
 
@@ -22,8 +25,6 @@ export interface AudioSource {
   type: Analysis['sourceType'];
   /** Leaves a file at `path`, and gives the analysis's name. Null if the user backed out. */
   deliver(path: string): Promise<Parsed<string> | null>;
-  /** A file of its own, which is deleted once the analysis is saved. */
-  keptPath?: string;
 }
 
 export interface ImportProgress {
@@ -32,7 +33,7 @@ export interface ImportProgress {
   percent: number | null;
 }
 
-interface ImportControl {
+export interface ImportControl {
   signal: AbortSignal;
   onProgress?(progress: ImportProgress): void;
 }
@@ -40,23 +41,39 @@ interface ImportControl {
 /** Null if it was canceled. */
 export type ImportResult = Parsed<Analysis> | null;
 
+export type ImportServices = Pick<Services, 'audioFiles' | 'store'>;
+
+export function newAnalysis(
+  details: Pick<Analysis, 'id' | 'name' | 'sourceType' | 'audioUri'>,
+  audio: MonoAudio,
+): Analysis {
+  return {
+    ...details,
+    sampleRate: audio.sampleRate,
+    durationMs: durationMs(audio),
+    fftSize: FFT_SIZE,
+    hopSize: HOP_SIZE,
+    createdAt: new Date().toISOString(),
+  };
+}
+
 async function prepare(
   files: AudioFiles,
   folder: string,
   source: AudioSource,
   { signal, onProgress }: ImportControl,
 ): Promise<ImportResult> {
-  const name = await source.deliver(`${folder}/original`);
+  const name = await source.deliver(`${folder}/${ORIGINAL}`);
   if (!name?.ok) return name;
   if (signal.aborted) return null;
   onProgress?.({ name: name.value, percent: null });
 
-  const file = files.open(`${folder}/original`);
+  const file = files.open(`${folder}/${ORIGINAL}`);
   const format = file && audioFormat(file);
   if (!format) return refuse(UNREADABLE);
   // The decoder and the player both go by the extension, so it comes from what the file holds.
-  const copyName = `original.${format.extension}`;
-  files.move(`${folder}/original`, `${folder}/${copyName}`);
+  const copyName = `${ORIGINAL}.${format.extension}`;
+  files.move(`${folder}/${ORIGINAL}`, `${folder}/${copyName}`);
 
   // The decoder cannot be stopped, only left to finish unheard.
   const reading = readAudio(files, `${folder}/${copyName}`, format);
@@ -73,44 +90,34 @@ async function prepare(
     if (signal.aborted) return null;
   }
 
-  return accept({
-    id: source.id,
-    name: name.value,
-    sourceType: source.type,
-    audioUri: `${source.id}/${copyName}`,
-    sampleRate: audio.value.sampleRate,
-    durationMs: durationMs(audio.value),
-    fftSize: FFT_SIZE,
-    hopSize: HOP_SIZE,
-    createdAt: new Date().toISOString(),
-  });
+  const { id, type: sourceType } = source;
+  const audioUri = `${id}/${copyName}`;
+  return accept(newAnalysis({ id, name: name.value, sourceType, audioUri }, audio.value));
 }
 
-type ImportServices = Pick<Services, 'audioFiles' | 'store'>;
+/** Resolves to whether the record reached the disk. If it did not, it is not listed. */
+export async function addToList(store: Store, analysis: Analysis): Promise<boolean> {
+  const others = (): Analysis[] => store.get(savedAnalyses).filter(({ id }) => id !== analysis.id);
+  const isSaved = await store.set(savedAnalyses, [analysis, ...others()]);
+  if (!isSaved) await store.set(savedAnalyses, others());
+  return isSaved;
+}
 
-/**
- * The record goes first. If the app is killed in between, that leaves a record that the user can
- * delete, and not audio that nothing lists.
- */
+/** The audio goes first. If the app is killed before the record follows, the next start lists it. */
 async function save(
   { audioFiles, store }: ImportServices,
   folder: string,
   analysis: Analysis,
 ): Promise<Parsed<Analysis>> {
-  const others = (): Analysis[] => store.get(savedAnalyses).filter(({ id }) => id !== analysis.id);
-  try {
-    if (!(await store.set(savedAnalyses, [analysis, ...others()]))) throw new Error(NOT_SAVED);
-    // The example and a recovered take come with an id that may have been saved before.
-    audioFiles.remove(analysis.id);
-    audioFiles.move(folder, analysis.id);
-    return accept(analysis);
-  } catch {
-    await store.set(savedAnalyses, others());
-    return refuse(NOT_SAVED);
-  }
+  // The example and a recovered take come with an id that may have been saved before.
+  audioFiles.remove(analysis.id);
+  audioFiles.move(folder, analysis.id);
+  if (await addToList(store, analysis)) return accept(analysis);
+  discard(audioFiles, analysis.id);
+  return refuse(NOT_SAVED);
 }
 
-function discard(files: AudioFiles, path: string): void {
+export function discard(files: AudioFiles, path: string): void {
   try {
     files.remove(path);
   } catch {
@@ -122,15 +129,13 @@ function discard(files: AudioFiles, path: string): void {
 export async function importAudio(
   services: ImportServices,
   source: AudioSource,
-  control: ImportControl = { signal: new AbortController().signal },
+  control: ImportControl,
 ): Promise<ImportResult> {
   const { audioFiles } = services;
   const folder = `${INCOMING_FOLDER}/${source.id}`;
   try {
     const prepared = await prepare(audioFiles, folder, source, control);
-    const saved = prepared?.ok ? await save(services, folder, prepared.value) : prepared;
-    if (saved?.ok && source.keptPath) discard(audioFiles, source.keptPath);
-    return saved;
+    return prepared?.ok ? await save(services, folder, prepared.value) : prepared;
   } catch {
     return refuse(audioFiles.freeBytes() < NEARLY_FULL_BYTES ? DISK_FULL : UNREADABLE);
   } finally {

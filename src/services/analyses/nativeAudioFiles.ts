@@ -21,8 +21,8 @@ export function recorderFolder(): Directory {
   return new Directory(Paths.document, 'ExpoAudio');
 }
 
-export function filesIn(folder: Directory): File[] {
-  return folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+export function entriesIn(folder: Directory): (File | Directory)[] {
+  return folder.exists ? folder.list() : [];
 }
 
 function closeHandle(): void {
@@ -82,7 +82,7 @@ export const nativeAudioFiles: AudioFiles = {
     };
   },
 
-  list: (folder) => filesIn(folderAt(folder)).map(({ name }) => name),
+  list: (folder) => entriesIn(folderAt(folder)).map(({ name }) => name),
 
   append(path, bytes) {
     const file = fileAt(path);

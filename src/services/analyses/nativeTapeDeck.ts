@@ -10,7 +10,7 @@ import {
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { nativeMicrophone } from '../audio/nativeMicrophone';
-import { fileAt, filesIn, moveEntry, recorderFolder } from './nativeAudioFiles';
+import { entriesIn, fileAt, moveEntry, recorderFolder } from './nativeAudioFiles';
 import type { TapeDeck } from './tapeDeck';
 
 /** Uncompressed, because a lossy encoder drops the quiet partials. */
@@ -75,7 +75,7 @@ export const nativeTapeDeck: TapeDeck = {
   },
 
   salvage(newPath) {
-    filesIn(recorderFolder()).forEach((file) => moveEntry(file, fileAt(newPath())));
+    entriesIn(recorderFolder()).forEach((file) => moveEntry(file, fileAt(newPath())));
   },
 
   async play({ path, fromMs, volume, onEnded, onFailed }) {

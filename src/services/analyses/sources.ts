@@ -17,7 +17,7 @@ export function pickedFile({ audioFiles }: Pick<Services, 'audioFiles'>): AudioS
   };
 }
 
-export function exampleFile({ audioFiles }: Services): AudioSource {
+export function exampleFile({ audioFiles }: Pick<Services, 'audioFiles'>): AudioSource {
   const { id, name, hz, sampleRate, seconds } = EXAMPLE;
   return {
     id,

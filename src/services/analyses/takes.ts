@@ -1,4 +1,4 @@
-import { MAX_RECORDING_MINUTES, nextRecordingName, savedAnalyses } from '@/src/data/analyses';
+import { MAX_RECORDING_MINUTES, nextNumberedName, savedAnalyses } from '@/src/data/analyses';
 import { audioFormat } from '@/src/dsp/files/audioFormat';
 import { WAV_BYTES_PER_FRAME, wavHeader } from '@/src/dsp/files/writeWav';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
@@ -6,85 +6,77 @@ import { MINUTE_MS } from '@/src/theory/time/units';
 import { MIC_FAILURE } from '../audio/micControl';
 import type { Services } from '../services';
 import { newId } from '../storage/newId';
-import { INCOMING_FOLDER, TAKES_FOLDER } from './audioFiles';
+import { TAKES_FOLDER } from './audioFiles';
 import { borrowSession } from './borrowSession';
-import { DISK_FULL, importAudio, type AudioSource } from './importAudio';
+import {
+  discard,
+  DISK_FULL,
+  importAudio,
+  type ImportControl,
+  type ImportResult,
+  type ImportServices,
+} from './importAudio';
 import type { TakeStatus } from './tapeDeck';
 
-const RECORDING = 'spectrogram/recording';
+export const RECORDING = 'spectrogram/recording';
 /** The longest take, and the two copies that its import makes. */
 const ROOM_TO_RECORD_BYTES = 180e6;
+const TAKE_KEPT = 'The recording is kept, and is added when Sesqui next starts.';
 
-function takePath(id: string): string {
+export function takePath(id: string): string {
   return `${TAKES_FOLDER}/${id}`;
 }
 
-/** A take cannot be made again, so it is copied, and stays where it is until its analysis is saved. */
-function storedTake({ audioFiles, store }: Services, id: string): AudioSource {
-  const keptPath = takePath(id);
-
-  async function deliver(path: string): Promise<Parsed<string>> {
-    const take = audioFiles.open(keptPath);
-    const format = take && audioFormat(take);
-    if (!take || !format?.pcm || take.size < format.pcm.data.start + WAV_BYTES_PER_FRAME) {
-      audioFiles.remove(keptPath);
-      return refuse(MIC_FAILURE);
-    }
-    // A recorder that was killed never wrote the length into its header, so the copy gets a new one.
-    const { start } = format.pcm.data;
-    const frameCount = Math.floor((take.size - start) / WAV_BYTES_PER_FRAME);
-    audioFiles.append(path, wavHeader(frameCount, format.sampleRate));
-    audioFiles.append(path, take.read(start, frameCount * WAV_BYTES_PER_FRAME));
-    return accept(nextRecordingName(store.get(savedAnalyses)));
-  }
-
-  return { id, type: 'mic', deliver, keptPath };
-}
-
-/** Records until the engine is stopped, for whatever reason, and keeps what it has. */
-export function recording(services: Services, onStatus: (status: TakeStatus) => void): AudioSource {
-  const { audio, audioFiles, tapeDeck } = services;
-  const source = storedTake(services, newId());
-
-  function record(): Promise<boolean> {
-    return borrowSession(audio, RECORDING, 'playAndRecord', async (loan) => {
+/**
+ * Records until the engine is stopped, for whatever reason, and gives the take's id. Null if it was
+ * stopped before it began.
+ */
+export async function recordTake(
+  { audio, audioFiles, tapeDeck }: Pick<Services, 'audio' | 'audioFiles' | 'tapeDeck'>,
+  onStatus: (status: TakeStatus) => void,
+): Promise<Parsed<string> | null> {
+  if (audioFiles.freeBytes() < ROOM_TO_RECORD_BYTES) return refuse(DISK_FULL);
+  const id = newId();
+  try {
+    const hasRecorded = await borrowSession(audio, RECORDING, 'playAndRecord', async (loan) => {
       const take = await tapeDeck.record(MAX_RECORDING_MINUTES * MINUTE_MS);
       await loan.pollUntilOver(() => {
         const status = take.status();
         if (status.isRecording) onStatus(status);
         else loan.end();
       });
-      await take.finish(takePath(source.id));
+      await take.finish(takePath(id));
     });
+    return hasRecorded ? accept(id) : null;
+  } catch {
+    return refuse(MIC_FAILURE);
   }
-
-  return {
-    ...source,
-    async deliver(path) {
-      if (audioFiles.freeBytes() < ROOM_TO_RECORD_BYTES) return refuse(DISK_FULL);
-      try {
-        if (!(await record())) return null;
-      } catch {
-        return refuse(MIC_FAILURE);
-      }
-      return source.deliver(path);
-    },
-  };
 }
 
-/**
- * For start-up, before anything records or imports. Deletes what an unfinished import left, and
- * saves each take that has no analysis yet. One that still cannot be saved waits for the next start.
- */
-export async function recoverTakes(
-  services: Services,
-  onRecovered: (name: string) => void,
-): Promise<void> {
-  const { audioFiles, tapeDeck } = services;
-  audioFiles.remove(INCOMING_FOLDER);
-  tapeDeck.salvage(() => takePath(newId()));
-  for (const id of audioFiles.list(TAKES_FOLDER)) {
-    const result = await importAudio(services, storedTake(services, id));
-    if (result?.ok) onRecovered(result.value.name);
+/** A recorder that was killed never wrote the length into its header, so the copy gets a new one. */
+function copyTake({ audioFiles, store }: ImportServices, id: string, path: string): Parsed<string> {
+  const take = audioFiles.open(takePath(id));
+  const format = take && audioFormat(take);
+  if (!take || !format?.pcm || take.size < format.pcm.data.start + WAV_BYTES_PER_FRAME) {
+    audioFiles.remove(takePath(id));
+    return refuse(MIC_FAILURE);
   }
+  const { start } = format.pcm.data;
+  const frameCount = Math.floor((take.size - start) / WAV_BYTES_PER_FRAME);
+  audioFiles.append(path, wavHeader(frameCount, format.sampleRate));
+  audioFiles.append(path, take.read(start, frameCount * WAV_BYTES_PER_FRAME));
+  return accept(nextNumberedName('Recording', store.get(savedAnalyses)));
+}
+
+/** A take cannot be made again, so it stays where it is until its analysis is saved. */
+export async function importTake(
+  services: ImportServices,
+  id: string,
+  control: ImportControl,
+): Promise<ImportResult> {
+  const deliver = async (path: string): Promise<Parsed<string>> => copyTake(services, id, path);
+  const result = await importAudio(services, { id, type: 'mic', deliver }, control);
+  if (result?.ok) discard(services.audioFiles, takePath(id));
+  const isKept = services.audioFiles.open(takePath(id)) !== null;
+  return result?.ok === false && isKept ? refuse(`${result.message} ${TAKE_KEPT}`) : result;
 }
