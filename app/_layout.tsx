@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { WithPlayingBar } from '@/src/components/metronome/WithPlayingBar';
 import { AppStack } from '@/src/components/navigation/AppStack';
 import { Failure, ScreenFailure } from '@/src/components/navigation/Failure';
 import { Toasts } from '@/src/components/ui/Toasts';
@@ -23,7 +24,13 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
-      <TypefacesProvider>{ready && <AppStack />}</TypefacesProvider>
+      <TypefacesProvider>
+        {ready && (
+          <WithPlayingBar>
+            <AppStack />
+          </WithPlayingBar>
+        )}
+      </TypefacesProvider>
       <Toasts />
     </GestureHandlerRootView>
   );

@@ -6,8 +6,8 @@ import {
 } from '@/src/dsp/clickSequence';
 import type {
   AudioEngine,
+  ClickPosition,
   MicStatus,
-  Playhead,
   SampleListener,
   Timbre,
 } from '@/src/services/audio/audioEngine';
@@ -45,37 +45,50 @@ interface Sounding {
   tones?: Tone[];
   timbre?: Timbre;
   reclaim?: () => Promise<void>;
+  endTimer?: ReturnType<typeof setTimeout>;
 }
+
+type Channel = 'clicks' | 'tones' | 'loan';
 
 /** Its clock is `Date.now()` and its sounds end by timer, so fake timers drive it. */
 export function createFakeAudio(): FakeAudio {
   const changes = createEmitter();
   const interruptions = createEmitter();
   const failures = createEmitter<string>();
-  let current: Sounding | null = null;
-  let endTimer: ReturnType<typeof setTimeout> | undefined;
+  const sounding = new Map<Channel, Sounding>();
   let volume = 1;
   let micStatus: MicStatus = 'off';
   let micAnswer: MicStatus = 'on';
   let micListener: SampleListener | null = null;
 
-  function replaceWith(next: Sounding | null, seconds = Infinity): void {
-    const previous = current;
-    current = null;
-    clearTimeout(endTimer);
-    void previous?.reclaim?.();
-    current = next;
-    if (seconds < Infinity) endTimer = setTimeout(stop, seconds * 1000);
-    if (previous || next) changes.emit();
+  function end(...channels: Channel[]): void {
+    for (const channel of channels) {
+      const sound = sounding.get(channel);
+      if (!sound) continue;
+      sounding.delete(channel);
+      clearTimeout(sound.endTimer);
+      void sound.reclaim?.();
+      changes.emit();
+    }
   }
 
-  function stop(): void {
-    replaceWith(null);
+  function start(channel: Channel, sound: Sounding, seconds = Infinity): void {
+    end('loan');
+    clearTimeout(sounding.get(channel)?.endTimer);
+    if (seconds < Infinity) sound.endTimer = setTimeout(() => end(channel), seconds * 1000);
+    sounding.set(channel, sound);
+    changes.emit();
   }
 
-  function playhead(): Playhead | null {
-    if (!current?.clicks) return null;
-    const { sequence, originMs } = current.clicks;
+  function stopEverything(): void {
+    end(...sounding.keys());
+    stopMic();
+  }
+
+  function clickPosition(): ClickPosition | null {
+    const clicks = sounding.get('clicks')?.clicks;
+    if (!clicks) return null;
+    const { sequence, originMs } = clicks;
     const place = sequence.placeAt((Date.now() - originMs) / 1000);
     return { place, placesPerSecond: placesPerSecondAt(sequence, place) };
   }
@@ -96,60 +109,61 @@ export function createFakeAudio(): FakeAudio {
 
   return {
     schedule(sequence, soundId) {
-      const from = current?.soundId === soundId ? playhead() : null;
+      const from = sounding.get('clicks')?.soundId === soundId ? clickPosition() : null;
       const seconds = from ? sequence.secondsAt(from.place) : 0;
       const clicks = { sequence, originMs: Date.now() - seconds * 1000 };
-      replaceWith({ soundId, clicks }, sequence.durationSeconds - seconds);
+      start('clicks', { soundId, clicks }, sequence.durationSeconds - seconds);
     },
     playTone(hz, soundId, timbre) {
       const tones = isAudible(hz) ? [{ hz, startSeconds: 0, durationSeconds: Infinity }] : [];
-      replaceWith({ soundId, tones, timbre });
+      start('tones', { soundId, tones, timbre });
     },
     playTones(allTones, soundId, timbre) {
       const tones = allTones.filter(({ hz }) => isAudible(hz));
-      if (tones.length > 0) replaceWith({ soundId, tones, timbre }, tonesSeconds(tones));
-      else stop();
+      if (tones.length > 0) start('tones', { soundId, tones, timbre }, tonesSeconds(tones));
+      else end('tones');
     },
     async lendSession(soundId, _mode, reclaim) {
       const loan = { soundId, reclaim };
-      stopMic();
-      replaceWith(loan);
+      stopEverything();
+      start('loan', loan);
       await Promise.resolve();
-      return current === loan;
+      return sounding.get('loan') === loan;
     },
-    stop,
+    stop(soundId) {
+      for (const [channel, sound] of sounding) if (sound.soundId === soundId) end(channel);
+    },
     setVolume(nextVolume) {
       volume = nextVolume;
     },
     startMic(onSamples) {
-      if (current?.reclaim) stop();
+      if (sounding.get('tones')?.reclaim) stop();
       micListener = onSamples;
       if (micStatus !== 'on') setMicStatus(micAnswer);
     },
     stopMic,
-    soundingId: () => current?.soundId ?? null,
+    soundingIds: () => [...sounding.values()].map(({ soundId }) => soundId),
+    isToneSounding: () => sounding.has('tones'),
     micStatus: () => micStatus,
-    playhead,
+    clickPosition,
     subscribe: changes.subscribe,
     onInterrupted: interruptions.subscribe,
     onFailed: failures.subscribe,
 
-    clicksIn: (seconds) =>
-      current?.clicks
-        ? clicksBetween(current.clicks.sequence, SAMPLE_RATE, 0, seconds * SAMPLE_RATE)
-        : [],
-    tones: () => current?.tones ?? [],
-    tonesHz: () => current?.tones?.map(({ hz }) => hz) ?? [],
-    timbre: () => current?.timbre ?? null,
+    clicksIn(seconds) {
+      const sequence = sounding.get('clicks')?.clicks?.sequence;
+      return sequence ? clicksBetween(sequence, SAMPLE_RATE, 0, seconds * SAMPLE_RATE) : [];
+    },
+    tones: () => sounding.get('tones')?.tones ?? [],
+    tonesHz: () => sounding.get('tones')?.tones?.map(({ hz }) => hz) ?? [],
+    timbre: () => sounding.get('tones')?.timbre ?? null,
     volume: () => volume,
     interrupt() {
-      stop();
-      stopMic();
+      stopEverything();
       interruptions.emit();
     },
     fail(message) {
-      stop();
-      stopMic();
+      stopEverything();
       failures.emit(message);
     },
     denyMic: () => answerMic('denied'),

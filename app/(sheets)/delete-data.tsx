@@ -12,7 +12,7 @@ import { useSavedCounts } from '@/src/hooks/useSavedCounts';
 import { colors } from '@/src/theme';
 
 export default function DeleteDataSheet(): ReactNode {
-  const { audioFiles, intake, store } = useServices();
+  const { audioFiles, intake, metronome, store } = useServices();
   const navigation = useNavigation();
   const container = useNavigationContainerRef();
   const close = useCloseSheet();
@@ -22,6 +22,7 @@ export default function DeleteDataSheet(): ReactNode {
     if (!navigation.isFocused()) return;
     // A link can leave a module open underneath, still showing what is about to go.
     rearrange(container, withoutModulesOrSheets);
+    metronome.stop();
     await intake.abandon();
     // The records go first, so that none is ever left without its audio.
     if (!(await store.clear())) return;

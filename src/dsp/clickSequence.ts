@@ -1,6 +1,7 @@
 import type { SoundSetId } from '@/src/data/soundSets';
+import type { BarSlot } from '@/src/theory/time/metronome';
 
-export type ClickRole = 'strong' | 'medium' | 'off' | 'subdivision' | 'countIn';
+export type ClickRole = Exclude<BarSlot, 'mute'>;
 
 export interface Click {
   /** Its exact time since the start × the sample rate, rounded once. */

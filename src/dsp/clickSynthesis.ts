@@ -11,6 +11,8 @@ interface Voicing {
   peak: number;
   pitchRatio: number;
   lengthRatio: number;
+  /** Takes the place of the sound set's. */
+  recipe?: ClickRecipe;
 }
 
 /** Accents differ in pitch too: loudness alone is hard to tell apart while playing along. */
@@ -19,7 +21,9 @@ const VOICINGS: Record<ClickRole, Voicing> = {
   medium: { peak: 0.72, pitchRatio: 5 / 4, lengthRatio: 1 },
   off: { peak: 0.55, pitchRatio: 1, lengthRatio: 1 },
   subdivision: { peak: 0.28, pitchRatio: 1, lengthRatio: 0.5 },
-  countIn: { peak: 0.8, pitchRatio: 1, lengthRatio: 1 },
+  countInStrong: { peak: 0.9, pitchRatio: 3 / 2, lengthRatio: 1, recipe: COUNT_IN_RECIPE },
+  countInMedium: { peak: 0.78, pitchRatio: 5 / 4, lengthRatio: 1, recipe: COUNT_IN_RECIPE },
+  countIn: { peak: 0.65, pitchRatio: 1, lengthRatio: 1, recipe: COUNT_IN_RECIPE },
 };
 
 /** A Bluetooth headset can run at 16 kHz, where the highest layers would alias. */
@@ -117,8 +121,8 @@ export function synthesizeClick(
   role: ClickRole,
   sampleRate: number,
 ): Float32Array {
-  const recipe = role === 'countIn' ? COUNT_IN_RECIPE : CLICK_RECIPES[soundSetId];
-  return synthesize(recipe, VOICINGS[role], sampleRate);
+  const voicing = VOICINGS[role];
+  return synthesize(voicing.recipe ?? CLICK_RECIPES[soundSetId], voicing, sampleRate);
 }
 
 export type ClickBank = (soundSetId: SoundSetId, role: ClickRole) => Float32Array;

@@ -1,6 +1,6 @@
 import type { MetronomeSetup } from '@/src/data/metronomeSetup';
 import { barClock, barSlots, countInSlots, type BarSlot } from '@/src/theory/time/metronome';
-import type { Click, ClickSequence } from './clickSequence';
+import type { ClickSequence } from './clickSequence';
 import { cyclicSequence, type Attack } from './loopSequence';
 
 function slotAttacks(slots: BarSlot[], soundSetId: MetronomeSetup['soundSetId']): Attack[] {
@@ -11,10 +11,7 @@ function slotAttacks(slots: BarSlot[], soundSetId: MetronomeSetup['soundSetId'])
   );
 }
 
-/**
- * A place counts bars from 0, and is negative in the count-in. When a ramp is switched on during
- * play, pass the bar then sounding as `rampFromBar`, or the ramp would already be over.
- */
+/** A place counts bars from 0, and is negative in the count-in. A ramp begins in `rampFromBar`. */
 export function metronomeSequence(setup: MetronomeSetup, rampFromBar = 0): ClickSequence {
   const clock = barClock(setup, rampFromBar);
   return {
@@ -29,9 +26,4 @@ export function metronomeSequence(setup: MetronomeSetup, rampFromBar = 0): Click
       return clock.secondsAt(place + missingBars);
     },
   };
-}
-
-/** Every click from the start of the count-in, which is frame 0. */
-export function metronomeClicks(setup: MetronomeSetup, sampleRate: number): Iterable<Click> {
-  return metronomeSequence(setup).clicks(sampleRate, 0);
 }

@@ -40,12 +40,7 @@ export function useModulationSound(steps: readonly ModulationStep[]): Modulation
     return seconds === null ? null : momentAt(timings, seconds);
   });
 
-  useEffect(
-    () => () => {
-      if (audio.soundingId() === soundId) audio.stop();
-    },
-    [audio, soundId],
-  );
+  useEffect(() => () => audio.stop(soundId), [audio, soundId]);
 
   return { playing, toggle, moment, play };
 }

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useServices } from '@/src/context/services';
-import type { Playhead } from '@/src/services/audio/audioEngine';
+import type { ClickPosition } from '@/src/services/audio/audioEngine';
 import { useIsSounding } from './useSound';
 
 const READING_INTERVAL_MS = 100;
 /** The audio clock moves a buffer at a time, so a reading can trail the picture by this much. */
 const CLOCK_JITTER_SECONDS = 0.05;
 
-interface Reading extends Playhead {
+interface Reading extends ClickPosition {
   takenAtMs: number;
 }
 
@@ -34,8 +34,8 @@ export function usePlayhead(soundId: string): SharedValue<number | null> {
   useEffect(() => {
     if (!playing) return;
     function read(): void {
-      const playhead = audio.soundingId() === soundId ? audio.playhead() : null;
-      reading.set(playhead && { ...playhead, takenAtMs: Date.now() });
+      const position = audio.soundingIds().includes(soundId) ? audio.clickPosition() : null;
+      reading.set(position && { ...position, takenAtMs: Date.now() });
     }
     read();
     const timer = setInterval(read, READING_INTERVAL_MS);

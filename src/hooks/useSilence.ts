@@ -1,10 +1,12 @@
 import { useServices } from '@/src/context/services';
 
-/** Stops whatever is sounding or listening. */
-export function useSilence(): () => void {
+/** Stops the microphone, and every sound but `sparedId`. */
+export function useSilence(sparedId?: string): () => void {
   const { audio } = useServices();
   return () => {
-    audio.stop();
+    for (const soundId of audio.soundingIds()) {
+      if (soundId !== sparedId) audio.stop(soundId);
+    }
     audio.stopMic();
   };
 }

@@ -12,7 +12,7 @@ export interface Sound {
 
 export function useIsSounding(soundId: string): boolean {
   const { audio } = useServices();
-  return useSyncExternalStore(audio.subscribe, () => audio.soundingId() === soundId);
+  return useSyncExternalStore(audio.subscribe, () => audio.soundingIds().includes(soundId));
 }
 
 /** `play` must start its sound under `soundId`. */
@@ -20,7 +20,7 @@ export function useSound(soundId: string, play: (audio: AudioEngine) => void): S
   const { audio } = useServices();
   return {
     playing: useIsSounding(soundId),
-    toggle: () => (audio.soundingId() === soundId ? audio.stop() : play(audio)),
+    toggle: () => (audio.soundingIds().includes(soundId) ? audio.stop(soundId) : play(audio)),
   };
 }
 
@@ -37,7 +37,7 @@ export function useLiveSound<V>(
 ): Sound {
   const { audio, store } = useServices();
   const follow = useEffectEvent((values: V) => {
-    if (audio.soundingId() === soundId) play(audio, values);
+    if (audio.soundingIds().includes(soundId)) play(audio, values);
   });
 
   useEffect(() => store.watch(inputs, (values) => follow(values)), [store, inputs]);

@@ -3,6 +3,7 @@ import type { AudioFiles } from './analyses/audioFiles';
 import { createIntake, type Intake } from './analyses/intake';
 import type { TapeDeck } from './analyses/tapeDeck';
 import type { AudioEngine } from './audio/audioEngine';
+import { createMetronomePlayer, type MetronomePlayer } from './audio/metronomePlayer';
 import type { Sharing } from './sharing/sharing';
 import type { Store } from './storage/store';
 
@@ -13,11 +14,16 @@ export interface Services {
   audioFiles: AudioFiles;
   tapeDeck: TapeDeck;
   intake: Intake;
+  metronome: MetronomePlayer;
   sharing: Sharing;
   store: Store;
 }
 
-/** Adds the intake, which needs nothing of the device but the other services. */
-export function createServices(device: Omit<Services, 'intake'>): Services {
-  return { ...device, intake: createIntake(device) };
+/** Adds the services that need nothing of the device but the other services. */
+export function createServices(device: Omit<Services, 'intake' | 'metronome'>): Services {
+  return {
+    ...device,
+    intake: createIntake(device),
+    metronome: createMetronomePlayer(device.audio, device.store),
+  };
 }

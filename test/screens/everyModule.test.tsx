@@ -41,11 +41,11 @@ describe.each([
     expect(button(playLabel)).toBeOnTheScreen();
   });
 
-  it('stops on leaving the module', async () => {
+  it('stops on leaving any module but the Metronome', async () => {
     const { audio } = await launch(`/${id}`);
     await press(playLabel);
     await goBack();
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual(id === 'metronome' ? ['metronome'] : []);
   });
 
   it('is off after two quick taps', async () => {
@@ -53,6 +53,6 @@ describe.each([
     const play = button(playLabel);
     fireEvent.press(play);
     fireEvent.press(play);
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 });

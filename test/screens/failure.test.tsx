@@ -38,7 +38,7 @@ describe('a screen that fails', () => {
   it('stops the sound', async () => {
     const { audio } = await failWhileSounding();
 
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 });
 

@@ -87,7 +87,7 @@ describe('the sound', () => {
     const { audio } = await launch('/frequency-pitch');
     await press('Play');
     await goBack();
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 
   it('offers Play again after an interruption', async () => {

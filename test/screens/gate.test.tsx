@@ -106,10 +106,10 @@ describe('when the trial ends', () => {
     const { audio } = await launch('/ratio', LAST_SECONDS);
     act(() => audio.playTone(440, 'ratio', 'rich'));
     await settle(4000);
-    expect(audio.soundingId()).toBe('ratio');
+    expect(audio.soundingIds()).toEqual(['ratio']);
 
     await settle(1000);
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 
   it('a free module plays on, and the paid one behind it closes', async () => {

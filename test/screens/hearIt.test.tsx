@@ -59,7 +59,7 @@ describe('a Tempo Modulation cell', () => {
     await press('Hear it');
     await press(/^quarter to eighth, 160/);
 
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 
   it('falls silent when the start tempo changes', async () => {
@@ -67,7 +67,7 @@ describe('a Tempo Modulation cell', () => {
     await press('Hear it');
     await edit('Start BPM', '90');
 
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 
   it('cannot be heard outside 20 to 400 BPM', async () => {
@@ -102,7 +102,7 @@ describe('a planner path', () => {
 
     expect(button(/^3 steps/)).toBeSelected();
     expect(button('Stop 3 steps to 156.8')).toBeOnTheScreen();
-    expect(audio.playhead().place).toBeLessThan(1);
+    expect(audio.clickPosition().place).toBeLessThan(1);
   });
 
   it('falls silent when another path is selected', async () => {
@@ -110,7 +110,7 @@ describe('a planner path', () => {
     await press('Hear path');
     await press(/^3 steps/);
 
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 
   it('falls silent when an input changes', async () => {
@@ -118,7 +118,7 @@ describe('a planner path', () => {
     await press('Hear path');
     await edit('Target BPM', '140');
 
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 
   it('leaves nothing lit after an interruption', async () => {

@@ -138,7 +138,7 @@ describe('playing', () => {
     await press('Mute stream 1', 'switch');
 
     expect(timbresIn(audio.clicksIn(4))).toEqual(['bell']);
-    expect(audio.playhead().place).toBeGreaterThanOrEqual(0.25);
+    expect(audio.clickPosition().place).toBeGreaterThanOrEqual(0.25);
   });
 
   it('plays only the soloed stream', async () => {

@@ -170,6 +170,6 @@ describe('the loop', () => {
     await press('Play loop');
 
     expect(screen.getByText(/too fast to play/)).toBeOnTheScreen();
-    expect(audio.soundingId()).toBeNull();
+    expect(audio.soundingIds()).toEqual([]);
   });
 });

@@ -5,6 +5,7 @@ import { MODULES } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useSilence } from '@/src/hooks/useSilence';
 import { useStackRules } from '@/src/hooks/useStackRules';
+import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
 import { colors } from '@/src/theme';
 import { AccessGate } from './AccessGate';
 import { isSheet } from './routes';
@@ -53,7 +54,7 @@ function sheetOptions(routeName: string, compact: boolean): ScreenOptions {
 
 export function AppStack(): ReactNode {
   const { compact, cramped } = useLayout();
-  const silence = useSilence();
+  const silence = useSilence(METRONOME_SOUND);
   useStackRules(silence);
 
   return (

@@ -5,7 +5,15 @@ import { peakOf } from './clickSupport';
 
 const RATE = 48_000;
 const IDS = SOUND_SETS.map(({ id }) => id);
-const ROLES = ['strong', 'medium', 'off', 'subdivision', 'countIn'];
+const ROLES = [
+  'strong',
+  'medium',
+  'off',
+  'subdivision',
+  'countInStrong',
+  'countInMedium',
+  'countIn',
+];
 const FFT_SIZE = 8192;
 const fft = new FFT(FFT_SIZE);
 

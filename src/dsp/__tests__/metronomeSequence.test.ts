@@ -1,14 +1,22 @@
 import * as fc from 'fast-check';
 import { clicksBetween, placesPerSecondAt } from '../clickSequence';
-import { metronomeClicks, metronomeSequence } from '../metronomeSequence';
+import { metronomeSequence } from '../metronomeSequence';
 import { setupWith } from './clickSupport';
 
-const SYMBOLS = { strong: 'S', medium: 'M', off: 'o', subdivision: '.', countIn: 'C' };
+const SYMBOLS = {
+  strong: 'S',
+  medium: 'M',
+  off: 'o',
+  subdivision: '.',
+  countInStrong: 'C',
+  countInMedium: 'c',
+  countIn: '-',
+};
 const RAMP = { startBpm: 60, endBpm: 120, bars: 4, curve: 'linear' };
 
 function firstClicks(changes, count, sampleRate = 48_000) {
   const clicks = [];
-  for (const click of metronomeClicks(setupWith(changes), sampleRate)) {
+  for (const click of metronomeSequence(setupWith(changes)).clicks(sampleRate, 0)) {
     if (clicks.push(click) === count) break;
   }
   return clicks;
@@ -17,7 +25,7 @@ function firstClicks(changes, count, sampleRate = 48_000) {
 const framesOf = (clicks) => clicks.map(({ frame }) => frame);
 const patternOf = (clicks) => clicks.map(({ role }) => SYMBOLS[role]).join('');
 
-describe('metronomeClicks', () => {
+describe('the metronome’s clicks', () => {
   it.each([
     {
       does: 'accents pulses 1, 3 and 5 of 2+2+3',
@@ -36,7 +44,7 @@ describe('metronomeClicks', () => {
       does: 'counts in with its own sound and no subdivisions',
       setup: { bpm: 72.5, meterGroups: [3], subdivision: 2, countInBars: 1 },
       frames: [0, 39724, 79448, 119172, 139034, 158897, 178759, 198621, 218483, 238345],
-      pattern: 'CCCS.o.o.S',
+      pattern: 'C--S.o.o.S',
     },
     {
       does: 'counts dotted quarters in 6/8',
@@ -85,7 +93,7 @@ describe('metronomeClicks', () => {
 
   it('ends after the count-in when every pulse is muted', () => {
     const setup = { meterGroups: [2], accents: ['mute', 'mute'], countInBars: 1 };
-    expect(patternOf(firstClicks(setup, 9))).toBe('CC');
+    expect(patternOf(firstClicks(setup, 9))).toBe('--');
   });
 });
 

@@ -22,7 +22,7 @@ export function usePitchSound(): PitchSound {
 
   function strike(): void {
     commitDrafts();
-    if (audio.soundingId() === HELD_TONE) return;
+    if (audio.soundingIds().includes(HELD_TONE)) return;
     const { frequency, a4Hz } = store.get(frequencyPitchInputs);
     audio.playTones(melody([frequencyToHz(frequency, a4Hz)]), 'frequency-pitch/struck', 'sine');
   }

@@ -19,7 +19,7 @@ export function useRhythmLoop(): RhythmLoop {
     if (sequence.ok) {
       audio.schedule(sequence.value, LOOP);
     } else {
-      audio.stop();
+      audio.stop(LOOP);
       showError(sequence.message);
     }
   });

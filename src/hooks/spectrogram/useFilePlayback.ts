@@ -10,10 +10,9 @@ import { useServices } from '@/src/context/services';
 import type { Analysis } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { appSettings } from '@/src/data/settings';
-import { borrowSession, POLL_MS } from '@/src/services/analyses/borrowSession';
+import { borrowSession, PLAYBACK, POLL_MS } from '@/src/services/analyses/borrowSession';
 import { useLiveSound, type Sound } from '../useSound';
 
-const FILE = 'spectrogram/file';
 /** Skipped under Reduce Motion, it would leave the playhead jerking along ahead of the sound. */
 const GLIDE = { duration: POLL_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
@@ -33,7 +32,7 @@ export function useFilePlayback(analysis: Analysis | undefined): FilePlayback {
 
   function play(path: string, fromMs: number): Promise<unknown> {
     playheadMs.set(fromMs);
-    return borrowSession(audio, FILE, 'playback', async (loan) => {
+    return borrowSession(audio, PLAYBACK, 'playback', async (loan) => {
       const playback = await tapeDeck.play({
         path,
         fromMs,
@@ -53,8 +52,8 @@ export function useFilePlayback(analysis: Analysis | undefined): FilePlayback {
     });
   }
 
-  const sound = useLiveSound(FILE, spectrogramInputs, (_, inputs) => {
-    if (analysis?.id !== inputs.analysis) return audio.stop();
+  const sound = useLiveSound(PLAYBACK, spectrogramInputs, (_, inputs) => {
+    if (analysis?.id !== inputs.analysis) return audio.stop(PLAYBACK);
     const cursorMs = inputs.cursorMs ?? 0;
     play(analysis.audioUri, cursorMs + 1 < analysis.durationMs ? cursorMs : 0).catch(showFailure);
   });

@@ -39,6 +39,6 @@ export function useReferenceTone(): ReferenceTone {
       setReference(next);
       sound(next, store.get(tunerInputs));
     },
-    stop: () => audio.stop(),
+    stop: () => audio.stop(SOUND_ID),
   };
 }

@@ -3,6 +3,8 @@ import type { SessionMode } from '../audio/audioDevice';
 import type { AudioEngine } from '../audio/audioEngine';
 import { whenAborted } from '../whenAborted';
 
+/** The sound id of a file that is playing. */
+export const PLAYBACK = 'spectrogram/file';
 export const POLL_MS = 100;
 
 interface Loan {
@@ -31,7 +33,7 @@ export function borrowSession(
   }
 
   function end(): void {
-    if (!over.signal.aborted) audio.stop();
+    if (!over.signal.aborted) audio.stop(soundId);
   }
 
   async function reclaim(): Promise<void> {

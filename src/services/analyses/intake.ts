@@ -4,6 +4,7 @@ import { createEmitter } from '../emitter';
 import type { Services } from '../services';
 import { changeInputs } from '../storage/changeInputs';
 import { openAnalysisAudio } from './analysisFolder';
+import { PLAYBACK } from './borrowSession';
 import {
   importAudio,
   type ImportControl,
@@ -92,7 +93,7 @@ export function createIntake(
   }
 
   async function pickAndImport(signal: AbortSignal): Promise<void> {
-    audio.stop();
+    audio.stop(PLAYBACK);
     const control = showingProgress(signal, { canCancel: true });
     openOrReport(await importAudio(services, pickedFile(services), control));
   }
@@ -104,7 +105,7 @@ export function createIntake(
   }
 
   function stopRecording(): void {
-    if (audio.soundingId() === RECORDING) audio.stop();
+    audio.stop(RECORDING);
   }
 
   function listedExample(): Analysis | undefined {

@@ -10,41 +10,43 @@ export type MicStatus = 'off' | 'starting' | 'on' | 'denied';
 export type SampleListener = (samples: Float32Array, sampleRate: number) => void;
 
 /** Where a click sequence is on the audio clock, and how fast it is moving. */
-export interface Playhead {
+export interface ClickPosition {
   place: number;
   placesPerSecond: number;
 }
 
 /**
- * All live sound. One thing sounds at a time, under a `soundId` of the caller's choosing, and
- * starting another stops it. The state changes at once, though the device takes a moment to follow.
+ * All live sound, each under a `soundId` of the caller's choosing. Clicks stop other clicks and
+ * tones stop other tones, but tones sound over clicks. The state changes at once, though the device
+ * takes a moment to follow.
  */
 export interface AudioEngine {
   /** Plays the clicks. If `soundId` is already sounding, they carry on from the same place. */
   schedule(clicks: ClickSequence, soundId: string): void;
   /** Holds a tone until it is stopped. If `soundId` is already sounding, it moves to `hz`. */
   playTone(hz: number, soundId: string, timbre: Timbre): void;
-  /** Plays a chord or a melody, which ends by itself. With no audible tone, it acts as `stop`. */
+  /** Plays a chord or a melody, which ends by itself. Tones beyond hearing are left out. */
   playTones(tones: Tone[], soundId: string, timbre: Timbre): void;
   /**
-   * Stops sound and microphone, and sets the audio session to `mode` for another library, which then
-   * counts as sounding. `reclaim` is called when that must end: on `stop`, `startMic`, an
+   * Stops all sound and the microphone, and sets the audio session to `mode` for another library,
+   * which then counts as sounding. `reclaim` is called when that must end: on `stop`, `startMic`, an
    * interruption or the next sound. Resolves to false if that came first.
    */
   lendSession(soundId: string, mode: SessionMode, reclaim: () => Promise<void>): Promise<boolean>;
-  /** Stops whatever is sounding. The microphone is left as it is. */
-  stop(): void;
+  /** Does nothing unless `soundId` is sounding. */
+  stop(soundId: string): void;
   setVolume(volume: number): void;
 
   /** Asks for permission if need be. */
   startMic(onSamples: SampleListener): void;
   stopMic(): void;
 
-  soundingId(): string | null;
+  soundingIds(): string[];
+  isToneSounding(): boolean;
   micStatus(): MicStatus;
   /** Null unless clicks are sounding. It stands still for a moment, until the first one is due. */
-  playhead(): Playhead | null;
-  /** For changes of `soundingId` and `micStatus`. Each of these three returns its unsubscribe. */
+  clickPosition(): ClickPosition | null;
+  /** For changes of `soundingIds` and `micStatus`. Each of these three returns its unsubscribe. */
   subscribe(listener: () => void): () => void;
   /** A call, another app or pulled headphones. Sound and microphone have already stopped. */
   onInterrupted(listener: () => void): () => void;

@@ -50,10 +50,10 @@ export function createAudioSession(device: AudioDevice): AudioSession {
 
   async function runningContext(): Promise<AudioContext> {
     if (context?.state === 'running') return context;
-    await closeContext();
     // First, because a context takes its sample rate from the active session's route.
     await activate(microphone ? 'playAndRecord' : 'playback');
-    context = device.createContext();
+    // A context reads as suspended while the session changes mode. It still holds its queued clicks.
+    context ??= device.createContext();
     await context.resume();
     return context;
   }
@@ -77,6 +77,8 @@ export function createAudioSession(device: AudioDevice): AudioSession {
       void inTurn(async () => {
         await stopMicrophone();
         if (mode === 'playAndRecord') await activate('playback');
+        // A microphone that fails to start leaves the library's engine stopped, and the clicks with it.
+        await context?.resume();
       });
     },
 

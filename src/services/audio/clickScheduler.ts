@@ -6,7 +6,8 @@ import {
   type ClickSequence,
 } from '@/src/dsp/clickSequence';
 import { currentFrame, frameAhead, QUANTUM_FRAMES } from './audioClock';
-import type { Playhead } from './audioEngine';
+import type { ClickPosition } from './audioEngine';
+import type { Player } from './channel';
 import { createClickQueue } from './clickQueue';
 
 export const BLOCK_FRAMES = 8192;
@@ -16,14 +17,13 @@ export const QUEUED_SECONDS = 3;
 const LEAD_SECONDS = 0.1;
 export const TOP_UP_MS = 50;
 
-interface ClickScheduler {
+export interface ClickScheduler extends Player {
   /**
    * Carries on from the same place in another sequence. It takes over at the next top-up, so a
    * turning dial remixes the queue no more often than that.
    */
-  change(sequence: ClickSequence): void;
-  playhead(): Playhead;
-  stopAt(frame: number): void;
+  schedule(sequence: ClickSequence): void;
+  position(): ClickPosition;
 }
 
 /** A sequence laid on the audio clock: its frame 0 is at `originFrame`. */
@@ -90,7 +90,7 @@ export function startClicks(
     return candidates[clearances.indexOf(Math.max(...clearances))];
   }
 
-  function cutOverTo(sequence: ClickSequence): void {
+  function scheduleNow(sequence: ClickSequence): void {
     const cutFrame = chooseCutFrame();
     const elapsedFrames = Math.round(sequence.secondsAt(placeAt(run, cutFrame)) * sampleRate);
     run = { sequence, originFrame: cutFrame - elapsedFrames, heardFromFrame: cutFrame };
@@ -99,7 +99,7 @@ export function startClicks(
   }
 
   function tick(): void {
-    if (edited) cutOverTo(edited);
+    if (edited) scheduleNow(edited);
     edited = null;
 
     const nowFrame = currentFrame(context);
@@ -117,11 +117,11 @@ export function startClicks(
   const timer = setInterval(tick, TOP_UP_MS);
 
   return {
-    change(sequence) {
+    schedule(sequence) {
       edited = sequence;
     },
 
-    playhead() {
+    position() {
       const nowFrame = currentFrame(context);
       const heard = heardRun(nowFrame);
       if (nowFrame < firstFrame) return { place: placeAt(heard, firstFrame), placesPerSecond: 0 };

@@ -3,8 +3,11 @@ import { createEmitter } from '../emitter';
 import type { AudioDevice, Microphone } from './audioDevice';
 import type { AudioEngine } from './audioEngine';
 import { createAudioSession } from './audioSession';
+import { createChannel } from './channel';
+import { startClicks, type ClickScheduler } from './clickScheduler';
 import { createMicControl } from './micControl';
-import { createSoundControl } from './soundControl';
+import { createSessionLoan } from './sessionLoan';
+import { holdTone, startTones, type HeldTone } from './tonePlayer';
 
 /** An open device answers the next tap at once, but costs battery and keeps the app from sleeping. */
 const IDLE_MS = 20_000;
@@ -14,19 +17,32 @@ interface Hardware {
   microphone: Microphone;
 }
 
+function stopEach(...parts: { stop(): void }[]): void {
+  parts.forEach((part) => part.stop());
+}
+
 /** The device stays closed until the first sound or the microphone needs it. */
 export function createAudioEngine({ device, microphone }: Hardware): AudioEngine {
   const changes = createEmitter();
   const interruptions = createEmitter();
   const failures = createEmitter<string>();
   const session = createAudioSession(device);
-  const sound = createSoundControl(session, handleChange, failures.emit);
+  const clicks = createChannel<ClickScheduler>(session, handleChange, failures.emit);
+  const heldTone = createChannel<HeldTone>(session, handleChange, failures.emit);
+  const phrase = createChannel(session, handleChange, failures.emit);
+  const loan = createSessionLoan(session, handleChange);
   const mic = createMicControl(microphone, session, handleChange, failures.emit);
+  const channels = [clicks, heldTone, phrase];
+  const sounds = [...channels, loan];
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function soundingIds(): string[] {
+    return sounds.flatMap((sound) => sound.soundingId() ?? []);
+  }
 
   function handleChange(): void {
     clearTimeout(idleTimer);
-    const isIdle = sound.soundingId() === null && !mic.isInUse();
+    const isIdle = soundingIds().length === 0 && !mic.isInUse();
     if (isIdle) idleTimer = setTimeout(session.release, IDLE_MS);
     changes.emit();
   }
@@ -34,35 +50,52 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
   device.onInterrupted(() => {
     // First, or stopping the microphone would take the session back for playback.
     void session.release();
-    sound.stop();
-    mic.stop();
+    stopEach(...sounds, mic);
     interruptions.emit();
   });
 
   return {
-    schedule: (clicks, soundId) => sound.play({ kind: 'clicks', clicks }, soundId),
-    playTone: (hz, soundId, timbre) => sound.play({ kind: 'heldTone', hz, timbre }, soundId),
+    schedule(sequence, soundId) {
+      loan.stop();
+      clicks.play(soundId, {
+        start: (context, output, onEnded) => startClicks(context, output, sequence, onEnded),
+        update: (scheduler) => scheduler.schedule(sequence),
+      });
+    },
+    playTone(hz, soundId, timbre) {
+      stopEach(loan, phrase);
+      heldTone.play(soundId, {
+        start: (context, output) => holdTone(context, output, hz, timbre),
+        update: (tone) => tone.moveTo(hz),
+      });
+    },
     playTones(allTones, soundId, timbre) {
+      stopEach(loan, heldTone);
       const tones = allTones.filter(({ hz }) => isAudible(hz));
-      if (tones.length > 0) sound.play({ kind: 'tones', tones, timbre }, soundId);
-      else sound.stop();
+      if (tones.length === 0) return phrase.stop();
+      phrase.play(soundId, {
+        start: (context, output, onEnded) => startTones(context, output, tones, timbre, onEnded),
+      });
     },
     lendSession(soundId, mode, reclaim) {
-      mic.stop();
-      return sound.lendSession(soundId, mode, reclaim);
+      stopEach(mic, ...channels);
+      // Closing the context under a sound that is still fading would pop.
+      channels.forEach((channel) => session.waitFor(channel.faded()));
+      return loan.lend(soundId, mode, reclaim);
     },
-    stop: sound.stop,
-    setVolume: sound.setVolume,
+    stop: (soundId) => stopEach(...sounds.filter((sound) => sound.soundingId() === soundId)),
+    setVolume: (volume) => channels.forEach((channel) => channel.setVolume(volume)),
 
     startMic(onSamples) {
-      if (sound.isLent()) sound.stop();
+      loan.stop();
       mic.start(onSamples);
     },
     stopMic: mic.stop,
 
-    soundingId: sound.soundingId,
+    soundingIds,
+    isToneSounding: () => heldTone.soundingId() !== null || phrase.soundingId() !== null,
     micStatus: mic.status,
-    playhead: sound.playhead,
+    clickPosition: () => clicks.player()?.position() ?? null,
     subscribe: changes.subscribe,
     onInterrupted: interruptions.subscribe,
     onFailed: failures.subscribe,

@@ -26,7 +26,7 @@ const OWN_TONE_TAIL_SECONDS = 0.6;
 /** A gap this short is a bow change or a missed frame, not the end of the note. */
 const LONGEST_DROPOUT_SECONDS = 0.2;
 
-export function createPitchListener(audio: Pick<AudioEngine, 'soundingId'>): PitchListener {
+export function createPitchListener(audio: Pick<AudioEngine, 'isToneSounding'>): PitchListener {
   const changes = createEmitter<Heard>();
   let stream = createPitchStream();
   let heard: Heard = { hz: null, live: false, levelDb: -Infinity, seconds: 0 };
@@ -47,7 +47,7 @@ export function createPitchListener(audio: Pick<AudioEngine, 'soundingId'>): Pit
   function hear(samples: Float32Array, sampleRate: number): void {
     const startSeconds = seconds;
     seconds += samples.length / sampleRate;
-    if (audio.soundingId() !== null) lastOwnToneSeconds = seconds;
+    if (audio.isToneSounding()) lastOwnToneSeconds = seconds;
     if (startSeconds - lastOwnToneSeconds < OWN_TONE_TAIL_SECONDS) return hush();
 
     for (const { reading, levelDb } of stream(samples, sampleRate)) {

@@ -9,6 +9,7 @@ import { isAudible } from '@/src/theory/pitch/frequency';
 import { tonesSeconds, type Tone } from '@/src/theory/pitch/tones';
 import { ease, EASE_SECONDS, frameAhead, frameSeconds, REACTION_SECONDS } from './audioClock';
 import type { Timbre } from './audioEngine';
+import type { Player } from './channel';
 
 const PEAK = 0.8;
 /** Enough for every interval whose low partials coincide, and to carry B0 above 700 Hz. */
@@ -18,11 +19,7 @@ const GAP_SECONDS = 0.03;
 /** Allowed for building each tone's nodes, so that a large chord is ready before it starts. */
 const BUILD_SECONDS = 0.001;
 
-interface TonePlayer {
-  stopAt(frame: number): void;
-}
-
-interface HeldTone extends TonePlayer {
+export interface HeldTone extends Player {
   moveTo(hz: number): void;
 }
 
@@ -99,7 +96,7 @@ export function startTones(
   tones: Tone[],
   timbre: Timbre,
   onEnded: () => void,
-): TonePlayer {
+): Player {
   const sounding = tones.filter(({ hz }) => canSound(context, hz));
   // The partials of one series peak together, so nothing less than an equal share is safe.
   const share = PEAK / mostAtOnce(sounding);

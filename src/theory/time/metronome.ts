@@ -37,8 +37,16 @@ export interface BarPattern extends Meter {
   subdivision: number;
 }
 
+/** A count-in counts every pulse, muted or not. */
+const COUNT_IN_SLOTS = {
+  mute: 'countIn',
+  off: 'countIn',
+  medium: 'countInMedium',
+  strong: 'countInStrong',
+} as const;
+
 /** One of the equal parts of a bar. */
-export type BarSlot = Accent | 'subdivision' | 'countIn';
+export type BarSlot = Accent | 'subdivision' | (typeof COUNT_IN_SLOTS)[Accent];
 
 /** @example defaultAccents([2, 3]) // ['strong', 'off', 'medium', 'off', 'off'] */
 export function defaultAccents(meterGroups: number[]): Accent[] {
@@ -75,8 +83,11 @@ export function barSlots({ meterGroups, accents, subdivision }: BarPattern): Bar
   ]);
 }
 
-export function countInSlots({ meterGroups }: Meter): BarSlot[] {
-  return Array<BarSlot>(pulseCount(meterGroups)).fill('countIn');
+export function countInSlots({
+  meterGroups,
+  accents,
+}: Pick<BarPattern, 'meterGroups' | 'accents'>): BarSlot[] {
+  return fitAccents(meterGroups, accents).map((accent) => COUNT_IN_SLOTS[accent]);
 }
 
 /**
@@ -91,6 +102,16 @@ export function barBpm({ bpm, ramp }: Pick<MetronomeTiming, 'bpm' | 'ramp'>, bar
   return curve === 'linear'
     ? startBpm + ((endBpm - startBpm) * bar) / (bars - 1)
     : startBpm * (endBpm / startBpm) ** (bar / (bars - 1));
+}
+
+/**
+ * The bar that a ramp goes on from when it is edited in `bar`, both counted from 0 at its first. It
+ * keeps its share of the way to the end, unless it was just switched on or given another start.
+ */
+export function rampBarAfterEdit(bar: number, before: Ramp | null, after: Ramp | null): number {
+  if (!before || !after || before.startBpm !== after.startBpm) return 0;
+  const endBar = ({ bars }: Ramp): number => Math.max(1, bars - 1);
+  return Math.round(Math.min(1, bar / endBar(before)) * endBar(after));
 }
 
 /** The same tempo, counted in quarter notes. */

@@ -11,7 +11,9 @@ const CLICK_NOTES = {
   medium: { noteNumber: 76, velocity: 96 },
   off: { noteNumber: 77, velocity: 80 },
   subdivision: { noteNumber: 37, velocity: 56 },
-  countIn: { noteNumber: 75, velocity: 100 },
+  countInStrong: { noteNumber: 75, velocity: 127 },
+  countInMedium: { noteNumber: 75, velocity: 100 },
+  countIn: { noteNumber: 75, velocity: 80 },
 };
 
 export interface TempoMapBar {

@@ -44,7 +44,7 @@ describe('steady clicks', () => {
 
   it('fall silent on stop, though more were queued', async () => {
     const { engine, heard } = await playing({}, 0.8);
-    engine.stop();
+    engine.stop('metronome');
     await pass(4);
     expect(onsetsIn(heard())).toHaveLength(2);
   });
@@ -109,27 +109,30 @@ describe('an edit while playing', () => {
     engine.schedule(metronome({ countInBars: 1, bpm: 60 }), 'metronome');
     await pass(1.11);
     // Two beats at 120 since the count-in, then one at 60.
-    expect(engine.playhead()).toEqual({ place: expect.closeTo(0.75, 2), placesPerSecond: 0.25 });
+    expect(engine.clickPosition()).toEqual({
+      place: expect.closeTo(0.75, 2),
+      placesPerSecond: 0.25,
+    });
   });
 
   it('starts from the top under another id', async () => {
     const { engine } = await playing({}, 3);
     engine.schedule(metronome(), 'rhythm');
     await pass(0.6);
-    expect(engine.playhead().place).toBeCloseTo(0.25, 2);
+    expect(engine.clickPosition().place).toBeCloseTo(0.25, 2);
   });
 });
 
 describe('the playhead', () => {
   it('moves in silent mode', async () => {
     const { engine, heard } = await playing({ soundSetId: 'silent' }, 5.1);
-    expect(engine.playhead().place).toBeCloseTo(2.5, 2);
+    expect(engine.clickPosition().place).toBeCloseTo(2.5, 2);
     expect(peakOf(heard())).toBe(0);
   });
 
   it('waits at the start until the first click sounds', async () => {
     const { engine } = await playing({}, 0.05);
-    expect(engine.playhead()).toEqual({ place: 0, placesPerSecond: 0 });
+    expect(engine.clickPosition()).toEqual({ place: 0, placesPerSecond: 0 });
   });
 });
 
@@ -142,8 +145,8 @@ it('ends a finite sequence by itself', async () => {
   }));
   engine.schedule(finiteSequence(clicks, 2), 'modulation');
   await pass(2);
-  expect(engine.soundingId()).toBe('modulation');
+  expect(engine.soundingIds()).toEqual(['modulation']);
   await pass(0.2);
-  expect(engine.soundingId()).toBeNull();
+  expect(engine.soundingIds()).toEqual([]);
   expect(gapsBetween(onsetsIn(heard()))).toEqual([48_000]);
 });

@@ -87,7 +87,7 @@ export function createFakeContext(sampleRate) {
     },
     async resume() {
       context.state = 'running';
-      startMs = Date.now();
+      startMs ??= Date.now();
     },
     async close() {
       context.state = 'closed';

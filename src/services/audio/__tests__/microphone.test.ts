@@ -33,7 +33,7 @@ describe('the microphone', () => {
     const { engine, device, microphone } = await listening();
     engine.playTone(110, 'string', 'rich');
     await pass(1);
-    engine.stop();
+    engine.stop('string');
     await pass(60);
     expect(device.mode).toBe('playAndRecord');
     expect(microphone.openCount).toBe(1);

@@ -15,10 +15,10 @@ describe('the device', () => {
   it('need not have opened for subscribers to hear of a sound', () => {
     const { engine } = createRig();
     const seen = [];
-    engine.subscribe(() => seen.push(engine.soundingId()));
+    engine.subscribe(() => seen.push(engine.soundingIds()));
     engine.playTone(440, 'pitch', 'sine');
-    engine.stop();
-    expect(seen).toEqual(['pitch', null]);
+    engine.stop('pitch');
+    expect(seen).toEqual([['pitch'], []]);
   });
 
   it('plays nothing that was stopped while it was opening', async () => {
@@ -26,7 +26,7 @@ describe('the device', () => {
     device.activate.mockImplementationOnce(slowly());
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.5);
-    engine.stop();
+    engine.stop('pitch');
     await pass(2);
     expect(peakOf(heard())).toBe(0);
   });
@@ -35,7 +35,7 @@ describe('the device', () => {
     const { engine, device, contexts } = createRig();
     engine.schedule(metronomeSequence(setupWith()), 'metronome');
     await pass(1);
-    engine.stop();
+    engine.stop('metronome');
     await pass(60);
     expect(statesOf(contexts)).toEqual(['closed']);
     expect(device.mode).toBeNull();
@@ -46,7 +46,7 @@ describe('the device', () => {
     const { engine, contexts } = createRig();
     engine.playTone(440, 'pitch', 'sine');
     await pass(1);
-    engine.stop();
+    engine.stop('pitch');
     engine.playTone(440, 'pitch', 'sine');
     await pass(60);
     expect(statesOf(contexts)).toEqual(['running']);
@@ -57,7 +57,7 @@ describe('the device', () => {
     device.activate.mockRejectedValueOnce(new Error('A call is in progress'));
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.2);
-    expect(engine.soundingId()).toBeNull();
+    expect(engine.soundingIds()).toEqual([]);
     expect(failures).toEqual([expect.stringContaining('Can’t play sound')]);
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.2);
@@ -69,7 +69,7 @@ describe('an interruption', () => {
   async function interrupted() {
     const rig = createRig();
     const seen = [];
-    rig.engine.onInterrupted(() => seen.push([rig.engine.soundingId(), rig.engine.micStatus()]));
+    rig.engine.onInterrupted(() => seen.push([rig.engine.soundingIds(), rig.engine.micStatus()]));
     rig.engine.schedule(metronomeSequence(setupWith()), 'metronome');
     rig.engine.startMic(jest.fn());
     await pass(2);
@@ -81,7 +81,7 @@ describe('an interruption', () => {
 
   it('stops everything before listeners are told', async () => {
     const { seen, contexts, microphone } = await interrupted();
-    expect(seen).toEqual([[null, 'off']]);
+    expect(seen).toEqual([[[], 'off']]);
     expect(statesOf(contexts)).toEqual(['closed']);
     expect(microphone.openCount).toBe(0);
   });
@@ -127,20 +127,20 @@ describe('a lent session', () => {
     const { engine, heard } = createRig();
     engine.playTone(440, 'pitch', 'sine');
     await pass(0.2);
-    engine.stop();
+    engine.stop('pitch');
     void engine.lendSession('take', 'playAndRecord', async () => {});
     await pass(1);
     expect(peakOf(heard().slice(-128))).toBeLessThan(0.001);
   });
 
   it.each([
-    ['a stop', ({ engine }) => engine.stop()],
+    ['a stop', ({ engine }) => engine.stop('take')],
     ['an interruption', ({ device }) => device.interrupt()],
     ['the next sound', ({ engine }) => engine.playTone(440, 'pitch', 'sine')],
     ['the microphone', ({ engine }) => engine.startMic(jest.fn())],
   ])('is reclaimed once by %s', async (_, act) => {
     const rig = createRig();
-    const reclaim = jest.fn(async () => rig.engine.stop());
+    const reclaim = jest.fn(async () => rig.engine.stop('take'));
     await rig.engine.lendSession('take', 'playAndRecord', reclaim);
     act(rig);
     expect(reclaim).toHaveBeenCalledTimes(1);
@@ -159,7 +159,7 @@ describe('a lent session', () => {
   it('is given up for other apps once it has lain idle', async () => {
     const { engine, device } = createRig();
     await engine.lendSession('take', 'playAndRecord', async () => {});
-    engine.stop();
+    engine.stop('take');
     await pass(21);
     expect(device.mode).toBeNull();
   });
@@ -167,7 +167,7 @@ describe('a lent session', () => {
   it('is refused when a stop comes first', async () => {
     const { engine } = createRig();
     const lent = engine.lendSession('take', 'playAndRecord', async () => {});
-    engine.stop();
+    engine.stop('take');
     expect(await lent).toBe(false);
   });
 });

@@ -23,7 +23,7 @@ describe('a held tone', () => {
   });
 
   it.each([
-    ['stops', (engine) => engine.stop()],
+    ['stops', (engine) => engine.stop('pitch')],
     ['glides', (engine) => engine.playTone(60, 'pitch', 'sine')],
     ['changes volume', (engine) => engine.setVolume(0.1)],
     ['gives way to another', (engine) => engine.playTone(60, 'string', 'sine')],
@@ -89,7 +89,7 @@ describe('chords and melodies', () => {
     const samples = heard();
     expect(cyclesIn(samples.slice(12_000, 36_000))).toBe(100);
     expect(cyclesIn(samples.slice(60_000, 84_000))).toBe(150);
-    expect(engine.soundingId()).toBeNull();
+    expect(engine.soundingIds()).toEqual([]);
   });
 
   it('last their full length when played again', async () => {
@@ -98,7 +98,7 @@ describe('chords and melodies', () => {
     await pass(0.8);
     engine.playTones(melody([200]), 'interval', 'sine');
     await pass(0.8);
-    expect(engine.soundingId()).toBe('interval');
+    expect(engine.soundingIds()).toEqual(['interval']);
   });
 
   it('leave out a tone above half the sample rate', async () => {
@@ -111,7 +111,7 @@ describe('chords and melodies', () => {
   it('start nothing when there are no tones', async () => {
     const { engine, contexts } = createRig();
     engine.playTones([], 'series', 'sine');
-    expect(engine.soundingId()).toBeNull();
+    expect(engine.soundingIds()).toEqual([]);
     await pass(1);
     expect(contexts).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { setupWith } from '@/src/dsp/__tests__/clickSupport';
-import { metronomeClicks } from '@/src/dsp/metronomeSequence';
+import { metronomeSequence } from '@/src/dsp/metronomeSequence';
 import { readMidi } from '@/test/midi';
 import { metronomeBars } from '../metronomeMap';
 import { tempoMapFile } from '../tempoMap';
@@ -42,7 +42,7 @@ describe('the metronome as a MIDI file', () => {
       countInBars: 1,
       ramp: RAMP,
     };
-    const heard = metronomeClicks(setupWith(changes), 48_000);
+    const heard = metronomeSequence(setupWith(changes)).clicks(48_000, 0);
     const errors = eventsOf(changes, 'noteOn').map(({ seconds }) =>
       Math.abs(seconds - heard.next().value.frame / 48_000),
     );
