@@ -1,4 +1,4 @@
-import { HZ_RANGE } from '../range';
+import { clamp, HZ_RANGE } from '../range';
 import { sum } from '../sum';
 import { centsBetween, centsToRatio } from './frequency';
 
@@ -71,10 +71,19 @@ function bestFitHz(tonesHz: number[], harmonics: (number | null)[]): number {
   return estimates[0] * centsToRatio(totalCents / estimates.length);
 }
 
+/** The best fit, held where it is audible and leaves no tone outside the tolerance. */
+function heldFitHz(tonesHz: number[], harmonics: number[]): number {
+  const estimates = tonesHz.map((toneHz, index) => toneHz / harmonics[index]);
+  return clamp(bestFitHz(tonesHz, harmonics), {
+    min: Math.max(HZ_RANGE.min, Math.max(...estimates) / FIT_RATIO),
+    max: Math.min(...estimates) * FIT_RATIO,
+  });
+}
+
 /** The harmonic numbers that a sharp fundamental picks. Among several, the nearest to the best fit. */
 function harmonicsUnder(sharpHz: number, tonesHz: number[]): number[] {
   const harmonics = tonesHz.map((toneHz) => harmonicUpTo(toneHz, sharpHz));
-  const fitHz = bestFitHz(tonesHz, harmonics);
+  const fitHz = heldFitHz(tonesHz, harmonics);
   return harmonics.map((harmonic, index) =>
     harmonic < FIRST_CROWDED_HARMONIC ? harmonic : Math.round(tonesHz[index] / fitHz),
   );
@@ -97,7 +106,7 @@ export function impliedFundamentals(tonesHz: number[]): ImpliedFundamental[] {
     const sharpHz = descend((lowestHz * FIT_RATIO) / lowestHarmonic, fitEveryTone);
     if (sharpHz === null) break;
     const harmonics = harmonicsUnder(sharpHz, tonesHz);
-    found.push({ hz: bestFitHz(tonesHz, harmonics), harmonics });
+    found.push({ hz: heldFitHz(tonesHz, harmonics), harmonics });
     lowestHarmonic = harmonicUpTo(lowestHz, sharpHz) + 1;
   }
   return found;

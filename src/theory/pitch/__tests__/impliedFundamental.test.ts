@@ -44,6 +44,28 @@ describe('impliedFundamentals', () => {
     expect(impliedFundamentals([100, 106])).toEqual([]);
   });
 
+  it('holds the fit for C4 E4 G4 C5 where E4 is 10 cents off, and no more', () => {
+    const [{ hz }] = impliedFundamentals([261.6256, 329.6276, 391.9954, 523.2511]);
+    expect(centsApart(329.6276, 5 * hz)).toBeCloseTo(10, 6);
+  });
+
+  it('holds a fit that falls just short of hearing at 20 Hz', () => {
+    expect(impliedFundamentals([39.9, 59.9])).toEqual([{ hz: 20, harmonics: [2, 3] }]);
+  });
+
+  it('keeps every tone of any chord within 10 cents of its harmonic', () => {
+    const tone = fc.integer({ min: 2000, max: 800_000 }).map((hundredths) => hundredths / 100);
+    fc.assert(
+      fc.property(fc.array(tone, { minLength: 2, maxLength: 6 }), (tonesHz) => {
+        const errors = impliedFundamentals(tonesHz).flatMap(({ hz, harmonics }) =>
+          tonesHz.map((toneHz, index) => centsApart(toneHz, harmonics[index] * hz)),
+        );
+        expect(Math.max(0, ...errors)).toBeLessThan(10.000001);
+      }),
+      SEEDED,
+    );
+  });
+
   it('picks the same harmonic numbers as trying every candidate', () => {
     const tone = fc.integer({ min: 2000, max: 160_000 }).map((hundredths) => hundredths / 100);
     fc.assert(
