@@ -215,3 +215,10 @@ describe('links', () => {
     expect(result('5/2')).toBeOnTheScreen();
   });
 });
+
+it('shares the prime factors of the form that is chosen', async () => {
+  const { sharing } = await launch('/ratio?expression=9/4&form=reduced');
+  await press('Share as text');
+
+  expect(sharing.sharedText).toContain('Prime factors: 2⁻³·3²');
+});

@@ -44,7 +44,7 @@ export function RatioStage({ result }: Props): ReactNode {
         <View style={styles.fraction}>
           <BigFraction ratio={result.ratio} width={stageWidth * 0.45} large />
         </View>
-        <RatioWheel calculation={result.calculation} size={Math.round(stageWidth * 0.42)} />
+        <RatioWheel result={result} size={Math.round(stageWidth * 0.42)} />
       </View>
       <StatRow>
         <Stat label="Decimal" value={decimal} />

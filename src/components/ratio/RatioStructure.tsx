@@ -20,7 +20,7 @@ export function RatioStructure({ result }: Props): ReactNode {
     <>
       <SectionBar title="On the circle" note="From C" />
       <Inset>
-        <RatioWheel calculation={result.calculation} size={Math.min(LARGEST_WHEEL, width)} />
+        <RatioWheel result={result} size={Math.min(LARGEST_WHEEL, width)} />
         <PrimeFactors factors={result.primeFactors} width={width} />
       </Inset>
     </>

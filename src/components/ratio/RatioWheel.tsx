@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
-import type { Calculation } from '@/src/theory/parse/ratio';
+import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import { ratioWheel, spacedSpokes, type Wheel } from '@/src/theory/pitch/ratioWheel';
 import { integersFrom } from '@/src/theory/range';
 import { pointOnCircle, type Point } from '../drawing/circle';
@@ -23,13 +23,13 @@ function describe({ shape, spokes, gap, caption }: Wheel): string {
 }
 
 interface Props {
-  calculation: Calculation;
+  result: RatioResult;
   size: number;
 }
 
-export function RatioWheel({ calculation, size }: Props): ReactNode {
+export function RatioWheel({ result, size }: Props): ReactNode {
   const { spelling } = usePitchReference();
-  const wheel = ratioWheel(calculation, spelling);
+  const wheel = ratioWheel(result.ratio, result.calculation.stack, spelling);
   const isSpiral = wheel.shape === 'spiral';
   const center = { x: size / 2, y: size / 2 };
   const nameRadius = size / 2 - 12;

@@ -15,11 +15,11 @@ function describe(ratio: Fraction): string {
   return `${formatRatio(ratio)} (${size}${name ? `, ${name}` : ''})`;
 }
 
-export function ratioText({ expression, forms, calculation }: RatioResult): string {
-  return [
-    'Ratio Calculator',
-    `${expression.trim()} = ${describe(forms.full)}`,
-    `Prime factors: ${formatPrimeFactors(calculation.primeFactors)}`,
-    `Octave-reduced: ${describe(forms.reduced)}`,
-  ].join('\n');
+/** The prime factors follow the form that is chosen, as they do on the screen. */
+export function ratioText({ expression, forms, form, primeFactors }: RatioResult): string {
+  const full = `${expression.trim()} = ${describe(forms.full)}`;
+  const reduced = `Octave-reduced: ${describe(forms.reduced)}`;
+  const factors = `Prime factors: ${formatPrimeFactors(primeFactors)}`;
+  const lines = form === 'full' ? [full, factors, reduced] : [full, reduced, factors];
+  return ['Ratio Calculator', ...lines].join('\n');
 }

@@ -1,5 +1,6 @@
+import type { Fraction } from 'fraction.js';
 import { formatCount, formatSigned } from '../format';
-import type { Calculation, Stack } from '../parse/ratio';
+import type { Stack } from '../parse/ratio';
 import { integersFrom } from '../range';
 import { NATURALS } from './namedIntervals';
 import { pitchClass, pitchClassName, type Spelling } from './names';
@@ -15,6 +16,8 @@ export interface Wheel {
   gap: string;
   caption: string;
 }
+
+const ROUNDING = 1e-9;
 
 /** How many letters an interval spans, by its semitones: a fifth (7) goes up four. */
 const LETTER_STEPS = [0, 1, 1, 2, 2, 3, 3, 4, 5, 5, 6, 6];
@@ -45,11 +48,15 @@ function describeGap(cents: number, octaves: number): Pick<Wheel, 'gap' | 'capti
   };
 }
 
-/** One turn is the whole number of octaves nearest to the stack, so a comma shows as a near miss. */
-function spiral({ stepCents, steps }: Stack, spelling: Spelling): Wheel {
-  const octaves = Math.round((stepCents * steps) / 1200);
-  const centsPerTurn = 1200 * Math.max(1, Math.abs(octaves));
+/**
+ * One turn is the whole number of octaves nearest to the stack, so a comma shows as a near miss.
+ * The gap is from the octaves that were taken off the stack, if any were.
+ */
+function spiral({ stepCents, steps }: Stack, octavesOff: number, spelling: Spelling): Wheel {
+  const nearestOctaves = Math.round((stepCents * steps) / 1200);
+  const centsPerTurn = 1200 * Math.max(1, Math.abs(nearestOctaves));
   const stops = integersFrom(0, steps).map((step) => (stepCents * step) / centsPerTurn);
+  const octaves = octavesOff === 0 ? nearestOctaves : octavesOff;
   return {
     shape: 'spiral',
     stops,
@@ -58,9 +65,13 @@ function spiral({ stepCents, steps }: Stack, spelling: Spelling): Wheel {
   };
 }
 
-/** The stack that an expression starts with, or else the result's place in the octave. */
-export function ratioWheel({ ratio, stack }: Calculation, spelling: Spelling): Wheel {
-  if (stack) return spiral(stack, spelling);
+/** The stack that the ratio comes to, octaves aside, or else the ratio's place in the octave. */
+export function ratioWheel(ratio: Fraction, stack: Stack | null, spelling: Spelling): Wheel {
+  if (stack) {
+    const octavesOff = (stack.stepCents * stack.steps - centsOf(ratio)) / 1200;
+    const isWhole = Math.abs(octavesOff - Math.round(octavesOff)) < ROUNDING;
+    if (isWhole) return spiral(stack, Math.round(octavesOff), spelling);
+  }
   const cents = centsOf(octaveReduce(ratio));
   return {
     shape: 'circle',

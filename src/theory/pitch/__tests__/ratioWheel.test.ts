@@ -2,7 +2,11 @@ import { acceptedValue } from '../../parse/parsed';
 import { evaluateExpression } from '../../parse/ratio';
 import { ratioWheel, spacedSpokes } from '../ratioWheel';
 
-const wheelOf = (text) => ratioWheel(acceptedValue(evaluateExpression(text)), 'sharps');
+function wheelOf(text) {
+  const { ratio, stack } = acceptedValue(evaluateExpression(text));
+  return ratioWheel(ratio, stack, 'sharps');
+}
+
 const names = (spokes) => spokes.map(({ name }) => name).join(' ');
 
 it.each([
@@ -16,6 +20,8 @@ it.each([
 it.each([
   ['(3/2)^12 ÷ 2^7', 'spiral', '+23.46¢', 'past 7 octaves'],
   ['(5/4)^3', 'spiral', '−41.06¢', 'short of 1 octave'],
+  ['(3/2)^3 ÷ 2', 'spiral', '+905.87¢', 'past 1 octave'],
+  ['(3/2)^4 ÷ 5', 'circle', '+21.51¢', 'above the unison'],
   ['2 ÷ (5/4)^3', 'circle', '+41.06¢', 'above the unison'],
   ['3/2^2', 'circle', '+701.96¢', 'above 1 octave down'],
   ['4/1', 'circle', '0.00¢', 'at 2 octaves'],
