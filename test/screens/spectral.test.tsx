@@ -27,10 +27,10 @@ describe('combination tones', () => {
     expect(button('b−a, c−b = 110 Hz, A2 0.0¢, reinforced, the fundamental')).toBeOnTheScreen();
   });
 
-  it('keeps an inaudible tone in the table, silent and off the staff', async () => {
+  it('lists a difference under 20 Hz as a beat, silent and off the staff', async () => {
     await launch('/spectral?tones=100,106');
 
-    expect(button(/^b−a = 6 Hz.*inaudible/)).toBeOnTheScreen();
+    expect(button('b−a = 6 Hz, a beat')).toHaveTextContent(/A beat/);
     expect(queryButton(/^Play (note )?b−a/)).toBeNull();
   });
 

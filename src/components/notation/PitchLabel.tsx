@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
+import { isBeat } from '@/src/theory/pitch/combinationTones';
 import { isAudible, nearestPitch } from '@/src/theory/pitch/frequency';
 import { pitchName } from '@/src/theory/pitch/names';
 import { Text } from '../ui/Text';
@@ -16,6 +17,7 @@ export function PitchLabel({ hz }: Props): ReactNode {
   const { a4Hz, spelling } = usePitchReference();
   const { midi, cents } = nearestPitch(hz, a4Hz);
   const color = isAudible(hz) ? undefined : colors.textDimmed;
+  if (isBeat(hz)) return <Text variant="caption">A beat</Text>;
   return (
     <View style={styles.label}>
       <Text variant="number" color={color}>

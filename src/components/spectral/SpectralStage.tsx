@@ -43,11 +43,11 @@ interface Props {
   spectrum: Spectrum;
 }
 
-export function SpectralStage({ spectrum: { inputsHz, tones, pitches } }: Props): ReactNode {
+export function SpectralStage({ spectrum: { inputsHz, tones, noteheads } }: Props): ReactNode {
   const { compact } = useLayout();
   const reference = usePitchReference();
   const strike = useStrike();
-  const reinforcedCount = pitches.filter((pitch) => pitch.reinforced).length;
+  const reinforcedCount = noteheads.filter((pitch) => pitch.reinforced).length;
 
   function toNote(pitch: SpectrumPitch): StaffNote {
     return {
@@ -64,7 +64,7 @@ export function SpectralStage({ spectrum: { inputsHz, tones, pitches } }: Props)
   return (
     <View style={styles.stage}>
       <GrandStaff
-        notes={inStaffOrder(pitches.filter(({ hz }) => isAudible(hz))).map(toNote)}
+        notes={inStaffOrder(noteheads.filter(({ hz }) => isAudible(hz))).map(toNote)}
         height={compact ? 190 : 280}
         space={compact ? 9 : 13}
         minColumnWidth={compact ? sizes.touchTarget : NAMED_COLUMN_WIDTH}

@@ -1,9 +1,11 @@
 import {
+  isBeat,
   REINFORCING_CENTS,
   type CombinationKind,
   type CombinationTone,
   type SpectrumPitch,
 } from '@/src/theory/pitch/combinationTones';
+import { formatHz } from '@/src/theory/pitch/frequency';
 import type { ImpliedFundamental } from '@/src/theory/pitch/impliedFundamental';
 import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
 
@@ -27,7 +29,8 @@ export function describeTone(
   { source, hz, reinforced }: Omit<CombinationTone, 'kind'>,
   reference: PitchReference,
 ): string {
-  return `${source} = ${describeFrequency(hz, reference)}${reinforced ? ', reinforced' : ''}`;
+  const heard = isBeat(hz) ? `${formatHz(hz)} Hz, a beat` : describeFrequency(hz, reference);
+  return `${source} = ${heard}${reinforced ? ', reinforced' : ''}`;
 }
 
 export function describePitch(pitch: SpectrumPitch, reference: PitchReference): string {

@@ -15,7 +15,7 @@ export interface CombinationTone extends NamedTone {
   reinforced: boolean;
 }
 
-/** All that shares one notehead. */
+/** All that meets at one pitch. */
 export interface SpectrumPitch {
   hz: number;
   inputLetters: string[];
@@ -31,12 +31,14 @@ export interface Spectrum {
   fundamentals: ImpliedFundamental[];
   /** Every distinct pitch among those, from the lowest up. */
   pitches: SpectrumPitch[];
+  /** The same, with the pitches that reinforce each other joined. */
+  noteheads: SpectrumPitch[];
 }
 
 export const REINFORCING_CENTS = 10;
-const SHARED_NOTEHEAD_CENTS = 1;
+const SAME_PITCH_CENTS = 0.001;
 /** Twice C4 less C5 is zero, but in doubles it can be a hair more. */
-const ZERO_HZ = 1e-9;
+const ZERO_HZ = 1e-6;
 
 /** @example toneLetter(1) // 'b' */
 export function toneLetter(index: number): string {
@@ -72,36 +74,53 @@ function combinationTones(inputsHz: number[]): CombinationTone[] {
   }));
 }
 
+/** It takes an input's frequency if it has one, or else its middle tone's. */
+function joined(pitches: SpectrumPitch[]): SpectrumPitch {
+  const input = pitches.find(({ inputLetters }) => inputLetters.length > 0);
+  const tones = pitches.flatMap((pitch) => pitch.tones);
+  const fundamentals = pitches.flatMap(({ fundamental }) => fundamental ?? []);
+  return {
+    hz: (input ?? tones[Math.floor(tones.length / 2)] ?? pitches[pitches.length - 1]).hz,
+    inputLetters: pitches.flatMap(({ inputLetters }) => inputLetters),
+    tones,
+    reinforced: tones.some(({ reinforced }) => reinforced),
+    fundamental: fundamentals.pop() ?? null,
+  };
+}
+
+/** Joins each run of ascending pitches that lie within `cents` of the one before. */
+function joinWithin(cents: number, pitches: SpectrumPitch[]): SpectrumPitch[] {
+  const runs: SpectrumPitch[][] = [];
+  pitches.forEach((pitch, index) => {
+    const continues = index > 0 && isWithin(cents, pitches[index - 1].hz, pitch.hz);
+    if (continues) runs[runs.length - 1].push(pitch);
+    else runs.push([pitch]);
+  });
+  return runs.map(joined);
+}
+
+function pitchAt(hz: number, what: Partial<SpectrumPitch>): SpectrumPitch {
+  return { hz, inputLetters: [], tones: [], reinforced: false, fundamental: null, ...what };
+}
+
 export function spectrumOf(inputsHz: number[]): Spectrum {
   const tones = combinationTones(inputsHz);
   const fundamentals = impliedFundamentals(inputsHz);
-  const pitches: SpectrumPitch[] = [];
+  const ascending = [
+    ...inputsHz.map((hz, index) => pitchAt(hz, { inputLetters: [toneLetter(index)] })),
+    ...tones.map((tone) => pitchAt(tone.hz, { tones: [tone] })),
+    ...fundamentals.map(({ hz }, index) =>
+      pitchAt(hz, { fundamental: index === 0 ? 'highest' : 'lower' }),
+    ),
+  ].sort((a, b) => a.hz - b.hz);
+  const pitches = joinWithin(SAME_PITCH_CENTS, ascending);
+  const noteheads = joinWithin(REINFORCING_CENTS, pitches);
+  return { inputsHz, tones, fundamentals, pitches, noteheads };
+}
 
-  function pitchAt(hz: number): SpectrumPitch {
-    const known = pitches.find((pitch) => isWithin(SHARED_NOTEHEAD_CENTS, pitch.hz, hz));
-    if (known) return known;
-    const added: SpectrumPitch = {
-      hz,
-      inputLetters: [],
-      tones: [],
-      reinforced: false,
-      fundamental: null,
-    };
-    pitches.push(added);
-    return added;
-  }
-
-  // The inputs come first, so that a notehead which has one takes its frequency.
-  inputsHz.forEach((hz, index) => pitchAt(hz).inputLetters.push(toneLetter(index)));
-  for (const tone of tones) {
-    const pitch = pitchAt(tone.hz);
-    pitch.tones.push(tone);
-    if (tone.reinforced) pitch.reinforced = true;
-  }
-  fundamentals.forEach(({ hz }, index) => {
-    pitchAt(hz).fundamental ??= index === 0 ? 'highest' : 'lower';
-  });
-  return { inputsHz, tones, fundamentals, pitches: pitches.sort((a, b) => a.hz - b.hz) };
+/** Too slow to be heard as a pitch. */
+export function isBeat(hz: number): boolean {
+  return hz < HZ_RANGE.min;
 }
 
 /** False for a fundamental that is only implied. */

@@ -69,8 +69,8 @@ describe('combination tones', () => {
 });
 
 describe('noteheads', () => {
-  it('gives tones within a cent of an input that input’s notehead', () => {
-    expect(spectrumOf([400, 800.1]).pitches).toContainEqual(
+  it('gives tones that reinforce an input that input’s notehead', () => {
+    expect(spectrumOf([400, 802]).noteheads).toContainEqual(
       expect.objectContaining({
         hz: 400,
         inputLetters: ['a'],
@@ -79,8 +79,18 @@ describe('noteheads', () => {
     );
   });
 
+  it('draws the five differences between a cello’s measured partials as one C2', () => {
+    const { noteheads } = spectrumOf([65.31, 130.84, 196.12, 261.73, 327.02, 392.51]);
+    expect(noteheads.filter(({ hz }) => hz > 60 && hz < 70)).toMatchObject([{ hz: 65.31 }]);
+  });
+
+  it('keeps the exact frequency of each tone that shares one', () => {
+    const pitchesHz = spectrumOf([400, 802]).pitches.map(({ hz }) => hz);
+    expect(pitchesHz).toEqual(expect.arrayContaining([400, 402]));
+  });
+
   it('adds a notehead for each fundamental that no tone sounds', () => {
-    expect(spectrumOf([250, 350]).pitches.slice(0, 2)).toMatchObject([
+    expect(spectrumOf([250, 350]).noteheads.slice(0, 2)).toMatchObject([
       { hz: 25, fundamental: 'lower', tones: [] },
       { hz: 50, fundamental: 'highest', tones: [] },
     ]);
