@@ -115,6 +115,15 @@ describe('selecting', () => {
     expect(selectedNumbers()).toEqual([4, 5, 6, 7]);
   });
 
+  it('does not bring back partials that a lower count has hidden', async () => {
+    await launch('/harmonic-series?selected=7,9,11,13');
+    await edit('Partials', '8');
+    await press(row(4));
+
+    expect(selectedNumbers()).toEqual([4, 7]);
+    expect(button('Partials')).toHaveAccessibilityValue({ text: '8' });
+  });
+
   it('lengthens the series to reach a partial that a link selects', async () => {
     await launch('/harmonic-series?selected=19,16');
 

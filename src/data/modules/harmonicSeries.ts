@@ -55,7 +55,7 @@ export const harmonicSeriesInputs = moduleInputs(
         label: familyName(value, 'harmonic'),
       })),
     }),
-    // Lowering the count leaves this alone: typing 32 passes through 3 on the way.
+    // Lowering the count leaves this alone, so that raising it again brings the chord back.
     selected: listField(
       numberField({ label: 'Selected partials', initial: 1, ...PARTIAL_NUMBERS, integer: true }),
       [4, 5, 6, 7],

@@ -19,11 +19,9 @@ export function useHarmonicSeries(): HarmonicSeries {
 
   const toggle = useStableHandler((number: number) => {
     tick();
-    change({
-      selected: selected.includes(number)
-        ? selected.filter((each) => each !== number)
-        : [...new Set(selected), number],
-    });
+    const listed = selected.filter((each) => each <= partials);
+    const others = listed.filter((each) => each !== number);
+    change({ selected: listed.includes(number) ? others : [...new Set(others), number] });
   });
 
   return { series, toggle };
