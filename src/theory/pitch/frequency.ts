@@ -41,12 +41,15 @@ export function centsBetween(fromHz: number, toHz: number): number {
   return ratioToCents(toHz / fromHz);
 }
 
-/** Cents run from −50 up to, but not including, +50. */
+/** Rounded to the tenth that is shown, cents run from −50 up to, but not including, +50. */
+export function nearestKey({ midi, cents }: Pitch): Pitch {
+  const semitones = Math.round(Math.round(cents * 10) / 1000);
+  return { midi: midi + semitones, cents: cents - semitones * 100 };
+}
+
 export function nearestPitch(hz: number, a4Hz: number): Pitch {
-  // Dropping the logarithm's last digits puts an exact quarter tone on the same side every time.
-  const totalCents = Math.round(hzToMidi(hz, a4Hz) * 100 * 1e8) / 1e8;
-  const midi = Math.floor(totalCents / 100 + 0.5);
-  return { midi, cents: totalCents - midi * 100 };
+  // Dropping the logarithm's last digits leaves a tempered note with no cents at all.
+  return nearestKey({ midi: 0, cents: Math.round(hzToMidi(hz, a4Hz) * 100 * 1e8) / 1e8 });
 }
 
 /** A frequency every way that it can be told: its Hz, its nearest note and its cents. */

@@ -25,3 +25,10 @@ it('names every quarter tone as the upper note less 50 cents', () => {
     expect(nearestPitch(midiToHz(midi, 442, 50), 442)).toEqual({ midi: midi + 1, cents: -50 });
   }
 });
+
+it.each([
+  [454.94, 70, -50],
+  [454.93, 69, 49.9],
+])('never reads +50.0: %d Hz at A4 = 442 is MIDI %d and %d cents', (hz, midi, cents) => {
+  expect(nearestPitch(hz, 442)).toEqual({ midi, cents: expect.closeTo(cents, 1) });
+});
