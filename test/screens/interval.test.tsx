@@ -149,3 +149,10 @@ it('shares the lists and the working of the beats', async () => {
   expect(sharing.sharedText).toContain('Simplest: 3/2 (+1.96¢)');
   expect(sharing.sharedText).toContain('0.74 a second, between the root’s partial 3 (660 Hz)');
 });
+
+it('lists Simplest first on a phone', async () => {
+  await launch('/interval', { device: 'iphone' });
+
+  const [first] = screen.getAllByRole('button', { name: /^(Closest|Simplest):/ });
+  expect(first).toHaveAccessibleName(/^Simplest: 3\/2/);
+});

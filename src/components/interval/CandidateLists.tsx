@@ -25,34 +25,29 @@ export function CandidateLists({ study, rootHz, onSelect }: Props): ReactNode {
   const { compact } = useLayout();
   const { closest, simplest, unlisted, selected, primeLimit } = study;
   const shared = { selected, rootHz, onSelect };
+  const closestList = (
+    <>
+      <SectionBar title="Closest" note={compact ? undefined : 'Smallest error'} />
+      <CandidateTable {...shared} list="Closest" candidates={closest} color={colors.teal} />
+    </>
+  );
+  const simplestList = (
+    <>
+      <SectionBar
+        title="Simplest"
+        note={compact ? undefined : `Within ${SIMPLEST_WITHIN_CENTS} cents`}
+      />
+      {simplest.length > 0 ? (
+        <CandidateTable {...shared} list="Simplest" candidates={simplest} color={colors.accent} />
+      ) : (
+        <Hint>{`No ${primeLimit}-limit ratio lies within ${SIMPLEST_WITHIN_CENTS} cents. Raise the prime limit.`}</Hint>
+      )}
+    </>
+  );
+  const [left, right] = compact ? [simplestList, closestList] : [closestList, simplestList];
   return (
     <>
-      <SideBySide
-        left={
-          <>
-            <SectionBar title="Closest" note={compact ? undefined : 'Smallest error'} />
-            <CandidateTable {...shared} list="Closest" candidates={closest} color={colors.teal} />
-          </>
-        }
-        right={
-          <>
-            <SectionBar
-              title="Simplest"
-              note={compact ? undefined : `Within ${SIMPLEST_WITHIN_CENTS} cents`}
-            />
-            {simplest.length > 0 ? (
-              <CandidateTable
-                {...shared}
-                list="Simplest"
-                candidates={simplest}
-                color={colors.accent}
-              />
-            ) : (
-              <Hint>{`No ${primeLimit}-limit ratio lies within ${SIMPLEST_WITHIN_CENTS} cents. Raise the prime limit.`}</Hint>
-            )}
-          </>
-        }
-      />
+      <SideBySide left={left} right={right} />
       {unlisted.length > 0 && (
         <>
           <SectionBar title="As typed" note="In neither list" />
