@@ -2,7 +2,8 @@ import { hzToRow, ROWS_PER_OCTAVE } from '@/src/dsp/spectrum/column';
 import { spanOf, valueAt } from '@/src/dsp/spectrum/viewport';
 import { midiToHz } from '@/src/theory/pitch/frequency';
 import { NATURALS } from '@/src/theory/pitch/namedIntervals';
-import { pitchClass, pitchName } from '@/src/theory/pitch/names';
+import { pitchName } from '@/src/theory/pitch/names';
+import { pitchClass } from '@/src/theory/pitch/spelledPitch';
 import { inRange, integersFrom, type Range } from '@/src/theory/range';
 import { formatClock } from '@/src/theory/time/timecode';
 

@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { formatDecimal } from '@/src/theory/format';
 import { DETUNING_CENTS, parseFrequency } from '@/src/theory/parse/frequency';
-import {
-  formatHz,
-  frequencyToHz,
-  readFrequency,
-  type Frequency,
-} from '@/src/theory/pitch/frequency';
-import { detunedName, pitchName, type PitchReference } from '@/src/theory/pitch/names';
+import { formatHz, readFrequency, type Frequency } from '@/src/theory/pitch/frequency';
+import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
+import { isBlackKey, MAX_ALTERATION, spellPitch } from '@/src/theory/pitch/spelledPitch';
 import { clamp, HZ_RANGE, MIDI_RANGE, type Range } from '@/src/theory/range';
 import type { TypedField } from './field';
 import { numberField } from './numberField';
@@ -30,14 +26,14 @@ export const a4Field: TypedField<number> = numberField({
 function toText(frequency: Frequency, reference: PitchReference): string {
   return typeof frequency === 'number'
     ? formatDecimal(frequency, 3)
-    : detunedName(frequencyToHz(frequency, reference.a4Hz), reference, 1);
+    : detunedName(frequency, reference, 1);
 }
 
 /** @example '261.625565', 'Bb3', 'F#4+3.91' */
 function toLink(frequency: Frequency, { spelling }: PitchReference): string {
   if (typeof frequency === 'number') return String(frequency);
-  const { midi, cents } = frequency;
-  const name = pitchName(midi, spelling).replace('♯', '#').replace('♭', 'b');
+  const { letter, alteration, octave, cents } = spellPitch(frequency, spelling);
+  const name = letter + (alteration > 0 ? '#' : 'b').repeat(Math.abs(alteration)) + octave;
   return cents === 0 ? name : `${name}${cents > 0 ? '+' : ''}${cents}`;
 }
 
@@ -53,10 +49,15 @@ export function frequencyField(label: string, initial: Frequency): TypedField<Fr
     presets: ['E1', 'C2', 'A3', 'C4', 'A4'],
     schema: z.union([
       z.number().min(HZ_RANGE.min).max(HZ_RANGE.max),
-      z.object({
-        midi: z.int().min(MIDI_RANGE.min).max(HIGHEST_AUDIBLE_MIDI),
-        cents: z.number().min(DETUNING_CENTS.min).max(DETUNING_CENTS.max),
-      }),
+      z
+        .object({
+          midi: z.int().min(MIDI_RANGE.min).max(HIGHEST_AUDIBLE_MIDI),
+          cents: z.number().min(DETUNING_CENTS.min).max(DETUNING_CENTS.max),
+          alteration: z.int().min(-MAX_ALTERATION).max(MAX_ALTERATION).optional(),
+        })
+        .refine(
+          ({ midi, alteration }) => alteration === undefined || !isBlackKey(midi - alteration),
+        ),
     ]),
     parse: (text, { a4Hz }) => parseFrequency(text, a4Hz),
     toLink,

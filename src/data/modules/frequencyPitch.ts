@@ -8,7 +8,7 @@ import { moduleInputs } from '../inputs';
 export const frequencyPitchInputs = moduleInputs(
   'frequency-pitch',
   {
-    frequency: frequencyField('Frequency', { midi: 69, cents: 0 }),
+    frequency: frequencyField('Frequency', { midi: 69, cents: 0, alteration: 0 }),
     a4Hz: { ...a4Field, follows: 'a4Hz' },
   },
   {

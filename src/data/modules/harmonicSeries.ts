@@ -34,7 +34,7 @@ export const harmonicSeriesInputs = moduleInputs(
   'harmonic-series',
   {
     fundamental: {
-      ...frequencyField('Fundamental', { midi: 28, cents: 0 }),
+      ...frequencyField('Fundamental', { midi: 28, cents: 0, alteration: 0 }),
       help: 'Partial 1. A subharmonic series falls from it, so start that one high.',
       presets: ['E1', 'C2', 'A2', 'C4', 'C7'],
     },

@@ -17,7 +17,7 @@ import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
 /** A3. Intervals also sound from here while there is no root. */
-export const USUAL_ROOT: Pitch = { midi: 57, cents: 0 };
+export const USUAL_ROOT: Pitch = { midi: 57, cents: 0, alteration: 0 };
 
 export const intervalInputs = moduleInputs(
   'interval',

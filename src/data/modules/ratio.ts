@@ -46,7 +46,7 @@ export const ratioInputs = moduleInputs(
     expression: expressionField,
     form: formField,
     root: {
-      ...frequencyField('Root', { midi: 57, cents: 0 }),
+      ...frequencyField('Root', { midi: 57, cents: 0, alteration: 0 }),
       help: 'The note that the ratio sounds from. It doesn’t change the result.',
     },
     recent: customField('Recent', z.array(expressionSchema).max(MAX_RECENT), []),

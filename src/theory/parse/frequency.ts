@@ -12,13 +12,13 @@ export const DETUNING_CENTS: Range = { min: -100, max: 100 };
 /** Cents start at the first sign after a digit, so the minus in C-1 stays with the octave. */
 const NAME_AND_CENTS = /^(\D*\d+) ?([+-].*)$/;
 
-/** @example parseDetunedPitch('A#4−49¢') // { midi: 70, cents: -49 } */
+/** @example parseDetunedPitch('A#4−49¢') // { midi: 70, cents: -49, alteration: 1 } */
 export function parseDetunedPitch(text: string): Parsed<Pitch> {
   const [, name = text, offset = '0'] = NAME_AND_CENTS.exec(tidy(text)) ?? [];
-  const midi = parsePitch(name);
-  if (!midi.ok) return midi;
+  const pitch = parsePitch(name);
+  if (!pitch.ok) return pitch;
   const cents = parseNumber(offset, { unit: '¢', ...DETUNING_CENTS });
-  return cents.ok ? accept({ midi: midi.value, cents: cents.value }) : cents;
+  return cents.ok ? accept({ ...pitch.value, cents: cents.value }) : cents;
 }
 
 /** Reads Hz, or a pitch name with optional signed cents. Either must be audible. */

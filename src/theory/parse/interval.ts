@@ -1,7 +1,9 @@
 import type { Fraction } from 'fraction.js';
 import { formatDecimal, formatGrouped, formatRange } from '../format';
+import { primePowersOf } from '../pitch/factors';
 import { centsOf } from '../pitch/ratio';
 import { abridgeRatio } from '../pitch/ratioText';
+import type { Span, Transposition } from '../pitch/transpose';
 import { inRange, type Range } from '../range';
 import { parseIntervalName } from './intervalName';
 import { parseNumber } from './number';
@@ -24,6 +26,8 @@ export interface Interval {
   ratio: Fraction | null;
   /** In brief: '386¢', '5/4' or 'M3'. */
   label: string;
+  /** Where a name tells it: an augmented second is not written as a minor third. */
+  span?: Span;
 }
 
 /** Ten octaves, the span of hearing, either way. */
@@ -61,9 +65,14 @@ function parseName(text: string): Parsed<Interval> {
   const named = parseIntervalName(text);
   if (!named.ok) return named;
   if ('ratio' in named.value) return parseRatio(named.value.ratio);
-  return accept({ cents: named.value.cents, ratio: null, label: named.value.short });
+  const { cents, short, span } = named.value;
+  return accept({ cents, ratio: null, label: short, span });
 }
 
 export function parseInterval({ form, text }: WrittenInterval): Parsed<Interval> {
   return { name: parseName, ratio: parseRatio, cents: parseCents }[form](text);
+}
+
+export function transpositionOf({ cents, ratio, span }: Interval): Transposition {
+  return { cents, factors: ratio && primePowersOf(ratio), span };
 }

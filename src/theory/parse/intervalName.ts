@@ -1,9 +1,10 @@
 import { JUST_INTERVALS, NATURALS } from '../pitch/namedIntervals';
+import type { Span } from '../pitch/transpose';
 import { accept, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
 
 /** A just interval's ratio, or a tempered one's size and its short name. */
-type NamedInterval = { ratio: string } | { cents: number; short: string };
+type NamedInterval = { ratio: string } | { cents: number; short: string; span?: Span };
 
 const ORDINALS = [
   'unison',
@@ -103,7 +104,11 @@ function parseDegree(words: string): Parsed<NamedInterval> {
     );
   }
   const semitones = 12 * Math.floor(steps / NATURALS.length) + natural + alteration;
-  return accept({ cents: 100 * semitones, short: quality.letter + digits });
+  return accept({
+    cents: 100 * semitones,
+    short: quality.letter + digits,
+    span: { steps, semitones },
+  });
 }
 
 /** A name is tempered unless it says otherwise. Letter case matters only between m3 and M3. */

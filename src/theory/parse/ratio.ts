@@ -8,6 +8,7 @@ import {
   factorsToRatio,
   multiply,
   primePowers,
+  primePowersOf,
   raise,
   type Factors,
   type PrimePower,
@@ -133,8 +134,7 @@ function calculate(tokens: string[]): Calculation {
   const tooLarge = 10n ** BigInt(MAX_DIGITS);
   if (ratio.n >= tooLarge || ratio.d >= tooLarge) throw new Refusal(TOO_LARGE);
   // Numbers too large to factor may have canceled to ones that are not.
-  const primeFactors =
-    primePowers(product) ?? primePowers(divide(factorize(ratio.n), factorize(ratio.d)));
+  const primeFactors = primePowers(product) ?? primePowersOf(ratio);
   return { ratio, primeFactors, stack: reader.stack };
 }
 

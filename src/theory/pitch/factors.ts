@@ -83,6 +83,10 @@ export function primePowers(factors: Factors): PrimePower[] | null {
     .sort((a, b) => a.prime - b.prime);
 }
 
+export function primePowersOf({ n, d }: Fraction): PrimePower[] | null {
+  return primePowers(divide(factorize(n), factorize(d)));
+}
+
 export function factorsToRatio(factors: Factors): Fraction {
   const numerator = numeratorOf(factors);
   const denominator = numeratorOf(raise(factors, -1));

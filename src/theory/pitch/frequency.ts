@@ -5,6 +5,8 @@ import { HZ_RANGE, inRange } from '../range';
 export interface Pitch {
   midi: number;
   cents: number;
+  /** The sharps or flats that it was typed with: −1 for B♭. */
+  alteration?: number;
 }
 
 /** As the user gave it: in Hz, which stay put, or as a pitch, which moves with A4. */

@@ -1,5 +1,9 @@
-import { formatSigned } from '../format';
-import { formatHz, isAudible, nearestPitch } from './frequency';
+import { formatCount, formatSigned } from '../format';
+import { accidentalName, hasMicrotonalSign } from './accidental';
+import { formatHz, frequencyToHz, isAudible, type Frequency } from './frequency';
+import { commaName } from './helmholtzEllis';
+import type { SpelledNote } from './spelledNote';
+import { spellFrequency, spellPitch, type Comma, type SpelledPitch } from './spelledPitch';
 
 export type Spelling = 'sharps' | 'flats';
 
@@ -9,46 +13,72 @@ export interface PitchReference {
   spelling: Spelling;
 }
 
-const PITCH_CLASS_NAMES: Record<Spelling, string[]> = {
-  sharps: ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A♯', 'B'],
-  flats: ['C', 'D♭', 'D', 'E♭', 'E', 'F', 'G♭', 'G', 'A♭', 'A', 'B♭', 'B'],
-};
-
-/** 0 for C up to 11 for B, for negative numbers too. */
-export function pitchClass(midi: number): number {
-  return ((midi % 12) + 12) % 12;
+/** Without its octave or microtone. @example 'B♭' */
+export function letterName({ letter, alteration }: SpelledPitch): string {
+  return letter + (alteration > 0 ? '♯' : '♭').repeat(Math.abs(alteration));
 }
 
-/** Middle C, MIDI 60, is in octave 4. */
-export function octaveOf(midi: number): number {
-  return Math.floor(midi / 12) - 1;
+function upOrDown(direction: number): string {
+  return direction > 0 ? 'up' : 'down';
+}
+
+function describeComma({ prime, count }: Comma): string {
+  return `${upOrDown(count)} ${formatCount(Math.abs(count), commaName(prime))}`;
+}
+
+/** With any microtonal sign in words. @example 'B♭3', 'A quarter-sharp 4', 'D4 down 1 sixth tone' */
+export function spelledName(pitch: SpelledPitch): string {
+  const { letter, octave, microtone } = pitch;
+  const name = letterName(pitch) + octave;
+  if (microtone === null) return name;
+  if (microtone.kind === 'just') return [name, ...microtone.commas.map(describeComma)].join(' ');
+  if (microtone.kind === 'quarter') return `${letter} ${accidentalName(pitch)} ${octave}`;
+  return `${name} ${upOrDown(microtone.direction)} 1 ${microtone.kind} tone`;
+}
+
+/** With its cents, unless they round to zero. @example 'C♯5 −14' */
+export function nameAndCents(pitch: SpelledPitch, decimals = 0): string {
+  const name = spelledName(pitch);
+  const cents = formatSigned(pitch.cents, decimals);
+  if (pitch.microtone?.kind === 'just' && hasMicrotonalSign(pitch)) {
+    return `${name} (${letterName(pitch)}${pitch.octave} ${cents})`;
+  }
+  return Math.abs(pitch.cents) * 10 ** decimals < 0.5 ? name : `${name} ${cents}`;
 }
 
 /** @example pitchClassName(70, 'flats') // 'B♭' */
 export function pitchClassName(midi: number, spelling: Spelling): string {
-  return PITCH_CLASS_NAMES[spelling][pitchClass(midi)];
+  return letterName(spellPitch({ midi, cents: 0 }, spelling));
 }
 
 /** @example pitchName(70, 'sharps') // 'A♯4' */
 export function pitchName(midi: number, spelling: Spelling): string {
-  return pitchClassName(midi, spelling) + octaveOf(midi);
+  return spelledName(spellPitch({ midi, cents: 0 }, spelling));
 }
 
-export function isBlackKey(midi: number): boolean {
-  return pitchClassName(midi, 'sharps').endsWith('♯');
+/** @example detunedName(550, reference) // 'C♯5 −14' */
+export function detunedName(frequency: Frequency, reference: PitchReference, decimals = 0): string {
+  return nameAndCents(spellFrequency(frequency, reference), decimals);
 }
 
-/** The nearest pitch, and its cents unless they round to zero. @example 'C♯5 −14' */
-export function detunedName(hz: number, reference: PitchReference, decimals = 0): string {
-  const { midi, cents } = nearestPitch(hz, reference.a4Hz);
-  const name = pitchName(midi, reference.spelling);
-  const offset = formatSigned(cents, decimals);
-  return offset.startsWith('0') ? name : `${name} ${offset}`;
+function describePitchAt(hz: number, pitch: SpelledPitch): string {
+  const description = `${formatHz(hz)} Hz, ${spelledName(pitch)} ${formatSigned(pitch.cents, 1)}¢`;
+  return isAudible(hz) ? description : `${description}, inaudible`;
 }
 
 /** For a message or for VoiceOver. @example '550 Hz, C♯5 −13.7¢' */
-export function describeFrequency(hz: number, { a4Hz, spelling }: PitchReference): string {
-  const { midi, cents } = nearestPitch(hz, a4Hz);
-  const description = `${formatHz(hz)} Hz, ${pitchName(midi, spelling)} ${formatSigned(cents, 1)}¢`;
-  return isAudible(hz) ? description : `${description}, inaudible`;
+export function describeFrequency(frequency: Frequency, reference: PitchReference): string {
+  return describePitchAt(
+    frequencyToHz(frequency, reference.a4Hz),
+    spellFrequency(frequency, reference),
+  );
+}
+
+/** @example '453.24 Hz, A♯4 −48.7¢, written A quarter-sharp 4 +1.3' */
+export function describeNote({ hz, nearest, written }: SpelledNote): string {
+  const description = describePitchAt(hz, nearest);
+  const isSame = written.letter === nearest.letter && written.alteration === nearest.alteration;
+  return isSame && !hasMicrotonalSign(written)
+    ? description
+    : `${description}, written ${nameAndCents(written, 1)}`;
 }

@@ -3,8 +3,9 @@ import { formatCount, formatSigned } from '../format';
 import type { Stack } from '../parse/ratio';
 import { integersFrom } from '../range';
 import { NATURALS } from './namedIntervals';
-import { pitchClass, pitchClassName, type Spelling } from './names';
+import { pitchClassName, type Spelling } from './names';
 import { centsOf, octaveReduce, octavesIn } from './ratio';
+import { pitchClass } from './spelledPitch';
 
 /** A result as a path around a dial, from C. Places are in turns, clockwise from the top. */
 export interface Wheel {

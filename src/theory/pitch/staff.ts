@@ -1,4 +1,5 @@
-import { octaveOf, pitchClassName, type Spelling } from './names';
+import type { Spelling } from './names';
+import { spellPitch, stepOf, STEPS_PER_OCTAVE } from './spelledPitch';
 import { integersFrom, type Range } from '../range';
 
 /** A note on a grand staff. A step is one line or space: middle C is 0, and D above it is 1. */
@@ -9,8 +10,6 @@ export interface WrittenNote {
   ottava: number;
 }
 
-const LETTERS = 'CDEFGAB';
-const STEPS_PER_OCTAVE = LETTERS.length;
 const MAX_OTTAVA = 3;
 
 /** From the bass staff's bottom line to the treble staff's top line. */
@@ -19,8 +18,8 @@ export const STAFF_STEPS: Range = { min: -10, max: 10 };
 const LAST_READABLE_STEP = STAFF_STEPS.max + 9;
 
 function writeNote(midi: number, spelling: Spelling): WrittenNote {
-  const [letter, sign] = pitchClassName(midi, spelling);
-  const sounding = (octaveOf(midi) - 4) * STEPS_PER_OCTAVE + LETTERS.indexOf(letter);
+  const pitch = spellPitch({ midi, cents: 0 }, spelling);
+  const sounding = stepOf(pitch);
   const stepsTooFar = Math.abs(sounding) - LAST_READABLE_STEP;
   const ottava =
     stepsTooFar > 0
@@ -29,7 +28,7 @@ function writeNote(midi: number, spelling: Spelling): WrittenNote {
   const alteration = spelling === 'sharps' ? 'sharp' : 'flat';
   return {
     step: sounding - ottava * STEPS_PER_OCTAVE,
-    accidental: sign ? alteration : null,
+    accidental: pitch.alteration ? alteration : null,
     ottava,
   };
 }

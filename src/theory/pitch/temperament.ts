@@ -1,5 +1,6 @@
 import { A4_MIDI, midiToHz, ratioToCents } from './frequency';
-import { octaveOf, pitchClass, pitchName, type PitchReference } from './names';
+import { spelledName, type PitchReference } from './names';
+import { pitchClass, spellPitch, STEPS_PER_OCTAVE } from './spelledPitch';
 
 export interface Temperament {
   id: string;
@@ -26,7 +27,6 @@ export interface TemperedNote {
 }
 
 const FIFTH_SEMITONES = 7;
-const LETTERS_BY_FIFTHS = 'FCGDAEB';
 
 /** The offsets that follow from how many cents narrow each fifth is, going up from the root. */
 export function offsetsFromFifths(narrowingsCents: number[]): number[] {
@@ -42,9 +42,10 @@ export function offsetsFromFifths(narrowingsCents: number[]): number[] {
 export function temperedNote(midi: number, intonation: Intonation): TemperedNote {
   const { temperament, root, holdA4, a4Hz, spelling } = intonation;
   const offsetOf = (note: number): number => temperament.centsOffsets[pitchClass(note - root)];
+  const alteration = temperament.hasWolf ? alterationInChain(midi, root) : undefined;
   return {
     midi,
-    name: temperament.hasWolf ? nameInChain(midi, root) : pitchName(midi, spelling),
+    name: spelledName(spellPitch({ midi, cents: 0, alteration }, spelling)),
     hz: midiToHz(midi, a4Hz, offsetOf(midi) - (holdA4 ? offsetOf(A4_MIDI) : 0)),
   };
 }
@@ -55,10 +56,7 @@ function inFifths(semitones: number, fewest: number): number {
 }
 
 /** The chain starts three fifths below its root: on C it runs from E♭ to G♯. Roots run from D♭ to F♯. */
-function nameInChain(midi: number, root: number): string {
+function alterationInChain(midi: number, root: number): number {
   const fifthsFromF = 1 + inFifths(root, -5) + inFifths(midi - root, -3);
-  const sharps = Math.floor(fifthsFromF / LETTERS_BY_FIFTHS.length);
-  const letter = LETTERS_BY_FIFTHS[fifthsFromF - sharps * LETTERS_BY_FIFTHS.length];
-  const accidental = (sharps > 0 ? '♯' : '♭').repeat(Math.abs(sharps));
-  return letter + accidental + octaveOf(midi - sharps);
+  return Math.floor(fifthsFromF / STEPS_PER_OCTAVE);
 }

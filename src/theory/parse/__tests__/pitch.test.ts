@@ -18,8 +18,8 @@ describe('a pitch name', () => {
     ['C-1', 0],
     ['C−1', 0],
     ['G9', 127],
-  ])('%s is MIDI %d', (text, value) => {
-    expect(parsePitch(text)).toEqual({ ok: true, value });
+  ])('%s is MIDI %d', (text, midi) => {
+    expect(parsePitch(text)).toMatchObject({ value: { midi } });
   });
 
   it.each(['J4', 'C', '4', 'C#b4', ''])('%j is unreadable', (text) => {
@@ -34,10 +34,10 @@ describe('a pitch name', () => {
 describe('a field that takes Hz or a pitch', () => {
   it.each([
     ['261,63 Hz', 261.63],
-    ['A3', { midi: 57, cents: 0 }],
-    ['D4 -31', { midi: 62, cents: -31 }],
-    ['A#4−49¢', { midi: 70, cents: -49 }],
-    ['e5 + 2 cents', { midi: 76, cents: 2 }],
+    ['A3', { midi: 57, cents: 0, alteration: 0 }],
+    ['D4 -31', { midi: 62, cents: -31, alteration: 0 }],
+    ['A#4−49¢', { midi: 70, cents: -49, alteration: 1 }],
+    ['e5 + 2 cents', { midi: 76, cents: 2, alteration: 0 }],
   ])('reads %s', (text, value) => {
     expect(parseFrequency(text, 440)).toEqual({ ok: true, value });
   });
