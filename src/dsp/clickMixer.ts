@@ -16,17 +16,33 @@ export interface MixState {
 const CEILING = 0.98;
 /** The limiter lets go over about 40 ms. */
 const RECOVERY_PER_FRAME = 1 / 2000;
+/** It aims a little past full gain, or it would never quite get there. */
+const RECOVERY_TARGET = 1.01;
 
 export function silenceAt(frame: number): MixState {
   return { frame, ringing: [], limiterGain: 1 };
 }
 
-function addVoice(block: Float32Array, blockFrame: number, voice: Voice, untilFrame: number): void {
-  const { sound, startFrame } = voice;
-  const offset = startFrame - blockFrame;
-  const end = Math.min(untilFrame - blockFrame, offset + sound.length);
-  for (let index = Math.max(0, offset); index < end; index += 1) {
-    block[index] += sound[index - offset];
+/** The part of a voice that sounds in a block, and where in the block it starts. */
+interface Stroke {
+  samples: Float32Array;
+  offset: number;
+}
+
+function strokeBetween({ sound, startFrame }: Voice, blockFrame: number, toFrame: number): Stroke {
+  const fromFrame = Math.max(blockFrame, startFrame);
+  const samples = sound.subarray(fromFrame - startFrame, toFrame - startFrame);
+  return { samples, offset: fromFrame - blockFrame };
+}
+
+/** The block is silent, so the longest stroke is copied in, which is far quicker than adding it. */
+function addStrokes(block: Float32Array, strokes: Stroke[]): void {
+  const [longest, ...others] = strokes.sort((a, b) => b.samples.length - a.samples.length);
+  block.set(longest.samples, longest.offset);
+  for (const { samples, offset } of others) {
+    const span = block.subarray(offset);
+    for (let index = 0, count = samples.length; index < count; index += 1)
+      span[index] += samples[index];
   }
 }
 
@@ -36,9 +52,11 @@ function limit(block: Float32Array, startGain: number): number {
   for (let index = 0, count = block.length; index < count; index += 1) {
     const sample = block[index];
     const size = sample < 0 ? -sample : sample;
-    gain += (1 - gain) * RECOVERY_PER_FRAME;
+    if (gain === 1 && size <= CEILING) continue;
+    gain += (RECOVERY_TARGET - gain) * RECOVERY_PER_FRAME;
+    if (gain > 1) gain = 1;
     if (size * gain > CEILING) gain = CEILING / size;
-    if (gain < 1) block[index] = sample * gain;
+    block[index] = sample * gain;
   }
   return gain;
 }
@@ -56,16 +74,18 @@ export function mixClicks(
   bank: ClickBank,
 ): { samples: Float32Array<ArrayBuffer>; next: MixState } {
   const samples = new Float32Array(toFrame - state.frame);
+  const strokes: Stroke[] = [];
   const voices = new Map(state.ringing.map((voice) => [voice.sound, voice]));
   for (const { frame, soundSetId, role } of clicks) {
     const sound = bank(soundSetId, role);
-    const lastStroke = voices.get(sound);
-    if (lastStroke) addVoice(samples, state.frame, lastStroke, frame);
+    const ended = voices.get(sound);
+    if (ended) strokes.push(strokeBetween(ended, state.frame, frame));
     voices.set(sound, { sound, startFrame: frame });
   }
   if (voices.size === 0) return { samples, next: silenceAt(toFrame) };
 
-  voices.forEach((voice) => addVoice(samples, state.frame, voice, toFrame));
+  voices.forEach((voice) => strokes.push(strokeBetween(voice, state.frame, toFrame)));
+  addStrokes(samples, strokes);
   const limiterGain = limit(samples, state.limiterGain);
   const ringing = [...voices.values()].filter(
     ({ sound, startFrame }) => startFrame + sound.length > toFrame,
