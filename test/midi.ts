@@ -1,4 +1,4 @@
-import { parseMidi } from 'midi-file';
+import { parseMidi, writeMidi } from 'midi-file';
 
 /** Gives a function that lists the file’s events of one type, each with its tick and its seconds. */
 export function readMidi(bytes) {
@@ -18,4 +18,35 @@ export function readMidi(bytes) {
       return { ...event, seconds };
     });
   return (type) => timed.filter((event) => event.type === type);
+}
+
+export const tempo = (at, bpm) => ({
+  at,
+  type: 'setTempo',
+  microsecondsPerBeat: Math.round(60e6 / bpm),
+});
+export const meter = (at, numerator, denominator) => ({
+  at,
+  type: 'timeSignature',
+  numerator,
+  denominator,
+});
+export const marker = (at, text) => ({ at, type: 'marker', text });
+
+/** A score as another program writes it: the events, each `at` a number of quarters, and one long note. */
+export function midiOf(events, quarters, timing = { ticksPerBeat: 480 }) {
+  const conductor = events.map((event, index) => ({
+    ...event,
+    deltaTime: Math.round(480 * (event.at - (events[index - 1]?.at ?? 0))),
+  }));
+  const note = { type: 'noteOn', channel: 0, noteNumber: 60 };
+  const part = [
+    { type: 'programChange', deltaTime: 0, channel: 0, programNumber: 40 },
+    { ...note, deltaTime: 0, velocity: 80 },
+    { ...note, deltaTime: Math.round(480 * quarters), velocity: 0 },
+  ];
+  const tracks = [conductor, part].map((track) => [...track, { type: 'endOfTrack', deltaTime: 0 }]);
+  return Uint8Array.from(
+    writeMidi({ header: { format: 1, ...timing }, tracks }, { running: true }),
+  );
 }

@@ -2,8 +2,8 @@ import { useEffect, useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { useServices } from '@/src/context/services';
 import { modulationSequence } from '@/src/dsp/modulationSequence';
-import { modulationBars, type ModulationStep } from '@/src/theory/time/modulationBars';
 import { barTimings, momentAt, type ModulationMoment } from '@/src/theory/time/modulationMoment';
+import type { ModulationStep } from '@/src/theory/time/modulationTrack';
 import { describeMarking } from '@/src/theory/time/pivot';
 import { usePlayhead } from './usePlayhead';
 import { useSound, type Sound } from './useSound';
@@ -29,12 +29,12 @@ export function useModulationSound(steps: readonly ModulationStep[]): Modulation
   const soundId = soundIdOf(steps);
 
   function play(chosen: readonly ModulationStep[]): void {
-    audio.schedule(modulationSequence(modulationBars(chosen)), soundIdOf(chosen));
+    audio.schedule(modulationSequence(chosen), soundIdOf(chosen));
   }
 
   const { playing, toggle } = useSound(soundId, () => play(steps));
   const playhead = usePlayhead(soundId);
-  const timings = useMemo(() => barTimings(modulationBars(steps)), [steps]);
+  const timings = useMemo(() => barTimings(steps), [steps]);
   const moment = useDerivedValue(() => {
     const seconds = playhead.get();
     return seconds === null ? null : momentAt(timings, seconds);

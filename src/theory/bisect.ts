@@ -1,5 +1,6 @@
 /** The first index that passes, or the length. Every item after one that passes must pass too. */
 export function firstIndexWhere<T>(items: readonly T[], passes: (item: T) => boolean): number {
+  'worklet';
   let low = 0;
   let high = items.length;
   while (low < high) {

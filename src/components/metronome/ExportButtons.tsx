@@ -4,8 +4,7 @@ import type { Metronome } from '@/src/hooks/metronome/useMetronome';
 import { useSharing } from '@/src/hooks/useSharing';
 import { BPM_RANGE, inRange } from '@/src/theory/range';
 import { quarterBpm } from '@/src/theory/time/metronome';
-import { metronomeBars, metronomeTitle } from '@/src/theory/time/metronomeMap';
-import { tempoMapFile } from '@/src/theory/time/tempoMap';
+import { metronomeMidi, metronomeTitle } from '@/src/theory/time/metronomeMidi';
 import { OpenTempoButton } from '../frame/OpenTempoButton';
 import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
@@ -19,8 +18,7 @@ export function ExportButtons({ metronome: { setup, bpm } }: Props): ReactNode {
   const quarters = quarterBpm(bpm, setup.beatUnit);
 
   function exportMidi(tap: GestureResponderEvent): void {
-    const title = metronomeTitle(setup);
-    shareFile(`${title}.mid`, tempoMapFile(title, metronomeBars(setup)), tap);
+    shareFile(`${metronomeTitle(setup)}.mid`, metronomeMidi(setup), tap);
   }
 
   return (

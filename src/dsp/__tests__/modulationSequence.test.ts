@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { modulationBars } from '@/src/theory/time/modulationBars';
+import { barTimings } from '@/src/theory/time/modulationMoment';
 import { noteBeats } from '@/src/theory/time/noteValue';
 import { pivotNotes } from '@/src/theory/time/pivot';
 import { modulationSequence } from '../modulationSequence';
@@ -21,15 +21,15 @@ const chains = fc
     });
   });
 
-function framesOf(bars, sound) {
-  const clicks = [...modulationSequence(bars).clicks(SAMPLE_RATE, 0)];
+function framesOf(steps, sound) {
+  const clicks = [...modulationSequence(steps).clicks(SAMPLE_RATE, 0)];
   return clicks.filter(({ soundSetId }) => soundSetId === sound).map(({ frame }) => frame);
 }
 
 it('spaces the pivot’s clicks evenly across each change of tempo, to the frame', () => {
   const evenlySpaced = fc.property(chains, (steps) => {
-    const bars = modulationBars(steps);
-    const frames = framesOf(bars, 'bell');
+    const bars = barTimings(steps);
+    const frames = framesOf(steps, 'bell');
 
     return steps.every(({ fromBpm, pivot }, index) => {
       const [before, after] = bars.slice(3 * index + 1);
@@ -44,10 +44,10 @@ it('spaces the pivot’s clicks evenly across each change of tempo, to the frame
 
 it('lands a pivot on the first beat of the new tempo', () => {
   const pivot = { row: { division: 4 }, column: { division: 8, dotted: true } };
-  const bars = modulationBars([{ fromBpm: 60, pivot }]);
+  const steps = [{ fromBpm: 60, pivot }];
   // A bar of four beats and one of three come first.
   const changeFrame = 7 * SAMPLE_RATE;
 
-  expect(framesOf(bars, 'wood')[7]).toBe(changeFrame);
-  expect(framesOf(bars, 'bell')[4]).toBe(changeFrame);
+  expect(framesOf(steps, 'wood')[7]).toBe(changeFrame);
+  expect(framesOf(steps, 'bell')[4]).toBe(changeFrame);
 });

@@ -1,4 +1,4 @@
-import type { ModulationBar } from './modulationBars';
+import { modulationRun, type ModulationStep } from './modulationTrack';
 
 /** What is sounding at one instant of a modulation. */
 export interface ModulationMoment {
@@ -19,17 +19,22 @@ interface BarTiming {
   barsInTempo: number;
 }
 
-export function barTimings(bars: ModulationBar[]): BarTiming[] {
-  return bars.map((bar) => {
-    const atSameTempo = bars.filter(({ tempoIndex }) => tempoIndex === bar.tempoIndex);
-    return {
-      startSeconds: bar.startSeconds.valueOf(),
-      lengthSeconds: bar.lengthSeconds.valueOf(),
-      pivotCount: bar.pivotCount,
-      tempoIndex: bar.tempoIndex,
-      indexInTempo: atSameTempo.indexOf(bar),
-      barsInTempo: atSameTempo.length,
-    };
+export function barTimings(steps: readonly ModulationStep[]): BarTiming[] {
+  if (steps.length === 0) return [];
+  const { bars } = modulationRun(steps);
+  const tempoStarts = bars.flatMap(({ written }, index) =>
+    index === 0 || written.mark ? [index] : [],
+  );
+  return tempoStarts.flatMap((start, tempoIndex) => {
+    const atTempo = bars.slice(start, tempoStarts[tempoIndex + 1]);
+    return atTempo.map(({ startSeconds, lengthSeconds, clicks }, indexInTempo) => ({
+      startSeconds,
+      lengthSeconds,
+      pivotCount: clicks.filter(({ role }) => role === 'pivot').length,
+      tempoIndex,
+      indexInTempo,
+      barsInTempo: atTempo.length,
+    }));
   });
 }
 

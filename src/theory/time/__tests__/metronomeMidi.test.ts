@@ -1,13 +1,12 @@
 import { setupWith } from '@/src/dsp/__tests__/clickSupport';
 import { metronomeSequence } from '@/src/dsp/metronomeSequence';
 import { readMidi } from '@/test/midi';
-import { metronomeBars } from '../metronomeMap';
-import { tempoMapFile } from '../tempoMap';
+import { metronomeMidi } from '../metronomeMidi';
 
 const RAMP = { startBpm: 560 / 3, endBpm: 71.3, bars: 48, curve: 'exp' };
 
 function eventsOf(changes, type) {
-  return readMidi(tempoMapFile('Test', metronomeBars(setupWith(changes))))(type);
+  return readMidi(metronomeMidi(setupWith(changes)))(type);
 }
 
 describe('the metronome as a MIDI file', () => {
@@ -30,8 +29,8 @@ describe('the metronome as a MIDI file', () => {
   });
 
   it('lasts 64 bars, or one more than a longer ramp', () => {
-    expect(metronomeBars(setupWith())).toHaveLength(64);
-    expect(metronomeBars(setupWith({ ramp: { ...RAMP, bars: 100 } }))).toHaveLength(101);
+    expect(eventsOf({}, 'noteOn')).toHaveLength(4 * 64);
+    expect(eventsOf({ ramp: { ...RAMP, bars: 100 } }, 'noteOn')).toHaveLength(4 * 101);
   });
 
   it('has each click of a ramp within a millisecond of the one that is heard', () => {

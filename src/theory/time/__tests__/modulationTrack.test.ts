@@ -1,15 +1,30 @@
-import { modulationBars } from '../modulationBars';
 import { barTimings, momentAt } from '../modulationMoment';
+import { modulationRun, modulationTrack } from '../modulationTrack';
+import { clickTrackText } from '../track/text';
 
 const QUARTER = { division: 4 };
 const TRIPLET_STEP = { fromBpm: 60, pivot: { row: QUARTER, column: { division: 4, tuplet: 3 } } };
 const DOTTED_STEP = { fromBpm: 90, pivot: { row: QUARTER, column: { division: 8, dotted: true } } };
 
-describe('modulationBars', () => {
+function modulationBars(steps) {
+  return modulationRun(steps).bars.map(({ written, clicks }) => ({
+    bpm: written.bpm,
+    beats: written.meter.meterGroups[0],
+    pivotCount: clicks.filter(({ role }) => role === 'pivot').length,
+  }));
+}
+
+it('makes a track of the steps, with their modulations', () => {
+  expect(clickTrackText(modulationTrack([TRIPLET_STEP, DOTTED_STEP]))).toBe(
+    'q=60 4/4x2 q3=q 4/4x2 3/4 e.=q 4/4x2',
+  );
+});
+
+describe('modulationRun', () => {
   it('gives the old beat, the pivot over it, the pivot over the new beat, and that beat alone', () => {
     const bars = modulationBars([TRIPLET_STEP]);
 
-    expect(bars.map(({ bpm, beats, pivotCount }) => [bpm.valueOf(), beats, pivotCount])).toEqual([
+    expect(bars.map(({ bpm, beats, pivotCount }) => [bpm, beats, pivotCount])).toEqual([
       [60, 4, 0],
       [60, 4, 6],
       [90, 4, 4],
@@ -37,13 +52,13 @@ describe('modulationBars', () => {
       { ...DOTTED_STEP, fromBpm: 400 / 3 },
     ]);
 
-    expect(bars.at(-1).bpm.toFraction()).toBe('1600/9');
+    expect(bars.at(-1).bpm).toBe(1600 / 9);
   });
 });
 
 describe('momentAt', () => {
   // Two bars at 60 last 8 s, and the bars at 90 last 2 2/3, 2 2/3 and 2 s.
-  const timings = barTimings(modulationBars([TRIPLET_STEP, DOTTED_STEP]));
+  const timings = barTimings([TRIPLET_STEP, DOTTED_STEP]);
 
   it('has no pivot in the first bar', () => {
     expect(momentAt(timings, 2)).toEqual({ tempoIndex: 0, progress: 0.25, pivot: null });

@@ -1,0 +1,131 @@
+import { checkClickTrack } from '../../parse/clickTrack';
+import { acceptedValue, refuse, type Parsed } from '../../parse/parsed';
+import { parseMark } from '../../parse/trackWords';
+import { BPM_RANGE, inRange } from '../../range';
+import { sum } from '../../sum';
+import { pulseCount, usualBeatUnit } from '../meter';
+import { BEAT_UNITS, sameNote, type NoteValue } from '../noteValue';
+import { MAX_MARK_LENGTH, mergeRows, type ClickTrack } from '../track/clickTrack';
+import { inQuarters, quartersIn } from '../track/timing';
+import { midiTimeline, type MidiTimeline } from './midiTimeline';
+import { readMidiFile } from './readMidiFile';
+import { scoreBars, type ScoreBar } from './scoreBars';
+
+const MAX_BARLINE_ERROR_SECONDS = 0.0009;
+const SHORTEST_HOLD_SECONDS = 0.05;
+const MAX_TEMPO_DECIMALS = 7;
+/** The quarter first, and then the values that bring a very fast or slow tempo into range. */
+const PLAIN_UNITS: NoteValue[] = [4, 8, 2, 16, 1, 32].map((division) => ({ division }));
+
+/** Bars at one tempo. Any time between its end and the next one's start is a hold. */
+interface Passage {
+  bars: ScoreBar[];
+  startSeconds: number;
+  endSeconds: number;
+  quarterMicroseconds: number;
+}
+
+interface Tempo {
+  unit: NoteValue;
+  bpm: number;
+}
+
+/**
+ * A row has one tempo, so a bar whose tempo changes takes its average. But a bar that keeps its
+ * tempo up to a longer last pulse, as under a fermata, ends on time, and a hold takes the rest.
+ */
+function barPassage(bar: ScoreBar, { secondsAt }: MidiTimeline, mayHold: boolean): Passage {
+  const pulses = pulseCount(bar.meter.meterGroups);
+  const pulseQuarters = (bar.toQuarters - bar.fromQuarters) / pulses;
+  const startSeconds = secondsAt(bar.fromQuarters);
+  const firstPulseSeconds = secondsAt(bar.fromQuarters + pulseQuarters) - startSeconds;
+  const lateness = (pulse: number): number =>
+    secondsAt(bar.fromQuarters + pulse * pulseQuarters) - startSeconds - pulse * firstPulseSeconds;
+
+  const endsInHold =
+    mayHold &&
+    Math.abs(lateness(pulses - 1)) < MAX_BARLINE_ERROR_SECONDS &&
+    lateness(pulses) >= SHORTEST_HOLD_SECONDS;
+  const endSeconds = secondsAt(bar.toQuarters) - (endsInHold ? lateness(pulses) : 0);
+  const quarterMicroseconds = Math.round(
+    (1e6 * (endSeconds - startSeconds)) / quartersIn(bar.meter),
+  );
+  return { bars: [bar], startSeconds, endSeconds, quarterMicroseconds };
+}
+
+function passagesOf(bars: ScoreBar[], timeline: MidiTimeline): Passage[] {
+  const passages: Passage[] = [];
+  bars.forEach((bar, index) => {
+    const next = barPassage(bar, timeline, index < bars.length - 1);
+    const last: Passage | undefined = passages[passages.length - 1];
+    if (
+      last?.endSeconds === next.startSeconds &&
+      last.quarterMicroseconds === next.quarterMicroseconds
+    ) {
+      last.bars.push(bar);
+      last.endSeconds = next.endSeconds;
+    } else {
+      passages.push(next);
+    }
+  });
+  return passages;
+}
+
+function secondsOf(quarters: number, { unit, bpm }: Tempo): number {
+  return (60 * quarters) / inQuarters(bpm, unit);
+}
+
+/** The tempo with the fewest decimals that takes the time closely enough. MIDI's 90 is 89.99996. */
+function simplestTempo(quarters: number, seconds: number, usualUnit: NoteValue): Tempo | null {
+  const bpmIn = (unit: NoteValue, decimals: number): number =>
+    Number(((60 * quarters) / inQuarters(seconds, unit)).toFixed(decimals));
+  const plainUnit = PLAIN_UNITS.find((unit) => inRange(bpmIn(unit, MAX_TEMPO_DECIMALS), BPM_RANGE));
+
+  for (let decimals = 0; plainUnit && decimals <= MAX_TEMPO_DECIMALS; decimals += 1) {
+    for (const unit of [usualUnit, plainUnit]) {
+      const tempo = { unit, bpm: bpmIn(unit, decimals) };
+      const error = Math.abs(secondsOf(quarters, tempo) - seconds);
+      if (inRange(tempo.bpm, BPM_RANGE) && error <= MAX_BARLINE_ERROR_SECONDS) return tempo;
+    }
+  }
+  return null;
+}
+
+/** Each track of a score may repeat a marker. */
+function markOf({ markers }: ScoreBar): string | undefined {
+  const text = [...new Set(markers)].join(' ').replace(/\[/g, '(').replace(/]/g, ')').trim();
+  return acceptedValue(parseMark(text.slice(0, MAX_MARK_LENGTH))) || undefined;
+}
+
+/** A MIDI file's tempos, meters and markers. Each barline is within a millisecond of the file's. */
+export function midiToTrack(bytes: Uint8Array): Parsed<ClickTrack> {
+  const content = readMidiFile(bytes);
+  if (!content.ok) return content;
+  const timeline = midiTimeline(content.value);
+  const bars = scoreBars(timeline.events);
+  if (!bars.ok) return bars;
+
+  const rows: ClickTrack = [];
+  let before: Tempo | undefined;
+  // Each passage is fitted from where the track has got to, so that roundings never add up.
+  let reachedSeconds = 0;
+  for (const passage of passagesOf(bars.value, timeline)) {
+    const gapSeconds = Number((passage.startSeconds - reachedSeconds).toFixed(3));
+    const holdSeconds = gapSeconds > SHORTEST_HOLD_SECONDS / 2 ? gapSeconds : 0;
+    const quarters = sum(passage.bars.map(({ meter }) => quartersIn(meter)));
+    const usualUnit = BEAT_UNITS[usualBeatUnit(passage.bars[0].meter)];
+    const seconds = passage.endSeconds - reachedSeconds - holdSeconds;
+    const tempo = simplestTempo(quarters, seconds, usualUnit);
+    if (!tempo)
+      return refuse(`The tempo of bar ${rows.length + 1} is beyond what a track can hold.`);
+
+    const isSame = before?.bpm === tempo.bpm && sameNote(before.unit, tempo.unit);
+    const opening = { holdSeconds, tempo: isSame ? undefined : { kind: 'set' as const, ...tempo } };
+    passage.bars.forEach((bar, index) => {
+      rows.push({ meter: bar.meter, barCount: 1, mark: markOf(bar), ...(index === 0 && opening) });
+    });
+    before = tempo;
+    reachedSeconds += holdSeconds + secondsOf(quarters, tempo);
+  }
+  return checkClickTrack(mergeRows(rows));
+}
