@@ -10,12 +10,11 @@ import type { ClickPosition } from './audioEngine';
 import type { Player } from './channel';
 import { createClickQueue } from './clickQueue';
 
-export const BLOCK_FRAMES = 8192;
 /** The JS thread can stall for nearly this long before a click is missed. */
 export const QUEUED_SECONDS = 3;
-/** Time to mix the first block, at the start and after an edit. */
+/** Time for the first fill of the queue, at the start and after an edit. */
 const LEAD_SECONDS = 0.1;
-export const TOP_UP_MS = 50;
+const TOP_UP_MS = 50;
 
 export interface ClickScheduler extends Player {
   /**
@@ -68,12 +67,7 @@ export function startClicks(
     if (context.state !== 'running') return;
     const hasRunDry = queue.endFrame() < currentFrame(context);
     if (hasRunDry) queue.cutAt(frameAhead(context, LEAD_SECONDS));
-
-    const fullFrame = frameAhead(context, QUEUED_SECONDS);
-    while (queue.endFrame() < fullFrame) {
-      const toFrame = queue.endFrame() + BLOCK_FRAMES;
-      queue.append(clicksOnClock(queue.endFrame(), toFrame), toFrame);
-    }
+    queue.fill(frameAhead(context, QUEUED_SECONDS), clicksOnClock);
   }
 
   /**

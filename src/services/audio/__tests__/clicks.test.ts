@@ -34,6 +34,44 @@ describe('steady clicks', () => {
     expect(gapsBetween(onsetsIn(heard()))).toEqual(Array(5).fill(24_000));
   });
 
+  it('stay on the beat where a top-up has time for only one block', async () => {
+    const { engine, heard } = createRig();
+    let clockMs = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (clockMs += 4));
+    engine.schedule(metronome(), 'metronome');
+    await pass(4);
+    expect(gapsBetween(onsetsIn(heard()))).toEqual(Array(7).fill(24_000));
+  });
+
+  it('go on under a tone, and after it', async () => {
+    const { engine, heard } = await playing({}, 1);
+    engine.playTone(440, 'pitch', 'sine');
+    await pass(1);
+    expect(engine.soundingIds()).toEqual(['metronome', 'pitch']);
+    engine.stop('pitch');
+    await pass(2.4);
+    expect(onsetsIn(heard().slice(-2 * 48_000))).toHaveLength(4);
+  });
+
+  it('outlast a tone that starts while the session is changing mode', async () => {
+    const { engine, contexts } = await playing({}, 1);
+    contexts[0].state = 'suspended';
+    engine.playTone(440, 'string', 'rich');
+    await pass(1);
+    expect(contexts.map(({ state }) => state)).toEqual(['running']);
+  });
+
+  it('outlast a microphone that fails to start', async () => {
+    const { engine, contexts, microphone } = await playing({}, 1);
+    microphone.start.mockImplementation(async () => {
+      contexts[0].state = 'suspended';
+      throw new Error('No input route');
+    });
+    engine.startMic(jest.fn());
+    await pass(1);
+    expect(contexts[0].state).toBe('running');
+  });
+
   it('come back on the beat after a stall longer than the queue', async () => {
     const { heard } = await playing({}, 1);
     stall(7.3);
@@ -93,6 +131,15 @@ describe('an edit while playing', () => {
     // 5.9 s at a mean of 198 BPM.
     expect(gaps).toHaveLength(19);
     expect(gaps).toEqual([...gaps].sort((a, b) => b - a));
+  });
+
+  it('leaves only a few sources alive while the dial turns', async () => {
+    const { engine, contexts } = createRig();
+    for (let bpm = 100; bpm <= 300; bpm += 1) {
+      engine.schedule(metronome({ bpm }), 'metronome');
+      await pass(0.03);
+    }
+    expect(contexts[0].sources.filter((source) => source.isAlive()).length).toBeLessThan(6);
   });
 
   it.each([0, 0.05])('loses no click to a 2 s stall that comes %d s after it', async (seconds) => {

@@ -44,7 +44,13 @@ function createSource(context, fields, fill) {
       if (stopFrame > context.frame()) stopFrame = frameAt(seconds);
     },
     addTo: (output) => fill(node, output.subarray(startFrame, stopFrame), startFrame),
+    /** The library looks at a source's stop only once its start has come. */
+    isAlive() {
+      const endFrame = min(stopFrame, startFrame + (node.buffer?.samples.length ?? Infinity));
+      return context.frame() < Math.max(startFrame, endFrame);
+    },
   };
+  context.sources.push(node);
   return node;
 }
 
@@ -78,6 +84,7 @@ export function createFakeContext(sampleRate) {
     sampleRate,
     state: 'suspended',
     waves: [],
+    sources: [],
     frame() {
       const elapsedMs = startMs === null ? 0 : (closeMs ?? Date.now()) - startMs;
       return trunc((elapsedMs * sampleRate) / 1000 / 128) * 128;
