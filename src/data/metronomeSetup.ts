@@ -18,6 +18,8 @@ export interface MetronomeSetup extends MetronomeTiming, BarPattern {
 export type MetronomeValues = {
   bpm: number;
   beatUnit: BeatUnit;
+  /** A unit picked by hand outlasts changes of meter. */
+  beatUnitPicked: boolean;
   meter: Meter;
   accents: Accent[];
   subdivision: number;

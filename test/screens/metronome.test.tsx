@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { button, choose, press, settle, type } from '../actions';
+import { button, choose, edit, press, settle, type } from '../actions';
 import { watchKeepAwake } from '../keepAwake';
 import { launch } from '../launch';
 import { createFakeStorage } from '../storage.fake';
@@ -57,9 +57,35 @@ describe('the tempo', () => {
     }
     expect(shownTempo()).toBe('80 BPM');
   });
+
+  it.each([
+    ['a key', 'pressIn'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('is set by taps from %s, which carry no time', async (_, event) => {
+    await launch('/metronome');
+    fireEvent(button('Tap tempo'), event, { nativeEvent: {} });
+    await settle(750);
+    fireEvent(button('Tap tempo'), event, { nativeEvent: {} });
+    expect(shownTempo()).toBe('80 BPM');
+  });
+
+  it('becomes steady when typed over a ramp, which keeps its start', async () => {
+    await launch(RAMP);
+    await edit('Tempo', '90');
+    expect(shownTempo()).toBe('90 BPM');
+    expect(button('Start')).toHaveAccessibilityValue({ text: '60' });
+  });
 });
 
 describe('the meter', () => {
+  it('keeps its groups and accents when the selected chip is tapped', async () => {
+    await launch('/metronome?meter=3-2-2/8');
+    await press('Pulse 2');
+    await choose('Meter', '7/8');
+    expect(button('Groups')).toHaveAccessibilityValue({ text: '3+2+2' });
+    expect(button('Pulse 2')).toHaveAccessibilityValue({ text: 'medium' });
+  });
+
   it('counts dotted quarters once 6/8 is picked', async () => {
     await launch('/metronome', { device: 'iphone' });
     await choose('Meter', '6/8');
@@ -168,6 +194,14 @@ describe('playing', () => {
     fireEvent(screen.getByRole('switch', { name: 'Tempo ramp' }), 'valueChange', true);
     expect(audio.clickPosition().placesPerSecond * 4 * 60).toBeCloseTo(60);
     expect(shownTempo()).toBe('60 BPM');
+  });
+
+  it('stays at the tempo that a ramp has reached when it is switched off', async () => {
+    const { audio } = await launch(`${RAMP}&meter=1/4`);
+    await press('Play');
+    await settle(1200);
+    fireEvent(screen.getByRole('switch', { name: 'Tempo ramp' }), 'valueChange', false);
+    expect(audio.clickPosition().placesPerSecond * 60).toBeCloseTo(80);
   });
 
   it('goes dark and offers Play after an interruption', async () => {

@@ -30,7 +30,7 @@ describe('the playing bar', () => {
 
   it('stops the click, and goes with it', async () => {
     const { audio } = await playAndOpen('/');
-    await press('Stop');
+    await press('Stop the click');
     expect(audio.soundingIds()).toEqual([]);
     expect(playingBar()).toBeNull();
   });

@@ -24,7 +24,7 @@ export default function MetronomeScreen(): ReactNode {
       controls={
         <>
           <MetronomeParameters />
-          <RampSection />
+          <RampSection bpm={metronome.bpm} />
         </>
       }
       details={

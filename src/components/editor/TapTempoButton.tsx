@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
+import { useUndoStep } from '@/src/hooks/useUndoStep';
 import { colors, sizes } from '@/src/theme';
 import { BPM_RANGE } from '@/src/theory/range';
 import { addTap, tappedBpm } from '@/src/theory/time/tapTempo';
@@ -17,15 +18,17 @@ interface Props {
 export function TapTempoButton({ onTempo, label = 'Tap tempo', style }: Props): ReactNode {
   const tapsMs = useRef<number[]>([]);
   const tick = useHapticTick();
+  const undoStep = useUndoStep();
 
-  function tap(atMs: number): void {
+  /** A key press and VoiceOver bring no time of their own. */
+  function tap(atMs: number = performance.now()): void {
     tick();
     tapsMs.current = addTap(tapsMs.current, atMs);
     const bpm = tappedBpm(tapsMs.current);
-    if (bpm === null) return;
+    if (bpm === null) return undoStep.start();
     if (bpm > BPM_RANGE.max) showError(`That is faster than ${BPM_RANGE.max} BPM.`);
     // No hand is steadier than a tenth of a BPM.
-    else onTempo(Math.round(bpm * 10) / 10);
+    else undoStep.add(() => onTempo(Math.round(bpm * 10) / 10));
   }
 
   return (
@@ -34,6 +37,7 @@ export function TapTempoButton({ onTempo, label = 'Tap tempo', style }: Props): 
       accessibilityHint="Double-tap on each beat."
       // The beat is where the finger lands, and the touch's own time does not wait for JavaScript.
       onPressIn={({ nativeEvent }) => tap(nativeEvent.timestamp)}
+      onAccessibilityTap={() => tap()}
       style={[styles.button, style]}
     >
       <Text variant="strong">{label}</Text>

@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 interface Props {
   title: string;
   choices: Meter[];
-  /** The choice that has the same label as `meter` is the selected one. */
+  /** The choice that has the same label as `meter` is selected, and stands for `meter` itself. */
   labelOf(meter: Meter): string;
   meter: Meter;
   onChoose(meter: Meter): void;
@@ -18,6 +18,7 @@ interface Props {
 
 export function MeterChips({ title, choices, labelOf, meter, onChoose, across }: Props): ReactNode {
   const rows = chunks(choices, across ?? choices.length);
+  const isSelected = (choice: Meter): boolean => labelOf(choice) === labelOf(meter);
   return (
     <View style={styles.section}>
       <Text variant="label" accessibilityRole="header">
@@ -30,8 +31,8 @@ export function MeterChips({ title, choices, labelOf, meter, onChoose, across }:
               key={labelOf(choice)}
               label={labelOf(choice)}
               numeric
-              selected={labelOf(choice) === labelOf(meter)}
-              onPress={() => onChoose(choice)}
+              selected={isSelected(choice)}
+              onPress={() => onChoose(isSelected(choice) ? meter : choice)}
             />
           ))}
         </ChipRow>

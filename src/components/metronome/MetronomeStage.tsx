@@ -6,6 +6,7 @@ import { useLayout } from '@/src/hooks/useLayout';
 import type { Metronome } from '@/src/hooks/metronome/useMetronome';
 import { spacing } from '@/src/theme';
 import { clamp } from '@/src/theory/range';
+import { BarCounter } from './BarCounter';
 import { DIAL_ASPECT } from './Dial';
 import { Pulses } from './Pulses';
 import { TempoControls } from './TempoControls';
@@ -23,7 +24,7 @@ interface Props {
   metronome: Metronome;
 }
 
-export function MetronomeStage({ metronome: { setup, playhead, bar, bpm } }: Props): ReactNode {
+export function MetronomeStage({ metronome: { setup, playhead, readout, bpm } }: Props): ReactNode {
   const [{ meter, accents }, change] = useInputs(metronomeInputs);
   const { wide, compact, stageWidth } = useLayout();
   const { height } = useWindowDimensions();
@@ -37,9 +38,9 @@ export function MetronomeStage({ metronome: { setup, playhead, bar, bpm } }: Pro
         dialSize={clamp(Math.floor(room), dial)}
         setup={setup}
         bpm={bpm}
-        countingIn={bar !== null && bar < 0}
         onChange={(next) => change({ bpm: next })}
       />
+      {readout && <BarCounter barNumber={readout.barNumber} />}
       <Pulses
         meterGroups={meter.meterGroups}
         savedAccents={accents}

@@ -68,7 +68,13 @@ export function PlayingBar({ onOpen }: Props): ReactNode {
         </View>
       </Touchable>
       <View style={styles.stop}>
-        <Button label="Stop" icon="stop" look="primary" onPress={metronome.stop} />
+        <Button
+          label="Stop"
+          spokenLabel="Stop the click"
+          icon="stop"
+          look="primary"
+          onPress={metronome.stop}
+        />
       </View>
     </View>
   );

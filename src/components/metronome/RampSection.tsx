@@ -8,14 +8,23 @@ import { SectionBar } from '../ui/SectionBar';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ValueGrid } from '../ui/ValueGrid';
 
-export function RampSection(): ReactNode {
+interface Props {
+  /** The tempo on the dial, which stays when the ramp is switched off. */
+  bpm: number;
+}
+
+export function RampSection({ bpm }: Props): ReactNode {
   const { wide } = useLayout();
   const [{ ramp }, change] = useInputs(metronomeInputs);
   const cell = { inputs: metronomeInputs, color: ramp ? colors.text : colors.textDimmed };
   return (
     <>
       {wide && <SectionBar title="Ramp" />}
-      <SwitchRow label="Tempo ramp" value={ramp} onChange={(on) => change({ ramp: on })} />
+      <SwitchRow
+        label="Tempo ramp"
+        value={ramp}
+        onChange={(on) => change(on ? { ramp: true } : { ramp: false, bpm })}
+      />
       {(wide || ramp) && (
         <ValueGrid>
           <FieldCell {...cell} name="rampStartBpm" label="Start" />

@@ -17,12 +17,11 @@ interface Props {
   setup: MetronomeSetup;
   /** The tempo now, which in a ramp is not the setup's. */
   bpm: number;
-  countingIn: boolean;
   onChange(bpm: number): void;
 }
 
 /** Every way to set the tempo: the dial, the steppers, tapping and typing. */
-export function TempoControls({ dialSize, setup, bpm, countingIn, onChange }: Props): ReactNode {
+export function TempoControls({ dialSize, setup, bpm, onChange }: Props): ReactNode {
   const { compact } = useLayout();
   const stepperSize = compact ? sizes.touchTarget : 64;
 
@@ -43,10 +42,10 @@ export function TempoControls({ dialSize, setup, bpm, countingIn, onChange }: Pr
         <View style={[styles.center, { width: dialSize, height: dialSize }]}>
           <TempoReadout
             width={dialSize * 0.46}
-            caption={countingIn ? 'Count-in' : tempoName(bpm)}
+            caption={tempoName(bpm)}
             bpm={bpm}
             beatUnit={setup.beatUnit}
-            onPress={() => openEditor(metronomeInputs, setup.ramp ? 'rampStartBpm' : 'bpm')}
+            onPress={() => openEditor(metronomeInputs, 'bpm')}
           />
         </View>
         <TapTempoButton label="Tap" onTempo={onChange} style={styles.tap} />

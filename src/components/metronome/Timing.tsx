@@ -10,18 +10,12 @@ interface Props {
   metronome: Metronome;
 }
 
-/** As a DAW numbers them: the count-in runs up to −1, and bar 1 follows it. */
-function barNumber(bar: number): string {
-  return formatDecimal(bar < 0 ? bar : bar + 1, 0);
-}
-
-export function Timing({ metronome: { setup, bar, bpm } }: Props): ReactNode {
+export function Timing({ metronome: { setup, bpm } }: Props): ReactNode {
   const seconds = pulseSeconds(setup, bpm);
   return (
     <>
-      <SectionBar title={bar === null ? 'Timing' : 'Now playing'} />
+      <SectionBar title="Timing" />
       <StatRow>
-        {bar !== null && <Stat label="Bar" value={barNumber(bar)} />}
         <Stat label="Pulse" value={`${formatDecimal(seconds * 1000, seconds < 10 ? 1 : 0)} ms`} />
         <Stat
           label="Bar length"

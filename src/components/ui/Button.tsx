@@ -20,6 +20,8 @@ interface Props {
   icon?: IconName;
   /** Where there is no room for the label. VoiceOver still reads it. */
   iconOnly?: boolean;
+  /** For VoiceOver, where another button in view has the same label. */
+  spokenLabel?: string;
   look?: ButtonLook;
   disabled?: boolean;
   /** Its share of a row of buttons. */
@@ -33,6 +35,7 @@ export function Button({
   onPress,
   icon,
   iconOnly,
+  spokenLabel = label,
   look = 'secondary',
   disabled,
   flex,
@@ -41,7 +44,7 @@ export function Button({
   const { background, ink } = LOOKS[look];
   return (
     <Touchable
-      accessibilityLabel={label}
+      accessibilityLabel={spokenLabel}
       disabled={disabled}
       once={once}
       onPress={onPress}

@@ -73,7 +73,7 @@ export const soundField: ChoiceField<SoundSetId | 'silent'> = choiceField({
 
 export const countInField: ChoiceField<number> = choiceField<number>({
   label: 'Count-in',
-  help: 'Bars before the first, at its tempo, with a sound of their own.',
+  help: 'Bars before the first, with its tempo and accents and a sound of their own.',
   initial: 0,
   options: integersFrom(0, 4).map((value) => ({
     value,

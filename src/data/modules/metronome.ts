@@ -1,11 +1,5 @@
 import { formatCount, formatDecimal } from '@/src/theory/format';
-import {
-  formatSignature,
-  pulseCount,
-  sameMeter,
-  usualBeatUnit,
-  type Meter,
-} from '@/src/theory/time/meter';
+import { pulseCount, sameMeter, usualBeatUnit } from '@/src/theory/time/meter';
 import { defaultAccents, describeTempo, pulseSeconds } from '@/src/theory/time/metronome';
 import { choiceField, switchField } from '../fields/choiceField';
 import {
@@ -26,29 +20,35 @@ type Change = Partial<MetronomeValues>;
 const RAMP_FIELDS: (keyof Change)[] = ['rampStartBpm', 'rampEndBpm', 'rampBars', 'rampCurve'];
 
 /**
- * A ramp takes the place of the tempo, so whichever was set last is the one that plays. When a link
- * sets both, the ramp starts from the tempo.
+ * A ramp takes the place of the tempo, so whichever was set last is the one that plays. While the
+ * ramp is on, the tempo is its start: that is what the dial shows, and what switching it off leaves.
  */
-function rampConsequences(change: Change): Change {
-  const setsRamp = RAMP_FIELDS.some((name) => name in change);
-  if (change.bpm === undefined) return setsRamp ? { ramp: true } : {};
-  return setsRamp || change.ramp ? { ramp: true, rampStartBpm: change.bpm } : { ramp: false };
+function rampConsequences(change: Change, current: MetronomeValues): Change {
+  const setsRamp = change.ramp ?? RAMP_FIELDS.some((name) => name in change);
+  if (!setsRamp) return 'bpm' in change ? { ramp: false } : {};
+  const startBpm = change.rampStartBpm ?? change.bpm ?? current.rampStartBpm;
+  return { ramp: true, rampStartBpm: startBpm, bpm: startBpm };
 }
 
-/** Regrouping a bar leaves its beat unit alone, unless it stops or starts being compound. */
-export function meterConsequences(meter: Meter, before: Meter): Change {
-  if (sameMeter(meter, before)) return {};
+/** A unit that comes with a tempo or a meter, as in a link or a preset, was not picked by hand. */
+function beatUnitConsequences(change: Change): Change {
+  return change.beatUnit ? { beatUnitPicked: !change.bpm && !change.meter } : {};
+}
+
+/** A new meter brings its usual accents, and its usual beat unit unless the user has another. */
+function meterConsequences({ meter }: Change, current: MetronomeValues): Change {
+  if (!meter || sameMeter(meter, current.meter)) return {};
   const accents = defaultAccents(meter.meterGroups);
-  const beatUnit = usualBeatUnit(meter);
-  const keepsBeat =
-    formatSignature(meter) === formatSignature(before) && beatUnit === usualBeatUnit(before);
-  return keepsBeat ? { accents } : { accents, beatUnit };
+  const beatUnitPicked =
+    current.beatUnitPicked || current.beatUnit !== usualBeatUnit(current.meter);
+  return beatUnitPicked ? { accents, beatUnitPicked } : { accents, beatUnit: usualBeatUnit(meter) };
 }
 
-/** Besides `meter=2+2+3/8`, a link may say `meter=7/8&groups=2+2+3`. */
-function joinGroups({ groups, ...params }: Values): Values {
+/** Besides `meter=2+2+3/8`, a link may say `meter=7/8&groups=2+2+3`, or give groups alone. */
+function joinGroups({ groups, ...params }: Values, { meter }: MetronomeValues): Values {
   if (groups === undefined) return params;
-  return { ...params, meter: params.meter ? `${params.meter} (${groups})` : `${groups}/8` };
+  const text = params.meter ? `${params.meter} (${groups})` : `${groups}/${meter.denominator}`;
+  return { ...params, meter: text };
 }
 
 export const metronomeInputs = moduleInputs<MetronomeValues>(
@@ -56,6 +56,7 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
   {
     bpm: tempoField('Tempo', 100),
     beatUnit: beatUnitField,
+    beatUnitPicked: { ...switchField('Beat unit picked by hand', false), cursor: true },
     meter: meterField,
     accents: accentsField,
     subdivision: subdivisionField,
@@ -89,8 +90,9 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
   },
   {
     consequences: (change, current) => ({
-      ...rampConsequences(change),
-      ...(change.meter && meterConsequences(change.meter, current.meter)),
+      ...rampConsequences(change, current),
+      ...meterConsequences(change, current),
+      ...beatUnitConsequences(change),
     }),
     rewriteParams: joinGroups,
     linkConflict({ accents, meter }, current) {
@@ -99,8 +101,9 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
       return `Accents: Give one for each pulse. The bar has ${pulses}, not ${accents.length}.`;
     },
     portable(values) {
-      const { rampStartBpm, rampEndBpm, rampBars, rampCurve, ...steady } = values;
-      return { ...(values.ramp ? values : steady), accents: valuesToSetup(values).accents };
+      const { beatUnitPicked, ...heard } = values;
+      const { rampStartBpm, rampEndBpm, rampBars, rampCurve, ...steady } = heard;
+      return { ...(values.ramp ? heard : steady), accents: valuesToSetup(values).accents };
     },
     result(values) {
       const setup = valuesToSetup(values);
@@ -117,6 +120,7 @@ export const metronomeGuide: Guide = {
   tips: [
     'Drag the knob, tap the beat, or tap the number to type. Setting a tempo switches the ramp off.',
     'Tap a pulse to raise its accent: off, medium, strong, then mute. “Off” still clicks.',
+    'The click goes on when you leave, so you can tune or look something up over it.',
     '“Export MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
   ],
   example: {
