@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dimensions, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModuleGroup } from '@/src/components/home/ModuleGroup';
 import { TrialBanner } from '@/src/components/home/TrialBanner';
@@ -11,9 +11,19 @@ import { MODULE_GROUPS, MODULES } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
 import { spacing } from '@/src/theme';
 
+/** iPadOS draws them over the top left corner of a window, and leaves them out of its safe area. */
+const WINDOW_CONTROLS_WIDTH = 64;
+
+function useIsWindowed(): boolean {
+  const { width, height } = useWindowDimensions();
+  const display = Dimensions.get('screen');
+  return width * height < display.width * display.height;
+}
+
 export default function HomeScreen(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const { compact } = useLayout();
+  const isWindowed = useIsWindowed();
   const margin = compact ? spacing.lg : spacing.xl;
   return (
     <ScrollView
@@ -24,7 +34,7 @@ export default function HomeScreen(): ReactNode {
       ]}
     >
       <View style={styles.header}>
-        <View style={styles.brand}>
+        <View style={[styles.brand, isWindowed && styles.pastWindowControls]}>
           <Logo size={38} />
           <Text variant="largeTitle" accessibilityRole="header" style={styles.name}>
             Sesqui
@@ -53,5 +63,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.md },
   header: { gap: spacing.xs },
   name: { flexGrow: 1 },
+  pastWindowControls: { marginLeft: WINDOW_CONTROLS_WIDTH },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

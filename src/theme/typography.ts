@@ -7,10 +7,13 @@ export const MIN_FONT_SIZE = 11;
 
 export const typography = StyleSheet.create({
   largeTitle: { fontSize: 28, fontWeight: '700', color: colors.text },
+  heading: { fontSize: 24, fontWeight: '700', color: colors.text },
   title: { fontSize: 17, fontWeight: '600', color: colors.text },
+  listItem: { fontSize: 17, color: colors.text },
   strong: { fontSize: 15, fontWeight: '600', color: colors.text },
   body: { fontSize: 15, color: colors.text },
   caption: { fontSize: 13, color: colors.textSecondary },
+  footnote: { fontSize: MIN_FONT_SIZE, color: colors.textSecondary },
   control: { fontSize: 13, fontWeight: '600', color: colors.textSecondary },
   section: {
     fontSize: 12,

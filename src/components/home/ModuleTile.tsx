@@ -11,7 +11,7 @@ import { ModuleArt } from '../catalog/ModuleArt';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** The drawing stands over the words, beside them, or small over the name alone. */
+/** A broad tile has its drawing beside the words, and the others over them. */
 export type TileShape = 'tall' | 'broad' | 'small';
 
 interface Props {
@@ -31,7 +31,7 @@ export function ModuleTile({ module, shape }: Props): ReactNode {
       style={[styles.tile, styles[shape]]}
     >
       <View style={shape === 'tall' && styles.centeredArt}>
-        <ModuleArt moduleId={module.id} width={small ? 72 : 130} />
+        <ModuleArt moduleId={module.id} width={small ? 64 : 130} />
       </View>
       <View style={styles.words}>
         <Text
@@ -42,7 +42,7 @@ export function ModuleTile({ module, shape }: Props): ReactNode {
         >
           {module.name}
         </Text>
-        {!small && <Text variant="caption">{module.blurb}</Text>}
+        <Text variant={small ? 'footnote' : 'caption'}>{module.blurb}</Text>
       </View>
       {locked && <LockBadge style={small ? styles.tightCorner : styles.corner} />}
     </Touchable>
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   tile: { flex: 1, borderRadius: sizes.radius, backgroundColor: colors.surface },
   tall: { gap: spacing.sm, padding: spacing.lg },
   broad: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
-  small: { justifyContent: 'space-evenly', gap: spacing.xs, minHeight: 100, padding: 10 },
+  small: { gap: 2, paddingHorizontal: 10, paddingVertical: spacing.sm },
   centeredArt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   corner: { position: 'absolute', top: spacing.md, right: spacing.md },
   tightCorner: { position: 'absolute', top: 6, right: 6 },

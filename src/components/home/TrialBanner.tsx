@@ -30,7 +30,7 @@ export function TrialBanner(): ReactNode {
       <Text variant="caption" style={styles.message}>
         {message}
       </Text>
-      <Text variant="control" color={colors.accent} style={styles.action}>
+      <Text variant="control" color={colors.accent}>
         {action}
       </Text>
       <Icon name="chevron-forward" size={13} />
@@ -52,6 +52,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  action: { flexShrink: 0 },
   message: { flexGrow: 1, flexShrink: 1, marginRight: spacing.sm },
 });

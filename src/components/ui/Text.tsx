@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { textScaleLimit, typography, type TextVariant } from '@/src/theme';
 
-const PROSE: TextVariant[] = ['body', 'caption', 'strong', 'section'];
+const PROSE: TextVariant[] = ['listItem', 'body', 'caption', 'footnote', 'strong', 'section'];
 
 interface Props extends TextProps {
   variant?: TextVariant;
