@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { savedAnalyses } from '@/src/data/analyses';
 import { durationMs, fromPcmFile } from '@/src/dsp/files/monoAudio';
-import { button, goBack, press, settle } from '../actions';
+import { button, doubleTap, goBack, press, settle } from '../actions';
 import { createFakeAudioFiles } from '../audioFiles.fake';
 import { launch } from '../launch';
 import { catchUp, killAndRelaunch, tapPicture } from './spectrogramActions';
@@ -53,16 +53,13 @@ describe('recording', () => {
 
   it('goes on after a double tap on Record', async () => {
     const { tapeDeck } = await launch('/spectrogram');
-    await press('Record');
-    await press('Stop recording');
+    await doubleTap('Record', 'Stop recording');
     expect(tapeDeck.isRecording()).toBe(true);
   });
 
   it('does not begin again after a double tap on Stop', async () => {
     const { tapeDeck } = await recordTwoSeconds();
-    await press('Stop recording');
-    await settle(50);
-    await press('Record');
+    await doubleTap('Stop recording', 'Record');
     expect(tapeDeck.isRecording()).toBe(false);
   });
 

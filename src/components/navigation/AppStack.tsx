@@ -6,7 +6,7 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { useSilence } from '@/src/hooks/useSilence';
 import { useStackRules } from '@/src/hooks/useStackRules';
 import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
-import { colors } from '@/src/theme';
+import { colors, typography } from '@/src/theme';
 import { AccessGate } from './AccessGate';
 import { isSheet } from './routes';
 import { PAYWALL_ROUTE } from './stackRules';
@@ -30,9 +30,11 @@ function screenOptions(routeName: string, cramped: boolean): ScreenOptions {
     title: cramped ? module?.name : module?.title,
     // Left unset, a screen that follows a sheet is presented as a modal, with no Back button.
     presentation: 'card',
+    // On iOS 26 a swipe anywhere would go back, against a dial, a slider or a picture.
+    fullScreenGestureEnabled: false,
     headerTintColor: colors.accent,
     headerTitleAlign: 'center',
-    headerTitleStyle: { color: colors.text, fontSize: 17, fontWeight: '600' },
+    headerTitleStyle: typography.title,
   };
 }
 

@@ -1,11 +1,12 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useServices } from '@/src/context/services';
 import type { Sound } from '@/src/hooks/useSound';
 import type { IntakeState } from '@/src/services/analyses/intake';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 
-const DOUBLE_TAP_MS = 400;
+/** These buttons take each other's place, so the second of two taps can land on any of them. */
+const ONCE = 'Spectrogram action';
 
 interface Props {
   state: IntakeState;
@@ -18,19 +19,6 @@ interface Props {
 export function SpectrogramActions(props: Props): ReactNode {
   const { state, playback, canPlay, onRecord, onImport } = props;
   const { intake } = useServices();
-  const lastSwapMs = useRef(-Infinity);
-
-  function tap(action: () => void): void {
-    if (performance.now() - lastSwapMs.current > DOUBLE_TAP_MS) action();
-  }
-
-  /** For a button that gives way to others, on one of which the second of two taps would land. */
-  function tapAndSwap(action: () => void): void {
-    tap(() => {
-      lastSwapMs.current = performance.now();
-      action();
-    });
-  }
 
   if (state.phase === 'recording') {
     return (
@@ -39,7 +27,8 @@ export function SpectrogramActions(props: Props): ReactNode {
         icon="stop"
         look="primary"
         flex={1}
-        onPress={() => tapAndSwap(intake.stopRecording)}
+        once={ONCE}
+        onPress={intake.stopRecording}
       />
     );
   }
@@ -49,25 +38,28 @@ export function SpectrogramActions(props: Props): ReactNode {
         label="Cancel"
         disabled={!state.canCancel}
         flex={1}
-        onPress={() => tapAndSwap(intake.cancel)}
+        once={ONCE}
+        onPress={intake.cancel}
       />
     );
   }
   return (
     <>
       <PlayButton
-        sound={{ ...playback, toggle: () => tap(playback.toggle) }}
+        sound={playback}
+        once={ONCE}
         look={canPlay ? 'primary' : 'secondary'}
         disabled={!canPlay}
         flex={1}
       />
-      <Button label="Record" icon="mic-outline" flex={1} onPress={() => tapAndSwap(onRecord)} />
+      <Button label="Record" icon="mic-outline" flex={1} once={ONCE} onPress={onRecord} />
       <Button
         label="Import"
         icon="download-outline"
         look={canPlay ? 'secondary' : 'primary'}
         flex={1}
-        onPress={() => tap(onImport)}
+        once={ONCE}
+        onPress={onImport}
       />
     </>
   );

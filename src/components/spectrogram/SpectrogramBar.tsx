@@ -32,8 +32,6 @@ export function SpectrogramBar({ analysisName }: Props): ReactNode {
       options={{
         headerTitle: compact ? renderTitle : undefined,
         headerTitleAlign: compact ? 'left' : 'center',
-        // A drag across the picture pans it. Only one from the edge goes back.
-        fullScreenGestureEnabled: false,
       }}
     />
   );

@@ -9,6 +9,7 @@ interface Props {
   look?: ButtonLook;
   disabled?: boolean;
   flex?: number;
+  once?: string;
 }
 
 export function PlayButton({
@@ -17,6 +18,7 @@ export function PlayButton({
   look = 'primary',
   disabled,
   flex,
+  once = label,
 }: Props): ReactNode {
   return (
     <Button
@@ -25,7 +27,7 @@ export function PlayButton({
       look={look}
       disabled={disabled && !sound.playing}
       flex={flex}
-      once={label}
+      once={once}
       onPress={() => {
         commitDrafts();
         sound.toggle();
