@@ -6,6 +6,7 @@ export const STORE_MODES = ['ok', 'slow', 'offline', 'refuse', 'cancel', 'pendin
 interface StoreState {
   /** Whether the buyer's account owns the unlock. */
   unlocked: boolean;
+  wasRefunded: boolean;
   price: string;
   mode: (typeof STORE_MODES)[number];
   /** How long a slow store takes to answer. At first, longer than the app waits. */
@@ -20,11 +21,10 @@ export interface FakeBilling extends Billing, StoreState {
 
 export function createFakeBilling(state: Partial<StoreState> = {}): FakeBilling {
   const changed = createEmitter<Ownership>();
-  let wasRefunded = false;
 
   function ownership(): Ownership {
     if (billing.unlocked) return 'owned';
-    return wasRefunded ? 'refunded' : 'none';
+    return billing.wasRefunded ? 'refunded' : 'none';
   }
 
   async function answer<T>(reply: () => T): Promise<T> {
@@ -49,6 +49,7 @@ export function createFakeBilling(state: Partial<StoreState> = {}): FakeBilling 
 
   const billing: FakeBilling = {
     unlocked: false,
+    wasRefunded: false,
     price: '$14.99',
     mode: 'ok',
     delayMs: 20_000,
@@ -66,7 +67,7 @@ export function createFakeBilling(state: Partial<StoreState> = {}): FakeBilling 
     },
     refund() {
       billing.unlocked = false;
-      wasRefunded = true;
+      billing.wasRefunded = true;
       changed.emit(ownership());
     },
   };

@@ -28,8 +28,13 @@ export function addControls(access: Access, billing: FakeBilling, keychain: Keyc
       rewrite({ trialStartedAt: (trialStartedAt ?? lastVerifiedAt) - days * DAY_MS });
     },
     resetAccess() {
-      billing.refund();
-      rewrite({ trialStartedAt: null });
+      Object.assign(billing, { unlocked: false, wasRefunded: false });
+      rewrite({
+        trialStartedAt: null,
+        fullUnlock: false,
+        wasRefunded: false,
+        approvalAskedAt: undefined,
+      });
     },
   };
   Object.assign(globalThis, { sesqui: controls });

@@ -19,6 +19,9 @@ const recordSchema = z.object({
   lastVerifiedAt: instant,
   /** What the device's clock read at that moment. */
   deviceClockAt: instant,
+  /** When a purchase was left waiting for approval, on the same scale as `lastVerifiedAt`. */
+  approvalAskedAt: instant.optional(),
+  wasRefunded: z.boolean().optional(),
 });
 
 const entitlementSchema = recordSchema.extend({
@@ -68,13 +71,20 @@ function statusOf(record: EntitlementRecord): Entitlement['status'] {
 }
 
 /**
- * Brings a record up to the clock's reading. Each forward movement counts: taking the later of the
- * two times instead would let a clock set back a year hold the trial still for a year.
+ * Brings a record up to the clock's reading. A clock that has reached the app's own time is believed.
+ * While it is behind, its forward movement counts, so that setting it back does not hold the trial still.
  */
 export function entitlementAt(record: EntitlementRecord, clockMs: number): Entitlement {
-  const lastVerifiedAt = record.lastVerifiedAt + Math.max(0, clockMs - record.deviceClockAt);
+  const isBehind = clockMs < record.lastVerifiedAt;
+  const forwardMs = Math.max(0, clockMs - record.deviceClockAt);
+  const lastVerifiedAt = isBehind ? record.lastVerifiedAt + forwardMs : clockMs;
   const verified = { ...record, lastVerifiedAt, deviceClockAt: clockMs };
   return { ...verified, status: statusOf(verified) };
+}
+
+/** A declined request is never reported, but Ask to Buy drops one after a day. */
+export function awaitsApproval({ approvalAskedAt, lastVerifiedAt }: EntitlementRecord): boolean {
+  return approvalAskedAt !== undefined && lastVerifiedAt - approvalAskedAt < DAY_MS;
 }
 
 export function canOpen(module: { free: boolean }, { status }: Entitlement): boolean {

@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { showConfirmation } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
+import { awaitsApproval } from '@/src/data/entitlement';
 import type { StoreOutcome } from '@/src/services/billing/billing';
 import { withDeadline } from '@/src/services/withDeadline';
+import { useEntitlement } from './useEntitlement';
 
 const STORE_TIMEOUT_MS = 15_000;
 
@@ -13,7 +15,7 @@ interface Checkout {
   buyLabel: string;
   /** How asking for the price went. */
   priceState: CheckoutState;
-  /** How the last purchase or restore went. */
+  /** How the last purchase or restore went, until access changes. */
   requestState: CheckoutState;
   buy(): void;
   restore(): void;
@@ -22,15 +24,28 @@ interface Checkout {
 /** The store, as a screen deals with it. An answer that comes after the timeout still counts. */
 export function useCheckout(): Checkout {
   const { access } = useServices();
+  const entitlement = useEntitlement();
   const [price, setPrice] = useState<string>();
   const [priceFailed, setPriceFailed] = useState(false);
   const [requestState, setRequestState] = useState<CheckoutState>('idle');
   // A second tap can come before the buttons are drawn disabled.
   const isWaiting = useRef(false);
 
+  const [lastStatus, setLastStatus] = useState(entitlement.status);
+  if (entitlement.status !== lastStatus) {
+    setLastStatus(entitlement.status);
+    setRequestState('idle');
+  }
+
+  // Access is checked whenever the app comes to the front, and the price is asked for again with it.
   useEffect(() => {
     withDeadline(access.price().then(setPrice), STORE_TIMEOUT_MS).catch(() => setPriceFailed(true));
-  }, [access]);
+  }, [access, entitlement]);
+
+  /** An owner has nothing to be warned of, and the entitlement itself tells of an approval. */
+  function show(state: CheckoutState): void {
+    setRequestState(access.entitlement().fullUnlock || state === 'pending' ? 'idle' : state);
+  }
 
   async function request(ask: () => Promise<StoreOutcome>): Promise<void> {
     if (isWaiting.current) return;
@@ -39,20 +54,20 @@ export function useCheckout(): Checkout {
     if (!price) access.price().then(setPrice, () => setPriceFailed(true));
 
     const answer = ask().catch((): CheckoutState => 'unavailable');
-    await withDeadline(answer, STORE_TIMEOUT_MS).catch(() => setRequestState('unavailable'));
+    await withDeadline(answer, STORE_TIMEOUT_MS).catch(() => show('unavailable'));
     isWaiting.current = false;
 
     const outcome = await answer;
-    if (outcome === 'unlocked') showConfirmation('Every module is unlocked');
+    if (access.entitlement().fullUnlock) showConfirmation('Every module is unlocked');
     // A late answer must not end the wait for a newer request.
-    if (!isWaiting.current) setRequestState(outcome);
+    if (!isWaiting.current) show(outcome);
   }
 
   const stateWithoutPrice = priceFailed ? 'unavailable' : 'waiting';
   return {
     buyLabel: price ? `Unlock forever · ${price}` : 'Unlock forever',
     priceState: price ? 'idle' : stateWithoutPrice,
-    requestState,
+    requestState: requestState === 'idle' && awaitsApproval(entitlement) ? 'pending' : requestState,
     buy: () => request(access.buy),
     restore: () => request(access.restore),
   };

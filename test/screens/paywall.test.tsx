@@ -77,6 +77,46 @@ it('opens the module when a pending purchase is approved', async () => {
   expect(screen).toHavePathname('/ratio');
 });
 
+describe('a pending approval', () => {
+  async function reopenAfter(hours) {
+    const { keychain } = await openPaywall({ mode: 'pending' });
+    await press(BUY);
+    screen.unmount();
+    const { access } = await launch('/paywall', { keychain });
+    jest.setSystemTime(Date.now() + hours * 3_600_000);
+    await act(access.refresh);
+  }
+
+  it('is remembered after a restart', async () => {
+    await reopenAfter(23);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Approval pending/);
+  });
+
+  it('lapses after a day', async () => {
+    await reopenAfter(25);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+it('says why it is back after a refund', async () => {
+  const { billing } = await launch('/ratio');
+  act(billing.refund);
+  await settle();
+
+  expect(screen.getByText(/Your purchase was refunded/)).toBeOnTheScreen();
+});
+
+it('asks for the price again when the app comes to the front', async () => {
+  const { access, billing } = await openPaywall({ mode: 'offline' });
+  billing.mode = 'ok';
+  await act(access.refresh);
+
+  expect(button('Unlock forever · $14.99')).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 it('starts the trial when the price did not load', async () => {
   await openPaywall({ mode: 'offline' });
   expect(screen.getByRole('alert')).toHaveTextContent(UNAVAILABLE);

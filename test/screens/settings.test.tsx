@@ -136,6 +136,46 @@ describe('your access', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Store unavailable, try again');
   });
+
+  it.each(['offline', 'cancel'])(
+    'drops what a store in mode %s said once it unlocks',
+    async (mode) => {
+      const { access, billing } = await launch('/settings', { install: 'fresh' });
+      Object.assign(billing, { mode, unlocked: true });
+      await press('Restore purchases');
+      billing.mode = 'ok';
+      await act(access.refresh);
+
+      expect(screen.getByText('Unlocked')).toBeOnTheScreen();
+      expect(screen.queryByText(/Store unavailable|Canceled/)).toBeNull();
+    },
+  );
+
+  it('does not warn an owner who restores offline', async () => {
+    const { billing } = await launch('/settings');
+    billing.mode = 'offline';
+    await press('Restore purchases');
+
+    expect(screen.queryByText(/Store unavailable/)).toBeNull();
+  });
+
+  it('tells of a refund, and no longer of the approval before it', async () => {
+    const { billing } = await launch('/settings', { install: { trialDaysUsed: 8 } });
+    billing.mode = 'pending';
+    await press(/^Unlock forever/);
+    await act(async () => billing.approve());
+    await act(async () => billing.refund());
+
+    expect(screen.getByText(/Your purchase was refunded/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Approval pending/)).toBeNull();
+  });
+});
+
+it('has a privacy policy, on a free install too', async () => {
+  await launch('/settings', { install: 'fresh' });
+  await press('Privacy policy');
+
+  expect(screen.getByRole('header', { name: 'Nothing is collected' })).toBeOnTheScreen();
 });
 
 describe('deleting all saved data', () => {

@@ -5,15 +5,22 @@ async function buyOffline(page) {
   await press(page, 'Unlock forever · $14.99');
 }
 
+async function openAfterRefund(page) {
+  await page.evaluate(() => globalThis.sesqui.billing.refund());
+  await press(page, 'Ratio, locked');
+}
+
 export const scenes = [
   { name: 'paywall', path: '/', install: 'fresh', act: (page) => press(page, 'Ratio, locked') },
   { name: 'paywall-offline', path: '/paywall', install: { trialDaysUsed: 8 }, act: buyOffline },
+  { name: 'paywall-refunded', path: '/', act: openAfterRefund },
   { name: 'settings', path: '/settings', install: { trialDaysUsed: 2 } },
   {
     name: 'settings-delete',
     path: '/settings',
     act: (page) => press(page, 'Delete all saved data'),
   },
+  { name: 'settings-privacy', path: '/settings/privacy' },
   { name: 'settings-guide', path: '/settings/guide' },
   { name: 'settings-acknowledgements', path: '/settings/acknowledgements' },
 ];

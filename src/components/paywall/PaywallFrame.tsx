@@ -28,7 +28,7 @@ export function PaywallFrame({ children, onClose }: Props): ReactNode {
     >
       <View style={styles.heading}>
         <Logo size={52} />
-        <Text variant="largeTitle" accessibilityRole="header" style={styles.title}>
+        <Text variant="heading" accessibilityRole="header" style={styles.centered}>
           Unlock all {MODULES.length} modules
         </Text>
         <Text color={colors.textSecondary} style={styles.centered}>
@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingBottom: spacing.xs,
   },
-  title: { fontSize: 26, textAlign: 'center' },
   centered: { textAlign: 'center' },
   close: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -5,7 +5,7 @@ import { spacing } from '@/src/theme';
 import { formatCount } from '@/src/theory/format';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { FREE_MODULES_STAY, PAID_MODULE_COUNT, trialEndDate } from './wording';
+import { FREE_MODULES_STAY, PAID_MODULE_COUNT, REFUNDED, trialEndDate } from './wording';
 
 interface Term {
   icon: IconName;
@@ -19,7 +19,13 @@ const LOCKS_AGAIN: Term = {
   detail: FREE_MODULES_STAY,
 };
 
-function termsFor(entitlement: Entitlement): Term[] {
+const REFUND: Term = {
+  icon: 'return-down-back-outline',
+  title: 'The App Store took the unlock back',
+  detail: REFUNDED,
+};
+
+function trialTerms(entitlement: Entitlement): Term[] {
   const daysLeft = trialDaysLeft(entitlement);
   if (entitlement.trialStartedAt === null) {
     const detail = `The trial simply ends after ${TRIAL_DAYS} days.`;
@@ -46,9 +52,10 @@ interface Props {
 
 /** What the trial means, said before it starts and after. */
 export function Terms({ entitlement }: Props): ReactNode {
+  const terms = [...(entitlement.wasRefunded ? [REFUND] : []), ...trialTerms(entitlement)];
   return (
     <View style={styles.terms}>
-      {termsFor(entitlement).map(({ icon, title, detail }) => (
+      {terms.map(({ icon, title, detail }) => (
         <View key={title} accessible accessibilityLabel={`${title}. ${detail}`} style={styles.term}>
           <Icon name={icon} size={18} />
           <View style={styles.words}>

@@ -8,6 +8,8 @@ export const PAID_MODULE_COUNT = MODULES.length - FREE_NAMES.length;
 
 export const FREE_MODULES_STAY = `${formatList(FREE_NAMES)} stay free.`;
 
+export const REFUNDED = 'Your purchase was refunded, or is no longer shared with you.';
+
 /** By the device's own calendar. @example 'January 12' */
 export function trialEndDate(entitlement: Entitlement): string {
   const end = new Date(entitlement.deviceClockAt + trialLeftMs(entitlement));

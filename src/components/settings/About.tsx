@@ -20,7 +20,7 @@ export function About(): ReactNode {
           <Logo size={60} />
         </View>
         <View style={styles.words}>
-          <Text variant="largeTitle" style={styles.name}>
+          <Text variant="heading">
             Sesqui <Text variant="smallNumber">{version}</Text>
           </Text>
           <Text variant="caption">{ORIGIN}</Text>
@@ -30,6 +30,11 @@ export function About(): ReactNode {
         icon="book-outline"
         label="User guide"
         onPress={() => router.navigate('/settings/guide')}
+      />
+      <SettingRow
+        icon="hand-left-outline"
+        label="Privacy policy"
+        onPress={() => router.navigate('/settings/privacy')}
       />
       <SettingRow
         icon="document-text-outline"
@@ -43,5 +48,4 @@ export function About(): ReactNode {
 const styles = StyleSheet.create({
   icon: { marginVertical: 20, padding: 10, borderRadius: 18, backgroundColor: colors.background },
   words: { flex: 1, maxWidth: 300, gap: spacing.xs, padding: spacing.sm },
-  name: { fontSize: 22 },
 });

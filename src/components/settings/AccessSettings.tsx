@@ -15,7 +15,6 @@ export function AccessSettings(): ReactNode {
   const { buyLabel, requestState, buy, restore } = useCheckout();
   const { status } = entitlement;
   const disabled = requestState === 'waiting';
-  const wasApproved = status === 'unlocked' && requestState === 'pending';
   return (
     <SettingsGroup title="Your access">
       <View style={styles.summary}>
@@ -31,7 +30,7 @@ export function AccessSettings(): ReactNode {
         {(status === 'trial' || status === 'expired_trial') && (
           <Button label={buyLabel} look="primary" disabled={disabled} onPress={buy} />
         )}
-        {!wasApproved && <CheckoutStatus state={requestState} />}
+        <CheckoutStatus state={requestState} />
       </View>
       <SettingRow
         icon="refresh"

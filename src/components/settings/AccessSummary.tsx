@@ -4,7 +4,7 @@ import { TRIAL_DAYS, trialDaysLeft, type Entitlement } from '@/src/data/entitlem
 import { MODULES } from '@/src/data/modules';
 import { colors, spacing } from '@/src/theme';
 import { formatCount } from '@/src/theory/format';
-import { FREE_MODULES_STAY, PAID_MODULE_COUNT, trialEndDate } from '../paywall/wording';
+import { FREE_MODULES_STAY, PAID_MODULE_COUNT, REFUNDED, trialEndDate } from '../paywall/wording';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
@@ -70,7 +70,7 @@ export function AccessSummary({ entitlement }: Props): ReactNode {
           ))}
         </View>
       )}
-      <Text variant="caption">{detail}</Text>
+      <Text variant="caption">{entitlement.wasRefunded ? `${REFUNDED} ${detail}` : detail}</Text>
     </View>
   );
 }

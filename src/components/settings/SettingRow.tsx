@@ -26,7 +26,7 @@ export function SettingRow(props: Props): ReactNode {
         <Icon name={icon} size={18} color={actionColor} />
       </View>
       <View style={styles.words}>
-        <Text color={actionColor} style={styles.label}>
+        <Text variant="listItem" color={actionColor}>
           {label}
         </Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
@@ -92,6 +92,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   words: { flex: 1 },
-  label: { fontSize: 17 },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
 });

@@ -23,6 +23,8 @@ it.each([
     [72, -8760, -8700, -8660],
     [true, true, true, false],
   ],
+  ['goes on when a clock set back a year is corrected', [24, -8760, 25], [true, true, true]],
+  ['still ends on time after that', [24, -8760, 167, 168], [true, true, true, false]],
 ])('the trial %s', (_, clockHours, expected) => {
   let entitlement = entitlementAt(trial, START);
   const isOpen = clockHours.map((hours) => {

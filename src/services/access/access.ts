@@ -36,8 +36,8 @@ export function createAccess(billing: Billing, keychain: Keychain): Access {
   const changed = createEmitter();
   let current = entitlementAt(freshRecord(Date.now()), Date.now());
   let hasReadRecord = false;
-  /** Unset until the store reports a purchase or a refund. It outranks the record. */
-  let isOwned: boolean | undefined;
+  /** What the store has reported and the keychain does not hold yet. It outranks the record. */
+  let unsaved: Partial<EntitlementRecord> = {};
   let nextCheck: ReturnType<typeof setTimeout> | undefined;
 
   /** Null if the keychain can't be read. It may still hold a record, so nothing is written. */
@@ -65,10 +65,9 @@ export function createAccess(billing: Billing, keychain: Keychain): Access {
 
   function verify(): void {
     const latest = latestRecord();
-    const record = latest ?? current;
-    current = entitlementAt({ ...record, fullUnlock: isOwned ?? record.fullUnlock }, Date.now());
+    current = entitlementAt({ ...(latest ?? current), ...unsaved }, Date.now());
     // After a failed write, the next check tries again.
-    if (latest) save(current);
+    if (latest && save(current)) unsaved = {};
 
     clearTimeout(nextCheck);
     if (current.status === 'trial') {
@@ -78,14 +77,24 @@ export function createAccess(billing: Billing, keychain: Keychain): Access {
     changed.emit();
   }
 
+  function takeReport(report: Partial<EntitlementRecord>): void {
+    unsaved = { ...unsaved, ...report };
+    verify();
+  }
+
   function takeOwnership(ownership: Ownership): void {
-    if (ownership === 'none') return;
-    isOwned = ownership === 'owned';
-    if (isOwned !== current.fullUnlock) verify();
+    if (ownership === 'owned' && !current.fullUnlock) {
+      takeReport({ fullUnlock: true, wasRefunded: false, approvalAskedAt: undefined });
+    } else if (ownership === 'refunded' && !current.wasRefunded) {
+      takeReport({ fullUnlock: false, wasRefunded: true });
+    }
   }
 
   function takeOutcome(outcome: StoreOutcome): StoreOutcome {
     if (outcome === 'unlocked') takeOwnership('owned');
+    if (outcome === 'pending') {
+      takeReport({ approvalAskedAt: entitlementAt(current, Date.now()).lastVerifiedAt });
+    }
     return outcome;
   }
 
