@@ -1,5 +1,6 @@
+import { nativeMenus } from './src/components/navigation/nativeMenus';
 import { deviceServices } from './src/deviceServices';
 import { storeKitBilling } from './src/services/billing/storeKitBilling';
 import { start } from './src/start';
 
-start(deviceServices(storeKitBilling));
+start(deviceServices(storeKitBilling), nativeMenus);

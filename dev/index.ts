@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { nativeMenus } from '@/src/components/navigation/nativeMenus';
 import { deviceServices } from '@/src/deviceServices';
 import { deviceKeychain } from '@/src/services/access/deviceKeychain';
 import { start } from '@/src/start';
@@ -8,6 +9,7 @@ import { paywallDetour } from './browserGate';
 import { browserKeychain } from './browserKeychain';
 import { browserServices } from './browserServices';
 import { addControls, addDevMenu } from './controls';
+import { drawnMenus } from './drawnMenus';
 import { keychainText, type Install } from './install';
 
 /** From the script that `public/index.html` loads. */
@@ -29,10 +31,10 @@ if (Platform.OS === 'web') {
     Object.assign(globalThis, { CanvasKit });
     const detour = paywallDetour(services.access);
     if (detour) location.replace(detour);
-    else start(services);
+    else start(services, drawnMenus);
   });
 } else {
   const services = deviceServices(billing);
   addDevMenu(addControls(services.access, billing, deviceKeychain));
-  start(services);
+  start(services, nativeMenus);
 }

@@ -142,10 +142,11 @@ test('11. Saving “Etude”, renaming it and deleting it leaves the list empty'
   await press('Save');
   expect(screen.queryByText(/No presets yet/)).toBeNull();
 
-  await press('Rename or delete Etude');
+  await press('More for Etude');
+  await press('Rename');
   await type('Name', 'Study');
   await press('Save');
-  await press('Rename or delete Study');
+  await press('More for Study');
   await press('Delete');
   await press('Delete for good');
   expect(screen.getByText(/No presets yet/)).toBeOnTheScreen();

@@ -88,3 +88,9 @@ export async function followLink(url) {
 export function slide(name, position) {
   fireEvent(screen.getByRole('adjustable', { name }).children[0], 'valueChange', position);
 }
+
+/** Presses a command of the top bar, which may keep it in a menu. */
+export async function pressInBar(name) {
+  if (!screen.queryByRole('button', { name })) await press(/^(More|Share)$/);
+  await press(name);
+}

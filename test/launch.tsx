@@ -1,6 +1,8 @@
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { createFakeBilling } from '@/dev/billing.fake';
+import { drawnMenus } from '@/dev/drawnMenus';
+import { MenusContext } from '@/src/context/menus';
 import { ServicesContext } from '@/src/context/services';
 import { createAccess } from '@/src/services/access/access';
 import { createServices } from '@/src/services/services';
@@ -31,6 +33,7 @@ export async function launch(
     install = 'unlocked',
     keychain = createFakeKeychain(install),
     billing = createFakeBilling(),
+    menus = drawnMenus,
   } = {},
 ) {
   Dimensions.set({ window: WINDOWS[device], screen: WINDOWS[device] });
@@ -45,7 +48,11 @@ export async function launch(
 
   renderRouter('./app', {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <MenusContext value={menus}>{children}</MenusContext>
+      </ServicesContext>
+    ),
   });
   await settle();
   return { ...services, billing, keychain, storage };

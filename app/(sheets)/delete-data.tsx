@@ -16,7 +16,7 @@ export default function DeleteDataSheet(): ReactNode {
   const navigation = useNavigation();
   const container = useNavigationContainerRef();
   const close = useCloseSheet();
-  const { presets, analyses } = useSavedCounts();
+  const counts = useSavedCounts();
 
   async function deleteAll(): Promise<void> {
     if (!navigation.isFocused()) return;
@@ -36,7 +36,7 @@ export default function DeleteDataSheet(): ReactNode {
     <Sheet title="Delete everything?" trailing={{ label: 'Cancel', onPress: close }}>
       <Inset>
         <Text>
-          This deletes {presets}, {analyses}, all recorded and imported audio, every module’s inputs
+          This deletes {counts.join(', ')}, all recorded and imported audio, every module’s inputs
           and your settings. It can’t be undone.
         </Text>
         <Text color={colors.textSecondary}>

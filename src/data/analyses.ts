@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FFT_SIZE, HOP_SIZE } from './analysisWindow';
-import { MAX_NAME_LENGTH, nameSchema, parseName } from './recordName';
+import { fittedName, nameSchema, parseName } from './recordName';
 import { recordsSlot } from './slot';
 
 export const MAX_IMPORT_MINUTES = 30;
@@ -36,16 +36,7 @@ export const savedAnalyses = recordsSlot('analyses', analysisSchema);
 
 /** @example nameFromFile('Cello phrase.WAV') // 'Cello phrase' */
 export function nameFromFile(fileName: string): string {
-  const letters = Array.from(
-    fileName
-      .replace(/\.[a-z]\w{1,3}$/i, '')
-      .trim()
-      .normalize(),
-  );
-  const isTooLong = letters.length > MAX_NAME_LENGTH;
-  const name = parseName(
-    (isTooLong ? [...letters.slice(0, MAX_NAME_LENGTH - 1), '…'] : letters).join(''),
-  );
+  const name = parseName(fittedName(fileName.replace(/\.[a-z]\w{1,3}$/i, '').trim()));
   return name.ok ? name.value : 'Untitled';
 }
 

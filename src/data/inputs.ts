@@ -15,6 +15,10 @@ interface Rules<V> {
   linkConflict?(change: Partial<V>, current: V): string | null;
   /** The inputs that a shared link and a saved item hold, where that is not all of them. */
   portable?(values: V): Partial<V>;
+  /** The phrases that tell a saved item from its neighbors. `shown` gives an input as its cell does. */
+  summary?(values: V, shown: (name: keyof V & string) => string): (string | false)[];
+  /** What to call these inputs when they are saved, in place of the module's name. */
+  suggestedName?(values: V): string;
   /** The result in one line, for the edit sheet: it and the keyboard can cover the stage. */
   result?(values: V, reference: PitchReference): string;
 }

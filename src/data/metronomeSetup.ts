@@ -9,7 +9,7 @@ import {
 import type { BeatUnit } from '@/src/theory/time/noteValue';
 import type { SoundSetId } from './soundSets';
 
-/** All that decides what is heard: a preset's musical fields. */
+/** All that decides what is heard. */
 export interface MetronomeSetup extends MetronomeTiming, BarPattern {
   soundSetId: SoundSetId | 'silent';
 }
@@ -46,28 +46,4 @@ export function valuesToSetup(values: MetronomeValues): MetronomeSetup {
     countInBars,
     ramp: values.ramp ? { startBpm, endBpm, bars, curve } : null,
   };
-}
-
-export function setupToValues(setup: MetronomeSetup): Partial<MetronomeValues> {
-  const { bpm, beatUnit, meterGroups, denominator, subdivision, countInBars, ramp } = setup;
-  return {
-    bpm,
-    beatUnit,
-    meter: { meterGroups, denominator },
-    accents: fitAccents(meterGroups, setup.accents),
-    subdivision,
-    sound: setup.soundSetId,
-    countInBars,
-    ramp: ramp !== null,
-    ...(ramp && {
-      rampStartBpm: ramp.startBpm,
-      rampEndBpm: ramp.endBpm,
-      rampBars: ramp.bars,
-      rampCurve: ramp.curve,
-    }),
-  };
-}
-
-export function sameSetup(a: MetronomeSetup, b: MetronomeSetup): boolean {
-  return JSON.stringify(setupToValues(a)) === JSON.stringify(setupToValues(b));
 }

@@ -42,9 +42,14 @@ export function timbreName({ timbreId }: Stream): string {
   return SOUND_SETS.find(({ id }) => id === timbreId)?.name ?? timbreId;
 }
 
+/** @example 'Rim (silent)' */
+export function describeTimbre(stream: Stream, streams: Stream[]): string {
+  return timbreName(stream) + (isHeard(stream, streams) ? '' : ' (silent)');
+}
+
 /** @example 'Stream 3: 6 pulses on Rim (silent)' */
 export function describeStream(streams: Stream[], index: number): string {
   const stream = streams[index];
-  const sound = timbreName(stream) + (isHeard(stream, streams) ? '' : ' (silent)');
+  const sound = describeTimbre(stream, streams);
   return `Stream ${index + 1}: ${formatCount(stream.pulses, 'pulse')} on ${sound}`;
 }

@@ -6,15 +6,10 @@ import { commitDrafts } from './openDrafts';
 interface SharingActions {
   /** `summary` names what was copied, where the text is too long for the toast. */
   copy(text: string, summary?: string): void;
-  shareText(text: string, tap: GestureResponderEvent): void;
   shareFile(name: string, bytes: Uint8Array<ArrayBuffer>, tap: GestureResponderEvent): void;
 }
 
-function anchorOf(tap: GestureResponderEvent): number {
-  return Number(tap.nativeEvent.target);
-}
-
-function showShareError(): void {
+export function showShareError(): void {
   showError('Couldn’t share that. Try again.');
 }
 
@@ -28,8 +23,7 @@ export function useSharing(): SharingActions {
         () => showError('Couldn’t copy that. Try again.'),
       );
     },
-    shareText: (text, tap) => sharing.shareText(text, anchorOf(tap)).catch(showShareError),
     shareFile: (name, bytes, tap) =>
-      sharing.shareFile(name, bytes, anchorOf(tap)).catch(showShareError),
+      sharing.shareFile(name, bytes, Number(tap.nativeEvent.target)).catch(showShareError),
   };
 }

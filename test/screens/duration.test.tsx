@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, choose, edit, press, type } from '../actions';
+import { button, choose, edit, press, pressInBar, type } from '../actions';
 import { launch } from '../launch';
 
 it('times each note from the offset', async () => {
@@ -66,7 +66,7 @@ it('names the seconds in 1:75', async () => {
 
 it('shares the inputs and the working', async () => {
   const { sharing } = await launch('/duration?bpm=96&duration=900&note=dotted-quarter');
-  await press('Share as text');
+  await pressInBar('Share as text');
   expect(sharing.sharedText).toContain('♩ = 96, from 00:00.000');
   expect(sharing.sharedText).toContain('60000 × 3/2 ÷ 900 = 100');
 });

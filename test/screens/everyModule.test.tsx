@@ -1,7 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { savedAnalyses } from '@/src/data/analyses';
-import { metronomePresets } from '@/src/data/metronomePresets';
 import { MODULES } from '@/src/data/modules';
+import { savedWork } from '@/src/data/savedWork';
 import { appSettings } from '@/src/data/settings';
 import { button, goBack, press } from '../actions';
 import { launch } from '../launch';
@@ -9,14 +9,14 @@ import { createFakeStorage } from '../storage.fake';
 
 describe.each(MODULES.map(({ id }) => id))('%s', (id) => {
   it('opens when everything stored is corrupt', async () => {
-    const keys = [id, appSettings.key, metronomePresets.key, savedAnalyses.key];
+    const keys = [id, appSettings.key, savedWork(id).key, savedAnalyses.key];
     const storage = createFakeStorage(
       Object.fromEntries(
         keys.map((key) => [`sesqui.${key}`, '{"version":1,"data":[{"params":7}]}']),
       ),
     );
     await launch(`/${id}`, { storage, device: 'iphone' });
-    expect(button('Help')).toBeOnTheScreen();
+    expect(button('Saved')).toBeOnTheScreen();
   });
 });
 

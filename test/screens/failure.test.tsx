@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import * as trialBanner from '@/src/components/home/TrialBanner';
 import * as sheet from '@/src/components/ui/Sheet';
 import * as toasts from '@/src/components/ui/Toasts';
-import { button, press } from '../actions';
+import { button, press, pressInBar } from '../actions';
 import { launch } from '../launch';
 import { stack } from '../navigation';
 
@@ -22,7 +22,7 @@ describe('a screen that fails', () => {
     const app = await launch('/frequency-pitch');
     await press('Play');
     const mend = breakComponent(sheet, 'Sheet');
-    await press('Help');
+    await pressInBar('Help');
     mend();
     return app;
   }

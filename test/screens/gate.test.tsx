@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { MODULES } from '@/src/data/modules';
 import { durationInputs } from '@/src/data/modules/duration';
 import { DAY_MS } from '@/src/theory/time/units';
-import { edit, followLink, press, settle } from '../actions';
+import { edit, followLink, press, pressInBar, settle } from '../actions';
 import { launch } from '../launch';
 import { receiveLink, stack } from '../navigation';
 
@@ -86,7 +86,7 @@ describe('when the trial ends', () => {
 
   it('a purchase leads back into the module', async () => {
     await launch('/duration', LAST_SECONDS);
-    await press('Help');
+    await pressInBar('Help');
     await settle(5000);
     await press(/^Unlock forever/);
 

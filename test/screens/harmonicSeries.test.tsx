@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, choose, edit, followLink, press, type } from '../actions';
+import { button, choose, edit, followLink, press, pressInBar, type } from '../actions';
 import { launch } from '../launch';
 
 const A2 = '/harmonic-series?fundamental=110';
@@ -189,7 +189,7 @@ it('leaves the inputs alone when a link selects partial 65', async () => {
 
 it('loads the example from its help sheet', async () => {
   await launch(A2);
-  await press('Help');
+  await pressInBar('Help');
   await press('Load this example');
 
   expect(button('Partial 13, 535.64 Hz, C5 +40.5¢')).toBeSelected();
@@ -197,7 +197,7 @@ it('loads the example from its help sheet', async () => {
 
 it('shares the chord and the table as text', async () => {
   const { sharing } = await launch(`${A2}&partials=3&selected=2,3`);
-  await press('Share as text');
+  await pressInBar('Share as text');
 
   expect(sharing.sharedText?.split('\n')).toEqual([
     'Harmonic series of A2, at A4 = 440 Hz',
@@ -210,5 +210,7 @@ it('shares the chord and the table as text', async () => {
     '1: 110 Hz, A2 0.0¢',
     '2: 220 Hz, A3 0.0¢',
     '3: 330 Hz, E4 +2.0¢',
+    '',
+    expect.stringContaining('sesqui://harmonic-series?'),
   ]);
 });

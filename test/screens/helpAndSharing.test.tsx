@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import Toast from 'react-native-toast-message';
 import { MODULES } from '@/src/data/modules';
 import { durationInputs } from '@/src/data/modules/duration';
-import { goBack, press, settle } from '../actions';
+import { goBack, press, pressInBar, settle } from '../actions';
 import { launch } from '../launch';
 import { stack } from '../navigation';
 
@@ -10,7 +10,7 @@ const showToast = jest.spyOn(Toast, 'show');
 
 async function loadExample(id) {
   const app = await launch(`/${id}`, { device: 'iphone' });
-  await press('Help');
+  await pressInBar('Help');
   await press('Load this example');
   // The Planner searches, and the Spectrogram makes its example, in the background.
   await settle(500);
@@ -31,7 +31,7 @@ describe.each(MODULES)('$title', ({ id, inputs }) => {
 
   it('shares its figures as text', async () => {
     const { sharing } = await loadExample(id);
-    await press('Share as text');
+    await pressInBar('Share as text');
 
     expect(sharing.sharedText).toMatch(/\d/);
     expect(sharing.sharedText).not.toMatch(/undefined|null|NaN|Infinity|\[object/);

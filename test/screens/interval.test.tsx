@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, edit, followLink, press, textBox, type } from '../actions';
+import { button, edit, followLink, press, pressInBar, textBox, type } from '../actions';
 import { launch } from '../launch';
 
 const selected = (ratio) => screen.getByLabelText(new RegExp(`^Selected: ${ratio},`));
@@ -143,7 +143,7 @@ it('shows enough decimals to tell the errors apart at limit 31', async () => {
 
 it('shares the lists and the working of the beats', async () => {
   const { sharing } = await launch('/interval?interval=P5&primeLimit=3');
-  await press('Share as text');
+  await pressInBar('Share as text');
 
   expect(sharing.sharedText).toContain('P5 (700¢), prime limit 3');
   expect(sharing.sharedText).toContain('Simplest: 3/2 (+1.96¢)');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { button, followLink, press, type } from '../actions';
+import { randomUUID } from 'node:crypto';
+import { button, followLink, press, textBox, type } from '../actions';
 import { launch } from '../launch';
 import { createFakeStorage } from '../storage.fake';
 
@@ -31,29 +32,41 @@ async function nameIt(name) {
 }
 
 describe('presets', () => {
-  it('stores the whole setup', async () => {
-    const accents = DANCE.accents.join(',');
-    const { storage } = await launch(
-      `/metronome?bpm=184&beatUnit=eighth&groups=3,2&sound=clave&accents=${accents}`,
-    );
-    await press('Save');
-    await nameIt('Dance');
-    const text = expect.any(String);
-    expect(JSON.parse(storage.items.get(KEY)).data).toEqual([
-      { ...DANCE, id: text, createdAt: text, updatedAt: text },
+  it('tells apart two that differ in beat unit, groups or accents', async () => {
+    const seven = { ...DANCE, bpm: 120, soundSetId: 'wood', accents: [] };
+    await launchWith([
+      { ...seven, id: randomUUID(), beatUnit: 'quarter', meterGroups: [2, 2, 3] },
+      { ...seven, id: randomUUID(), beatUnit: 'eighth', meterGroups: [3, 2, 2] },
+      DANCE,
     ]);
+    expect(screen.getByText('♩ = 120 · 7/8 (2+2+3) · Wood')).toBeOnTheScreen();
+    expect(screen.getByText('♪ = 120 · 7/8 (3+2+2) · Wood')).toBeOnTheScreen();
+    expect(screen.getByText('♪ = 184 · 5/8 (3+2) · accents ●–○◐○ · Clave')).toBeOnTheScreen();
+  });
+
+  it('suggests a name from the tempo and the meter', async () => {
+    await launch('/metronome?bpm=132&meter=7/8');
+    await press('Save');
+    expect(textBox('Name')).toHaveDisplayValue('Allegro in 7/8');
+  });
+
+  it('shows the first eight of a thousand, and leads to the rest', async () => {
+    await launchWith(Array.from({ length: 1000 }, () => ({ ...DANCE, id: randomUUID() })));
+    expect(screen.getAllByText('Dance')).toHaveLength(8);
+    await press('Show all 1,000');
+    expect(screen.getByText('1,000 saved')).toBeOnTheScreen();
   });
 
   it('loads its own beat unit and accents, and no ramp', async () => {
     await launchWith([DANCE], '/metronome?ramp=on');
-    await press('Dance, 184 · 5/8');
+    await press(/^Dance/);
     expect(button('Tempo')).toHaveAccessibilityValue({ text: '184 eighth notes per minute' });
     expect(button('Pulse 2')).toHaveAccessibilityValue({ text: 'mute' });
   });
 
   it('loads a ramp', async () => {
     await launchWith([{ ...DANCE, ramp: { startBpm: 60, endBpm: 132, bars: 8, curve: 'exp' } }]);
-    await press('Dance, 60→132 · 5/8');
+    await press(/^Dance, ♪ = 60 → 132 · 8 bars, exponential/);
     expect(screen.getByRole('switch', { name: 'Tempo ramp' })).toBeChecked();
     expect(button('Start')).toHaveAccessibilityValue({ text: '60' });
   });
@@ -67,7 +80,7 @@ describe('presets', () => {
   });
 
   it('keeps the other presets when one is corrupt', async () => {
-    await launchWith([{ ...DANCE, name: 'Broken', meterGroups: [0, 99] }, DANCE]);
+    await launchWith([{ ...DANCE, name: 'Broken', id: 7 }, DANCE]);
     expect(screen.queryByText('Broken')).toBeNull();
     expect(screen.getByText('Dance')).toBeOnTheScreen();
   });
@@ -89,7 +102,7 @@ describe('presets', () => {
 
   it('says that a link to a missing preset leads nowhere', async () => {
     await launch('/metronome');
-    await followLink('/metronome/preset?id=gone');
+    await followLink('/saved/metronome/name?id=gone');
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, followLink, press } from '../actions';
+import { button, followLink, press, pressInBar } from '../actions';
 import { launch } from '../launch';
 import { readMidi } from '../midi';
 
@@ -33,7 +33,7 @@ describe('links', () => {
 
   it('loads the example from Help', async () => {
     await launch('/metronome');
-    await press('Help');
+    await pressInBar('Help');
     await press('Load this example');
     expect(button('Tempo')).toHaveAccessibilityValue({ text: '96 quarter notes per minute' });
   });
@@ -42,7 +42,7 @@ describe('links', () => {
 describe('taking it elsewhere', () => {
   it('shares the setup as text', async () => {
     const { sharing } = await launch(`${RAMP}&meter=6/8&subdivision=2&countInBars=1`);
-    await press('Share as text');
+    await pressInBar('Share as text');
     expect(sharing.sharedText.split('\n')).toEqual([
       'Metronome',
       'Dotted ♩ = 60 → 120 in 6/8 (3+3)',
@@ -52,6 +52,8 @@ describe('taking it elsewhere', () => {
       'Count-in: 1 bar',
       'Sound: Wood',
       'First bar: 6 × 333.333 ms = 2 s',
+      '',
+      expect.stringContaining('sesqui://metronome?'),
     ]);
   });
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { button, edit, followLink, press, settle, type } from '../actions';
+import { button, edit, followLink, press, pressInBar, settle, type } from '../actions';
 import { launch } from '../launch';
 
 const THREE_LENGTHS = '/planner?startBpm=60&targetBpm=157&viaBpms=90&maxSteps=4&maxTuplet=7';
@@ -183,7 +183,7 @@ describe('intermediate tempos', () => {
 
 it('loads the example that its help describes', async () => {
   await launch('/planner');
-  await press('Help');
+  await pressInBar('Help');
   await press(/example/i);
 
   expect(button('2 steps: 72 to 96 to 126, deviation 0, fewest steps')).toBeSelected();

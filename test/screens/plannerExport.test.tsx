@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press } from '../actions';
+import { press, pressInBar } from '../actions';
 import { launch } from '../launch';
 import { readMidi } from '../midi';
 
@@ -21,7 +21,7 @@ it('copies the selected path with its working', async () => {
 
 it('shares the inputs, the selected path and the others', async () => {
   const { sharing } = await launch(COMPOSER);
-  await press('Share as text');
+  await pressInBar('Share as text');
 
   expect(sharing.sharedText.split('\n')).toEqual([
     'Modulation Planner',
@@ -32,6 +32,8 @@ it('shares the inputs, the selected path and the others', async () => {
     '',
     'Other paths',
     '1 step: 72 → 96, deviation −30.000 BPM (off target)',
+    '',
+    expect.stringContaining('sesqui://planner?'),
   ]);
 });
 

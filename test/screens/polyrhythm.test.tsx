@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { button, choose, edit, press, settle, type } from '../actions';
+import { button, choose, edit, press, pressInBar, settle, type } from '../actions';
 import { launch } from '../launch';
 
 const THREE_STREAMS = '/polyrhythm?baseBpm=90&streams=4:5:6';
@@ -17,7 +17,7 @@ describe('the pattern', () => {
 
   it('marks the coincidences of the example in its help', async () => {
     await launch('/polyrhythm');
-    await press('Help');
+    await pressInBar('Help');
     await press('Load this example');
 
     expect(screen.getByText('12 attacks · 2 coincidences')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('the pattern', () => {
 
   it('shares the setup and every attack', async () => {
     const { sharing } = await launch(THREE_STREAMS);
-    await press('Share as text');
+    await pressInBar('Share as text');
 
     expect(sharing.sharedText).toContain('Polyrhythm 4:5:6 at 90 BPM');
     expect(sharing.sharedText).toContain('Stream 2: 5 pulses on Bell, 533.3 ms apart');

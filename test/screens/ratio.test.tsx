@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, edit, followLink, press, textBox, type } from '../actions';
+import { button, edit, followLink, press, pressInBar, textBox, type } from '../actions';
 import { launch } from '../launch';
 
 const result = (text) => screen.getByLabelText(new RegExp(`^Result: ${text}(,|$)`));
@@ -133,13 +133,15 @@ describe('the result', () => {
   it('is shared with its working', async () => {
     const { sharing } = await launch('/ratio');
     await type('Expression', '(3/2)^2');
-    await press('Share as text');
+    await pressInBar('Share as text');
 
     expect(sharing.sharedText.split('\n')).toEqual([
       'Ratio Calculator',
       '(3/2)^2 = 9/4 (2.25, 1403.910¢, just major ninth)',
       'Prime factors: 2⁻²·3²',
       'Octave-reduced: 9/8 (1.125, 203.910¢, just major second)',
+      '',
+      expect.stringContaining('sesqui://ratio?'),
     ]);
   });
 });
@@ -218,7 +220,7 @@ describe('links', () => {
 
 it('shares the prime factors of the form that is chosen', async () => {
   const { sharing } = await launch('/ratio?expression=9/4&form=reduced');
-  await press('Share as text');
+  await pressInBar('Share as text');
 
   expect(sharing.sharedText).toContain('Prime factors: 2⁻³·3²');
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
-import { button, choose, edit, followLink, press, settle } from '../actions';
+import { button, choose, edit, followLink, press, pressInBar, settle } from '../actions';
 import { launch } from '../launch';
 import { nestedTriplets, notes, tuplet, written } from '../rhythms';
 import { createFakeStorage } from '../storage.fake';
@@ -51,7 +51,7 @@ describe('the results', () => {
 
   it('shares the tempo, the tree and each note', async () => {
     const { sharing } = await launch('/rhythm');
-    await press('Share as text');
+    await pressInBar('Share as text');
 
     expect(sharing.sharedText).toContain('♩ = 60');
     expect(sharing.sharedText).toContain('3:2 quarters, over 2 beats\n  5:4 16ths, in slot 2');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, followLink, press, type } from '../actions';
+import { button, followLink, press, pressInBar, type } from '../actions';
 import { launch } from '../launch';
 
 const PHONE = { device: 'iphone' };
@@ -178,7 +178,7 @@ describe('Open in…', () => {
 
 it('loads the example from its help sheet', async () => {
   await launch('/spectral');
-  await press('Help');
+  await pressInBar('Help');
   await press('Load this example');
 
   expect(button(/^Implied fundamental 65.55 Hz, C2/)).toBeOnTheScreen();
@@ -186,7 +186,7 @@ it('loads the example from its help sheet', async () => {
 
 it('shares the inputs and every result as text', async () => {
   const { sharing } = await launch('/spectral?tones=110,165');
-  await press('Share as text');
+  await pressInBar('Share as text');
 
   expect(sharing.sharedText?.split('\n\n')).toEqual([
     'Spectral, at A4 = 440 Hz\na = 110 Hz, A2 0.0¢\nb = 165 Hz, E3 +2.0¢',
@@ -194,5 +194,6 @@ it('shares the inputs and every result as text', async () => {
     'Difference (Tartini)\nb−a = 55 Hz, A1 0.0¢, reinforced',
     'Sum\na+b = 275 Hz, C♯4 −13.7¢',
     'Second order\n2a−b = 55 Hz, A1 0.0¢, reinforced\n2b−a = 220 Hz, A3 0.0¢',
+    expect.stringContaining('sesqui://spectral?'),
   ]);
 });

@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { spectralInputs } from '@/src/data/modules/spectral';
 import { wavFile } from '@/src/dsp/files/writeWav';
-import { button, followLink, press, settle } from '../actions';
+import { button, followLink, press, pressInBar, settle } from '../actions';
 import { launch } from '../launch';
 import { join, tone } from '../signals';
 import {
@@ -160,7 +160,7 @@ describe('the partials', () => {
   it('are shared as text', async () => {
     const { sharing } = await readPhrase();
     const shareText = jest.spyOn(sharing, 'shareText');
-    await press('Share as text');
+    await pressInBar('Share as text');
     expect(shareText.mock.calls[0][0].split('\n')).toEqual([
       'Spectrogram of “Phrase” at 00:01.500',
       'Implied fundamental: 330 Hz, E4 +2.0¢',

@@ -3,7 +3,7 @@ import { EXAMPLE, savedAnalyses } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { wavFile } from '@/src/dsp/files/writeWav';
 import { changeInputs } from '@/src/services/storage/changeInputs';
-import { button, goBack, press, settle, type } from '../actions';
+import { button, goBack, press, pressInBar, settle, type } from '../actions';
 import { MP3_HEADER } from '../audioBytes';
 import { launch } from '../launch';
 import { tone } from '../signals';
@@ -87,7 +87,7 @@ describe('the example', () => {
   it('is loaded by the help sheet, and only once', async () => {
     const { store } = await launch('/spectrogram');
     for (let count = 0; count < 2; count += 1) {
-      await press('Help');
+      await pressInBar('Help');
       await press('Load this example');
       await catchUp();
     }
@@ -106,15 +106,16 @@ describe('saved analyses', () => {
     const app = await launch('/spectrogram');
     await importFile(app, 'First.wav', BLIP_WAV);
     await importFile(app, 'Second.wav', BLIP_WAV);
-    await press('Saved analyses');
-    await press('First, 00:00.020');
+    await press('Saved');
+    await press('First, File · 00:00.020, Today');
     expect(screen.getByLabelText('First, 00:00.020 · 48 kHz')).toBeOnTheScreen();
   });
 
   it('keep a new name after a restart', async () => {
     const app = await launch('/spectrogram');
     await importFile(app, 'Blip.wav', BLIP_WAV);
-    await press('Rename or delete');
+    await press('More for Blip');
+    await press('Rename');
     await type('Name', 'Woodblock');
     await press('Save');
     screen.unmount();
@@ -126,7 +127,7 @@ describe('saved analyses', () => {
   it('take their audio with them when deleted', async () => {
     const app = await launch('/spectrogram');
     await importFile(app, 'Blip.wav', BLIP_WAV);
-    await press('Rename or delete');
+    await press('More for Blip');
     await press('Delete');
     await press('Delete for good');
     expect(screen.getByText(/^No analyses yet/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, edit, press } from '../actions';
+import { button, edit, press, pressInBar } from '../actions';
 import { launch } from '../launch';
 
 it('opens on the triplet pivot from 120 BPM', async () => {
@@ -62,12 +62,14 @@ it('redraws only two of the largest matrix’s cells on a tap', async () => {
 
 it('shares the marking and the working', async () => {
   const { sharing } = await launch('/tempo-modulation?bpm=90');
-  await press('Share as text');
+  await pressInBar('Share as text');
   expect(sharing.sharedText.split('\n')).toEqual([
     'Tempo Modulation',
     '♩ = 90 becomes ♩ = 135',
     'Old triplet ♩ = new ♩',
     '♩ becomes two triplet ♪ (×1.5)',
     '90 × 3/2 = 135',
+    '',
+    expect.stringContaining('sesqui://tempo-modulation?'),
   ]);
 });

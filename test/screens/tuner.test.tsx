@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { button, choose, edit, goBack, press } from '../actions';
+import { button, choose, edit, goBack, press, pressInBar } from '../actions';
 import { watchKeepAwake } from '../keepAwake';
 import { launch } from '../launch';
 import { keepQuiet, playNote } from '../microphone';
@@ -74,7 +74,7 @@ describe('the reading', () => {
       '/tuner?instrumentId=cello&temperamentId=vallotti&a4Hz=415&holdA4=on',
     );
     playNote(audio, 207.5);
-    await press('Share as text');
+    await pressInBar('Share as text');
     expect(sharing.sharedText).toContain('Tuner: Cello\nVallotti on C, ±3¢');
     expect(sharing.sharedText).toContain('Last reading: A3 at 207.50 Hz, in tune');
   });

@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { StayAwake } from '@/src/components/frame/StayAwake';
 import { ExportButtons } from '@/src/components/metronome/ExportButtons';
 import { MetronomeParameters } from '@/src/components/metronome/MetronomeParameters';
 import { MetronomeStage } from '@/src/components/metronome/MetronomeStage';
-import { PresetList } from '@/src/components/metronome/PresetList';
+import { metronomeMidiFile } from '@/src/components/metronome/midiFile';
 import { RampSection } from '@/src/components/metronome/RampSection';
 import { metronomeText } from '@/src/components/metronome/shareText';
 import { Timing } from '@/src/components/metronome/Timing';
+import { openNameSheet } from '@/src/components/navigation/routes';
+import { SavedSection } from '@/src/components/saved/SavedSection';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
 import { useMetronome } from '@/src/hooks/metronome/useMetronome';
@@ -20,6 +21,7 @@ export default function MetronomeScreen(): ReactNode {
     <ModuleFrame
       moduleId="metronome"
       shareText={() => metronomeText(metronome.setup)}
+      shareFiles={[{ format: 'MIDI', make: () => metronomeMidiFile(metronome.setup) }]}
       stage={<MetronomeStage metronome={metronome} />}
       controls={
         <>
@@ -29,7 +31,7 @@ export default function MetronomeScreen(): ReactNode {
       }
       details={
         <>
-          <PresetList />
+          <SavedSection moduleId="metronome" />
           <Timing metronome={metronome} />
           <ExportButtons metronome={metronome} />
         </>
@@ -42,7 +44,7 @@ export default function MetronomeScreen(): ReactNode {
             label="Save"
             icon="bookmark-outline"
             flex={1}
-            onPress={() => router.navigate('/metronome/save')}
+            onPress={() => openNameSheet('metronome')}
           />
         </>
       }

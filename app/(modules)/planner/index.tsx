@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenTempoButton } from '@/src/components/frame/OpenTempoButton';
+import { pathMidiFile } from '@/src/components/planner/midiFile';
 import { PathList } from '@/src/components/planner/PathList';
 import { PathStage } from '@/src/components/planner/PathStage';
 import { PlannerParameters } from '@/src/components/planner/PlannerParameters';
@@ -27,6 +28,7 @@ export default function PlannerScreen(): ReactNode {
     <ModuleFrame
       moduleId="planner"
       shareText={selected && (() => plannerText(plan, selected))}
+      shareFiles={selected ? [{ format: 'MIDI', make: () => pathMidiFile(query, selected) }] : []}
       stage={<PathStage query={query} path={selected} moment={sound.moment} />}
       controls={<PlannerParameters />}
       results={<PathList plan={plan} selected={selected} sound={sound} onSelect={select} />}

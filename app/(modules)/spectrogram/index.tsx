@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { StayAwake } from '@/src/components/frame/StayAwake';
 import { MicNotice } from '@/src/components/microphone/MicNotice';
-import { AnalysisList } from '@/src/components/spectrogram/AnalysisList';
+import { SavedSection } from '@/src/components/saved/SavedSection';
 import { AnalysisPanel } from '@/src/components/spectrogram/AnalysisPanel';
 import { AnalysisStage } from '@/src/components/spectrogram/AnalysisStage';
 import { EmptyStage } from '@/src/components/spectrogram/EmptyStage';
@@ -11,9 +10,7 @@ import { IntakeStage } from '@/src/components/spectrogram/IntakeStage';
 import { spectrogramText } from '@/src/components/spectrogram/shareText';
 import { SpectrogramActions } from '@/src/components/spectrogram/SpectrogramActions';
 import { SpectrogramBar } from '@/src/components/spectrogram/SpectrogramBar';
-import { IconButton } from '@/src/components/ui/IconButton';
-import { SectionBar } from '@/src/components/ui/SectionBar';
-import { useAnalyses, useAnalysisAudio } from '@/src/hooks/spectrogram/useAnalyses';
+import { useAnalysisAudio, useOpenAnalysis } from '@/src/hooks/spectrogram/useAnalyses';
 import { useCursor } from '@/src/hooks/spectrogram/useCursor';
 import { useFilePlayback } from '@/src/hooks/spectrogram/useFilePlayback';
 import { useIntake } from '@/src/hooks/spectrogram/useIntake';
@@ -24,7 +21,7 @@ export default function SpectrogramScreen(): ReactNode {
   const { compact } = useLayout();
   const reference = usePitchReference();
   const { state, micDenied, record, importFile } = useIntake();
-  const { current } = useAnalyses();
+  const current = useOpenAnalysis();
   const analysis = state.phase === 'idle' ? current : undefined;
   const audio = useAnalysisAudio(analysis);
   const cursor = useCursor(audio?.samples);
@@ -55,13 +52,6 @@ export default function SpectrogramScreen(): ReactNode {
       <ModuleFrame
         moduleId="spectrogram"
         shareText={analysis && moment ? () => spectrogramText(analysis, moment, reference) : null}
-        headerButtons={
-          <IconButton
-            icon="folder-open-outline"
-            label="Saved analyses"
-            onPress={() => router.navigate('/spectrogram/analyses')}
-          />
-        }
         stage={renderStage()}
         stageHeight={compact ? 330 : 560}
         controls={micDenied && <MicNotice meanwhile="You can still import a file." />}
@@ -69,10 +59,7 @@ export default function SpectrogramScreen(): ReactNode {
           analysis && audio ? (
             <AnalysisPanel analysis={analysis} cursor={cursor} />
           ) : (
-            <>
-              <SectionBar title="Saved analyses" />
-              <AnalysisList />
-            </>
+            <SavedSection moduleId="spectrogram" />
           )
         }
         actions={

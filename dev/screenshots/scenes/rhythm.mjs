@@ -1,4 +1,4 @@
-import { press } from '../actions.mjs';
+import { press, pressInBar } from '../actions.mjs';
 
 const notes = (count, division) => Array.from({ length: count }, () => ({ division }));
 const tuplet = (n, m, division, items = notes(n, division)) => ({ n, m, division, items });
@@ -12,7 +12,7 @@ const SIX_DEEP = [5, 7, 9, 11, 13].reduce(
 const MOST_NOTES = tuplet(4, 4, 4, Array(4).fill(tuplet(32, 16, 64)));
 
 async function loadExample(page) {
-  await press(page, 'Help');
+  await pressInBar(page, 'Help');
   await press(page, 'Load this example');
 }
 

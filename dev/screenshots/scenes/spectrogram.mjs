@@ -66,7 +66,7 @@ export const scenes = [
     path: '/spectrogram?analysis=example&cursorMs=1000',
     async act(page) {
       await page.getByRole('img', { name: 'Spectrogram from' }).waitFor();
-      await press(page, 'Saved analyses');
+      await press(page, 'Saved');
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { press, type } from '../actions.mjs';
+import { press, pressInBar, type } from '../actions.mjs';
 
 const EXAMPLE = '/tempo-modulation?bpm=90&tolerance=0.01&targetBpm=144';
 
@@ -17,6 +17,6 @@ export const scenes = [
       await type(page, 'Tolerance', '2');
     },
   },
-  { name: 'sheet-help', path: EXAMPLE, act: (page) => press(page, 'Help') },
+  { name: 'sheet-help', path: EXAMPLE, act: (page) => pressInBar(page, 'Help') },
   { name: 'sheet-open-in', path: EXAMPLE, act: (page) => press(page, 'Open in…') },
 ];

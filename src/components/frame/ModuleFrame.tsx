@@ -5,13 +5,11 @@ import { moduleById, type ModuleId } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useLinkedInputs } from '@/src/hooks/useLinkedInputs';
 import { colors, sizes, spacing } from '@/src/theme';
-import { ModuleHeader } from './ModuleHeader';
 import { Pane } from './Pane';
+import { TopBar, type Shares } from './TopBar';
 
-interface Props {
+interface Props extends Shares {
   moduleId: ModuleId;
-  /** The inputs, result and working as a message. Null while there is nothing to share. */
-  shareText: (() => string) | null;
   /** The drawn result, on black. */
   stage: ReactNode;
   /** For a stage whose content has `flex: 1`. Beside the panel it grows to fill the window. */
@@ -24,7 +22,6 @@ interface Props {
   details?: ReactNode;
   /** Buttons that stay at the foot. */
   actions: ReactNode;
-  headerButtons?: ReactNode;
 }
 
 /** What every module's screen is laid out in. It also takes in the values of a link. */
@@ -32,13 +29,13 @@ export function ModuleFrame(props: Props): ReactNode {
   const {
     moduleId,
     shareText,
+    shareFiles,
     stage,
     stageHeight,
     controls,
     results,
     details,
     actions,
-    headerButtons,
   } = props;
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
@@ -50,9 +47,7 @@ export function ModuleFrame(props: Props): ReactNode {
 
   return (
     <View style={styles.frame}>
-      <ModuleHeader moduleId={moduleId} shareText={shareText}>
-        {headerButtons}
-      </ModuleHeader>
+      <TopBar moduleId={moduleId} shareText={shareText} shareFiles={shareFiles} />
 
       {wide && (
         <Pane

@@ -4,10 +4,10 @@ import type { Metronome } from '@/src/hooks/metronome/useMetronome';
 import { useSharing } from '@/src/hooks/useSharing';
 import { BPM_RANGE, inRange } from '@/src/theory/range';
 import { quarterBpm } from '@/src/theory/time/metronome';
-import { metronomeMidi, metronomeTitle } from '@/src/theory/time/metronomeMidi';
 import { OpenTempoButton } from '../frame/OpenTempoButton';
 import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
+import { metronomeMidiFile } from './midiFile';
 
 interface Props {
   metronome: Metronome;
@@ -18,7 +18,8 @@ export function ExportButtons({ metronome: { setup, bpm } }: Props): ReactNode {
   const quarters = quarterBpm(bpm, setup.beatUnit);
 
   function exportMidi(tap: GestureResponderEvent): void {
-    shareFile(`${metronomeTitle(setup)}.mid`, metronomeMidi(setup), tap);
+    const { name, bytes } = metronomeMidiFile(setup);
+    shareFile(name, bytes, tap);
   }
 
   return (

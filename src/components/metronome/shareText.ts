@@ -7,7 +7,7 @@ import { barBpm, describeTempo, pulseSeconds } from '@/src/theory/time/metronome
 const CURVE_NAMES = { linear: 'linear', exp: 'exponential' };
 
 /** @example '♩ = 120 in 7/8 (2+2+3)' */
-export function setupHeading(setup: MetronomeSetup): string {
+function setupHeading(setup: MetronomeSetup): string {
   return `${capitalize(describeTempo(setup))} in ${formatMeter(setup)}`;
 }
 

@@ -41,7 +41,9 @@ function screenOptions(routeName: string, cramped: boolean): ScreenOptions {
 /** On a phone the result stays in view above the sheet. */
 function sheetHeights(routeName: string, compact: boolean): ScreenOptions['sheetAllowedDetents'] {
   if (routeName === PAYWALL_ROUTE) return [1];
-  return compact ? [0.55, 1] : 'fitToContents';
+  if (compact) return [0.55, 1];
+  // A list that draws only the rows in view has no height of its own.
+  return routeName === '(sheets)/saved/[owner]/index' ? [1] : 'fitToContents';
 }
 
 function sheetOptions(routeName: string, compact: boolean): ScreenOptions {

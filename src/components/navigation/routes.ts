@@ -12,12 +12,12 @@ export function paywallHref(id: ModuleId, params?: LinkParams): Href {
   return { pathname: '/paywall', params: { ...params, next: id } };
 }
 
-/** The module that a route shows or edits: its screen, its own sheets, and the edit sheet. */
+/** The module that a route shows or edits: its screen, its own sheets, and those that name it as `owner`. */
 export function moduleOfRoute(route: { name: string; params?: object }): Module | undefined {
   const { name, params = {} } = route;
   const [group, folder] = name.split('/');
   if (group === '(modules)') return findModule(folder);
-  return folder === 'edit' && 'owner' in params ? findModule(params.owner) : undefined;
+  return 'owner' in params ? findModule(params.owner) : undefined;
 }
 
 /** Opens the edit sheet on a field, or on one item of a list field. */
@@ -31,6 +31,15 @@ export function openEditor<V extends Values>(
 
 export function openHelp(moduleId: ModuleId): void {
   router.navigate({ pathname: '/help/[moduleId]', params: { moduleId } });
+}
+
+export function openSaved(moduleId: ModuleId): void {
+  router.navigate({ pathname: '/saved/[owner]', params: { owner: moduleId } });
+}
+
+/** To rename the saved item with this id or, without one, to save the current inputs. */
+export function openNameSheet(moduleId: ModuleId, id?: string): void {
+  router.navigate({ pathname: '/saved/[owner]/name', params: { owner: moduleId, id } });
 }
 
 /** Sheets are the routes in `(sheets)`, and all of a module's routes but its index. */

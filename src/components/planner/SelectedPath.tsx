@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSharing } from '@/src/hooks/useSharing';
 import { colors, spacing } from '@/src/theme';
-import { modulationMidi } from '@/src/theory/time/modulationMidi';
 import { formatDeviation } from '@/src/theory/time/planner/describe';
 import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
 import { formatBpm } from '@/src/theory/time/tempo';
@@ -10,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
 import { Stat } from '../ui/Stat';
+import { pathMidiFile } from './midiFile';
 import { StepRow } from './StepRow';
 
 interface Props {
@@ -22,8 +22,8 @@ export function SelectedPath({ query, path }: Props): ReactNode {
   const { steps, finalBpm, matches } = path;
 
   function exportMidi(tap: GestureResponderEvent): void {
-    const name = `Modulation ${formatBpm(query.startBpm)} to ${formatBpm(finalBpm)}`;
-    shareFile(`${name}.mid`, modulationMidi(name, steps), tap);
+    const { name, bytes } = pathMidiFile(query, path);
+    shareFile(name, bytes, tap);
   }
 
   return (

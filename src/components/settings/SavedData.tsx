@@ -7,13 +7,11 @@ import { SettingRow } from './SettingRow';
 import { SettingsGroup } from './SettingsGroup';
 
 export function SavedData(): ReactNode {
-  const { presets, analyses } = useSavedCounts();
+  const counts = useSavedCounts();
   return (
     <SettingsGroup title="Saved data">
       <SettingRow icon="file-tray-outline" label="On this device" detail="Nothing is uploaded">
-        <Text variant="caption">
-          {presets} · {analyses}
-        </Text>
+        <Text variant="caption">{counts.join(' · ')}</Text>
       </SettingRow>
       <SettingRow
         icon="trash-outline"

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Analysis } from '@/src/data/analyses';
 import { spacing } from '@/src/theme';
-import { Row } from '../ui/Row';
-import { MoreButton } from '../ui/RowButtons';
+import { ManagedRow } from '../saved/ManagedRow';
 import { Text } from '../ui/Text';
-import { manageAnalysis } from './AnalysisList';
 import { summarizeAnalysis } from './analysisText';
 
 interface Props {
@@ -13,17 +11,18 @@ interface Props {
 }
 
 export function AnalysisHeading({ analysis }: Props): ReactNode {
-  const { id, name } = analysis;
+  const { name } = analysis;
   return (
-    <Row
+    <ManagedRow
+      moduleId="spectrogram"
+      item={analysis}
       label={`${name}, ${summarizeAnalysis(analysis)}`}
-      accessory={<MoreButton label="Rename or delete" onPress={() => manageAnalysis(id)} />}
     >
       <View style={styles.lines}>
         <Text variant="strong">{name}</Text>
         <Text variant="caption">{summarizeAnalysis(analysis)}</Text>
       </View>
-    </Row>
+    </ManagedRow>
   );
 }
 

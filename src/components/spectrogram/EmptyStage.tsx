@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
 import { spectrogramGuide } from '@/src/data/modules/spectrogram';
-import { useAnalyses } from '@/src/hooks/spectrogram/useAnalyses';
+import { useSavedActions } from '@/src/hooks/useSavedActions';
 import { colors } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function EmptyStage({ missing }: Props): ReactNode {
-  const { remove } = useAnalyses();
+  const { remove } = useSavedActions('spectrogram');
   return missing ? (
     <StageMessage
       figure={<Icon name="alert-circle-outline" size={48} color={colors.warning} />}
@@ -25,7 +25,7 @@ export function EmptyStage({ missing }: Props): ReactNode {
         label="Delete this analysis"
         icon="trash-outline"
         look="plain"
-        onPress={() => remove(missing.id)}
+        onPress={() => remove(missing)}
       />
     </StageMessage>
   ) : (

@@ -16,7 +16,7 @@ import { SOUND_SETS, type SoundSetId } from '../soundSets';
 import { choiceField } from './choiceField';
 import type { ChoiceField, CustomField } from './field';
 
-export const meterSchema = z.object({
+const meterSchema = z.object({
   meterGroups: z.array(z.int().min(1)).refine((groups) => inRange(pulseCount(groups), PULSE_RANGE)),
   denominator: z.literal(DENOMINATORS),
 });

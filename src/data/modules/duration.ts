@@ -87,6 +87,11 @@ export const durationInputs = moduleInputs(
     view: { ...durationViewField, cursor: true },
   },
   {
+    summary: ({ offset, duration, count, note }, shown) => [
+      shown('bpm'),
+      offset > 0 && `from ${shown('offset')}`,
+      `${count} × ${noteText(NOTES_BY_ID[note])} in ${formatDecimal(duration, 3)} ms`,
+    ],
     result({ bpm, offset, duration, count, note: id }) {
       const note = NOTES_BY_ID[id];
       const { ms, timecode } = timeNote(note, bpm, offset);

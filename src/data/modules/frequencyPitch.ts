@@ -17,6 +17,7 @@ export const frequencyPitchInputs = moduleInputs(
       const isNameless = typeof frequency !== 'number' && frequency.midi > MIDI_RANGE.max;
       return { frequency: isNameless ? frequencyToHz(frequency, a4Hz) : frequency, a4Hz };
     },
+    summary: (_, shown) => [shown('frequency'), `A4 = ${shown('a4Hz')}`],
     result({ frequency, a4Hz }, { spelling }) {
       const hz = frequencyToHz(frequency, a4Hz);
       return `${formatHz(hz)} Hz is ${detunedName(hz, { a4Hz, spelling }, 1)}`;

@@ -1,3 +1,4 @@
+import { formatCount } from '@/src/theory/format';
 import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
 import { partialHz, type Family, type SeriesMode } from '@/src/theory/pitch/harmonicSeries';
 import { detunedName } from '@/src/theory/pitch/names';
@@ -67,6 +68,11 @@ export const harmonicSeriesInputs = moduleInputs(
     consequences: ({ selected = [] }, { partials }) => ({
       partials: Math.max(partials, ...selected),
     }),
+    summary: ({ mode, partials, family, selected }, shown) => [
+      `${formatCount(partials, mode)} of ${shown('fundamental')}`,
+      family !== 'none' && familyName(family, mode),
+      selected.length > 0 && `selected ${shown('selected')}`,
+    ],
     result({ fundamental, mode, partials }, reference) {
       const lastHz = partialHz(frequencyToHz(fundamental, reference.a4Hz), mode, partials);
       return `Partial ${partials} is ${formatHz(lastHz)} Hz, ${detunedName(lastHz, reference)}`;

@@ -41,6 +41,12 @@ export const intervalInputs = moduleInputs(
   {
     consequences: (change) =>
       'interval' in change || 'primeLimit' in change ? { chosenRatio: null } : {},
+    summary: ({ root, chosenRatio }, shown) => [
+      shown('interval'),
+      chosenRatio !== null && `as ${chosenRatio}`,
+      `${shown('primeLimit')}-limit`,
+      root !== null && `from ${shown('root')}`,
+    ],
     result({ interval, primeLimit, root, chosenRatio }, { a4Hz }) {
       const { selected } = studyInterval(
         acceptedValue(parseInterval(interval)),

@@ -1,6 +1,13 @@
 import { formatCount, formatDecimal } from '@/src/theory/format';
-import { pulseCount, sameMeter, usualBeatUnit } from '@/src/theory/time/meter';
+import {
+  formatMeter,
+  formatSignature,
+  pulseCount,
+  sameMeter,
+  usualBeatUnit,
+} from '@/src/theory/time/meter';
 import { defaultAccents, describeTempo, pulseSeconds } from '@/src/theory/time/metronome';
+import { tempoName } from '@/src/theory/time/tempoName';
 import { choiceField, switchField } from '../fields/choiceField';
 import {
   accentsField,
@@ -16,6 +23,8 @@ import { moduleInputs, type Values } from '../inputs';
 import { valuesToSetup, type MetronomeValues } from '../metronomeSetup';
 
 type Change = Partial<MetronomeValues>;
+
+const ACCENT_LEVELS = { strong: '●', medium: '◐', off: '○', mute: '–' };
 
 const RAMP_FIELDS: (keyof Change)[] = ['rampStartBpm', 'rampEndBpm', 'rampBars', 'rampCurve'];
 
@@ -105,6 +114,23 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
       const { rampStartBpm, rampEndBpm, rampBars, rampCurve, ...steady } = heard;
       return { ...(values.ramp ? heard : steady), accents: valuesToSetup(values).accents };
     },
+    summary(values, shown) {
+      const setup = valuesToSetup(values);
+      const { meterGroups, accents, subdivision, countInBars, ramp } = setup;
+      const hasOwnAccents = accents.join() !== defaultAccents(meterGroups).join();
+      return [
+        describeTempo(setup),
+        ramp !== null &&
+          `${formatCount(ramp.bars, 'bar')}${ramp.curve === 'exp' ? ', exponential' : ''}`,
+        formatMeter(setup),
+        hasOwnAccents && `accents ${accents.map((accent) => ACCENT_LEVELS[accent]).join('')}`,
+        subdivision > 1 && `${shown('subdivision')} a pulse`,
+        countInBars > 0 && `count-in ${countInBars}`,
+        shown('sound'),
+      ];
+    },
+    suggestedName: ({ ramp, bpm, meter }) =>
+      `${ramp ? 'Ramp' : tempoName(bpm)} in ${formatSignature(meter)}`,
     result(values) {
       const setup = valuesToSetup(values);
       if (setup.ramp) return `${describeTempo(setup)} in ${formatCount(setup.ramp.bars, 'bar')}`;

@@ -1,3 +1,4 @@
+import { formatCount } from '@/src/theory/format';
 import { previewPlan } from '@/src/theory/time/planner/describe';
 import { PLAN_LIMITS } from '@/src/theory/time/planner/plan';
 import { listField } from '../fields/listField';
@@ -33,7 +34,15 @@ export const plannerInputs = moduleInputs(
       'How far a path may land from the target, and from each intermediate tempo.',
     ),
   },
-  { result: previewPlan },
+  {
+    summary: ({ viaBpms, maxSteps, maxTuplet }, shown) => [
+      `♩ = ${shown('startBpm')} → ${shown('targetBpm')} ${shown('tolerance')}`,
+      viaBpms.length > 0 && `via ${shown('viaBpms')}`,
+      `up to ${formatCount(maxSteps, 'step')}`,
+      `tuplets to ${maxTuplet}`,
+    ],
+    result: previewPlan,
+  },
 );
 
 export const plannerGuide: Guide = {

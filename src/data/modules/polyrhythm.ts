@@ -6,7 +6,7 @@ import { streamsField } from '../fields/streamFields';
 import { tempoField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs, type ValuesOf } from '../inputs';
-import { pulsesOf } from '../streams';
+import { describeTimbre, pulsesOf } from '../streams';
 
 const EXAMPLE_SETUP_ID = '27fc5cae-46fb-432e-b9af-e2ecef55645f';
 
@@ -33,6 +33,11 @@ export const polyrhythmInputs = moduleInputs(
   },
   {
     portable: ({ id, ...setup }) => setup,
+    summary: ({ streams }, shown) => [
+      shown('streams'),
+      `${shown('baseBpm')} BPM`,
+      streams.map((stream) => describeTimbre(stream, streams)).join(', '),
+    ],
     result: ({ baseBpm, streams }) => describeCycle(baseBpm, pulsesOf(streams)),
   },
 );

@@ -55,6 +55,11 @@ export const ratioInputs = moduleInputs(
     // A ratio that arrives by link is shown as it was sent.
     rewriteParams: (params) => ('expression' in params ? { form: 'full', ...params } : params),
     portable: ({ recent, ...calculation }) => calculation,
+    summary: ({ expression, form }, shown) => [
+      expression,
+      form === 'reduced' && 'octave-reduced',
+      `from ${shown('root')}`,
+    ],
     result: ({ expression, form, root }, { a4Hz }) =>
       describeSound(ratioResult(expression, form, frequencyToHz(root, a4Hz))),
   },

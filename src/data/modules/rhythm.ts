@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timeRhythm } from '@/src/theory/time/rhythm/timing';
 import { MAX_LEVELS, MAX_NOTES, type Tuplet } from '@/src/theory/time/rhythm/tree';
-import { describeTotal } from '@/src/theory/time/rhythm/words';
+import { describeTotal, summarizeRhythm } from '@/src/theory/time/rhythm/words';
 import { switchField } from '../fields/choiceField';
 import { customField } from '../fields/customField';
 import { rhythmField } from '../fields/rhythmField';
@@ -39,6 +39,7 @@ export const rhythmInputs = moduleInputs(
   },
   {
     portable: ({ selected, ...setup }) => setup,
+    summary: (setup) => summarizeRhythm(timeRhythm(setup)),
     result: (setup) => describeTotal(timeRhythm(setup)),
   },
 );

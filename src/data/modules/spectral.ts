@@ -15,6 +15,7 @@ export const spectralInputs = moduleInputs(
   'spectral',
   { tones: { ...listField(toneField, [440, 550, 660], TONE_COUNT), label: 'Tones' } },
   {
+    summary: (_, shown) => [shown('tones')],
     result({ tones }, reference) {
       const [first] = impliedFundamentals(tones.map((tone) => frequencyToHz(tone, reference.a4Hz)));
       return first

@@ -1,4 +1,9 @@
-import { describeTempoChange, pivotNotes, pivotRatio } from '@/src/theory/time/pivot';
+import {
+  describePivot,
+  describeTempoChange,
+  pivotNotes,
+  pivotRatio,
+} from '@/src/theory/time/pivot';
 import { locatePivot } from '@/src/theory/time/tempoMatrix';
 import { optionalField } from '../fields/optionalField';
 import { pivotField } from '../fields/pivotField';
@@ -24,6 +29,12 @@ export const tempoModulationInputs = moduleInputs(
     pivot: { ...pivotField(TRIPLET_PIVOT), cursor: true },
   },
   {
+    summary: ({ pivot, targetBpm, maxTuplet }, shown) => [
+      `♩ = ${shown('bpm')}`,
+      describePivot(pivot),
+      targetBpm !== null && `target ${shown('targetBpm')} ${shown('tolerance')}`,
+      `tuplets to ${maxTuplet}`,
+    ],
     result({ bpm, pivot, maxTuplet }) {
       const notes = pivotNotes(maxTuplet);
       const { rowIndex, columnIndex } = locatePivot(pivot, maxTuplet);

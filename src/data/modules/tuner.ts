@@ -79,6 +79,15 @@ export const tunerInputs = moduleInputs<TunerState>(
       const belongs = tuningsOf(instrumentId).some(({ id }) => id === tuningId);
       return belongs ? null : `Tuning: ${tuningId} is not one for ${instrumentId}.`;
     },
+    summary: (state, shown) => [
+      state.instrumentId === 'chromatic'
+        ? shown('instrumentId')
+        : `${shown('instrumentId')}, ${chosenTuning(state).name}`,
+      state.transpose !== 0 && `transposed ${shown('transpose')}`,
+      state.temperamentId !== 'equal' && `${shown('temperamentId')} on ${shown('temperamentRoot')}`,
+      `A4 ${state.holdA4 ? 'held at' : '='} ${shown('a4Hz')}`,
+      shown('toleranceCents'),
+    ],
     result(state, { spelling }) {
       const { intonation, strings } = tunerSetup(state, spelling);
       return `${strings.map(({ name }) => name).join(' ')}\n${whereA4Lands(intonation)}`.trim();

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
-import { Share } from 'react-native';
+import { findNodeHandle, Share } from 'react-native';
 import type { Sharing } from './sharing';
 
 export const systemSharing: Sharing = {
@@ -9,13 +9,13 @@ export const systemSharing: Sharing = {
   },
 
   async shareText(text, anchor) {
-    await Share.share({ message: text }, { anchor });
+    await Share.share({ message: text }, { anchor: findNodeHandle(anchor) ?? undefined });
   },
 
   async shareFile(name, bytes, anchor) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     file.write(bytes);
-    await Share.share({ url: file.uri }, { anchor });
+    await Share.share({ url: file.uri }, { anchor: findNodeHandle(anchor) ?? undefined });
   },
 };

@@ -1,6 +1,7 @@
 import type { Fraction } from 'fraction.js';
-import { formatDecimal, formatFixed } from '../../format';
-import { noteName } from '../noteValue';
+import { formatCount, formatDecimal, formatFixed } from '../../format';
+import { BEAT_UNITS, noteName, noteText } from '../noteValue';
+import { formatBpm } from '../tempo';
 import { seatOf, type Located } from './edits';
 import type { Grouping } from './groupings';
 import type { TimedNote, TimedRhythm, TimedTuplet } from './timing';
@@ -61,4 +62,16 @@ export function describeGrouping(grouping: Grouping): string {
   const equivalent =
     n === m ? `plain ${noteName(value)}` : `${noteName(value)} of ${formatTuplet(grouping)}`;
   return `${noteName(written)} of ${describeNesting(inside)} = ${equivalent}`;
+}
+
+/** Names only its deepest nesting. @example ['5:4 inside 3:2', '7 notes', '♩ = 60', '2000 ms'] */
+export function summarizeRhythm({ tuplets, notes, bpm, beatUnit, totalMs }: TimedRhythm): string[] {
+  const [deepest] = notes.map(({ inside }) => inside).sort((a, b) => b.length - a.length);
+  const others = tuplets.length - deepest.length;
+  return [
+    describeNesting(deepest) + (others > 0 ? ` and ${others} more` : ''),
+    formatCount(notes.filter(({ item }) => !item.rest).length, 'note'),
+    `${noteText(BEAT_UNITS[beatUnit])} = ${formatBpm(bpm)}`,
+    `${formatDecimal(totalMs, 1)} ms`,
+  ];
 }

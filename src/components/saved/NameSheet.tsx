@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 import { parseName } from '@/src/data/recordName';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { colors, sizes, spacing, typography } from '@/src/theme';
-import { Button } from './Button';
-import { Inset } from './Inset';
-import { Problem } from './Problem';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
-import { TextBox } from './TextBox';
+import { Inset } from '../ui/Inset';
+import { Problem } from '../ui/Problem';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TextBox } from '../ui/TextBox';
 
 interface Props {
   title: string;
@@ -17,27 +16,19 @@ interface Props {
   /** What is being named. */
   summary: string;
   onSave(name: string): void;
-  /** Given for something that is already saved. */
-  onDelete?(): void;
 }
 
-/** Names, renames or deletes a preset or an analysis. */
-export function NameSheet({ title, initialName, summary, onSave, onDelete }: Props): ReactNode {
+export function NameSheet({ title, initialName, summary, onSave }: Props): ReactNode {
   const navigation = useNavigation();
   const close = useCloseSheet();
   const [text, setText] = useState(initialName);
-  const [confirming, setConfirming] = useState(false);
   const name = parseName(text);
 
-  /** Acts once, however quickly the button is tapped again. */
-  function closeAnd(act: () => void): void {
-    if (!navigation.isFocused()) return;
-    close();
-    act();
-  }
-
+  /** Saves once, however quickly Save or Return is tapped again. */
   function save(): void {
-    if (name.ok) closeAnd(() => onSave(name.value));
+    if (!name.ok || !navigation.isFocused()) return;
+    close();
+    onSave(name.value);
   }
 
   return (
@@ -51,32 +42,13 @@ export function NameSheet({ title, initialName, summary, onSave, onDelete }: Pro
           label="Name"
           keyboard="letters"
           autoCapitalize="sentences"
-          autoFocus={!onDelete}
+          autoFocus
           value={text}
           onChangeText={setText}
           onSubmitEditing={save}
           style={[typography.title, styles.name]}
         />
         {name.ok ? <Text variant="caption">{summary}</Text> : <Problem message={name.message} />}
-        {onDelete && !confirming && (
-          <Button
-            label="Delete"
-            icon="trash-outline"
-            look="destructive"
-            onPress={() => setConfirming(true)}
-          />
-        )}
-        {onDelete && confirming && (
-          <>
-            <Button label="Keep it" onPress={() => setConfirming(false)} />
-            <Button
-              label="Delete for good"
-              icon="trash"
-              look="destructive"
-              onPress={() => closeAnd(onDelete)}
-            />
-          </>
-        )}
       </Inset>
     </Sheet>
   );
