@@ -29,6 +29,7 @@ export async function launch(
   {
     device = 'ipad',
     storage = createFakeStorage(),
+    audio = createFakeAudio(),
     audioFiles = createFakeAudioFiles(),
     install = 'unlocked',
     keychain = createFakeKeychain(install),
@@ -39,7 +40,7 @@ export async function launch(
   Dimensions.set({ window: WINDOWS[device], screen: WINDOWS[device] });
   const services = createServices({
     access: createAccess(billing, keychain),
-    audio: createFakeAudio(),
+    audio,
     audioFiles,
     tapeDeck: createFakeTapeDeck(audioFiles),
     sharing: createFakeSharing(),

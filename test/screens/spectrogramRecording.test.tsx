@@ -134,7 +134,7 @@ describe('at the next start', () => {
   ])('a take is saved whose import %s', async (_, setItem) => {
     const app = await recordTwoSeconds();
     app.storage.setItem = setItem;
-    await press('Stop recording');
+    act(app.intake.stopRecording);
     await catchUp();
     const { store } = await killAndRelaunch(app);
     expect(store.get(savedAnalyses)).toMatchObject([{ durationMs: ABOUT_TWO_SECONDS_MS }]);
