@@ -36,6 +36,18 @@ export function wavBytes(data: number[], shape?: Parameters<typeof wavStart>[1])
   return Uint8Array.from([...wavStart(data.length, shape), ...data]);
 }
 
+export function floatWavBytes(channels: Float32Array[], sampleRate: number): Uint8Array {
+  const channelCount = channels.length;
+  const interleaved = new Float32Array(channelCount * channels[0].length).map(
+    (_, index) => channels[index % channelCount][(index - (index % channelCount)) / channelCount],
+  );
+  const start = wavStart(interleaved.byteLength, { sampleRate, channelCount, bits: 32, tag: 3 });
+  const file = new Uint8Array(start.length + interleaved.byteLength);
+  file.set(start);
+  file.set(new Uint8Array(interleaved.buffer), start.length);
+  return file;
+}
+
 /** At 44.1 kHz. */
 export function aiffBytes(
   data: number[],
@@ -48,6 +60,18 @@ export function aiffBytes(
       [ascii('COMM'), bigEndian(18, 4), bigEndian(channelCount, 2), bigEndian(frameCount, 4)],
       [bigEndian(bits, 2), [0x40, 0x0e, 0xac, 0x44, 0, 0, 0, 0, 0, 0]],
       [ascii('SSND'), bigEndian(8 + data.length, 4), Array(8).fill(0), data],
+    ].flat(2),
+  );
+}
+
+/** Mono at 48 kHz, of unstated length. Flag 1 means floats, and 2 little-endian. */
+export function cafBytes(data: number[], { bits = 16, flags = 0 } = {}): Uint8Array {
+  return Uint8Array.from(
+    [
+      [ascii('caff'), [0, 1, 0, 0]],
+      [ascii('desc'), [0, 0, 0, 0, 0, 0, 0, 32], [0x40, 0xe7, 0x70, 0, 0, 0, 0, 0], ascii('lpcm')],
+      [flags, bits / 8, 1, 1, bits].map((field) => bigEndian(field, 4)),
+      [ascii('data'), Array(8).fill(0xff), Array(4).fill(0), data],
     ].flat(2),
   );
 }
@@ -66,19 +90,48 @@ export const FLAC_HEADER = Uint8Array.from(
   [ascii('fLaC'), [0x80, 0, 0, 34], Array(10).fill(0), [0x17, 0x70, 0x03, 0x70]].flat(),
 );
 
-/** Mono at 48 kHz, with its description after its samples. */
-export const M4A_HEADER = Uint8Array.from([
-  ...box('ftyp', ascii('M4A ')),
-  ...box('mdat', [1, 2, 3]),
-  ...box(
-    'moov',
-    box(
-      'trak',
-      box(
-        'mdia',
-        box('mdhd', Array(12).fill(0), bigEndian(48_000, 4)),
-        box('minf', box('smhd'), box('stbl', box('stsd', Array(32).fill(0), bigEndian(1, 2)))),
-      ),
-    ),
-  ),
+/** At 48 kHz, with its description after its samples. As encoders do, that claims two channels. */
+export function m4aHeader(codecBox: number[]): Uint8Array {
+  const description = box('mp4a', Array(16).fill(0), [0, 2], Array(10).fill(0), codecBox);
+  const table = box('stbl', box('stsd', Array(8).fill(0), description));
+  const timing = box('mdhd', Array(12).fill(0), bigEndian(48_000, 4));
+  const track = box('trak', box('mdia', timing, box('minf', box('smhd'), table)));
+  return Uint8Array.from(
+    [box('ftyp', ascii('M4A ')), box('mdat', [1, 2, 3]), box('moov', track)].flat(),
+  );
+}
+
+export function aacBox(config: number[]): number[] {
+  const stream = [3, 0x80, 0x80, 0x80, 37, 0, 1, 0];
+  const decoder = [4, 23, 0x40, 0x15, ...Array(11).fill(0)];
+  return box('esds', Array(4).fill(0), stream, decoder, [5, config.length], config);
+}
+
+export function losslessBox(channelCount: number): number[] {
+  return box('alac', Array(13).fill(0), [channelCount]);
+}
+
+/** Mono AAC. */
+export const M4A_HEADER = m4aHeader(aacBox([0x11, 0x88]));
+
+/** Three frames of mono at 48 kHz, each of nine bytes. */
+export const RAW_AAC = Uint8Array.from(
+  Array(3).fill([0xff, 0xf1, 0x4c, 0x40, 0x01, 0x3f, 0xfc, 0, 0]).flat(),
+);
+
+function oggPage(framesSoFar: number, packet: number[]): number[] {
+  const position = [...littleEndian(framesSoFar, 4), 0, 0, 0, 0];
+  return [ascii('OggS'), [0, 0], position, Array(12).fill(0), [1, packet.length], packet].flat();
+}
+
+/** Five seconds of stereo at 32 kHz. */
+export const VORBIS_PAGES = Uint8Array.from([
+  ...oggPage(0, [1, ...ascii('vorbis'), 0, 0, 0, 0, 2, ...littleEndian(32_000, 4)]),
+  ...oggPage(160_000, [0]),
+]);
+
+/** Two seconds of mono, made from a file at 16 kHz. */
+export const OPUS_PAGES = Uint8Array.from([
+  ...oggPage(0, [...ascii('OpusHead'), 1, 1, 0, 0, ...littleEndian(16_000, 4)]),
+  ...oggPage(96_000, [0]),
 ]);

@@ -65,12 +65,16 @@ describe('the cursor', () => {
     expect(screen.getByText(/This moment is silent/)).toBeOnTheScreen();
   });
 
-  it('names the note that sounds when a stiff string fits no series', async () => {
-    const piano = wavFile(tone(440, SECOND, { inharmonicity: 0.001 }), 22_050);
-    await importFile(await launch('/spectrogram'), 'Piano.wav', piano);
-    await tapPicture(0.5);
-    expect(button(/^Sounds as .* Hz \(A4/)).toBeOnTheScreen();
-  });
+  it.each(['ipad', 'iphone'])(
+    'says on an %s that a stiff string’s series is stretched',
+    async (device) => {
+      const piano = wavFile(tone(440, SECOND, { inharmonicity: 0.001 }), 22_050);
+      await importFile(await launch('/spectrogram', { device }), 'Piano.wav', piano);
+      await tapPicture(0.5);
+      expect(button(/^Implied fundamental: 440 Hz \(A4/)).toBeOnTheScreen();
+      expect(screen.getByText(/stretched series/)).toBeOnTheScreen();
+    },
+  );
 
   it('can be moved by VoiceOver', async () => {
     await readPhrase();

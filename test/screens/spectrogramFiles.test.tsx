@@ -23,7 +23,7 @@ describe('importing', () => {
     const app = await launch('/spectrogram');
     await importFile(app, 'Blip.wav', BLIP_WAV);
     await importFile(app, 'Broken.wav', BLIP_WAV.slice(0, 20));
-    expect(screen.getByText("Can't read this audio file")).toBeOnTheScreen();
+    expect(screen.getByText(/^Can't read this audio file/)).toBeOnTheScreen();
     expect(screen.getByText('Blip')).toBeOnTheScreen();
   });
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Analysis } from '@/src/data/analyses';
-import { colorRangeDb } from '@/src/dsp/spectrum/overview';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useViewport } from '@/src/hooks/spectrogram/useViewport';
 import type { AnalysisAudio } from '@/src/services/analyses/analysisFolder';
@@ -52,7 +51,7 @@ export function AnalysisStage({ analysis, ...plotProps }: Props): ReactNode {
             : 'Pinch to zoom, drag to pan, tap to set the cursor'}
         </Text>
         {!compact && zoomButtons}
-        <ColorScale rangeDb={colorRangeDb(audio.overview)} width={compact ? 56 : 110} />
+        <ColorScale rangeDb={audio.rangeDb} width={compact ? 56 : 110} />
       </View>
     </>
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
+import { IMPORT_FORMATS, MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
 import { spectrogramGuide } from '@/src/data/modules/spectrogram';
 import { useSavedActions } from '@/src/hooks/useSavedActions';
 import { colors } from '@/src/theme';
@@ -32,7 +32,7 @@ export function EmptyStage({ missing }: Props): ReactNode {
     <StageMessage
       figure={<Icon name="pulse" size={48} />}
       title="See inside a sound"
-      detail={`Record one, or import a WAV, AIFF, FLAC, MP3 or M4A file of up to ${MAX_IMPORT_MINUTES} minutes.`}
+      detail={`Record one, or import a ${IMPORT_FORMATS} file of up to ${MAX_IMPORT_MINUTES} minutes.`}
     >
       <Button
         label="Open the example"

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors, spacing } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { detunedName } from '@/src/theory/pitch/names';
 import { offerHandovers } from '../frame/OpenInButton';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -25,20 +23,18 @@ function openElsewhere(hz: number): void {
 }
 
 interface Props {
-  hz: number | null;
+  hz: number | undefined;
   /** Small, to stand beside the staff. */
   stacked?: boolean;
-  /** Another note is the one that sounds. */
-  dimmed: boolean;
 }
 
 /** The implied fundamental. A tap opens it in another module. */
-export function Fundamental({ hz, stacked, dimmed }: Props): ReactNode {
+export function Fundamental({ hz, stacked }: Props): ReactNode {
   const reference = usePitchReference();
   const layout = stacked ? styles.stacked : styles.across;
   const label = stacked && <Text variant="label">Fundamental</Text>;
 
-  if (hz === null) {
+  if (hz === undefined) {
     return (
       <View accessible accessibilityLabel="Implied fundamental: none" style={layout}>
         <Text variant="figure" color={colors.textSecondary}>
@@ -65,43 +61,20 @@ export function Fundamental({ hz, stacked, dimmed }: Props): ReactNode {
     >
       <Text
         variant={stacked ? 'value' : 'headline'}
-        color={dimmed ? colors.textDimmed : colors.teal}
+        color={colors.teal}
         fit
         style={!stacked && styles.filling}
       >
         {summary}
       </Text>
       <View style={styles.name}>
-        <Text
-          variant={stacked ? 'value' : 'figure'}
-          color={dimmed ? colors.textDimmed : colors.text}
-        >
+        <Text variant={stacked ? 'value' : 'figure'} color={colors.text}>
           {name}
         </Text>
         <Icon name="open-outline" size={stacked ? 14 : 16} color={colors.label} />
       </View>
       {label}
     </Touchable>
-  );
-}
-
-/** The note that one hears, where it is not the implied fundamental. */
-export function SoundingNote({ hz }: { hz: number }): ReactNode {
-  const name = detunedName(hz, usePitchReference());
-  const figure = useLayout().compact ? 'value' : 'figure';
-  return (
-    <Row label={`Sounds as ${inHertz(hz)} (${name})`} onPress={() => openElsewhere(hz)}>
-      <Text variant="caption" style={styles.filling}>
-        Sounds as
-      </Text>
-      <Text variant={figure} color={colors.teal}>
-        {inHertz(hz)}
-      </Text>
-      <Text variant={figure} style={styles.afterFigure}>
-        {name}
-      </Text>
-      <Icon name="open-outline" size={16} color={colors.label} />
-    </Row>
   );
 }
 
@@ -116,6 +89,5 @@ const styles = StyleSheet.create({
   },
   stacked: { minWidth: 104, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   filling: { flex: 1 },
-  afterFigure: { marginLeft: spacing.sm },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

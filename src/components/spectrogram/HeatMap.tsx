@@ -72,8 +72,8 @@ export function HeatMap({ plot: { area, view }, picture, rangeDb }: Props): Reac
       <Shader source={effect} uniforms={uniforms}>
         <ImageShader image={image} tx="clamp" ty="clamp" sampling={SMOOTH} />
         <LinearGradient
-          start={vec(dbToLevel(rangeDb.min), 0)}
-          end={vec(dbToLevel(rangeDb.max), 0)}
+          start={vec(dbToLevel(rangeDb.min, rangeDb.max), 0)}
+          end={vec(FULL_LEVEL, 0)}
           colors={[...heatColors]}
         />
       </Shader>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COUNT } from '@/src/data/modules/spectral';
-import { strongest } from '@/src/dsp/spectrum/findPartials';
+import { strongest } from '@/src/dsp/spectrum/peaks';
 import type { Moment } from '@/src/dsp/spectrum/moment';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
@@ -16,8 +16,9 @@ import { GrandStaff } from '../notation/GrandStaff';
 import { Hint } from '../ui/Hint';
 import { PlayButton } from '../ui/PlayButton';
 import { SectionBar } from '../ui/SectionBar';
-import { listingRule } from './analysisText';
-import { Fundamental, SoundingNote } from './Fundamental';
+import { Text } from '../ui/Text';
+import { FUNDAMENTAL_REMARKS, listingRule } from './analysisText';
+import { Fundamental } from './Fundamental';
 import { partialColor, PartialsTable, STRAY_MARK } from './PartialsTable';
 
 interface Props {
@@ -28,7 +29,7 @@ interface Props {
 
 /** The fundamental and the partials at the cursor. */
 export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode {
-  const { timeMs, partials, fundamentalHz, soundingHz } = moment;
+  const { timeMs, partials, fundamental } = moment;
   const { wide, compact } = useLayout();
   const reference = usePitchReference();
   const strike = useStrike();
@@ -57,17 +58,24 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
     onPress: () => strike(partial.hz),
   }));
 
+  const remarkText = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
+  const remark = remarkText && (
+    <Text variant="caption" style={styles.remark}>
+      {remarkText}
+    </Text>
+  );
+
   return (
     <>
       {wide && <SectionBar title="Implied fundamental" />}
-      {wide && <Fundamental hz={fundamentalHz} dimmed={soundingHz !== null} />}
-      {soundingHz !== null && <SoundingNote hz={soundingHz} />}
+      {wide && <Fundamental hz={fundamental?.hz} />}
+      {wide && remark}
       {partialsBar}
       <View style={styles.notation}>
         <View style={styles.staff}>
           <GrandStaff notes={notes} height={compact ? 120 : 156} space={8} />
         </View>
-        {!wide && <Fundamental hz={fundamentalHz} dimmed={soundingHz !== null} stacked />}
+        {!wide && <Fundamental hz={fundamental?.hz} stacked />}
       </View>
       <View style={styles.buttons}>
         <PlayButton
@@ -83,6 +91,7 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
           flex={1}
         />
       </View>
+      {!wide && remark}
       <PartialsTable partials={partials} selectedHz={selectedHz} onToggle={onToggle} />
       <Hint>
         {`${listingRule(moment)}. # is the harmonic number, and ${STRAY_MARK} marks a peak that the fundamental leaves out.`}
@@ -93,6 +102,11 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   notation: { flexDirection: 'row', paddingHorizontal: spacing.sm, backgroundColor: colors.stage },
+  remark: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.stage,
+  },
   staff: { flex: 1 },
   buttons: { flexDirection: 'row', marginTop: -spacing.sm, backgroundColor: colors.stage },
 });

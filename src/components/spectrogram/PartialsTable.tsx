@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SILENCE_DB } from '@/src/dsp/spectrum/findPartials';
 import type { PartialPeak } from '@/src/dsp/spectrum/moment';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
@@ -11,6 +10,7 @@ import { describePartial } from './analysisText';
 import { Gauge } from './Gauge';
 
 export const STRAY_MARK = '×';
+const EMPTY_GAUGE_DB = -120;
 
 export function partialColor({ isStray }: PartialPeak): string {
   return isStray ? colors.textDimmed : colors.teal;
@@ -39,7 +39,10 @@ const COLUMNS: Column<PartialPeak>[] = [
     align: 'right',
     cell: ({ magnitudeDb, isStray }) => (
       <>
-        <Gauge share={1 - magnitudeDb / SILENCE_DB} color={isStray ? colors.line : colors.accent} />
+        <Gauge
+          share={1 - magnitudeDb / EMPTY_GAUGE_DB}
+          color={isStray ? colors.line : colors.accent}
+        />
         <Text variant="smallNumber" style={styles.level}>
           {formatFixed(magnitudeDb, 1)}
         </Text>

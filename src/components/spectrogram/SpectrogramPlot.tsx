@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { rowToHz } from '@/src/dsp/spectrum/column';
-import { colorRangeDb } from '@/src/dsp/spectrum/overview';
-import { createPainter, gridFor } from '@/src/dsp/spectrum/picture';
+import { createPainter, gridFor, shownMs } from '@/src/dsp/spectrum/picture';
 import type { Viewport } from '@/src/dsp/spectrum/viewport';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
@@ -42,7 +41,7 @@ export function SpectrogramPlot(props: Props): ReactNode {
   const { compact, stageWidth } = useLayout();
   const { a4Hz } = usePitchReference();
   const [size, setSize] = useState({ width: stageWidth, height: 0 });
-  const [paint] = useState(() => createPainter(audio.samples));
+  const [paint] = useState(() => createPainter(audio));
 
   const { left, right, top, bottom } = plotMargins(compact);
   const area = {
@@ -52,8 +51,10 @@ export function SpectrogramPlot(props: Props): ReactNode {
     height: size.height - top - bottom,
   };
   const plot = { area, view: live };
-  const gestures = usePlotGestures(plot, limits, onSetCursor);
   const grid = gridFor(recent.timeMs, area.width, audio.samples.sampleRate);
+  const gestures = usePlotGestures(plot, limits, (timeMs) =>
+    onSetCursor(shownMs(audio, grid, timeMs)),
+  );
   const { result: picture } = useSlicedJob(JSON.stringify(grid), () => paint(grid));
 
   return (
@@ -68,7 +69,7 @@ export function SpectrogramPlot(props: Props): ReactNode {
                   key={JSON.stringify(picture.timeMs)}
                   plot={plot}
                   picture={picture}
-                  rangeDb={colorRangeDb(audio.overview)}
+                  rangeDb={audio.rangeDb}
                 />
               )}
               <Axes plot={plot} recent={recent} a4Hz={a4Hz} showsHz={!compact} />

@@ -1,5 +1,6 @@
 import type { Analysis } from '@/src/data/analyses';
 import { MAX_PARTIALS, PARTIALS_RANGE_DB } from '@/src/dsp/spectrum/findPartials';
+import type { Fundamental } from '@/src/dsp/spectrum/fundamental';
 import type { Moment, PartialPeak } from '@/src/dsp/spectrum/moment';
 import { topHz } from '@/src/dsp/spectrum/viewport';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
@@ -22,6 +23,12 @@ export function describeRate(sampleRate: number): string {
 export function summarizeAnalysis({ durationMs, sampleRate }: Analysis): string {
   return `${formatTimecode(durationMs)} · ${describeRate(sampleRate)}`;
 }
+
+export const FUNDAMENTAL_REMARKS: Record<Fundamental['kind'], string | null> = {
+  harmonic: null,
+  stretched: 'Numbered as a stretched series: these partials run sharp, as a stiff string’s do.',
+  unplayed: 'This fundamental is not in the sound. The partials only imply it.',
+};
 
 /** Which peaks are listed. */
 export function listingRule({ partials }: Moment): string {

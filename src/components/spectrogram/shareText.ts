@@ -4,14 +4,20 @@ import { formatGrouped } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
 import { formatTimecode } from '@/src/theory/time/timecode';
-import { describePartial, listingRule, summarizeAnalysis } from './analysisText';
+import {
+  describePartial,
+  FUNDAMENTAL_REMARKS,
+  listingRule,
+  summarizeAnalysis,
+} from './analysisText';
 
 function findings(moment: Moment, reference: PitchReference): string[] {
-  const { partials, fundamentalHz, soundingHz } = moment;
+  const { partials, fundamental } = moment;
   if (partials.length === 0) return ['Silence: no partials.'];
+  const remark = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
   return [
-    `Implied fundamental: ${fundamentalHz === null ? 'none' : describeFrequency(fundamentalHz, reference)}`,
-    ...(soundingHz === null ? [] : [`Sounds as: ${describeFrequency(soundingHz, reference)}`]),
+    `Implied fundamental: ${fundamental ? describeFrequency(fundamental.hz, reference) : 'none'}`,
+    ...(remark ? [remark] : []),
     '',
     `${listingRule(moment)}:`,
     ...partials.map((partial) => describePartial(partial, reference)),

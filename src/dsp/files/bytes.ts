@@ -22,3 +22,21 @@ export function fieldsAt(file: Bytes, offset: number, length: number): DataView 
   padded.set(file.read(offset, length));
   return new DataView(padded.buffer);
 }
+
+/** Exact up to 2⁵³, which no size in a real file reaches. */
+export function uint64At(fields: DataView, offset: number, littleEndian = false): number {
+  const [high, low] = littleEndian ? [offset + 4, offset] : [offset, offset + 4];
+  return fields.getUint32(high, littleEndian) * 2 ** 32 + fields.getUint32(low, littleEndian);
+}
+
+/** Each call of the result gives the number in the next `count` bits, most significant first. */
+export function bitReader(bytes: Uint8Array): (count: number) => number {
+  let position = 0;
+  return (count) => {
+    let value = 0;
+    for (const end = position + count; position < end; position += 1) {
+      value = 2 * value + ((bytes[position >> 3] >> (7 - (position % 8))) & 1);
+    }
+    return value;
+  };
+}

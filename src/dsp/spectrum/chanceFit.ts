@@ -2,7 +2,7 @@ import { gcd } from '@/src/theory/exact';
 import { centsToRatio } from '@/src/theory/pitch/frequency';
 import { FIT_CENTS, type MeasuredFundamental } from '@/src/theory/pitch/impliedFundamental';
 import { sum } from '@/src/theory/sum';
-import type { Peak } from './findPartials';
+import type { Peak } from './peaks';
 
 /** The tolerance from edge to edge, as a share of a harmonic's frequency: about 1/87. */
 const FIT_WIDTH = centsToRatio(FIT_CENTS) - centsToRatio(-FIT_CENTS);

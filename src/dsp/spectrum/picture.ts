@@ -1,9 +1,18 @@
 import { FFT_SIZE, HOP_SIZE } from '@/src/data/analysisWindow';
 import { integersFrom, type Range } from '@/src/theory/range';
-import type { MonoAudio } from '../files/monoAudio';
+import { durationMs, type AudioReader } from '../files/audioReader';
 import { createColumnMaker, ROW_COUNT } from './column';
 
-/** Which hops a picture shows: `count` of them, `stride` apart. */
+/** What a picture is made from. */
+export interface PictureSource {
+  samples: AudioReader;
+  /** The peak of each hop. Without them, each column shows the middle of its stretch. */
+  hopPeaks: Float32Array;
+  /** The levels that the color scale spans. */
+  rangeDb: Range;
+}
+
+/** A picture's columns: `count` stretches of `stride` hops, the first centered on `firstHop`. */
 export interface Grid {
   firstHop: number;
   stride: number;
@@ -35,11 +44,42 @@ export function gridFor(timeMs: Range, width: number, sampleRate: number): Grid 
   return { firstHop: first * stride, stride, count: Math.ceil(endHop / stride) - first + 1 };
 }
 
+/** Zoomed out, a column stands for many hops. It shows the loudest, so no short note is missed. */
+function loudestHop(hopPeaks: Float32Array, middleHop: number, stride: number): number {
+  // The middle half of a hop's window, where nearly all of its weight lies.
+  const loudnessAt = (hop: number): number =>
+    (hopPeaks[hop - 2] ?? 0) +
+    (hopPeaks[hop - 1] ?? 0) +
+    (hopPeaks[hop] ?? 0) +
+    (hopPeaks[hop + 1] ?? 0);
+
+  const first = middleHop - Math.floor(stride / 2);
+  let loudest = middleHop;
+  let maxLoudness = loudnessAt(middleHop);
+  for (let hop = first; hop < first + stride; hop += 1) {
+    const loudness = loudnessAt(hop);
+    if (loudness > maxLoudness) {
+      loudest = hop;
+      maxLoudness = loudness;
+    }
+  }
+  return loudest;
+}
+
+/** The moment that the picture shows at `timeMs`, which is the one that a tap there means. */
+export function shownMs(source: PictureSource, { stride }: Grid, timeMs: number): number {
+  // Any window of so short a stretch hears what its column shows.
+  if (stride * HOP_SIZE <= FFT_SIZE / 2) return timeMs;
+  const ms = hopMs(source.samples.sampleRate);
+  const middleHop = stride * Math.round(timeMs / ms / stride);
+  return Math.min(ms * loudestHop(source.hopPeaks, middleHop, stride), durationMs(source.samples));
+}
+
 /** Yields a picture after each pass, coarse first, and undefined after each column, to pause. */
 export type Painter = (grid: Grid) => Generator<Picture | undefined, Picture>;
 
-export function createPainter(audio: MonoAudio): Painter {
-  const makeColumn = createColumnMaker(audio.sampleRate);
+export function createPainter({ samples, hopPeaks, rangeDb }: PictureSource): Painter {
+  const makeColumn = createColumnMaker(samples.sampleRate, rangeDb.max);
   /** By hop. A map keeps its order, so the first is the one longest unused. */
   const cache = new Map<number, Uint8Array>();
 
@@ -52,8 +92,8 @@ export function createPainter(audio: MonoAudio): Painter {
   }
 
   /** The nearest known column stands in for each missing one, so a zoom never loses detail. */
-  function assemble(hops: number[], stride: number): Picture {
-    const edges = { min: hops[0] - stride / 2, max: hops[hops.length - 1] + stride / 2 };
+  function assemble(hops: number[], { firstHop, stride, count }: Grid): Picture {
+    const edges = { min: firstHop - stride / 2, max: firstHop + (count - 1 / 2) * stride };
     const known = Int32Array.from(
       [...cache.keys()].filter((hop) => hop >= edges.min && hop <= edges.max),
     ).sort();
@@ -65,7 +105,7 @@ export function createPainter(audio: MonoAudio): Painter {
       }
       levels.set(cache.get(known[nearest]) ?? [], index * ROW_COUNT);
     });
-    const ms = hopMs(audio.sampleRate);
+    const ms = hopMs(samples.sampleRate);
     return {
       levels,
       columnCount: hops.length,
@@ -73,23 +113,25 @@ export function createPainter(audio: MonoAudio): Painter {
     };
   }
 
-  return function* paint({ firstHop, stride, count }) {
+  return function* paint(grid) {
+    const { firstHop, stride, count } = grid;
+    /** The middle of each column's stretch, until its pass finds the loudest hop there. */
     const hops = integersFrom(0, count - 1).map((index) => firstHop + index * stride);
-    let missing: number[] = [];
-    for (const hop of hops) {
-      const column = cache.get(hop);
-      if (column) keep(hop, column);
-      else missing.push(hop);
-    }
+    const passes = hops.map((hop) => PASSES.find((every) => hop % (every * stride) === 0));
 
-    for (const every of PASSES) {
-      for (const hop of missing.filter((each) => each % (every * stride) === 0)) {
-        keep(hop, makeColumn(audio.read(hop * HOP_SIZE - FFT_SIZE / 2, FFT_SIZE)));
+    for (const pass of PASSES) {
+      let hasNewColumns = false;
+      for (let index = 0; index < count; index += 1) {
+        if (passes[index] !== pass) continue;
+        const hop = loudestHop(hopPeaks, hops[index], stride);
+        const cached = cache.get(hop);
+        hops[index] = hop;
+        keep(hop, cached ?? makeColumn(samples.read(hop * HOP_SIZE - FFT_SIZE / 2, FFT_SIZE)));
+        hasNewColumns ||= !cached;
         yield;
       }
-      missing = missing.filter((hop) => !cache.has(hop));
-      if (missing.length > 0) yield assemble(hops, stride);
+      if (hasNewColumns && pass > 1) yield assemble(hops, grid);
     }
-    return assemble(hops, stride);
+    return assemble(hops, grid);
   };
 }

@@ -9,7 +9,6 @@ interface Workspace {
   hann: Float64Array;
   tapered: Float64Array;
   packed: Float64Array;
-  powers: Float64Array;
 }
 
 /** By window length. Making one costs more than the transform does. */
@@ -25,16 +24,16 @@ function createWorkspace(size: number): Workspace {
     hann: cosines.map((cosine) => (1 - cosine) / size),
     tapered: new Float64Array(size),
     packed: new Float64Array(size),
-    powers: new Float64Array(size / 2 + 1),
   };
   workspaces.set(size, workspace);
   return workspace;
 }
 
 /** Parts the even samples' spectrum from the odd ones', and joins them into a bin and its mirror. */
-function unpackPowers({ packed, cosines, sines, powers }: Workspace): Float64Array {
+function unpackPowers({ packed, cosines, sines }: Workspace): Float64Array {
   const size = packed.length;
   const lastBin = size / 2;
+  const powers = new Float64Array(lastBin + 1);
   for (let bin = 0; 2 * bin <= lastBin; bin += 1) {
     const mirror = bin === 0 ? 0 : size - 2 * bin;
     const real = packed[2 * bin];
@@ -60,17 +59,31 @@ function unpackPowers({ packed, cosines, sines, powers }: Workspace): Float64Arr
 }
 
 /**
- * The power in each bin under a Hann window, where a full-scale sine has 1. The next call
- * overwrites the result.
- *
  * Pairs of samples go in as the complex numbers of a transform half as long. On Hermes that is a
  * quarter quicker than the library's own transform of real input.
  */
-export function powerSpectrum(window: Float32Array): Float64Array {
-  const { length } = window;
+function channelPowers(samples: Float32Array): Float64Array {
+  const { length } = samples;
   const workspace = workspaces.get(length) ?? createWorkspace(length);
   const { fft, hann, tapered, packed } = workspace;
-  for (let index = 0; index < length; index += 1) tapered[index] = window[index] * hann[index];
+  for (let index = 0; index < length; index += 1) tapered[index] = samples[index] * hann[index];
   fft.transform(packed, tapered);
   return unpackPowers(workspace);
+}
+
+/**
+ * The power in each bin under a Hann window, where a full-scale sine in every channel has 1. It is
+ * the mean of the channels' powers, since in a mix of their samples one could cancel another.
+ */
+export function powerSpectrum(window: Float32Array[]): Float64Array {
+  const mean = channelPowers(window[0]);
+  const { length } = mean;
+  for (let count = 2; count <= window.length; count += 1) {
+    const powers = channelPowers(window[count - 1]);
+    for (let bin = 0; bin < length; bin += 1) {
+      const soFar = mean[bin];
+      mean[bin] = soFar + (powers[bin] - soFar) / count;
+    }
+  }
+  return mean;
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
-import { durationMs, type MonoAudio } from '@/src/dsp/files/monoAudio';
-import { strongest } from '@/src/dsp/spectrum/findPartials';
+import { durationMs, type AudioReader } from '@/src/dsp/files/audioReader';
+import { strongest } from '@/src/dsp/spectrum/peaks';
 import { readMoment, type Moment } from '@/src/dsp/spectrum/moment';
 import { useHapticTick } from '../useHapticTick';
 import { useInputs } from '../useInputs';
@@ -24,13 +24,13 @@ export interface Cursor {
 }
 
 /** A hook of its own, so that selecting a partial does not analyze the moment again. */
-function useMoment(audio: MonoAudio | undefined, timeMs: number | null): Moment | null {
+function useMoment(audio: AudioReader | undefined, timeMs: number | null): Moment | null {
   const reference = usePitchReference();
   return audio && timeMs !== null ? readMoment(audio, timeMs, reference) : null;
 }
 
 /** The spectrogram's cursor, and what sounds under it. */
-export function useCursor(audio: MonoAudio | undefined): Cursor {
+export function useCursor(audio: AudioReader | undefined): Cursor {
   const [{ cursorMs }, change] = useInputs(spectrogramInputs);
   const [pickedHz, setPickedHz] = useState<number[]>([]);
   const tick = useHapticTick();

@@ -10,6 +10,7 @@ import { useServices } from '@/src/context/services';
 import type { Analysis } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { appSettings } from '@/src/data/settings';
+import { playablePath } from '@/src/services/analyses/analysisFolder';
 import { borrowSession, PLAYBACK, POLL_MS } from '@/src/services/analyses/borrowSession';
 import { useLiveSound, type Sound } from '../useSound';
 
@@ -55,7 +56,9 @@ export function useFilePlayback(analysis: Analysis | undefined): FilePlayback {
   const sound = useLiveSound(PLAYBACK, spectrogramInputs, (_, inputs) => {
     if (analysis?.id !== inputs.analysis) return audio.stop(PLAYBACK);
     const cursorMs = inputs.cursorMs ?? 0;
-    play(analysis.audioUri, cursorMs + 1 < analysis.durationMs ? cursorMs : 0).catch(showFailure);
+    play(playablePath(analysis), cursorMs + 1 < analysis.durationMs ? cursorMs : 0).catch(
+      showFailure,
+    );
   });
 
   return { ...sound, playheadMs };

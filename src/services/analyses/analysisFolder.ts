@@ -1,42 +1,61 @@
 import type { Analysis } from '@/src/data/analyses';
-import { fromPcmFile, type MonoAudio } from '@/src/dsp/files/monoAudio';
-import { wavData, wavHeader } from '@/src/dsp/files/writeWav';
-import { peaksOf } from '@/src/dsp/spectrum/overview';
+import { HOP_SIZE } from '@/src/data/analysisWindow';
+import { fromPcmFile } from '@/src/dsp/files/pcmFile';
+import { floatWavData, floatWavHeader } from '@/src/dsp/files/writeWav';
+import { colorRangeDb, hopPeaksOf, peaksOf } from '@/src/dsp/spectrum/overview';
+import type { PictureSource } from '@/src/dsp/spectrum/picture';
 import type { AudioFiles } from './audioFiles';
+import type { ImportedAudio } from './readAudio';
 
-// An analysis's folder is named by its id. These two lie in it, beside the untouched copy.
+// An analysis's folder is named by its id. These lie in it, beside the untouched copy.
+/** Missing where that copy is analyzed as it is. */
 const SAMPLES_FILE = 'samples.wav';
+/** Missing in format version 1. */
+const HOP_PEAKS_FILE = 'peaks.f32';
 const OVERVIEW_FILE = 'overview.f32';
 
 const OVERVIEW_LENGTH = 1024;
-/** About a screen frame's worth of work. */
-const CHUNK_FRAMES = 65_536;
+/** Of all channels together. About a screen frame's worth of work. */
+const CHUNK_HOPS = 128;
 
-export interface AnalysisAudio {
-  samples: MonoAudio;
+export interface AnalysisAudio extends PictureSource {
   /** The peak of each of about a thousand equal stretches. */
   overview: Float32Array;
+}
+
+/** About how much `writeAnalysisAudio` will write. */
+export function bytesToWrite({ samples, isConverted }: ImportedAudio): number {
+  const floatsPerFrame = 1 / HOP_SIZE + (isConverted ? samples.channelCount : 0);
+  return samples.frameCount * floatsPerFrame * Float32Array.BYTES_PER_ELEMENT;
 }
 
 /** Writes a chunk at a time, and yields the share that is done after each. */
 export function* writeAnalysisAudio(
   files: Pick<AudioFiles, 'append'>,
   folder: string,
-  audio: MonoAudio,
+  { samples, isConverted }: ImportedAudio,
 ): Generator<number> {
-  const { frameCount, sampleRate } = audio;
-  const framesPerPeak = Math.ceil(frameCount / OVERVIEW_LENGTH);
-  const chunkFrames = framesPerPeak * Math.ceil(CHUNK_FRAMES / framesPerPeak);
-  const peaks: number[] = [];
+  const { frameCount, channelCount } = samples;
+  const chunkFrames = HOP_SIZE * Math.ceil(CHUNK_HOPS / channelCount);
+  const hopPeaks = new Float32Array(Math.ceil(frameCount / HOP_SIZE));
 
-  files.append(`${folder}/${SAMPLES_FILE}`, wavHeader(frameCount, sampleRate));
+  if (isConverted) files.append(`${folder}/${SAMPLES_FILE}`, floatWavHeader(samples));
   for (let start = 0; start < frameCount; start += chunkFrames) {
-    const samples = audio.read(start, Math.min(chunkFrames, frameCount - start));
-    files.append(`${folder}/${SAMPLES_FILE}`, wavData(samples));
-    peaks.push(...peaksOf(samples, framesPerPeak));
-    yield (start + samples.length) / frameCount;
+    const length = Math.min(chunkFrames, frameCount - start);
+    const channels = samples.read(start, length);
+    if (isConverted) files.append(`${folder}/${SAMPLES_FILE}`, floatWavData(channels));
+    hopPeaks.set(hopPeaksOf(channels), start / HOP_SIZE);
+    yield (start + length) / frameCount;
   }
-  files.append(`${folder}/${OVERVIEW_FILE}`, new Uint8Array(Float32Array.from(peaks).buffer));
+
+  const overview = Float32Array.from(peaksOf(hopPeaks, hopPeaks.length / OVERVIEW_LENGTH));
+  files.append(`${folder}/${HOP_PEAKS_FILE}`, new Uint8Array(hopPeaks.buffer));
+  files.append(`${folder}/${OVERVIEW_FILE}`, new Uint8Array(overview.buffer));
+}
+
+function readFloats(files: AudioFiles, path: string): Float32Array | null {
+  const file = files.open(path);
+  return file && new Float32Array(file.read(0, file.size).buffer);
 }
 
 /** Null if any of its files is gone or cannot be read. */
@@ -45,12 +64,22 @@ export function openAnalysisAudio(
   { id, audioUri }: Pick<Analysis, 'id' | 'audioUri'>,
 ): AnalysisAudio | null {
   try {
-    const samplesFile = files.open(`${id}/${SAMPLES_FILE}`);
-    const overviewFile = files.open(`${id}/${OVERVIEW_FILE}`);
-    const samples = samplesFile && fromPcmFile(samplesFile);
-    if (!samples || !overviewFile || !files.open(audioUri)) return null;
-    return { samples, overview: new Float32Array(overviewFile.read(0, overviewFile.size).buffer) };
+    const original = files.open(audioUri);
+    const samples = original && fromPcmFile(files.open(`${id}/${SAMPLES_FILE}`) ?? original);
+    const overview = readFloats(files, `${id}/${OVERVIEW_FILE}`);
+    if (!samples || !overview) return null;
+    return {
+      samples,
+      overview,
+      hopPeaks: readFloats(files, `${id}/${HOP_PEAKS_FILE}`) ?? new Float32Array(),
+      rangeDb: colorRangeDb(overview, samples.silenceDb),
+    };
   } catch {
     return null;
   }
+}
+
+/** The untouched copy, unless it is an Ogg file, which not every version of iOS can play. */
+export function playablePath({ id, audioUri }: Analysis): string {
+  return audioUri.endsWith('.ogg') ? `${id}/${SAMPLES_FILE}` : audioUri;
 }

@@ -1,13 +1,12 @@
 import { savedAnalyses, type Analysis } from '@/src/data/analyses';
 import { FFT_SIZE, HOP_SIZE } from '@/src/data/analysisWindow';
 import { audioFormat } from '@/src/dsp/files/audioFormat';
-import { durationMs, type MonoAudio } from '@/src/dsp/files/monoAudio';
-import { WAV_BYTES_PER_FRAME } from '@/src/dsp/files/writeWav';
+import { durationMs, type AudioReader } from '@/src/dsp/files/audioReader';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import type { Services } from '../services';
 import type { Store } from '../storage/store';
 import { whenAborted } from '../whenAborted';
-import { writeAnalysisAudio } from './analysisFolder';
+import { bytesToWrite, writeAnalysisAudio } from './analysisFolder';
 import { INCOMING_FOLDER, type AudioFiles } from './audioFiles';
 import { readAudio, UNREADABLE } from './readAudio';
 
@@ -45,7 +44,7 @@ export type ImportServices = Pick<Services, 'audioFiles' | 'store'>;
 
 export function newAnalysis(
   details: Pick<Analysis, 'id' | 'name' | 'sourceType' | 'audioUri'>,
-  audio: MonoAudio,
+  audio: AudioReader,
 ): Analysis {
   return {
     ...details,
@@ -79,7 +78,7 @@ async function prepare(
   const reading = readAudio(files, `${folder}/${copyName}`, format);
   const audio = await Promise.race([reading, whenAborted(signal)]);
   if (!audio?.ok) return audio;
-  if (audio.value.frameCount * WAV_BYTES_PER_FRAME > files.freeBytes()) return refuse(DISK_FULL);
+  if (bytesToWrite(audio.value) > files.freeBytes()) return refuse(DISK_FULL);
 
   let shownPercent = 0;
   for (const share of writeAnalysisAudio(files, folder, audio.value)) {
@@ -92,7 +91,7 @@ async function prepare(
 
   const { id, type: sourceType } = source;
   const audioUri = `${id}/${copyName}`;
-  return accept(newAnalysis({ id, name: name.value, sourceType, audioUri }, audio.value));
+  return accept(newAnalysis({ id, name: name.value, sourceType, audioUri }, audio.value.samples));
 }
 
 /** Resolves to whether the record reached the disk. If it did not, it is not listed. */

@@ -1,4 +1,5 @@
-import { mix, noise, tone } from '@/test/signals';
+import { join, mix, noise, tone } from '@/test/signals';
+import { fromChannels } from '../../files/audioReader';
 import { findPartials } from '../findPartials';
 
 const SPAN = { sampleRate: 44_100, length: 4096 };
@@ -8,15 +9,20 @@ function sine(hz, amplitude, span = SPAN) {
   return tone(hz, span, { partials: [1], amplitude, seed: Math.round(hz) });
 }
 
+/** As from a 16-bit file. */
+function peaksIn(samples, sampleRate = 44_100, timeMs = 250) {
+  return findPartials({ ...fromChannels([samples], sampleRate), silenceDb: -90 }, timeMs);
+}
+
 function roundedHz(samples) {
-  return findPartials(samples, SPAN.sampleRate).map(({ hz }) => Math.round(hz));
+  return peaksIn(samples).map(({ hz }) => Math.round(hz));
 }
 
 describe.each([44_100, 48_000])(
   'a full-scale sine from 55 Hz to 10 kHz, at %i Hz',
   (sampleRate) => {
     const readings = SWEEP_HZ.map((hz) =>
-      findPartials(sine(hz, 1, { ...SPAN, sampleRate }), sampleRate),
+      peaksIn(sine(hz, 1, { ...SPAN, sampleRate }), sampleRate),
     );
 
     it('is one peak', () => {
@@ -67,7 +73,50 @@ it.each([
 });
 
 it('reads a sine in the top octave, with no mirror image lower down', () => {
-  expect(findPartials(sine(17_000, 0.1), 44_100)).toEqual([
+  expect(peaksIn(sine(17_000, 0.1), 44_100)).toEqual([
     { hz: expect.closeTo(17_000, 1), magnitudeDb: expect.closeTo(-20, 1) },
   ]);
+});
+
+describe.each([22_050, 44_100, 48_000])('steady tones that lie close, at %i Hz', (sampleRate) => {
+  const span = { sampleRate, length: sampleRate / 2 };
+
+  function expectWithinACent(samples, tonesHz) {
+    const peaks = peaksIn(samples, sampleRate);
+    const errors = peaks.map(({ hz }, index) => Math.abs(1200 * Math.log2(hz / tonesHz[index])));
+    expect(peaks).toHaveLength(tonesHz.length);
+    expect(Math.max(...errors)).toBeLessThan(1);
+  }
+
+  it.each([
+    ['a triad on C2', [65.41, 82.41, 98]],
+    ['C3 and D3', [130.81, 146.83]],
+    ['two high ones 16 Hz apart', [3000, 3016]],
+  ])('are parted in %s', (_, tonesHz) => {
+    expectWithinACent(mix(...tonesHz.map((hz) => sine(hz, 0.2, span))), tonesHz);
+  });
+
+  it('are parted when one is 20 dB quieter', () => {
+    expectWithinACent(mix(sine(200, 0.5, span), sine(216, 0.05, span)), [200, 216]);
+  });
+
+  it('are parted in A0’s series', () => {
+    expectWithinACent(tone(27.5, span), [27.5, 55, 82.5, 110, 137.5, 165, 192.5, 220]);
+  });
+});
+
+describe('a moving sound gains no false rows', () => {
+  it.each([4.5, 6, 7.5])('from the sidebands of a vibrato at %f Hz', (hz) => {
+    const voice = tone(220, { ...SPAN, length: 22_050 }, { vibrato: { hz, cents: 20 } });
+    expect(peaksIn(voice)).toHaveLength(8);
+  });
+
+  it.each([
+    ['a scale', [220, 247, 277, 294, 330]],
+    ['a trill', [277, 294, 277, 294, 277]],
+    ['a repeated note', [277, 277, 277, 277, 277]],
+  ])('from the neighbors in %s, at eight notes a second', (_, notesHz) => {
+    const notes = notesHz.map((hz) => sine(hz, 0.5, { ...SPAN, length: 5512 }));
+    expect(peaksIn(notes.reduce(join), 44_100, 312)).toMatchObject([{ hz: expect.closeTo(277) }]);
+  });
 });

@@ -1,5 +1,5 @@
 import { join, mix, noise, tone } from '@/test/signals';
-import { fromChannels } from '../../files/monoAudio';
+import { fromChannels } from '../../files/audioReader';
 import { readMoment } from '../moment';
 
 const HALF_SECOND = { sampleRate: 48_000, length: 24_000 };
@@ -11,8 +11,8 @@ function momentOf(samples, timeMs, reference = REFERENCE) {
 
 it('reads the note that sounds at the given time', () => {
   const phrase = join(tone(220, HALF_SECOND), tone(330, HALF_SECOND));
-  expect(momentOf(phrase, 440).fundamentalHz).toBeCloseTo(220, 1);
-  expect(momentOf(phrase, 560).fundamentalHz).toBeCloseTo(330, 1);
+  expect(momentOf(phrase, 440).fundamental.hz).toBeCloseTo(220, 1);
+  expect(momentOf(phrase, 560).fundamental.hz).toBeCloseTo(330, 1);
 });
 
 it.each([0, 500])('adds no false peak at the very edge of a file, %i ms', (timeMs) => {
@@ -38,40 +38,91 @@ it('names partials by the user’s A4 and spelling', () => {
   expect(partials[0]).toMatchObject({ pitchName: 'B♭4', cents: expect.closeTo(1.27, 1) });
 });
 
-it('gives the sounding note of a string too stiff to fit its own series', () => {
-  const pianoLike = tone(440, HALF_SECOND, { inharmonicity: 0.001 });
-  expect(Math.abs(momentOf(pianoLike, 250).soundingHz - 440)).toBeLessThan(3);
+describe('a stiff string', () => {
+  const FORTY = Array.from({ length: 40 }, (_, index) => index + 1);
+  const bass = (hz, partials) => tone(hz, HALF_SECOND, { partials, inharmonicity: 0.0004 });
+
+  it('has its first partial for its fundamental, and is called stretched', () => {
+    const { fundamental } = momentOf(tone(440, HALF_SECOND, { inharmonicity: 0.001 }), 250);
+    expect(fundamental).toMatchObject({ hz: expect.closeTo(440, 1), kind: 'stretched' });
+  });
+
+  it('is numbered to its 40th partial, which lies above the 51st harmonic', () => {
+    const { partials } = momentOf(
+      bass(
+        41.2,
+        FORTY.map((n) => 1 / n),
+      ),
+      250,
+    );
+    expect(partials.map(({ harmonic }) => harmonic)).toEqual(FORTY);
+  });
+
+  it('is one note even without its first partial, as a piano’s A0 is', () => {
+    const { fundamental } = momentOf(
+      bass(
+        27.5,
+        FORTY.map((n) => (n === 1 ? 0 : 1 / n ** 1.5)),
+      ),
+      250,
+    );
+    expect(fundamental).toMatchObject({ hz: expect.closeTo(27.5, 1), kind: 'stretched' });
+  });
 });
 
-it('gives no second note where the fundamental is the one that sounds', () => {
-  expect(momentOf(tone(440, HALF_SECOND), 250).soundingHz).toBeNull();
+it.each([
+  ['a steady tone', {}],
+  ['a vibrato', { vibrato: { hz: 6, cents: 30 } }],
+])('does not call %s stretched', (_, shape) => {
+  expect(momentOf(tone(440, HALF_SECOND, shape), 250).fundamental.kind).toBe('harmonic');
+});
+
+describe('a chord is not taken for a lower note', () => {
+  function fundamentalOf(notesHz, inharmonicity) {
+    const notes = notesHz.map((hz, seed) => tone(hz, HALF_SECOND, { inharmonicity, seed }));
+    return momentOf(mix(...notes), 250).fundamental;
+  }
+
+  it.each([
+    ['a piano’s C4 and A4', [261.63, 440], 0.0005],
+    ['a guitar’s G3, B3 and E4', [196, 246.94, 329.63], 0.00005],
+    ['a piano’s C3 and F♯3', [130.81, 185], 0.0005],
+  ])('in %s', (_, notesHz, inharmonicity) => {
+    expect(fundamentalOf(notesHz, inharmonicity)?.kind ?? 'none').toMatch(/none|unplayed/);
+  });
+
+  it('where a just triad implies one', () => {
+    expect(fundamentalOf([220, 275, 330], 0)).toMatchObject({
+      hz: expect.closeTo(55, 1),
+      kind: 'unplayed',
+    });
+  });
 });
 
 describe('a fit that chance would give', () => {
   it.each([
     ['white noise', noise(24_000, { rms: 0.1 })],
     ['duller noise', noise(24_000, { rms: 0.1, pole: 0.5 })],
-    ['a piano’s stretched A4', tone(440, HALF_SECOND, { inharmonicity: 0.001 })],
   ])('is no fundamental of %s', (_, samples) => {
-    expect(momentOf(samples, 250).fundamentalHz).toBeNull();
+    expect(momentOf(samples, 250).fundamental).toBeNull();
   });
 
   it('is not rescued by one faint peak that happens to lie on it', () => {
     const sine = (hz, amplitude) => tone(hz, HALF_SECOND, { partials: [1], amplitude });
     const note = mix(sine(220, 0.25), sine(440, 0.25), sine(550, 0.01));
-    expect(momentOf(note, 250).fundamentalHz).toBeNull();
+    expect(momentOf(note, 250).fundamental.hz).toBeCloseTo(220, 1);
   });
 
   it.each([[[4, 5, 6]], [[10, 12, 15]], [[7, 9, 11, 13]]])(
     'is not suspected in harmonics %j of a missing 55 Hz',
     (harmonics) => {
       const chord = mix(...harmonics.map((n) => tone(55 * n, HALF_SECOND, { partials: [1] })));
-      expect(momentOf(chord, 250).fundamentalHz).toBeCloseTo(55, 1);
+      expect(momentOf(chord, 250).fundamental.hz).toBeCloseTo(55, 1);
     },
   );
 
   it('is not suspected in a buzz whose strongest harmonics are high ones', () => {
     const buzz = tone(110, HALF_SECOND, { partials: Array(100).fill(1), amplitude: 0.01 });
-    expect(momentOf(buzz, 250).fundamentalHz).toBeCloseTo(110, 1);
+    expect(momentOf(buzz, 250).fundamental.hz).toBeCloseTo(110, 1);
   });
 });

@@ -6,10 +6,10 @@ describe('the overview', () => {
   });
 
   it('ends the color scale at the file’s peak', () => {
-    expect(colorRangeDb(Float32Array.of(0.01, 0.1)).max).toBe(-20);
+    expect(colorRangeDb(Float32Array.of(0.01, 0.1), -90).max).toBe(-20);
   });
 
   it('gives silence a finite color scale', () => {
-    expect(colorRangeDb(new Float32Array(4))).toEqual({ min: -116, max: -50 });
+    expect(colorRangeDb(new Float32Array(4), -90)).toEqual({ min: -116, max: -50 });
   });
 });

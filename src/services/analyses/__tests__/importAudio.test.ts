@@ -1,11 +1,20 @@
 import { savedAnalyses } from '@/src/data/analyses';
+import { audioFormat } from '@/src/dsp/files/audioFormat';
 import { wavFile } from '@/src/dsp/files/writeWav';
-import { FLAC_HEADER, M4A_HEADER, MP3_HEADER, wavBytes } from '@/test/audioBytes';
+import {
+  aacBox,
+  FLAC_HEADER,
+  M4A_HEADER,
+  m4aHeader,
+  MP3_HEADER,
+  VORBIS_PAGES,
+  wavBytes,
+} from '@/test/audioBytes';
 import { createFakeAudioFiles } from '@/test/audioFiles.fake';
 import { tone } from '@/test/signals';
 import { createFakeStorage } from '@/test/storage.fake';
 import { createStore } from '../../storage/store';
-import { openAnalysisAudio } from '../analysisFolder';
+import { openAnalysisAudio, playablePath } from '../analysisFolder';
 import { importAudio } from '../importAudio';
 import { pickedFile } from '../sources';
 
@@ -50,14 +59,30 @@ describe('a readable file', () => {
   });
 
   it('has every sample in its place, across the chunks that it was written in', async () => {
-    const { result, audioFiles } = await importFile('Cello.wav', NOTE_WAV);
-    const samples = openAnalysisAudio(audioFiles, result.value).samples.read(0, NOTE.length);
-    expect(samples.findIndex((sample, frame) => Math.abs(sample - NOTE[frame]) > 2e-5)).toBe(-1);
+    const { result, audioFiles } = await importFile('Cello.mp3', MP3_HEADER, {
+      encoded: lasting(5),
+    });
+    const [samples] = openAnalysisAudio(audioFiles, result.value).samples.read(0, NOTE.length);
+    expect(samples.findIndex((sample, frame) => sample !== NOTE[frame])).toBe(-1);
   });
 
   it('reports progress that rises to the whole', async () => {
     const { percents } = await importFile('Cello.wav', NOTE_WAV);
-    expect(percents).toEqual([null, 41, 82, 100]);
+    expect(percents).toEqual([null, 40, 81, 100]);
+  });
+
+  it('is stored only once if it is uncompressed', async () => {
+    const { result } = await importFile('Cello.wav', NOTE_WAV, {
+      capacityBytes: 1.05 * NOTE_WAV.length,
+    });
+    expect(result.ok).toBe(true);
+  });
+
+  it('is played from a WAV file if it came as Ogg', async () => {
+    const { result, audioFiles } = await importFile('Cello.ogg', VORBIS_PAGES, {
+      encoded: lasting(0),
+    });
+    expect(audioFormat(audioFiles.open(playablePath(result.value))).extension).toBe('wav');
   });
 
   it('is kept under the extension of what it holds, whatever it was called', async () => {
@@ -80,6 +105,8 @@ describe('a readable file', () => {
     ['a quarter of an hour of stereo at 33 kHz', MP3_HEADER, 900, 33_000],
     ['half an hour of stereo, with its padding, at 16 kHz', MP3_HEADER, 1800.05, 16_000],
     ['half an hour of mono at 33 kHz', M4A_HEADER, 1800, 33_000],
+    ['five minutes of 5.1 at 33 kHz', m4aHeader(aacBox([0x11, 0xb0])), 300, 33_000],
+    ['Vorbis, whose length the decoder gives as 0', VORBIS_PAGES, 0, 32_000],
     ['a 96 kHz file at 48 kHz', FLAC_HEADER, 10, 48_000],
   ])('decodes %s', async (_, header, seconds, sampleRate) => {
     const { result } = await importFile('Take', header, { encoded: lasting(seconds) });
@@ -90,12 +117,14 @@ describe('a readable file', () => {
 describe('no record and no file is left', () => {
   it.each([
     ['an empty file', new Uint8Array()],
-    ['an unsupported file', new TextEncoder().encode('caff and some more')],
+    ['an unsupported file', new TextEncoder().encode('MThd and some more')],
     ['a WAV file with no samples', wavBytes([])],
     ['a file that the decoder fails on', MP3_HEADER],
   ])('by %s', async (_, bytes) => {
     const { result, left } = await importFile('Take.mp3', bytes);
-    expect(result.message).toBe("Can't read this audio file");
+    expect(result.message).toBe(
+      "Can't read this audio file. Try a WAV, AIFF, FLAC, MP3, M4A, Ogg or Opus file.",
+    );
     expect(left).toEqual(NOTHING);
   });
 
@@ -109,8 +138,8 @@ describe('no record and no file is left', () => {
 
   it.each([
     ['for the copy', 0.5],
-    ['for the samples', 1.5],
-    ['for the last few bytes', 2],
+    ['for its peaks', 1.001],
+    ['for the last few bytes', 1.01],
   ])('when the disk has no room %s', async (_, copies) => {
     const capacityBytes = copies * NOTE_WAV.length;
     const { result, left } = await importFile('Cello.wav', NOTE_WAV, { capacityBytes });

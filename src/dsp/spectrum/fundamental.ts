@@ -1,0 +1,57 @@
+import { centsBetween } from '@/src/theory/pitch/frequency';
+import { FIT_CENTS, fundamentalFromPeaks } from '@/src/theory/pitch/impliedFundamental';
+import { isChanceFit } from './chanceFit';
+import { fitSeries, partialHz, partialNumber } from './noteSeries';
+import { totalPower, type Peak } from './peaks';
+
+export interface Fundamental {
+  hz: number;
+  /**
+   * `harmonic` and `stretched` are notes that sound, the second on a stiff string, whose partials
+   * run ever sharper. `unplayed` lies under a chord, which only implies it.
+   */
+  kind: 'harmonic' | 'stretched' | 'unplayed';
+  /** Each peak's number in its series, or null for a stray. */
+  harmonics: (number | null)[];
+}
+
+/** All else that sounds is then about 10 dB quieter than the note. */
+const MIN_SHARE_OF_POWER = 0.9;
+const HIGH_PRIMES = [5, 7, 11, 13];
+/** A tritone has two: 5 and 7. */
+const MIN_HIGH_PRIMES = 3;
+
+/**
+ * A chord also fits a series: that of a lower note which no one plays. It lacks that note's first
+ * partial, and fills only the multiples of its own notes, such as 4, 5 and 6. A low string can lack
+ * its first partial too, but it has the primes.
+ */
+function isOneNote(harmonics: (number | null)[]): boolean {
+  const primes = HIGH_PRIMES.filter((prime) => harmonics.includes(prime));
+  return harmonics.includes(1) || primes.length >= MIN_HIGH_PRIMES;
+}
+
+function playedNote(peaks: Peak[], heardHz: number): Fundamental | null {
+  const series = fitSeries(peaks, heardHz);
+  const harmonics = peaks.map(({ hz }) => partialNumber(series, hz));
+  const numbered = peaks.filter((_, index) => harmonics[index] !== null);
+  const isDominant = totalPower(numbered) >= MIN_SHARE_OF_POWER * totalPower(peaks);
+  if (!isDominant || !isOneNote(harmonics)) return null;
+
+  const hz = partialHz(series, 1);
+  const top = Math.max(...harmonics.filter((harmonic) => harmonic !== null));
+  const isStretched = centsBetween(top * hz, partialHz(series, top)) > FIT_CENTS;
+  return { hz, harmonics, kind: isStretched ? 'stretched' : 'harmonic' };
+}
+
+function impliedByPeaks(peaks: Peak[]): Fundamental | null {
+  const fit = fundamentalFromPeaks(peaks);
+  if (!fit || isChanceFit(fit, peaks)) return null;
+  const { hz, harmonics } = fit;
+  return { hz, harmonics, kind: isOneNote(harmonics) ? 'harmonic' : 'unplayed' };
+}
+
+/** The note that the tuner heard, if the peaks bear it out. Otherwise whatever they imply. */
+export function findFundamental(peaks: Peak[], heardHz: number | null): Fundamental | null {
+  return (heardHz === null ? null : playedNote(peaks, heardHz)) ?? impliedByPeaks(peaks);
+}

@@ -1,0 +1,85 @@
+import { centsToRatio } from '@/src/theory/pitch/frequency';
+import { integersFrom } from '@/src/theory/range';
+import { sum } from '@/src/theory/sum';
+import { amplitudeOf, type Peak } from './peaks';
+
+/** Partial n lies at n × `baseHz` × √(1 + `stiffness` × n²). With no stiffness, it is harmonic. */
+interface Series {
+  baseHz: number;
+  stiffness: number;
+}
+
+interface Tone {
+  hz: number;
+  amplitude: number;
+}
+
+/** None, and then eight to a decade up to 0.014, the top string of a piano. */
+const STIFFNESSES = [0, ...integersFrom(0, 25).map((step) => 1e-5 * 10 ** (step / 8))];
+/** A peak fits within 25 cents. */
+const MAX_MISS_OF_PITCH = centsToRatio(25) - 1;
+/** High in a series that would take in every peak, so this share of the spacing is a limit too. */
+const MAX_MISS_OF_SPACING = 0.15;
+/** Vibrato and noise scatter partials too. Only a stretch that explains most of that is real. */
+const MIN_EXPLAINED_VARIANCE = 0.8;
+/** Each fit reaches a little further up the series than the one before. */
+const REFITS = 4;
+
+export function partialHz({ baseHz, stiffness }: Series, number: number): number {
+  return number * baseHz * Math.sqrt(1 + stiffness * number ** 2);
+}
+
+/** The inverse of `partialHz`, or null where that is not nearly whole. */
+export function partialNumber({ baseHz, stiffness }: Series, hz: number): number | null {
+  const ratio = hz / baseHz;
+  const exact = ratio / Math.sqrt(0.5 + Math.sqrt(0.25 + stiffness * ratio * ratio));
+  const number = Math.round(exact);
+  const miss = Math.abs(exact - number);
+  return miss <= MAX_MISS_OF_SPACING && miss <= MAX_MISS_OF_PITCH * number ? number : null;
+}
+
+function roughSeries(tones: Tone[], noteHz: number): Series {
+  const candidates = STIFFNESSES.map((stiffness) => ({
+    baseHz: noteHz / Math.sqrt(1 + stiffness),
+    stiffness,
+  }));
+  const scores = candidates.map((series) =>
+    tones.reduce(
+      (score, { hz, amplitude }) => score + (partialNumber(series, hz) ? amplitude : 0),
+      0,
+    ),
+  );
+  return candidates[scores.indexOf(Math.max(...scores))];
+}
+
+/** (hz ÷ n)² is a straight line over n², so this is least squares, weighted by amplitude. */
+function refitted(series: Series, tones: Tone[]): Series {
+  const points = tones.flatMap(({ hz, amplitude }) => {
+    const number = partialNumber(series, hz);
+    return number === null ? [] : [{ x: number ** 2, y: (hz / number) ** 2, amplitude }];
+  });
+  const totalAmplitude = sum(points.map(({ amplitude }) => amplitude));
+  const mean = (term: (x: number, y: number) => number): number =>
+    sum(points.map(({ x, y, amplitude }) => (amplitude / totalAmplitude) * term(x, y)));
+
+  const meanX = mean((x) => x);
+  const meanY = mean((_, y) => y);
+  const varianceX = mean((x) => (x - meanX) ** 2);
+  const varianceY = mean((_, y) => (y - meanY) ** 2);
+  const covariance = mean((x, y) => (x - meanX) * (y - meanY));
+  const isStiff =
+    points.some(({ x }) => x !== points[0].x) &&
+    covariance > Math.sqrt(MIN_EXPLAINED_VARIANCE * varianceX * varianceY);
+
+  const slope = isStiff ? covariance / varianceX : 0;
+  const intercept = meanY - slope * meanX;
+  return intercept > 0 ? { baseHz: Math.sqrt(intercept), stiffness: slope / intercept } : series;
+}
+
+/** The series on a note, as stretched as need be, that takes in the most of these peaks. */
+export function fitSeries(peaks: Peak[], noteHz: number): Series {
+  const tones = peaks.map((peak) => ({ hz: peak.hz, amplitude: amplitudeOf(peak) }));
+  let series = roughSeries(tones, noteHz);
+  for (let refit = 0; refit < REFITS; refit += 1) series = refitted(series, tones);
+  return series;
+}
