@@ -78,7 +78,7 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
       });
     },
     lendSession(soundId, mode, reclaim) {
-      stopEach(mic, ...channels);
+      stopEach(...channels, mic);
       // Closing the context under a sound that is still fading would pop.
       channels.forEach((channel) => session.waitFor(channel.faded()));
       return loan.lend(soundId, mode, reclaim);
