@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '@/src/context/services';
 import type { BarReadout } from '@/src/dsp/playthrough';
 import { usePlaythrough } from '@/src/hooks/metronome/usePlaythrough';
+import { useLayout } from '@/src/hooks/useLayout';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
 import { noteName } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
@@ -33,6 +34,7 @@ interface Props {
 export function PlayingBar({ onOpen }: Props): ReactNode {
   const { metronome } = useServices();
   const { bottom } = useSafeAreaInsets();
+  const { cramped } = useLayout();
   const { playhead, readout } = usePlaythrough();
   const fadingThroughBar = useAnimatedStyle(() => {
     const bars = playhead.get() ?? 0;
@@ -67,12 +69,13 @@ export function PlayingBar({ onOpen }: Props): ReactNode {
           </View>
         </View>
       </Touchable>
-      <View style={styles.stop}>
+      <View style={!cramped && styles.stop}>
         <Button
           label="Stop"
           spokenLabel="Stop the click"
           icon="stop"
           look="primary"
+          iconOnly={cramped}
           onPress={metronome.stop}
         />
       </View>

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PlayingBarHeightContext } from '@/src/context/playingBarHeight';
 import { useIsSounding } from '@/src/hooks/useSound';
 import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
 import { isSheet, moduleOfRoute } from '../navigation/routes';
@@ -27,6 +28,7 @@ export function WithPlayingBar({ children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const metronome = useNavigationState(({ routes }) => findMetronome(routes[0].state?.routes));
   const hasBar = useIsSounding(METRONOME_SOUND) && metronome !== 'in view';
+  const [barHeight, setBarHeight] = useState(0);
 
   function openMetronome(): void {
     if (metronome === 'covered') router.dismissTo('/metronome');
@@ -34,12 +36,16 @@ export function WithPlayingBar({ children }: Props): ReactNode {
   }
 
   return (
-    <>
+    <PlayingBarHeightContext value={hasBar ? barHeight : 0}>
       <SafeAreaInsetsContext value={hasBar ? { ...insets, bottom: 0 } : insets}>
         <View style={styles.screens}>{children}</View>
       </SafeAreaInsetsContext>
-      {hasBar && <PlayingBar onOpen={openMetronome} />}
-    </>
+      {hasBar && (
+        <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+          <PlayingBar onOpen={openMetronome} />
+        </View>
+      )}
+    </PlayingBarHeightContext>
   );
 }
 

@@ -18,10 +18,13 @@ export interface Progress {
 
 /** Where the Metronome has got to, in either view. It renders once a bar, never for a pulse. */
 export function usePlaythrough(): Progress {
-  const { metronome } = useServices();
+  const { audio, metronome } = useServices();
   const playthrough = useSyncExternalStore(metronome.subscribe, metronome.playing);
   const playhead = usePlayhead(METRONOME_SOUND);
-  const [bar, setBar] = useState<number | null>(null);
+  const [bar, setBar] = useState(() => {
+    const position = playthrough && audio.clickPosition();
+    return position && Math.floor(position.place);
+  });
 
   useAnimatedReaction(
     () => {

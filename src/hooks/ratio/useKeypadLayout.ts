@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PlayingBarHeightContext } from '@/src/context/playingBarHeight';
 import { sizes } from '@/src/theme';
 import { clamp } from '@/src/theory/range';
 import { useLayout } from '../useLayout';
@@ -21,7 +23,7 @@ interface KeypadLayout {
 /** Sizes the keys so that the expression, its result and every key are in view together. */
 export function useKeypadLayout(): KeypadLayout {
   const { wide, compact } = useLayout();
-  const { height } = useWindowDimensions();
+  const height = useWindowDimensions().height - use(PlayingBarHeightContext);
   const { top, bottom } = useSafeAreaInsets();
   const stacked = compact ? AROUND_KEYS.compact : AROUND_KEYS.portrait;
   const room = height - top - bottom - (wide ? AROUND_KEYS.wide : stacked);
