@@ -86,6 +86,12 @@ describe('the meter', () => {
     expect(button('Pulse 2')).toHaveAccessibilityValue({ text: 'medium' });
   });
 
+  it('keeps its groups when the same signature is typed again', async () => {
+    await launch('/metronome?meter=3-2-2/8');
+    await edit('Meter', '7/8');
+    expect(button('Groups')).toHaveAccessibilityValue({ text: '3+2+2' });
+  });
+
   it('counts dotted quarters once 6/8 is picked', async () => {
     await launch('/metronome', { device: 'iphone' });
     await choose('Meter', '6/8');

@@ -40,7 +40,10 @@ export function MeterEditor({ meter: committed, onChange, preview }: Props): Rea
   const across = useLayout().cramped ? 3 : 6;
   const signature = useDraft({
     value: committed,
-    parse: (text: string) => parseMeter(text, committed.denominator),
+    parse: (text: string) =>
+      text.trim() === formatSignature(committed)
+        ? accept(committed)
+        : parseMeter(text, committed.denominator),
     onCommit: onChange,
   });
   const groups = useDraft({
