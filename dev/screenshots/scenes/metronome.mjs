@@ -19,6 +19,16 @@ export const scenes = [
       await page.getByLabel(/^Bar: \d/).waitFor();
     },
   },
+  {
+    name: 'metronome-playing-bar',
+    path: EXAMPLE,
+    async act(page) {
+      await press(page, 'Play');
+      await page.getByLabel(/back$/i).click();
+      await page.getByRole('button', { name: /^Ratio/ }).click();
+      await page.getByText(/^Click is playing · bar/).waitFor();
+    },
+  },
   { name: 'metronome-first-open', path: '/metronome' },
   {
     name: 'metronome-largest',
