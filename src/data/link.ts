@@ -19,7 +19,7 @@ export function readLink(
     if (typeof text !== 'string') return refuse(`${field.label} is given more than once.`);
     const parsed = field.fromLink?.(text, reference, current[name]) ?? field.parse(text, reference);
     if (!parsed.ok) return refuse(`${field.label}: ${parsed.message}`);
-    change[name] = parsed.value;
+    Object.assign(change, field.alsoGives?.(text), { [name]: parsed.value });
   }
   return accept(change);
 }

@@ -1,10 +1,13 @@
+import { intervalFromVersion1 } from './intervalFromVersion1';
 import { presetsFromVersion1 } from './presetsFromVersion1';
 
 /** For each key whose shape changed in a version: from the data of the version before, to its own. */
 type Migration = Record<string, (data: unknown) => unknown>;
 
 /** The first leads from format version 1 to 2, and so on. None may throw, whatever it is given. */
-const MIGRATIONS: Migration[] = [{ 'metronome-presets': presetsFromVersion1 }];
+const MIGRATIONS: Migration[] = [
+  { 'metronome-presets': presetsFromVersion1, interval: intervalFromVersion1 },
+];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 

@@ -8,7 +8,7 @@ interface Options<T, Typed> {
   /** The committed value. */
   value: T;
   parse(typed: Typed): Parsed<T>;
-  onCommit(value: T): void;
+  onCommit(value: T, typed: Typed): void;
 }
 
 /** `Typed` is a box's text, or the texts of several boxes that spell one value. */
@@ -46,11 +46,12 @@ export function useDraft<T, Typed = string>({
   }
 
   function commit(): T {
-    if (latest.current === null) return value;
-    const final = parse(latest.current);
+    const last = latest.current;
+    if (last === null) return value;
+    const final = parse(last);
     type(null);
     if (!final.ok) return value;
-    onCommit(final.value);
+    onCommit(final.value, last);
     return final.value;
   }
 

@@ -8,9 +8,10 @@ import { TypedEditor } from './TypedEditor';
 interface Props<T> {
   field: EditableField<T>;
   value: T;
-  onChange(value: T): void;
+  /** `text` is what was typed, if the value was. */
+  onChange(value: T, text?: string): void;
   /** What a value leads to, for the result line. */
-  preview?(value: T): string | undefined;
+  preview?(value: T, text?: string): string | undefined;
   /** For an item that its list can spare: offers Remove in place of Reset. */
   onRemove?(): void;
 }

@@ -26,12 +26,16 @@ export function InputSheet({ inputs, name, index }: Props): ReactNode {
   const value = values[name];
 
   if (field?.kind === 'typed' || field?.kind === 'choice') {
+    const changeTo = (next: unknown, text = ''): Values => ({
+      ...field.alsoGives?.(text),
+      [name]: next,
+    });
     return (
       <FieldSheet
         field={field.follows ? { ...field, initial: settings[field.follows] } : field}
         value={value}
-        preview={(next) => preview({ [name]: next })}
-        onChange={(next) => change({ [name]: next })}
+        preview={(next, text) => preview(changeTo(next, text))}
+        onChange={(next, text) => change(changeTo(next, text))}
       />
     );
   }

@@ -16,13 +16,16 @@ import { TapTempoButton } from './TapTempoButton';
 
 /** What fits between the steppers on the narrowest phone. */
 const LONGEST_HEADLINE = 5;
+/** Other text has a unit of its own. */
+const BARE_NUMBER = /^[-−+\d.,/ ]+$/;
 
 interface Props<T> {
   field: TypedField<T>;
   value: T;
-  onChange(value: T): void;
+  /** `text` is what was typed, if the value was. */
+  onChange(value: T, text?: string): void;
   /** What a value leads to, for the result line. */
-  preview?(value: T): string | undefined;
+  preview?(value: T, text?: string): string | undefined;
 }
 
 /** Edits one value by typing, stepper, slider or preset, as far as its field offers them. */
@@ -36,8 +39,8 @@ export function TypedEditor<T>({ field, value, onChange, preview }: Props<T>): R
   });
   const restingText = field.toText(value, reference);
   const text = draft.typed ?? restingText;
-  const result = preview?.(draft.value);
   const refused = draft.message !== null;
+  const result = preview?.(draft.value, refused ? undefined : (draft.typed ?? undefined));
 
   const onStep =
     step && ((direction: 1 | -1) => onChange(step(draft.commit(), direction, reference)));
@@ -69,7 +72,7 @@ export function TypedEditor<T>({ field, value, onChange, preview }: Props<T>): R
             ]}
           />
           <Text variant="label" style={styles.unit}>
-            {field.unit}
+            {BARE_NUMBER.test(text) && field.unit}
           </Text>
         </View>
         {onStep && <StepButton subject={label} direction={1} onStep={onStep} />}

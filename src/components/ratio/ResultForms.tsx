@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { formField } from '@/src/data/modules/ratio';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors } from '@/src/theme';
-import { formatFixed } from '@/src/theory/format';
+import { formatDecimal } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import type { RatioForm, RatioResult } from '@/src/theory/pitch/ratioResult';
 import { abridgeRatio, formatRatioDecimal } from '@/src/theory/pitch/ratioText';
@@ -64,7 +64,7 @@ export function ResultForms({ result, onSelect }: Props): ReactNode {
     selected: form === result.form,
     ratio: abridgeRatio(result.forms[form], maxTermLength),
     decimal: formatRatioDecimal(result.forms[form], 9),
-    cents: formatFixed(centsOf(result.forms[form]), 3),
+    cents: formatDecimal(centsOf(result.forms[form]), 3),
   }));
 
   return (

@@ -1,5 +1,5 @@
 import type { Fraction } from 'fraction.js';
-import { formatFixed } from '@/src/theory/format';
+import { formatDecimal } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import {
@@ -11,7 +11,7 @@ import {
 
 function describe(ratio: Fraction): string {
   const name = ratioName(ratio);
-  const size = `${formatRatioDecimal(ratio, 9)}, ${formatFixed(centsOf(ratio), 3)}¢`;
+  const size = `${formatRatioDecimal(ratio, 9)}, ${formatDecimal(centsOf(ratio), 3)}¢`;
   return `${formatRatio(ratio)} (${size}${name ? `, ${name}` : ''})`;
 }
 

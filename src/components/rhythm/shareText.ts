@@ -1,4 +1,4 @@
-import { formatFixed } from '@/src/theory/format';
+import { formatDecimal, formatFixed } from '@/src/theory/format';
 import { BEAT_UNITS, noteText } from '@/src/theory/time/noteValue';
 import { equivalentGroupings } from '@/src/theory/time/rhythm/groupings';
 import type { TimedRhythm } from '@/src/theory/time/rhythm/timing';
@@ -35,8 +35,8 @@ export function noteTableText({ notes }: TimedRhythm): string {
     note.number,
     `${describeValue(note)} of ${describeNesting(note.inside)}`,
     formatFixed(note.beats.valueOf(), 6),
-    formatFixed(note.startMs, 3),
-    formatFixed(note.durationMs, 3),
+    formatDecimal(note.startMs, 3),
+    formatDecimal(note.durationMs, 3),
   ]);
   const titles = ['#', 'Note', 'Beats', 'Starts ms', 'Lasts ms'];
   return [titles, ...rows].map((row) => row.join('\t')).join('\n');

@@ -16,6 +16,8 @@ interface FieldBase<T> {
   toLink(value: T, reference: PitchReference): string;
   /** Reads a link in place of `parse`, where a link can say more than can be typed. */
   fromLink?(text: string, reference: PitchReference, current: T): Parsed<T>;
+  /** The other inputs that the same text gives, as ♪ = 126 gives the beat unit. */
+  alsoGives?(text: string): Record<string, unknown>;
   /** The setting that sets this field too when it changes. */
   follows?: 'a4Hz' | 'defaultTemperamentId';
   /** It says where the user is looking, as a picked cell does, so changing it is no Undo step. */
@@ -31,6 +33,7 @@ export interface Scale<T> {
 
 export interface TypedField<T> extends FieldBase<T> {
   kind: 'typed';
+  /** What a bare number counts. */
   unit: string;
   /** What may be typed. */
   hint: string;

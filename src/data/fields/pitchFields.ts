@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatDecimal } from '@/src/theory/format';
-import { DETUNING_CENTS, parseFrequency } from '@/src/theory/parse/frequency';
+import { DETUNING_CENTS, parseFrequency, parseHz } from '@/src/theory/parse/frequency';
 import { formatHz, readFrequency, type Frequency } from '@/src/theory/pitch/frequency';
 import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
 import { isBlackKey, MAX_ALTERATION, spellPitch } from '@/src/theory/pitch/spelledPitch';
@@ -13,15 +13,19 @@ const STEPPED_MIDI: Range = { min: 18, max: MIDI_RANGE.max };
 /** 20,000 Hz at the lowest A4. */
 const HIGHEST_AUDIBLE_MIDI = 137;
 
-export const a4Field: TypedField<number> = numberField({
-  label: 'Reference A4',
-  help: 'The frequency of the A above middle C. Every pitch name is measured from it.',
-  initial: 440,
-  min: 400,
-  max: 480,
-  unit: 'Hz',
-  presets: [415, 430, 440, 442, 443],
-});
+const A4_RANGE: Range = { min: 400, max: 480 };
+
+export const a4Field: TypedField<number> = {
+  ...numberField({
+    label: 'Reference A4',
+    help: 'The frequency of the A above middle C. Every pitch name is measured from it.',
+    initial: 440,
+    ...A4_RANGE,
+    unit: 'Hz',
+    presets: [415, 430, 440, 442, 443],
+  }),
+  parse: (text) => parseHz(text, A4_RANGE),
+};
 
 function toText(frequency: Frequency, reference: PitchReference): string {
   return typeof frequency === 'number'
@@ -43,7 +47,7 @@ export function frequencyField(label: string, initial: Frequency): TypedField<Fr
     kind: 'typed',
     label,
     initial,
-    unit: '',
+    unit: 'Hz',
     hint: '20 to 20,000 Hz, or a pitch such as A3 or D4 −31.',
     keyboard: 'letters',
     presets: ['E1', 'C2', 'A3', 'C4', 'A4'],

@@ -1,5 +1,7 @@
 import { exactTerms } from '@/src/theory/exact';
 import { capitalize, formatDecimal } from '@/src/theory/format';
+import { accept, refuse } from '@/src/theory/parse/parsed';
+import { parseTempoMark } from '@/src/theory/parse/tempo';
 import { BPM_RANGE } from '@/src/theory/range';
 import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
 import { PLAN_LIMITS } from '@/src/theory/time/planner/plan';
@@ -14,12 +16,33 @@ export function tempoField(label: string, initial: number): TypedField<number> {
     hint: '20 to 400, with decimals or a fraction.',
     toText: formatExactBpm,
     format: formatBpm,
+    parse(text) {
+      const mark = parseTempoMark(text);
+      if (!mark.ok) return mark;
+      const countsQuarters = (mark.value.beatUnit ?? 'quarter') === 'quarter';
+      return countsQuarters ? accept(mark.value.bpm) : refuse('This tempo counts quarter notes.');
+    },
     toLink(bpm) {
       const { numerator, denominator } = exactTerms(bpm);
       const isShortDecimal = 1_000_000 % denominator === 0;
       return isShortDecimal ? String(bpm) : `${numerator}/${denominator}`;
     },
     tapTempo: true,
+  };
+}
+
+/** For a module with a `beatUnit`, which a mark such as ♪ = 126 sets along with the tempo. */
+export function beatTempoField(label: string, initial: number): TypedField<number> {
+  return {
+    ...tempoField(label, initial),
+    parse(text) {
+      const mark = parseTempoMark(text);
+      return mark.ok ? accept(mark.value.bpm) : mark;
+    },
+    alsoGives(text) {
+      const mark = parseTempoMark(text);
+      return mark.ok && mark.value.beatUnit ? { beatUnit: mark.value.beatUnit } : {};
+    },
   };
 }
 

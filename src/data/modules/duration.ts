@@ -53,7 +53,7 @@ export const durationInputs = moduleInputs(
     offset: {
       ...timeField('Offset', 0, 1000, { bareUnit: 's', min: 0, max: DAY_MS }),
       help: 'Where the note starts, such as a cue’s time. Each timecode is this plus the duration.',
-      unit: '',
+      unit: 's',
       hint: 'Such as 1:12.5, 72.5 s or 1:02:03.250.',
       presets: ['0:00', '0:30', '1:00', '1:00:00'],
       toText: formatTimecode,

@@ -5,7 +5,7 @@ import { describeTotal, summarizeRhythm } from '@/src/theory/time/rhythm/words';
 import { switchField } from '../fields/choiceField';
 import { customField } from '../fields/customField';
 import { rhythmField } from '../fields/rhythmField';
-import { beatUnitField, tempoField } from '../fields/timeFields';
+import { beatTempoField, beatUnitField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
@@ -25,7 +25,7 @@ const FIVE_INSIDE_THREE: Tuplet = {
 export const rhythmInputs = moduleInputs(
   'rhythm',
   {
-    bpm: tempoField('BPM', 60),
+    bpm: beatTempoField('BPM', 60),
     beatUnit: beatUnitField,
     referenceClick: {
       ...switchField('Reference click', true),

@@ -10,7 +10,9 @@ import { tidy } from './tidy';
 export const DETUNING_CENTS: Range = { min: -100, max: 100 };
 
 /** Cents start at the first sign after a digit, so the minus in C-1 stays with the octave. */
-const NAME_AND_CENTS = /^(\D*\d+) ?([+-].*)$/;
+const NAME_AND_CENTS = /^(\D*\d+),? ?\(?([+-][^)]*)\)?$/;
+/** As in A=440. */
+const A4_EQUALS = /^a[4']? ?= ?/i;
 
 /** @example parseDetunedPitch('A#4−49¢') // { midi: 70, cents: -49, alteration: 1 } */
 export function parseDetunedPitch(text: string): Parsed<Pitch> {
@@ -21,9 +23,14 @@ export function parseDetunedPitch(text: string): Parsed<Pitch> {
   return cents.ok ? accept({ ...pitch.value, cents: cents.value }) : cents;
 }
 
+/** @example parseHz('A = 440', HZ_RANGE), parseHz('0,44 kHz', HZ_RANGE) // 440 */
+export function parseHz(text: string, range: Range): Parsed<number> {
+  return parseNumber(tidy(text).replace(A4_EQUALS, ''), { unit: 'Hz', ...range });
+}
+
 /** Reads Hz, or a pitch name with optional signed cents. Either must be audible. */
 export function parseFrequency(text: string, a4Hz: number): Parsed<Frequency> {
-  if (!/^[a-z]/i.test(tidy(text))) return parseNumber(text, { unit: 'Hz', ...HZ_RANGE });
+  if (!/^[a-z][^=]*$/i.test(tidy(text))) return parseHz(text, HZ_RANGE);
 
   const pitch = parseDetunedPitch(text);
   if (!pitch.ok) return pitch;

@@ -6,6 +6,8 @@ import { tidy } from './tidy';
 interface NumberRule extends Range {
   unit: string;
   integer?: boolean;
+  /** Also reads 1 1/2, as a tempo always does. */
+  fractions?: boolean;
 }
 
 const MAX_LENGTH = 40;
@@ -18,9 +20,12 @@ const OTHER_SPELLINGS: Record<string, string[] | undefined> = {
 
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?$/;
 const FRACTION = /^(?:(\d+)[ +])?(\d+) ?\/ ?(\d+)$/;
-const DECIMAL_OR_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
+const COMMA_OR_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
+/** Sesqui prints decimals such as 1.955, which must read back, but none that ends in a zero. */
+const POINT_OR_THOUSANDS = /^[1-9]\d{0,2}\.\d\d0$/;
+const KILOHERTZ = /^(\d+[.,]?\d*|[.,]\d+) ?k$/;
 /** 1,234.5, 1.234,5 or 1 234: the decimal mark, if any, differs from the grouping mark. */
-const GROUPED = /^([1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const GROUPED = /^([1-9]\d{0,2}([,. '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
 /**
  * Reads a number as people type it. A tempo (unit `bpm`) may also be a fraction.
@@ -33,9 +38,15 @@ export function parseNumber(text: string, rule: NumberRule): Parsed<number> {
 
   const sign = signed.startsWith('-') ? -1 : 1;
   const digits = signed.replace(/^[-+±] ?/, '');
-  if (DECIMAL_OR_THOUSANDS.test(digits)) return settleComma(digits, sign, rule);
+  if (COMMA_OR_THOUSANDS.test(digits)) return settleMark(digits, sign, rule);
+  // Three decimals of a second are its milliseconds.
+  if (POINT_OR_THOUSANDS.test(digits) && rule.unit !== 's') return settleMark(digits, sign, rule);
+  if (KILOHERTZ.test(digits) && rule.unit === 'Hz') {
+    return check(sign * Number(digits.replace(KILOHERTZ, '$1e3').replace(',', '.')), rule);
+  }
 
-  const size = readDecimal(digits) ?? (isTempo(rule) ? readFraction(digits) : null);
+  const size =
+    readDecimal(digits) ?? (rule.fractions || isTempo(rule) ? readFraction(digits) : null);
   if (size === null) return refuse(askForNumber(rule));
   return check(size === 0 ? 0 : sign * size, rule);
 }
@@ -65,13 +76,13 @@ function readFraction(digits: string): number | null {
   return denominator === 0 ? null : (whole * denominator + numerator) / denominator;
 }
 
-/** 1,250 is one and a quarter to some and over a thousand to others. Only the range can tell. */
-function settleComma(digits: string, sign: number, rule: NumberRule): Parsed<number> {
+/** 1,250 or 1.250 is one and a quarter to some, and over a thousand to others. Only the range can tell. */
+function settleMark(digits: string, sign: number, rule: NumberRule): Parsed<number> {
   const asDecimal = sign * Number(digits.replace(',', '.'));
-  const asThousands = sign * Number(digits.replace(',', ''));
+  const asThousands = sign * Number(digits.replace(/[.,]/, ''));
   if (!inRange(asDecimal, rule)) return check(asThousands, rule);
   if (inRange(asThousands, rule) || digits.endsWith(',000')) {
-    return refuse(`That could be ${asDecimal} or ${asThousands}. Type it without the comma.`);
+    return refuse(`That could be ${asDecimal} or ${asThousands}. Type one of those.`);
   }
   return check(asDecimal, rule);
 }

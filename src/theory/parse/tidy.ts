@@ -1,7 +1,10 @@
-const INVISIBLE_MARKS = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const INVISIBLE_MARKS =
+  /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF]|[\uFE00-\uFE0F]/g;
 const FULL_WIDTH_FORMS = /[\uFF01-\uFF5E]/g;
 const FRACTION_GLYPHS = /[¼-¾⅐-⅞]/g;
 const FRACTION_SLASHES = /[\u2044\u2215]/g;
+const SINGLE_QUOTES = /[‘’′ʼ´`]/g;
+const DOUBLE_QUOTES = /[“”„″]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 
 /**
@@ -17,6 +20,8 @@ export function tidy(text: string): string {
     .replace(FRACTION_GLYPHS, (glyph) => ` ${glyph.normalize('NFKC')}`)
     .replace(FRACTION_SLASHES, '/')
     .replace(DASHES, '-')
+    .replace(SINGLE_QUOTES, "'")
+    .replace(DOUBLE_QUOTES, '"')
     .replace(/\s+/g, ' ')
     .trim();
 }

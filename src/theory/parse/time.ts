@@ -13,16 +13,16 @@ export interface TimeRule extends Range {
 
 /** `next` is what a bare number after the unit counts, as in 1′12. */
 const UNITS = [
-  { ms: HOUR_MS, spellings: /^(h|hrs?|hours?)$/, next: 'min' },
-  { ms: MINUTE_MS, spellings: /^(m|mins?|minutes?|['’′])$/, next: 's' },
-  { ms: 1000, spellings: /^(s|secs?|seconds?|["”″]|['’′]{2})$/ },
-  { ms: 1, spellings: /^(ms|msecs?|milliseconds?)$/ },
+  { name: 'h', ms: HOUR_MS, spellings: /^(h|hrs?|hours?)$/, next: 'min' },
+  { name: 'min', ms: MINUTE_MS, spellings: /^(m|mins?|minutes?|')$/, next: 's' },
+  { name: 's', ms: 1000, spellings: /^(s|secs?|seconds?|"|'')$/ },
+  { name: 'ms', ms: 1, spellings: /^(ms|msecs?|milliseconds?)$/ },
 ];
 
 const MAX_LENGTH = 40;
 const WITH_FRAMES = /^\d+[:;]\d+[:;]\d+[:;]\d+$|\d ?(f|fr|frames?)$/;
 const CLOCK = /^(?:(?:(\d+):)?(\d+))?:(\d+(?:[.,]\d*)?) ?(?:s|sec|min)?$/;
-const AMOUNT_AND_UNIT = /([\d.,][\d., ]*)([^\d., ]*) ?/g;
+const AMOUNT_AND_UNIT = /([\d.,][\d.,/ ]*)([^\d., ]*) ?/g;
 const STOP_AFTER_UNIT = /([a-z])[.,](?!\d)/g;
 const UNREADABLE = 'Type a time such as 1:12.5, 72.5 s or 900 ms.';
 
@@ -69,7 +69,12 @@ function readAmounts(typed: string, { bareUnit, max }: TimeRule): Parsed<number>
     const spelling = typedUnit || impliedUnit;
     const unit = UNITS.find(({ spellings }) => spellings.test(spelling));
     if (!unit || unit.ms >= lastUnitMs) return refuse(UNREADABLE);
-    const amount = parseNumber(digits, { unit: spelling, min: 0, max: max / unit.ms });
+    const amount = parseNumber(digits, {
+      unit: unit.name,
+      fractions: true,
+      min: 0,
+      max: max / unit.ms,
+    });
     if (!amount.ok) return amount;
     totalMs += amount.value * unit.ms;
     lastUnitMs = unit.ms;

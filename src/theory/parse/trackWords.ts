@@ -24,7 +24,7 @@ export const TRACK_METER_LIMITS: MeterLimits = {
 const MAX_TUPLET = 31;
 const SYMBOL_LETTERS: Record<string, string | undefined> = { '♩': 'q', '♪': 'e' };
 
-const UNIT = String.raw`[${UNIT_LETTERS}♩♪](?:\.|\d+)?`;
+export const UNIT = String.raw`[${UNIT_LETTERS}♩♪](?:\.|\d+)?`;
 const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
 const BPM = String.raw`(?:\d+\+ )?\d+ ?/ ?\d+|${DECIMAL}`;
 const TEMPO = String.raw`(${UNIT}) ?= ?(${BPM})(?: ?(?:\.{2,3}|…|→) ?(${BPM}))?(?: ?bpm)?`;
@@ -66,7 +66,7 @@ function parseBpm(text: string): Parsed<number> {
   return parseNumber(text.replace(',', '.').replace('+', ''), { ...BPM_RANGE, unit: 'BPM' });
 }
 
-function parseUnit(text: string): Parsed<NoteValue> {
+export function parseUnit(text: string): Parsed<NoteValue> {
   const letter = SYMBOL_LETTERS[text[0]] ?? text[0].toLowerCase();
   const division = 2 ** UNIT_LETTERS.indexOf(letter);
   if (text.length === 1) return accept({ division });

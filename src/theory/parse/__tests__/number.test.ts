@@ -23,6 +23,12 @@ it.each([
   ['1\u202F234,5', 1234.5, HZ],
   ['−13.7¢', -13.7, CENTS],
   ['+386 cents', 386, CENTS],
+  ['1.2k', 1200, HZ],
+  ['1,2 kHz', 1200, HZ],
+  ['1.005 kHz', 1005, HZ],
+  ['1.500', 1500, HZ],
+  ['440.000', 440, HZ],
+  ['1.955¢', 1.955, CENTS],
   ['-0', 0, CENTS],
   ['16.0', 16, COUNT],
 ])('reads %j as %d', (text, value, rule) => {
@@ -30,8 +36,9 @@ it.each([
 });
 
 it.each([
-  ['1,000', 'That could be 1 or 1000. Type it without the comma.', CENTS],
-  ['1,000', 'That could be 1 or 1000. Type it without the comma.', COUNT],
+  ['1,000', 'That could be 1 or 1000. Type one of those.', CENTS],
+  ['1,000', 'That could be 1 or 1000. Type one of those.', COUNT],
+  ['1.200', 'That could be 1.2 or 1200. Type one of those.', CENTS],
   ['401', 'Out of range. Use 20 to 400 bpm.', BPM],
   ['19.99', 'Out of range. Use 20 to 20,000 Hz.', HZ],
   ['90abc', 'Type a number from 20 to 400 bpm.', BPM],

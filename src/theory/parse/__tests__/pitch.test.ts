@@ -48,3 +48,12 @@ describe('a field that takes Hz or a pitch', () => {
     );
   });
 });
+
+it.each([
+  ['A=440', 440],
+  ['a′ = 415,3 Hz', 415.3],
+  ['A4 (+14¢)', { midi: 69, cents: 14, alteration: 0 }],
+  ['B♭\uFE0F3', { midi: 58, cents: 0, alteration: -1 }],
+])('reads the frequency %s', (text, value) => {
+  expect(parseFrequency(text, 440)).toEqual({ ok: true, value });
+});
