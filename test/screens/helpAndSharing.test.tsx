@@ -48,3 +48,13 @@ it('carries an example from the user guide through the paywall, and Back returns
   await goBack();
   expect(screen).toHavePathname('/settings/guide');
 });
+
+it.each([
+  ['tempo-modulation', 'pivot'],
+  ['harmonic-series', 'partial'],
+  ['tuner', 'cent'],
+])('has the help of %s say what a %s is before it uses the word', async (moduleId, word) => {
+  await launch(`/help/${moduleId}`);
+  const [firstUse] = screen.getAllByText(new RegExp(`\\b${word}`));
+  expect(firstUse).toHaveTextContent(new RegExp(`^A ${word} is`));
+});

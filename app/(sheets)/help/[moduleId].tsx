@@ -5,6 +5,7 @@ import { Button } from '@/src/components/ui/Button';
 import { Inset } from '@/src/components/ui/Inset';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
+import { meaningsFor } from '@/src/data/glossary';
 import { findModule } from '@/src/data/modules';
 import { useModuleHref } from '@/src/hooks/useModuleHref';
 import { colors } from '@/src/theme';
@@ -18,6 +19,11 @@ export default function HelpSheet(): ReactNode {
   return (
     <Sheet title={module.title}>
       <Inset>
+        {meaningsFor(module.guide).map((meaning) => (
+          <Text key={meaning} color={colors.textSecondary}>
+            {meaning}
+          </Text>
+        ))}
         <Text>{answers}</Text>
         <Text variant="number" color={colors.teal}>
           {formula}
