@@ -1,7 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
-import { button, choose, edit, followLink, press, pressInBar, settle } from '../actions';
+import {
+  button,
+  choose,
+  doubleTap,
+  edit,
+  followLink,
+  press,
+  pressInBar,
+  pressReturn,
+  settle,
+  type,
+} from '../actions';
 import { launch } from '../launch';
 import { nestedTriplets, notes, tuplet, written } from '../rhythms';
 import { createFakeStorage } from '../storage.fake';
@@ -99,7 +110,7 @@ describe('the editor', () => {
 
   it('changes a tuplet from its row in the outline', async () => {
     const { store } = await launch('/rhythm');
-    await pressAll('Change 3:2 quarters, over 2 beats', 'Increase Notes');
+    await pressAll('Change 3:2 quarters, over 2 beats', 'Increase Notes', 'Done');
 
     expect(savedRhythm(store)).toBe('4:2(4 5:4(16 16 16 16 16) 4 4)');
   });
@@ -110,6 +121,39 @@ describe('the editor', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/past the end of the 3:2/);
     expect(savedRhythm(store)).toBe(FIRST_RHYTHM);
+  });
+
+  it('leaves the rhythm whole when a tuplet is stepped to a refused 7:6', async () => {
+    const nested = tuplet(3, 2, 4, [{ division: 4 }, tuplet(3, 2, 8), { division: 4 }]);
+    const { store } = await launch(linkTo(nested));
+    await pressAll('Notes', ...Array(4).fill('Increase Notes'));
+    await pressAll(...Array(4).fill('Increase In the time of'), 'Done');
+
+    expect(savedRhythm(store)).toBe('3:2(4 3:2(8 8 8) 4)');
+  });
+
+  it.each(['3', '3:4'])('takes a tuplet’s numbers typed as %s', async (text) => {
+    const { store } = await launch('/rhythm');
+    await press('Notes');
+    await type('Notes', text);
+    await pressReturn('Notes');
+
+    expect(savedRhythm(store)).toBe('3:2(4 3:4(16 16 16) 4)');
+  });
+
+  it('removes one tuplet at a double tap', async () => {
+    const { store } = await launch('/rhythm');
+    await press('Nest');
+    await doubleTap(/^Remove/);
+
+    expect(savedRhythm(store)).toBe(FIRST_RHYTHM);
+  });
+
+  it('leaves silence after a rest that is shortened', async () => {
+    const { store } = await launch(linkTo(tuplet(3, 2, 4)));
+    await pressAll(/^1\. quarter/, 'Make rest', 'Shorter');
+
+    expect(savedRhythm(store)).toBe('3:2(8.r 16r 4 4)');
   });
 
   it('gives back a rest that a value on the way had overwritten', async () => {

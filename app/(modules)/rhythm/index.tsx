@@ -48,8 +48,8 @@ export default function RhythmScreen(): ReactNode {
             <FieldCell inputs={rhythmInputs} name="beatUnit" />
             <FieldCell inputs={rhythmInputs} name="referenceClick" label="Ref. click" />
           </ValueGrid>
-          {wide && <TupletList editing={editing} />}
           {wide && <SelectionEditor editing={editing} />}
+          {wide && <TupletList editing={editing} />}
         </>
       }
       results={<NoteTable timed={timed} selected={note} onSelect={select} />}

@@ -38,12 +38,18 @@ function screenOptions(routeName: string, cramped: boolean): ScreenOptions {
   };
 }
 
+/** These keep one height, so that a new row moves no button from under the finger. */
+const LIST_SHEETS = [
+  '(sheets)/saved/[owner]/index',
+  '(modules)/planner/via',
+  '(modules)/rhythm/editor',
+];
+
 /** On a phone the result stays in view above the sheet. */
 function sheetHeights(routeName: string, compact: boolean): ScreenOptions['sheetAllowedDetents'] {
   if (routeName === PAYWALL_ROUTE) return [1];
   if (compact) return [0.55, 1];
-  // A list that draws only the rows in view has no height of its own.
-  return routeName === '(sheets)/saved/[owner]/index' ? [1] : 'fitToContents';
+  return LIST_SHEETS.includes(routeName) ? [1] : 'fitToContents';
 }
 
 function sheetOptions(routeName: string, compact: boolean): ScreenOptions {

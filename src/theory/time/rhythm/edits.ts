@@ -87,7 +87,7 @@ export function seatOf({ item, path, inside }: Located<Item>): Seat {
 
 /**
  * Overwrites, as a notation program does: something longer takes over the notes after it, and
- * something shorter leaves notes in the gap. It never overwrites another tuplet.
+ * something shorter leaves notes in the gap, or rests after a rest. It never overwrites another tuplet.
  */
 function overwrite(target: Located<Item>, replacement: Item[]): Edited {
   const { parent, before, after, startTick, endTick } = seatOf(target);
@@ -102,10 +102,11 @@ function overwrite(target: Located<Item>, replacement: Item[]): Edited {
     );
   }
 
+  const isRest = !isTuplet(target.item) && target.item.rest;
   const items = [
     ...before,
     ...replacement,
-    ...fill(parent, newEndTick, endTick),
+    ...fill(parent, newEndTick, endTick).map((note) => (isRest ? { ...note, rest: true } : note)),
     ...itemsBetween(parent, Math.max(endTick, newEndTick), Infinity),
   ];
   return rebuild({ ...parent, items }, target.path.slice(0, -1), target.inside.slice(0, -1));
