@@ -6,6 +6,7 @@ import { polyrhythmInputs } from '@/src/data/modules/polyrhythm';
 import { tunerInputs } from '@/src/data/modules/tuner';
 import {
   button,
+  edit,
   followLink,
   goBack,
   keyIn,
@@ -153,7 +154,7 @@ it.each([
   ['Meter', '7/16'],
 ])('changes the playing click once, when %s %s is committed', async (label, text) => {
   const { audio } = await launch('/metronome');
-  await press('Start');
+  await press('Play');
   const schedule = jest.spyOn(audio, 'schedule');
   await press(label);
   await keyIn(label, text);
@@ -184,4 +185,19 @@ describe('a box on Frequency & Pitch', () => {
     expect(textBox('Pitch')).toHaveDisplayValue('A4');
     expect(button('Copy')).toBeDisabled();
   });
+});
+
+it('sets the beat unit along with a tempo that names it', async () => {
+  await launch('/metronome');
+  await edit('Tempo', '♪ = 126');
+  expect(button('Beat unit')).toHaveAccessibilityValue({ text: 'Eighth' });
+});
+
+it('shows the unit of a bare number, and of no other', async () => {
+  await launch('/duration');
+  await press('Offset');
+  await type('Offset', '12');
+  expect(screen.getByText('s')).toBeOnTheScreen();
+  await type('Offset', '12 ms');
+  expect(screen.queryByText('s')).toBeNull();
 });

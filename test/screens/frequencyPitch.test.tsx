@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { button, choose, edit, goBack, press, textBox, type } from '../actions';
+import { button, choose, edit, goBack, press, pressReturn, textBox, type } from '../actions';
 import { launch } from '../launch';
 
 function fields() {
@@ -73,6 +73,7 @@ describe('the sound', () => {
     const { audio } = await launch('/frequency-pitch');
     await press('Play');
     await type('Hz', '372');
+    await pressReturn('Hz');
     expect([audio.timbre(), audio.tonesHz()]).toEqual(['sine', [372]]);
   });
 

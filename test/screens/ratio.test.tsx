@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, edit, followLink, press, pressInBar, textBox, type } from '../actions';
+import { ratioInputs } from '@/src/data/modules/ratio';
+import { button, edit, followLink, keyIn, press, pressInBar, textBox, type } from '../actions';
 import { launch } from '../launch';
 
 const result = (text) => screen.getByLabelText(new RegExp(`^Result: ${text}(,|$)`));
@@ -49,11 +50,10 @@ describe('typing', () => {
     expect(textBox('Expression')).toHaveDisplayValue('243/2 × 5/4');
   });
 
-  it('keeps the last result, with no alarm, while the text is unfinished', async () => {
+  it('raises no alarm while the text is unfinished', async () => {
     await launch('/ratio');
     await press('Multiply');
 
-    expect(result('15/8')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -62,7 +62,7 @@ describe('typing', () => {
     await type('Expression', '(3/2');
     await press('Equals');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('A bracket is not closed.');
+    expect(screen.getAllByText('A bracket is not closed.')).toHaveLength(2);
   });
 
   it('shows "Invalid ratio" for a zero', async () => {
@@ -72,33 +72,44 @@ describe('typing', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Invalid ratio');
   });
 
-  it('keeps a cleared expression in Recent', async () => {
+  it.each(['(3/2)^53 ÷ 2^31', '3/0'])('offers no result for %s', async (expression) => {
     await launch('/ratio');
-    await press('Clear');
+    await keyIn('Expression', expression);
 
-    expect(button('3/2 × 5/4 = 15/8')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Result/)).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
+    expect(button('Together')).toBeDisabled();
+    expect(button('Share as text')).toBeDisabled();
   });
 
-  it('reopens on the last good expression', async () => {
-    const { storage } = await launch('/ratio');
-    await type('Expression', '7/4');
-    await type('Expression', '7/4 ×');
-    screen.unmount();
-    await launch('/ratio', { storage });
+  it('keeps nothing in Recent but what the equals key put there', async () => {
+    const { store } = await launch('/ratio?expression=7/4');
+    await pressKeys('Equals', 'Twelve fifths', 'Clear');
 
-    expect(textBox('Expression')).toHaveDisplayValue('7/4');
+    expect(store.get(ratioInputs).recent).toEqual(['7/4']);
+  });
+
+  it.each([
+    ['7', '7'],
+    ['Multiply', '3/2 × 5/4 × '],
+  ])('answers %s after the equals key with “%s”', async (key, text) => {
+    await launch('/ratio');
+    await pressKeys('Equals', key);
+
+    expect(textBox('Expression')).toHaveProp('value', text);
+  });
+
+  it('commits what is keyed when it is copied', async () => {
+    const { sharing, store } = await launch('/ratio');
+    await pressKeys('Clear', '7', 'Over', '4');
+    expect(store.get(ratioInputs).expression).toBe('3/2 × 5/4');
+
+    await press('Copy');
+    expect([sharing.clipboard, store.get(ratioInputs).expression]).toEqual(['7/4', '7/4']);
   });
 });
 
 describe('the result', () => {
-  it('is not redrawn by a key that leaves it as it was', async () => {
-    await launch('/ratio');
-    const propsBefore = button(/^Full register/).props;
-    await press('Multiply');
-
-    expect(Object.is(button(/^Full register/).props, propsBefore)).toBe(true);
-  });
-
   it('stands in full register and octave-reduced', async () => {
     await launch('/ratio?expression=21/10');
 
@@ -201,12 +212,13 @@ describe('links', () => {
     expect(textBox('Expression')).toHaveDisplayValue('7/4^');
   });
 
-  it('keeps the expression that a link replaces in Recent', async () => {
+  it('keeps the typed expression that a link replaces for Undo', async () => {
     await launch('/ratio');
     await type('Expression', '9/8 × 10/9');
     await followLink('/ratio?expression=7/4');
 
-    expect(button('9/8 × 10/9 = 5/4')).toBeOnTheScreen();
+    await pressInBar('Undo');
+    expect(textBox('Expression')).toHaveDisplayValue('9/8 × 10/9');
   });
 
   it('shows a linked ratio in full register, whichever form was chosen before', async () => {

@@ -1,0 +1,112 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { durationInputs } from '@/src/data/modules/duration';
+import { rhythmInputs } from '@/src/data/modules/rhythm';
+import { spectralInputs } from '@/src/data/modules/spectral';
+import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
+import {
+  button,
+  doubleTap,
+  edit,
+  followLink,
+  press,
+  pressInBar,
+  settle,
+  slide,
+  textBox,
+} from '../actions';
+import { launch } from '../launch';
+import { receiveLink, stack } from '../navigation';
+import { written } from '../rhythms';
+
+it.each(['ipad', 'iphone'])('undoes and redoes an edit on an %s', async (device) => {
+  const { store } = await launch('/duration', { device });
+  await edit('BPM', '72');
+  await pressInBar('Undo');
+  expect(store.get(durationInputs).bpm).toBe(120);
+  await pressInBar('Redo');
+  expect(store.get(durationInputs).bpm).toBe(72);
+});
+
+describe('one step', () => {
+  async function tempoAfterUndoing(gesture) {
+    const { store } = await launch('/duration?bpm=90');
+    await press('BPM');
+    await gesture();
+    await press('Done');
+    await pressInBar('Undo');
+    return store.get(durationInputs).bpm;
+  }
+
+  it('is a whole drag of a slider', async () => {
+    const drag = () => [100, 110, 120].forEach((position) => slide('BPM slider', position));
+    expect(await tempoAfterUndoing(drag)).toBe(90);
+  });
+
+  it('is a whole hold of a stepper', async () => {
+    async function hold() {
+      fireEvent(button('Increase BPM'), 'longPress');
+      await settle(90);
+      await settle(90);
+    }
+    expect(await tempoAfterUndoing(hold)).toBe(90);
+  });
+});
+
+it('has nothing to undo after a note is picked', async () => {
+  await launch('/rhythm');
+  await press('Next note');
+  expect(button('Undo')).toBeDisabled();
+});
+
+it('takes back only the typing, while there is some', async () => {
+  await launch('/ratio?expression=7/4');
+  await press('Clear');
+  await pressInBar('Undo');
+  expect(textBox('Expression')).toHaveDisplayValue('7/4');
+});
+
+it('brings back the one tone that a double tap removed', async () => {
+  const { store } = await launch('/spectral?tones=200,300,400,500');
+  await doubleTap(/^Remove tone a/);
+  expect(store.get(spectralInputs).tones).toEqual([300, 400, 500]);
+  await pressInBar('Undo');
+  expect(store.get(spectralInputs).tones).toEqual([200, 300, 400, 500]);
+});
+
+describe('the toast’s Undo', () => {
+  it('brings back a rhythm that the example replaced', async () => {
+    const { store } = await launch('/rhythm');
+    await press('Make rest');
+    await pressInBar('Help');
+    await press('Load this example');
+    await press('Undo that');
+    expect(written(store.get(rhythmInputs).rhythm)).toBe('3:2(4 5:4(16r 16 16 16 16) 4)');
+  });
+
+  it('brings back what a link replaced', async () => {
+    const { store } = await launch('/duration?bpm=90');
+    await receiveLink('sesqui://duration?bpm=66');
+    await press('Undo that');
+    expect(store.get(durationInputs).bpm).toBe(90);
+  });
+});
+
+describe('a module that is already open', () => {
+  it('is returned to by a hand-over', async () => {
+    await launch('/tempo-modulation');
+    await press('Open in…');
+    await press(/^Duration/);
+    await press('Open in…');
+    await press(/^Tempo Modulation/);
+    expect(stack()).toEqual(['index', 'tempo-modulation']);
+    expect(screen.getByText('Inputs replaced')).toBeOnTheScreen();
+  });
+
+  it('is returned to by a link, and takes its values', async () => {
+    const { store } = await launch('/tempo-modulation');
+    await followLink('/duration');
+    await receiveLink('sesqui://tempo-modulation?bpm=66');
+    expect(stack()).toEqual(['index', 'tempo-modulation']);
+    expect(store.get(tempoModulationInputs).bpm).toBe(66);
+  });
+});
