@@ -20,7 +20,7 @@ export const scenes = [
     path: '/settings',
     act: (page) => press(page, 'Delete all saved data'),
   },
-  { name: 'settings-privacy', path: '/settings/privacy' },
+  { name: 'settings-privacy', path: '/settings', act: (page) => press(page, 'Privacy policy') },
   { name: 'settings-guide', path: '/settings/guide' },
   { name: 'settings-acknowledgements', path: '/settings/acknowledgements' },
 ];
