@@ -4,7 +4,7 @@ import { NOTES_BY_ID, type durationInputs } from '@/src/data/modules/duration';
 import { capitalize, formatDecimal, formatSigned } from '@/src/theory/format';
 import { byCloseness, solveTempo, type TimedNote } from '@/src/theory/time/duration';
 import { noteBeats, noteName } from '@/src/theory/time/noteValue';
-import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
+import { formatBpm, formatFineBpm } from '@/src/theory/time/tempo';
 import { formatTimecode } from '@/src/theory/time/timecode';
 
 /** @example '60000 × 3/2 ÷ 900 = 100' */
@@ -31,7 +31,7 @@ export function durationText(inputs: ValuesOf<typeof durationInputs>, table: Tim
   const [closest] = byCloseness(table, duration);
   return [
     'Duration',
-    `♩ = ${formatExactBpm(bpm)}, from ${formatTimecode(offset)}`,
+    `♩ = ${formatFineBpm(bpm)}, from ${formatTimecode(offset)}`,
     ...table.map(
       ({ note, ms, timecode }) =>
         `${capitalize(noteName(note))}: ${formatDecimal(ms, 2)} ms, ends at ${timecode}`,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { plannerInputs } from '@/src/data/modules/planner';
 import { useInputs } from '@/src/hooks/useInputs';
 import type { Obstacle } from '@/src/theory/time/planner/plan';
-import { formatExactBpm } from '@/src/theory/time/tempo';
+import { formatFineBpm } from '@/src/theory/time/tempo';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -24,7 +24,7 @@ export function ObstacleNotice({ obstacle: { viaIndex, nearestBpm, message } }: 
         />
       ) : (
         <Button
-          label={`Use ${formatExactBpm(nearestBpm)} BPM`}
+          label={`Use ${formatFineBpm(nearestBpm)} BPM`}
           onPress={() =>
             change({
               viaBpms: viaBpms.map((bpm, index) => (index === viaIndex ? nearestBpm : bpm)),

@@ -6,7 +6,7 @@ import {
   stepWorking,
 } from '@/src/theory/time/planner/describe';
 import type { Path, Plan } from '@/src/theory/time/planner/plan';
-import { formatExactBpm } from '@/src/theory/time/tempo';
+import { formatFineBpm } from '@/src/theory/time/tempo';
 
 /** One path, with each step's pivot and working. */
 export function pathText(path: Path): string {
@@ -19,12 +19,12 @@ export function pathText(path: Path): string {
 
 export function plannerText(plan: Plan, selected: Path): string {
   const { startBpm, targetBpm, viaBpms, maxSteps, maxTuplet, tolerance } = plan.query;
-  const via = viaBpms.length > 0 ? `, via ${viaBpms.map(formatExactBpm).join(', then ')}` : '';
+  const via = viaBpms.length > 0 ? `, via ${viaBpms.map(formatFineBpm).join(', then ')}` : '';
   const others = plan.paths.filter((path) => path !== selected);
 
   const lines = [
     'Modulation Planner',
-    `♩ = ${formatExactBpm(startBpm)} to ♩ = ${formatExactBpm(targetBpm)}${via}`,
+    `♩ = ${formatFineBpm(startBpm)} to ♩ = ${formatFineBpm(targetBpm)}${via}`,
     `Up to ${formatCount(maxSteps, 'step')}, tuplets up to ${maxTuplet}, ±${tolerance} BPM`,
     '',
     pathText(selected),

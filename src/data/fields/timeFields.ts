@@ -5,7 +5,7 @@ import { parseTempoMark } from '@/src/theory/parse/tempo';
 import { BPM_RANGE } from '@/src/theory/range';
 import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
 import { PLAN_LIMITS } from '@/src/theory/time/planner/plan';
-import { formatBpm, formatExactBpm } from '@/src/theory/time/tempo';
+import { formatBpm, formatFineBpm } from '@/src/theory/time/tempo';
 import { choiceField } from './choiceField';
 import type { ChoiceField, TypedField } from './field';
 import { numberField } from './numberField';
@@ -14,7 +14,7 @@ export function tempoField(label: string, initial: number): TypedField<number> {
   return {
     ...numberField({ label, initial, ...BPM_RANGE, unit: 'BPM', presets: [60, 72, 90, 120, 144] }),
     hint: '20 to 400, with decimals or a fraction.',
-    toText: formatExactBpm,
+    toText: formatFineBpm,
     format: formatBpm,
     parse(text) {
       const mark = parseTempoMark(text);

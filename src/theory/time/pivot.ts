@@ -3,7 +3,7 @@ import { exactFraction } from '../exact';
 import { formatDecimal } from '../format';
 import { integersFrom } from '../range';
 import { noteBeats, noteTerms, noteText, type NoteValue } from './noteValue';
-import { formatBpm, formatExactBpm } from './tempo';
+import { formatBpm, formatFineBpm, tempoEquation } from './tempo';
 
 /**
  * A metric modulation, named as in the matrix. The beat moves from the row's value to the column's,
@@ -59,12 +59,12 @@ export function describeMarking({ row, column }: Pivot): string {
 
 /** @example '90 × 3/2' */
 export function pivotWorking(bpm: number, pivot: Pivot): string {
-  return `${formatExactBpm(bpm)} × ${pivotRatio(pivot).toFraction()}`;
+  return `${formatFineBpm(bpm)} × ${pivotRatio(pivot).toFraction()}`;
 }
 
 /** @example '100 × 4/3 = 133 1/3' */
 export function pivotEquation(bpm: number, pivot: Pivot): string {
-  return `${pivotWorking(bpm, pivot)} = ${formatExactBpm(exactFraction(bpm).mul(pivotRatio(pivot)))}`;
+  return tempoEquation(exactFraction(bpm), pivotRatio(pivot));
 }
 
 /** @example '♩ = 90 becomes ♩ = 135' */

@@ -3,16 +3,40 @@ import { exactFraction } from '../exact';
 import { formatDecimal } from '../format';
 import type { Range } from '../range';
 
+export const BPM_DECIMALS = 3;
+const FINE_DECIMALS = 6;
+/** Beyond this a fraction is harder to read than its decimals. */
+const LARGEST_DENOMINATOR = 99n;
+
 /** As it is copied and shared. @example formatBpm(400 / 3) // '133.333' */
 export function formatBpm(bpm: number): string {
-  return formatDecimal(bpm, 3);
+  return formatDecimal(bpm, BPM_DECIMALS);
 }
 
-/** Without rounding, for working and for fields. @example formatExactBpm(400 / 3) // '133 1/3' */
-export function formatExactBpm(bpm: number | Fraction): string {
-  const exact = typeof bpm === 'number' ? exactFraction(bpm) : bpm;
-  const isShortDecimal = 1_000_000n % exact.d === 0n;
-  return isShortDecimal ? String(exact.valueOf()) : exact.toFraction(true);
+function hasFewDecimals({ d }: Fraction): boolean {
+  return BigInt(10 ** FINE_DECIMALS) % d === 0n;
+}
+
+function smallFraction(bpm: Fraction): string | null {
+  return bpm.d <= LARGEST_DENOMINATOR && !hasFewDecimals(bpm) ? bpm.toFraction(true) : null;
+}
+
+/** For working and for fields. @example '133 1/3', '97.09037' */
+export function formatFineBpm(bpm: number): string {
+  return smallFraction(exactFraction(bpm)) ?? formatDecimal(bpm, FINE_DECIMALS);
+}
+
+/** For links: it reads back as the very same number. @example '133 1/3', '97.09037037037037' */
+export function formatExactBpm(bpm: number): string {
+  return smallFraction(exactFraction(bpm)) ?? String(bpm);
+}
+
+/** @example '100 × 4/3 = 133 1/3', '133 1/3 × 8/39 ≈ 27.350427' */
+export function tempoEquation(fromBpm: Fraction, ratio: Fraction): string {
+  const tempos = [fromBpm, fromBpm.mul(ratio)];
+  const isExact = tempos.every((bpm) => hasFewDecimals(bpm) || bpm.d <= LARGEST_DENOMINATOR);
+  const [from, to] = tempos.map((bpm) => formatFineBpm(bpm.valueOf()));
+  return `${from} × ${ratio.toFraction()} ${isExact ? '=' : '≈'} ${to}`;
 }
 
 /** The tempos within `tolerance` of `bpm`, with each end summed exactly and rounded once. */

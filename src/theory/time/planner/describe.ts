@@ -1,6 +1,6 @@
-import { formatCount, formatSigned } from '../../format';
+import { formatCount, formatDecimal, formatSigned } from '../../format';
 import { noteText } from '../noteValue';
-import { formatBpm, formatExactBpm } from '../tempo';
+import { formatBpm, tempoEquation } from '../tempo';
 import type { Path, PlanQuery, Step } from './plan';
 import { planModulation } from './planModulation';
 
@@ -9,16 +9,24 @@ export function pathTempos({ steps }: Path): number[] {
   return [steps[0].fromBpm, ...steps.map(({ toBpm }) => toBpm)];
 }
 
-/** @example '3 steps: 64 → 80 → 100 → 125' */
-export function describePath(path: Path): string {
-  const tempos = pathTempos(path).map(formatBpm).join(' → ');
-  return `${formatCount(path.steps.length, 'step')}: ${tempos}`;
+/** Never rounded onto the target. @example '100.9998' */
+export function formatFinalBpm({ finalBpm, decimals }: Path): string {
+  return formatDecimal(finalBpm, decimals);
 }
 
-/** Signed, with as many decimals as it takes for a miss never to read as zero. */
-export function formatDeviation({ errorBpm, deviation }: Path): string {
-  if (deviation === 0) return '0';
-  return formatSigned(errorBpm, Math.max(3, Math.ceil(-Math.log10(deviation))));
+/** The start, then the tempo after each step. */
+export function formatPathTempos(path: Path): string[] {
+  return [...path.steps.map(({ fromBpm }) => formatBpm(fromBpm)), formatFinalBpm(path)];
+}
+
+/** @example '3 steps: 64 → 80 → 100 → 125' */
+export function describePath(path: Path): string {
+  return `${formatCount(path.steps.length, 'step')}: ${formatPathTempos(path).join(' → ')}`;
+}
+
+/** @example '−0.0002' */
+export function formatDeviation({ errorBpm, decimals }: Path): string {
+  return errorBpm === 0 ? '0' : formatSigned(errorBpm, decimals);
 }
 
 /** @example 'New ♩ = dotted ♪ of the old tempo' */
@@ -28,8 +36,7 @@ export function describeStep({ pivot }: Step, nameOf = noteText): string {
 
 /** @example '100 × 4/3 = 133 1/3' */
 export function stepWorking({ ratio, exactToBpm }: Step): string {
-  const from = formatExactBpm(exactToBpm.div(ratio));
-  return `${from} × ${ratio.toFraction()} = ${formatExactBpm(exactToBpm)}`;
+  return tempoEquation(exactToBpm.div(ratio), ratio);
 }
 
 /** The answer in one line, from only as many steps as can be searched between two keystrokes. */
@@ -39,7 +46,8 @@ export function previewPlan(query: PlanQuery): string {
   const { fewestSteps, paths, obstacle } = planModulation({ ...query, maxSteps });
 
   if (fewestSteps) return describePath(fewestSteps);
-  if (maxSteps < query.maxSteps) return `Any match takes more than ${maxSteps} steps`;
+  if (maxSteps < query.maxSteps)
+    return `No match in up to ${maxSteps} steps. Longer paths aren’t previewed`;
   if (obstacle) return `Intermediate tempo ${obstacle.viaIndex + 1} is out of reach`;
-  return `No match. The closest path ends on ${formatBpm(paths[0].finalBpm)}`;
+  return `No match. The closest path ends on ${formatFinalBpm(paths[0])}`;
 }

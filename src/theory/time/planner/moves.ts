@@ -1,11 +1,12 @@
-import { lowestTerms, type Terms } from '../../exact';
 import { noteTerms, type NoteValue } from '../noteValue';
 import { pivotNotes, type Pivot } from '../pivot';
+import { riseOf } from './rise';
 
 /** A ratio that one step can multiply the tempo by, spelled with its simplest pivot. */
-export interface Move extends Terms {
-  logRatio: number;
+export interface Move {
+  rise: number;
   pivot: Pivot;
+  /** How hard the pivot is to read. */
   cost: number;
 }
 
@@ -18,29 +19,20 @@ function noteCost({ division, dotted, tuplet }: NoteValue): number {
   return kindCost * KIND_WEIGHT + distanceFromQuarter;
 }
 
-/** Every move, by its ratio. Of two equally simple pivots, the one in shorter values spells it. */
-export function movesByRatio(maxTuplet: number): Map<number, Move> {
+/** Every move, by its rise. Of two equally simple pivots, the one in shorter values spells it. */
+export function movesByRise(maxTuplet: number): Map<number, Move> {
   const shortestFirst = pivotNotes(maxTuplet)
     .reverse()
-    .map((note) => ({ note, cost: noteCost(note), ...noteTerms(note) }));
+    .map((note) => ({ note, cost: noteCost(note), logLength: riseOf(noteTerms(note)) }));
   const moves = new Map<number, Move>();
 
   for (const row of shortestFirst) {
     for (const column of shortestFirst) {
-      const numerator = row.numerator * column.denominator;
-      const denominator = row.denominator * column.numerator;
-      const ratio = numerator / denominator;
+      const rise = row.logLength - column.logLength;
       const cost = row.cost + column.cost;
-      if (ratio === 1 || cost >= (moves.get(ratio)?.cost ?? Infinity)) continue;
-
-      const reduced = lowestTerms(numerator, denominator);
-      moves.set(ratio, {
-        numerator: reduced.numerator,
-        denominator: reduced.denominator,
-        logRatio: Math.log(ratio),
-        pivot: { row: row.note, column: column.note },
-        cost,
-      });
+      if (rise !== 0 && cost < (moves.get(rise)?.cost ?? Infinity)) {
+        moves.set(rise, { rise, pivot: { row: row.note, column: column.note }, cost });
+      }
     }
   }
   return moves;

@@ -1,10 +1,12 @@
 import { exactFraction } from '../../exact';
 import { formatCount } from '../../format';
-import { formatExactBpm } from '../tempo';
+import { formatFineBpm } from '../tempo';
+import { nearestRoutes } from './nearest';
 import { pathOf } from './path';
 import { PLAN_LIMITS, type Obstacle, type PlanQuery } from './plan';
-import { lastStepFor, nearestRoutes, type Search } from './search';
+import type { Search } from './search';
 import type { Sliced } from './sliced';
+import { viaStops } from './stops';
 
 /** The closest that any path comes to an intermediate tempo. */
 interface Miss {
@@ -24,7 +26,7 @@ export function tooManyVias({ viaBpms, maxSteps }: PlanQuery): Obstacle {
   };
 }
 
-/** The first intermediate tempo that no path visits in time. The search must be at full depth. */
+/** The first intermediate tempo that no path visits in time. */
 export function* unreachableVia(search: Search): Sliced<Obstacle | null> {
   const { query } = search;
   for (const viaIndex of query.viaBpms.keys()) {
@@ -33,7 +35,6 @@ export function* unreachableVia(search: Search): Sliced<Obstacle | null> {
 
     const sentences = [
       describeProblem(query, viaIndex),
-      describeRepeat(query, viaIndex),
       describeRemedy(miss),
       describeWiderSearch(query, viaIndex),
     ];
@@ -43,13 +44,13 @@ export function* unreachableVia(search: Search): Sliced<Obstacle | null> {
 }
 
 function* closestApproach(search: Search, viaIndex: number): Sliced<Miss> {
-  const { query, stops, allowed } = search;
+  const { query } = search;
   const bpm = query.viaBpms[viaIndex];
-  const approaches = [{ origins: stops[viaIndex], window: allowed }];
   let closest: Miss = { bpm: query.startBpm, byBpm: Infinity };
 
   for (let stepCount = 1; stepCount <= lastStepFor(query, viaIndex); stepCount += 1) {
-    for (const route of yield* nearestRoutes(search, { bpm, stepCount, approaches, count: 1 })) {
+    const origins = yield* viaStops(search, viaIndex, stepCount - 1);
+    for (const route of yield* nearestRoutes(search, { origins, bpm, stepCount, count: 1 })) {
       const reached = pathOf(search, route).ratio.mul(exactFraction(query.startBpm));
       const byBpm = reached.sub(exactFraction(bpm)).abs().valueOf();
       if (byBpm < closest.byBpm) closest = { bpm: reached.valueOf(), byBpm };
@@ -59,21 +60,18 @@ function* closestApproach(search: Search, viaIndex: number): Sliced<Miss> {
   return closest;
 }
 
-function isRepeat({ startBpm, viaBpms }: PlanQuery, viaIndex: number): boolean {
-  return [startBpm, ...viaBpms.slice(0, viaIndex)].includes(viaBpms[viaIndex]);
+/** The last step that can visit an intermediate tempo and leave one for each after it. */
+function lastStepFor({ maxSteps, viaBpms }: PlanQuery, viaIndex: number): number {
+  return maxSteps - (viaBpms.length - 1 - viaIndex);
 }
 
 function describeProblem(query: PlanQuery, viaIndex: number): string {
   const { viaBpms, maxSteps } = query;
   const lastStep = lastStepFor(query, viaIndex);
-  const via = `Intermediate tempo ${viaIndex + 1} (${formatExactBpm(viaBpms[viaIndex])} BPM)`;
-  const after = viaIndex > 0 ? ` after ${formatExactBpm(viaBpms[viaIndex - 1])} BPM` : '';
+  const via = `Intermediate tempo ${viaIndex + 1} (${formatFineBpm(viaBpms[viaIndex])} BPM)`;
+  const after = viaIndex > 0 ? ` after ${formatFineBpm(viaBpms[viaIndex - 1])} BPM` : '';
   const reason = lastStep < maxSteps ? ', and each tempo after it needs a step' : '';
   return `${via} can’t be reached${after} by step ${lastStep}${reason}.`;
-}
-
-function describeRepeat(query: PlanQuery, viaIndex: number): string | null {
-  return isRepeat(query, viaIndex) ? 'A path never visits the same tempo twice.' : null;
 }
 
 /** What is certain to reach it. */
@@ -81,12 +79,11 @@ function describeRemedy({ bpm, byBpm }: Miss): string {
   const tolerance = exactFraction(byBpm).ceil(2).valueOf();
   return tolerance <= PLAN_LIMITS.tolerance
     ? `A tolerance of ±${tolerance} would reach it.`
-    : `Try ${formatExactBpm(bpm)} BPM, the nearest tempo in reach.`;
+    : `Try ${formatFineBpm(bpm)} BPM, the nearest tempo in reach.`;
 }
 
 /** What might reach it. Finding out would take a longer search than the one that was asked for. */
 function describeWiderSearch(query: PlanQuery, viaIndex: number): string | null {
-  if (query.tolerance === 0 && isRepeat(query, viaIndex)) return null;
   const options = [
     query.maxSteps < PLAN_LIMITS.maxSteps && 'more steps',
     query.maxTuplet < PLAN_LIMITS.maxTuplet && 'a higher tuplet',

@@ -1,7 +1,7 @@
 import type { Fraction } from 'fraction.js';
 import type { Pivot } from '../pivot';
 
-/** The highest value of each setting. The search's integers stay exact up to these. */
+/** The highest value of each setting. The search stays exact up to these. */
 export const PLAN_LIMITS = { maxSteps: 6, maxTuplet: 13, tolerance: 0.5 };
 
 export interface PlanQuery {
@@ -27,7 +27,7 @@ export interface Step {
 }
 
 export interface Path {
-  /** The same for the same steps, so a selection outlasts a longer search. */
+  /** The same for the same steps, so a selection outlasts a longer search or a restart. */
   id: string;
   steps: Step[];
   /** The product of the steps' ratios. */
@@ -37,6 +37,8 @@ export interface Path {
   errorBpm: number;
   /** The size of `errorBpm`. */
   deviation: number;
+  /** Enough that a miss never reads as the target, nor as within the tolerance. */
+  decimals: number;
   matches: boolean;
 }
 
@@ -65,7 +67,7 @@ export interface Plan {
   bestBySteps: (Path | null)[];
   /** False while longer paths are still being searched. */
   complete: boolean;
-  /** The start is already within tolerance. Paths still leave it, and may not come back to it. */
+  /** The start is already within tolerance. Paths still leave it. */
   startsOnTarget: boolean;
   obstacle: Obstacle | null;
 }

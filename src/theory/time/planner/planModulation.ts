@@ -1,10 +1,12 @@
 import { inRange, integersFrom } from '../../range';
 import { toleranceRange } from '../tempo';
 import { compareEffort, type Effort } from './effort';
+import { nearestRoutes } from './nearest';
 import { tooManyVias, unreachableVia } from './obstacle';
 import { pathOf } from './path';
 import type { Path, Plan, PlanQuery } from './plan';
-import { approachesToTarget, createSearch, deepen, nearestRoutes } from './search';
+import { createSearch } from './search';
+import { viaStops } from './stops';
 
 interface Candidate {
   path: Path;
@@ -16,9 +18,17 @@ const ALTERNATIVE_COUNT = 5;
 /**
  * The best chains of metric modulations from one tempo to another.
  *
- * There are too many paths to list, so the search picks tempos first. Tables of what each number
- * of steps can multiply by (`reach`) give the exact tempos near each intermediate tempo and the
- * target (`stops`). Only for the nearest are the steps in between filled in (`router`, `leg`).
+ * Six steps make too many paths to list, so the search first picks the tempos to stop at, and only
+ * then the steps between them. It counts in logarithms: a step has a rise, a tempo a height above
+ * the start, and multiplying becomes adding (`rise.ts`). For each number of steps, say three from
+ * 64 to 125:
+ *
+ * 1. It looks up what three steps can multiply a tempo by (`reach.ts`).
+ * 2. That gives the exact tempos to stop at near each via, then near the target (`stops.ts`). Here
+ *    × 125/64 ends on 125 itself.
+ * 3. For the nearest ends only (`nearest.ts`), it tries first steps that leave the rest within
+ *    reach, then second steps, and keeps the smoothest route (`route.ts`). × 5/4 leaves × 25/16,
+ *    which two steps can make. × 3/2 leaves × 125/96, which they can't.
  *
  * @example
  * const query = { startBpm: 64, targetBpm: 125, viaBpms: [], maxSteps: 3, maxTuplet: 5, tolerance: 0 };
@@ -38,18 +48,17 @@ export function* planModulationInSlices(query: PlanQuery): Generator<Plan | unde
     return { ...planOf(query, [], maxSteps), obstacle: tooManyVias(query) };
   }
 
-  const search = createSearch(query);
+  const search = yield* createSearch(query);
   const candidates: Candidate[] = [];
   for (const stepCount of integersFrom(1, maxSteps)) {
-    yield* deepen(search, stepCount);
     const routes = yield* nearestRoutes(search, {
+      origins: yield* viaStops(search, viaBpms.length, stepCount),
       bpm: targetBpm,
       stepCount,
-      approaches: approachesToTarget(search),
       count: candidates.some(({ path }) => path.matches) ? 1 : ALTERNATIVE_COUNT,
     });
     for (const route of routes) {
-      candidates.push({ path: pathOf(search, route), effort: route.effort });
+      candidates.push({ path: pathOf(search, route), effort: route });
       yield;
     }
     if (stepCount < maxSteps) yield planOf(query, candidates, stepCount);

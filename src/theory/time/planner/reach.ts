@@ -1,133 +1,97 @@
-import type { Terms } from '../../exact';
+import { firstIndexWhere } from '../../bisect';
 import type { Range } from '../../range';
-import { movesByRatio, type Move } from './moves';
+import type { Move } from './moves';
 import { forEachSliced, type Sliced } from './sliced';
 
-/** The overall ratio of some steps, and the least that their pivots could cost. */
-export interface Leap extends Terms {
-  cost: number;
+/** Every folded rise that some number of steps can make. */
+interface Table {
+  ascending: number[];
+  /** The least that the pivots of each can cost. */
+  costs: Map<number, number>;
+}
+
+/** What steps can do, whatever the tempo. Both lists go by number of steps. */
+export interface Reach {
+  tables: Table[];
+  /** What `leastCost` has worked out for more steps than have a table. */
+  longerCosts: Map<number, number>[];
+}
+
+/** Leaves out the doublings, as a pitch class leaves out octaves. 282 moves fold into 51. */
+function fold(rise: number): number {
+  return rise - Math.floor(rise);
+}
+
+function keepCheapest(costs: Map<number, number>, rise: number, cost: number): void {
+  const folded = fold(rise);
+  if (cost < (costs.get(folded) ?? Infinity)) costs.set(folded, cost);
+}
+
+function tableOf(costs: Map<number, number>): Table {
+  return { ascending: [...costs.keys()].sort((a, b) => a - b), costs };
+}
+
+/** Tables for half the steps are enough, since a longer run of steps is two halves. */
+export function* createReach(moves: Map<number, Move>, maxSteps: number): Sliced<Reach> {
+  const oneStep = new Map<number, number>();
+  moves.forEach(({ rise, cost }) => keepCheapest(oneStep, rise, cost));
+  const tables = [tableOf(new Map([[0, 0]])), tableOf(oneStep)];
+
+  while (tables.length <= Math.ceil(maxSteps / 2)) {
+    const costs = new Map<number, number>();
+    yield* forEachSliced(tables[tables.length - 1].costs, ([rise, cost]) =>
+      oneStep.forEach((stepCost, stepRise) =>
+        keepCheapest(costs, rise + stepRise, cost + stepCost),
+      ),
+    );
+    tables.push(tableOf(costs));
+  }
+  return { tables, longerCosts: Array.from({ length: maxSteps + 1 }, () => new Map()) };
+}
+
+function halves(tables: Table[], stepCount: number): { heads: Table; tails: Table } {
+  const tailSteps = Math.min(stepCount, tables.length - 1);
+  return { heads: tables[stepCount - tailSteps], tails: tables[tailSteps] };
 }
 
 /**
- * Ratios that differ only by doublings, as a pitch class is pitches that differ only by octaves.
- * Its terms are those of the member from 1 up to 2. At tuplet 13 the 282 moves make 51 classes.
+ * The rises in a range that `stepCount` steps can make, each with its least cost. Folding forgets
+ * how many doublings the steps can supply, so a few very steep ones turn out to have no route.
  */
-interface RatioClass extends Leap {
-  /** The highest index among the families that make it for its cost. */
-  lastFamily: number;
-}
+export function* risesWithin(
+  { tables }: Reach,
+  stepCount: number,
+  { min, max }: Range,
+): Sliced<Map<number, number>> {
+  const { heads, tails } = halves(tables, stepCount);
+  const rises = new Map<number, number>();
 
-/** The moves of one class. */
-interface Family extends Leap {
-  moves: Move[];
-}
-
-/** The classes that some number of steps can multiply a tempo by. */
-interface ClassTable {
-  byRatio: Map<number, RatioClass>;
-  /** In equal divisions of 1 to 2, to look up a range without a sort, which could not pause. */
-  buckets: (RatioClass[] | undefined)[];
-}
-
-/** What steps can do at one tuplet complexity, whatever the tempo. */
-export interface Reach {
-  moves: Map<number, Move>;
-  families: Family[];
-  /** Indexed by number of steps. */
-  tables: ClassTable[];
-}
-
-/** At tuplet 13, four steps make 10,251 classes. Five and six would add 94,094, nearly all unused. */
-const MAX_TABLE_STEPS = 4;
-const CLASSES_PER_BUCKET = 2;
-
-/** The member of a ratio's class from 1 up to 2. Doubling and halving never round. */
-export function foldRatio(ratio: number): number {
-  let folded = ratio;
-  while (folded >= 2) folded /= 2;
-  while (folded < 1) folded *= 2;
-  return folded;
-}
-
-function bucketIndex(folded: number, bucketCount: number): number {
-  return Math.floor((folded - 1) * bucketCount);
-}
-
-function groupIntoFamilies(moves: Map<number, Move>): Family[] {
-  const families = new Map<number, Family>();
-  moves.forEach((move, ratio) => {
-    const folded = foldRatio(ratio);
-    const family = families.get(folded) ?? {
-      numerator: move.numerator * (folded / ratio),
-      denominator: move.denominator,
-      cost: move.cost,
-      moves: [],
-    };
-    family.moves.push(move);
-    family.cost = Math.min(family.cost, move.cost);
-    families.set(folded, family);
-  });
-  return [...families.values()].sort((a, b) => a.cost - b.cost);
-}
-
-/** The reach of no steps. */
-export function createReach(maxTuplet: number): Reach {
-  const moves = movesByRatio(maxTuplet);
-  const unison: RatioClass = { numerator: 1, denominator: 1, cost: 0, lastFamily: 0 };
-  return {
-    moves,
-    families: groupIntoFamilies(moves),
-    tables: [{ byRatio: new Map([[1, unison]]), buckets: [[unison]] }],
-  };
-}
-
-/** Adds the table for one more step, unless there are enough to split any leap in two. */
-export function* extendReach({ families, tables }: Reach): Sliced<void> {
-  if (tables.length > MAX_TABLE_STEPS) return;
-
-  const byRatio = new Map<number, RatioClass>();
-  yield* forEachSliced(tables[tables.length - 1].byRatio.values(), (shorter) =>
-    addProducts(shorter, families, byRatio),
-  );
-
-  const buckets: ClassTable['buckets'] = new Array(Math.ceil(byRatio.size / CLASSES_PER_BUCKET));
-  yield* forEachSliced(byRatio.values(), (ratioClass) => {
-    const index = bucketIndex(ratioClass.numerator / ratioClass.denominator, buckets.length);
-    (buckets[index] ??= []).push(ratioClass);
-  });
-  tables.push({ byRatio, buckets });
-}
-
-/** A product is the same in any order, so families are only ever taken in rising order. */
-function addProducts(shorter: RatioClass, families: Family[], into: Map<number, RatioClass>): void {
-  for (let index = shorter.lastFamily; index < families.length; index += 1) {
-    const family = families[index];
-    const numerator = shorter.numerator * family.numerator;
-    let denominator = shorter.denominator * family.denominator;
-    if (numerator >= 2 * denominator) denominator *= 2;
-
-    const cost = shorter.cost + family.cost;
-    const known = into.get(numerator / denominator);
-    if (!known || cost < known.cost || (cost === known.cost && index < known.lastFamily)) {
-      into.set(numerator / denominator, { numerator, denominator, cost, lastFamily: index });
-    }
-  }
-}
-
-/** Every ratio in a range whose class is in the table. */
-export function membersWithin({ buckets }: ClassTable, { min, max }: Range): Leap[] {
-  const members: Leap[] = [];
-  for (let octave = min / foldRatio(min); octave <= max; octave *= 2) {
-    const first = Math.max(bucketIndex(min / octave, buckets.length), 0);
-    const last = Math.min(bucketIndex(max / octave, buckets.length), buckets.length - 1);
-    for (let index = first; index <= last; index += 1) {
-      for (const { numerator, denominator, cost } of buckets[index] ?? []) {
-        const ratio = (numerator * octave) / denominator;
-        if (ratio >= min && ratio <= max) {
-          members.push({ numerator: numerator * octave, denominator, cost });
-        }
+  yield* forEachSliced(heads.costs, ([head, headCost]) => {
+    for (let base = head + Math.floor(min - head); base <= max; base += 1) {
+      let index = firstIndexWhere(tails.ascending, (tail) => base + tail >= min);
+      for (; index < tails.ascending.length && base + tails.ascending[index] <= max; index += 1) {
+        const tail = tails.ascending[index];
+        const cost = headCost + (tails.costs.get(tail) ?? Infinity);
+        if (cost < (rises.get(base + tail) ?? Infinity)) rises.set(base + tail, cost);
       }
     }
-  }
-  return members;
+  });
+  return rises;
+}
+
+/** No `stepCount` steps make the rise for less. Infinity if none make it at all. */
+export function leastCost({ tables, longerCosts }: Reach, stepCount: number, rise: number): number {
+  const folded = fold(rise);
+  if (stepCount < tables.length) return tables[stepCount].costs.get(folded) ?? Infinity;
+
+  const known = longerCosts[stepCount].get(folded);
+  if (known !== undefined) return known;
+
+  const { heads, tails } = halves(tables, stepCount);
+  let least = Infinity;
+  heads.costs.forEach((headCost, head) => {
+    least = Math.min(least, headCost + (tails.costs.get(fold(rise - head)) ?? Infinity));
+  });
+  longerCosts[stepCount].set(folded, least);
+  return least;
 }

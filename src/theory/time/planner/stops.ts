@@ -1,60 +1,59 @@
-import type { Terms } from '../../exact';
-import { inRange, type Range } from '../../range';
-import { addEffort, NO_EFFORT, type Effort } from './effort';
-import { leapsWithin } from './leaps';
-import type { Leap, Reach } from './reach';
-import { forEachSliced, type Sliced } from './sliced';
+import type { Range } from '../../range';
+import type { Effort } from './effort';
+import { risesWithin } from './reach';
+import type { Search } from './search';
+import type { Sliced } from './sliced';
 
 /**
- * A tempo as a multiple of the start. Six moves keep the terms exact, and `tempo` is one division
- * of them, so equal tempos are equal doubles by whichever path they were reached.
+ * An exact tempo to be at after an exact number of steps: the start, a via or the end. Its effort
+ * is the least that any route through it and the stops before it could take.
  */
-export interface RelativeTempo extends Terms {
-  tempo: number;
-}
-
-/**
- * An exact tempo to be at after an exact number of steps. With the stops before it, it outlines a
- * path: the start, a stop for each intermediate tempo, the end. The steps between two are a leg.
- */
-export interface Stop extends RelativeTempo {
+export interface Stop extends Effort {
+  height: number;
   step: number;
-  /** How it is reached. Null at the start. */
-  leg: { from: Stop; leap: Leap } | null;
-  /** No path through these stops takes less. */
-  leastEffort: Effort;
+  previous: Stop | null;
 }
 
-export const START: Stop = {
-  numerator: 1,
-  denominator: 1,
-  tempo: 1,
-  step: 0,
-  leg: null,
-  leastEffort: NO_EFFORT,
-};
+const START: Stop = { height: 0, step: 0, previous: null, change: 0, cost: 0 };
 
-function stopsAt(stop: Stop, tempo: number): boolean {
-  return stop.tempo === tempo || (stop.leg !== null && stopsAt(stop.leg.from, tempo));
-}
-
-/** The stops in a window of relative tempos that could follow `from` at a later step. */
-export function* nextStops(reach: Reach, from: Stop, step: number, window: Range): Sliced<Stop[]> {
-  const leaps = yield* leapsWithin(reach, step - from.step, {
-    min: window.min / from.tempo,
-    max: window.max / from.tempo,
-  });
-
+/**
+ * Every way to go on from one of `origins` and be within `window` after `step` steps in all.
+ * An origin that has taken them all stays where it is: a path may end on its last via.
+ */
+export function* nextStops(
+  { moves, reach }: Search,
+  origins: Stop[],
+  step: number,
+  window: Range,
+): Sliced<Stop[]> {
   const stops: Stop[] = [];
-  yield* forEachSliced(leaps, (leap) => {
-    const numerator = from.numerator * leap.numerator;
-    const denominator = from.denominator * leap.denominator;
-    const tempo = numerator / denominator;
-    if (!inRange(tempo, window) || stopsAt(from, tempo)) return;
+  for (const previous of origins) {
+    const stepCount = step - previous.step;
+    const range = { min: window.min - previous.height, max: window.max - previous.height };
+    for (const [rise, cost] of yield* risesWithin(reach, stepCount, range)) {
+      // The tables leave out doublings, which so few steps have no room for.
+      if ((stepCount === 0 && rise !== 0) || (stepCount === 1 && !moves.has(rise))) continue;
+      stops.push({
+        height: previous.height + rise,
+        step,
+        previous,
+        change: previous.change + Math.abs(rise),
+        cost: previous.cost + cost,
+      });
+    }
+    yield;
+  }
+  return stops;
+}
 
-    const change = Math.abs(Math.log(tempo / from.tempo));
-    const leastEffort = addEffort(from.leastEffort, { change, cost: leap.cost });
-    stops.push({ numerator, denominator, tempo, step, leg: { from, leap }, leastEffort });
-  });
+/** Every way to have visited the first `viaCount` intermediate tempos by `lastStep`. */
+export function* viaStops(search: Search, viaCount: number, lastStep: number): Sliced<Stop[]> {
+  if (viaCount === 0) return [START];
+  const origins = yield* viaStops(search, viaCount - 1, lastStep - 1);
+  let stops: Stop[] = [];
+  for (let step = 1; step <= lastStep; step += 1) {
+    const earlier = origins.filter((origin) => origin.step < step);
+    stops = stops.concat(yield* nextStops(search, earlier, step, search.viaWindows[viaCount - 1]));
+  }
   return stops;
 }

@@ -73,8 +73,8 @@ export function rankOf(problem, path) {
 
 /** The ranks of the paths that a plan should list. Tempos and tolerance are [numerator, denominator]. */
 export function exhaustiveRanks(problem) {
-  const { start, vias, tolerance, maxSteps, maxTuplet } = problem;
-  const allMoves = simplestMoves(maxTuplet);
+  const { start, target, vias, tolerance, maxSteps, maxTuplet } = problem;
+  const allMoves = simplestMoves(maxTuplet).filter(({ ratio }) => text(ratio) !== '1/1');
   const isClose = (distance) => compare(distance, big(tolerance)) <= 0;
   const bestByEnding = new Map();
 
@@ -84,15 +84,20 @@ export function exhaustiveRanks(problem) {
     if (!rival || compareScores(found, rival) < 0) bestByEnding.set(ending, found);
   }
 
+  /** `tempos` are those since the last stop. A path may come back to that stop only to stop again. */
   function walk(tempos, moves, visited) {
     if (moves.length > 0 && visited === vias.length) record(score(problem, moves));
     if (moves.length + Math.max(1, vias.length - visited) > maxSteps) return;
     for (const move of allMoves) {
       const tempo = times(tempos.at(-1), move.ratio);
       if (compare(tempo, [20n, 1n]) < 0 || compare(tempo, [400n, 1n]) > 0) continue;
-      if (tempos.some((earlier) => compare(earlier, tempo) === 0)) continue;
-      const visits = visited < vias.length && isClose(gap(tempo, big(vias[visited])));
-      walk([...tempos, tempo], [...moves, move], visits ? visited + 1 : visited);
+      const repeated = tempos.findIndex((earlier) => compare(earlier, tempo) === 0);
+      if (repeated > 0) continue;
+
+      const stops = isClose(gap(tempo, big(vias[visited] ?? target)));
+      if (stops && visited < vias.length) walk([tempo], [...moves, move], visited + 1);
+      else if (repeated === -1) walk([...tempos, tempo], [...moves, move], visited);
+      else if (stops) record(score(problem, [...moves, move]));
     }
   }
   walk([big(start)], [], 0);

@@ -82,8 +82,30 @@ describe('edges', () => {
     expect(plan(20, 400).paths[0].steps).toHaveLength(2);
   });
 
-  it('says that the start is on the target, and does not return to it', () => {
-    expect(plan(120, 120)).toMatchObject({ startsOnTarget: true, matched: false });
+  it('says that the start is on the target', () => {
+    expect(plan(120, 120).startsOnTarget).toBe(true);
+  });
+});
+
+describe('returning to a tempo', () => {
+  it.each([
+    [60, [90, 120], 90],
+    [100, [150], 100],
+    [60, [90, 60], 120],
+  ])('goes from %i via %j to %i in plain steps', (startBpm, viaBpms, targetBpm) => {
+    expect(tempos(plan(startBpm, targetBpm, { viaBpms }).paths[0])).toEqual([
+      ...viaBpms,
+      targetBpm,
+    ]);
+  });
+
+  it('leaves the start and comes back to it in two steps', () => {
+    expect(tempos(plan(120, 120, { maxTuplet: 2 }).paths[0])).toEqual([90, 120]);
+  });
+
+  it('does not offer a round trip as a way to another tempo', () => {
+    const { paths } = plan(60, 61, { maxSteps: 2, maxTuplet: 2 });
+    expect(paths.map((path) => path.finalBpm)).not.toContain(60);
   });
 });
 
@@ -105,11 +127,6 @@ describe('intermediate tempos', () => {
   it('lets the last step visit one that equals the target', () => {
     const { steps } = plan(60, 90, { viaBpms: [90] }).paths[0];
     expect(steps).toMatchObject([{ toBpm: 90, viaIndex: 0 }]);
-  });
-
-  it('visits one that equals the start by landing beside it', () => {
-    const { steps } = plan(20, 40.5, { viaBpms: [20], tolerance: 0.25 }).paths[0];
-    expect(steps.find((step) => step.viaIndex === 0).toBpm).toBe(20.25);
   });
 });
 
@@ -142,12 +159,6 @@ describe('with no path', () => {
     expect(obstacle.message).toContain(
       '(125 BPM) can’t be reached by step 2, and each tempo after it needs a step.',
     );
-  });
-
-  it('explains that the start cannot be visited again', () => {
-    const { obstacle } = plan(60, 90, { viaBpms: [60] });
-    expect(obstacle.message).toContain('A path never visits the same tempo twice.');
-    expect(obstacle.message).not.toContain('more steps');
   });
 });
 

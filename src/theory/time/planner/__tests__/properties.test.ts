@@ -105,9 +105,10 @@ describe('every path of a long search', () => {
     });
   });
 
-  it('visits no tempo twice', () => {
-    forAllPaths(({ steps }, { start }) => {
-      const tempos = [decimal(start), ...steps.map((step) => step.toBpm)];
+  it('passes no tempo twice between two stops', () => {
+    forAllPaths(({ steps }) => {
+      const stopsBefore = (index) => steps.slice(0, index).filter((step) => step.viaIndex !== null);
+      const tempos = steps.map((step, index) => `${stopsBefore(index).length}: ${step.fromBpm}`);
       expect([...new Set(tempos)]).toEqual(tempos);
     });
   });

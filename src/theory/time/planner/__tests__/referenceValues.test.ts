@@ -1,5 +1,5 @@
 import { Fraction } from 'fraction.js';
-import { movesByRatio } from '../moves';
+import { movesByRise } from '../moves';
 import { planModulation } from '../planModulation';
 
 describe.each`
@@ -41,5 +41,5 @@ it.each([
   [66, 6],
   [282, 13],
 ])('can step by %i different ratios at tuplet %i', (ratioCount, maxTuplet) => {
-  expect(movesByRatio(maxTuplet).size).toBe(ratioCount);
+  expect(movesByRise(maxTuplet).size).toBe(ratioCount);
 });
