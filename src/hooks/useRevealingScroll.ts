@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -18,7 +18,10 @@ interface RevealingScroll {
   };
 }
 
-/** Scrolls a span of the content to the middle whenever the span changes and is out of view. */
+/**
+ * Scrolls a span of the content to the middle when the view gets its size, and when the span moves
+ * out of view. One that is tapped is in view, and so stays under the finger.
+ */
 export function useRevealingScroll(
   axis: 'x' | 'y',
   start: number,
@@ -29,14 +32,18 @@ export function useRevealingScroll(
   const offset = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => offset.set(contentOffset[axis]));
 
+  const center = useEffectEvent(() => {
+    if (viewLength === 0) return;
+    // By whole spans, so that a grid still starts on a whole cell.
+    const spansBefore = Math.floor(Math.round(viewLength / length) / 2);
+    ref.current?.scrollTo({ [axis]: Math.max(0, start - spansBefore * length), animated: false });
+  });
+
+  useEffect(() => center(), [viewLength, length]);
   useEffect(() => {
-    const isInView = start >= offset.get() && start + length <= offset.get() + viewLength;
-    if (viewLength === 0 || isInView) return;
-    ref.current?.scrollTo({
-      [axis]: Math.max(0, start - (viewLength - length) / 2),
-      animated: false,
-    });
-  }, [axis, start, length, viewLength, offset]);
+    const middle = start + length / 2 - offset.get();
+    if (middle < 0 || middle > viewLength) center();
+  }, [start, length, viewLength, offset]);
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setViewLength(axis === 'x' ? layout.width : layout.height);

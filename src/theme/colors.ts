@@ -20,6 +20,7 @@ export const colors = {
   accent: '#ff6600',
   accentMedium: '#c24e00',
   accentMuted: '#6b2e08',
+  accentSurface: '#40200b',
   accentTint: '#2b1606',
   teal: '#00ffcc',
   tealTint: '#04261f',

@@ -42,8 +42,8 @@ describe('a Tempo Modulation cell', () => {
     await press('Hear it');
     await settle(6600);
 
-    expect(lights('Old light')).toEqual([0, 0, 0]);
-    expect(lights('New light')).toEqual([0, 1, 0]);
+    expect(lights('Before light')).toEqual([0, 0, 0]);
+    expect(lights('After light')).toEqual([0, 1, 0]);
   });
 
   it('can be heard again once it has ended', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { button, edit, followLink, press, pressInBar, settle, type } from '../actions';
+import { plannerInputs } from '@/src/data/modules/planner';
+import { button, doubleTap, edit, followLink, press, pressInBar, settle, type } from '../actions';
 import { launch } from '../launch';
 
 const THREE_LENGTHS = '/planner?startBpm=60&targetBpm=157&viaBpms=90&maxSteps=4&maxTuplet=7';
@@ -53,12 +54,36 @@ describe('paths', () => {
     expect(screen.getByLabelText('Overall: × 196/75')).toBeOnTheScreen();
   });
 
-  it('goes back to the fewest steps when an input changes', async () => {
+  it('keeps the chosen path through an edit that still lists it', async () => {
     await launch(THREE_LENGTHS);
     await press(/^3 steps/);
     await edit('Max steps', '3');
 
-    expect(button(/^2 steps/)).toBeSelected();
+    expect(button(/^3 steps/)).toBeSelected();
+  });
+
+  it('keeps the chosen path after a restart', async () => {
+    const { storage } = await launch(THREE_LENGTHS);
+    await press(/^3 steps/);
+    await settle(1000);
+    screen.unmount();
+    await launch('/planner', { storage, device: 'iphone' });
+
+    expect(button(/^3 steps/)).toBeSelected();
+  });
+
+  it('drops a chosen path that was meant for another target', async () => {
+    await launch('/planner');
+    await press(/^1 step: 64 to 128/);
+    await edit('Target BPM', '125.1');
+
+    expect(button(/fewest steps$/)).toBeSelected();
+  });
+
+  it('does not say that a miss ends on the target', async () => {
+    await launch('/planner?startBpm=50.4999&targetBpm=101&maxSteps=1&tolerance=0');
+
+    expect(screen.getByText('ends on 100.9998')).toBeOnTheScreen();
   });
 
   it('lists five closest alternatives when nothing matches', async () => {
@@ -122,6 +147,29 @@ describe('intermediate tempos', () => {
     await press('Done');
 
     expect(paths()[0]).toMatch(/^2 steps: 72 to 96 to 126/);
+  });
+
+  it('raises Max steps for one that needs it', async () => {
+    await launch('/planner?viaBpms=80,100&maxSteps=3');
+    await press('Add a tempo');
+    await type('Via BPM', '150');
+    await press('Done');
+
+    expect(paths()[0]).toMatch(/^4 steps: 64 to 80 to 100 to 150 to 125/);
+  });
+
+  it('leaves Max steps alone while there are enough', async () => {
+    const { store } = await launch('/planner?maxSteps=4');
+    await press('Add a tempo');
+
+    expect(store.get(plannerInputs).maxSteps).toBe(4);
+  });
+
+  it('removes only one on a double tap', async () => {
+    await launch('/planner?viaBpms=80,100');
+    await doubleTap('Remove tempo 1, 80 BPM', 'Remove tempo 1, 100 BPM');
+
+    expect(vias()).toEqual(['100 BPM']);
   });
 
   it('removes one, from their sheet on a phone', async () => {

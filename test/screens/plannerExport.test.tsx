@@ -53,7 +53,7 @@ it('exports each tempo to MIDI, with a marker at each change', async () => {
 
 it('exports the clicks that are heard, each within a millisecond', async () => {
   const { audio, sharing } = await launch(DEEP);
-  await press('Hear 6 steps to 137');
+  await press('Hear 6 steps to 137.00002');
   await press('Export MIDI tempo map');
   const exported = readMidi(sharing.sharedFile.bytes)('noteOn').map(({ seconds }) => seconds);
 
@@ -67,5 +67,5 @@ it('opens the final tempo in another module, unrounded', async () => {
   await press('Open in…');
   await press(/^Tempo Modulation/);
 
-  expect(screen.getByText('133 1/3 × 3/2 = 200')).toBeOnTheScreen();
+  expect(screen.getByLabelText('quarter to triplet quarter, 200, near-integer')).toBeOnTheScreen();
 });

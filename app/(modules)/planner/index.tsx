@@ -9,17 +9,15 @@ import { SelectedPath } from '@/src/components/planner/SelectedPath';
 import { pathText, plannerText } from '@/src/components/planner/shareText';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
-import { plannerInputs } from '@/src/data/modules/planner';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useModulationSound } from '@/src/hooks/useModulationSound';
 import { usePlan } from '@/src/hooks/planner/usePlan';
 import { useSharing } from '@/src/hooks/useSharing';
-import { useStored } from '@/src/hooks/useStored';
 
 export default function PlannerScreen(): ReactNode {
   const { cramped } = useLayout();
   const { copy } = useSharing();
-  const { plan, selected, select } = usePlan(useStored(plannerInputs));
+  const { plan, selected, select } = usePlan();
   const { query } = plan;
   const sound = useModulationSound(selected?.steps ?? []);
   const finalBpm = selected?.finalBpm ?? query.targetBpm;
@@ -30,6 +28,7 @@ export default function PlannerScreen(): ReactNode {
       shareText={selected && (() => plannerText(plan, selected))}
       shareFiles={selected ? [{ format: 'MIDI', make: () => pathMidiFile(query, selected) }] : []}
       stage={<PathStage query={query} path={selected} moment={sound.moment} />}
+      pinStage
       controls={<PlannerParameters />}
       results={<PathList plan={plan} selected={selected} sound={sound} onSelect={select} />}
       details={selected && <SelectedPath query={query} path={selected} />}

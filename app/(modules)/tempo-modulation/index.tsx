@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenTempoButton } from '@/src/components/frame/OpenTempoButton';
+import { HowItSounds } from '@/src/components/tempo-modulation/HowItSounds';
 import { Matrix } from '@/src/components/tempo-modulation/Matrix';
 import { MatrixLegend } from '@/src/components/tempo-modulation/MatrixLegend';
 import { MatrixParameters } from '@/src/components/tempo-modulation/MatrixParameters';
-import { SelectedPivot } from '@/src/components/tempo-modulation/SelectedPivot';
+import { ScoreMarking } from '@/src/components/tempo-modulation/ScoreMarking';
 import { tempoModulationText } from '@/src/components/tempo-modulation/shareText';
 import { TargetCells } from '@/src/components/tempo-modulation/TargetCells';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
-import { SectionBar } from '@/src/components/ui/SectionBar';
 import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
@@ -21,7 +21,7 @@ import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
 
 export default function TempoModulationScreen(): ReactNode {
   const [inputs, change] = useInputs(tempoModulationInputs);
-  const { wide, compact, cramped } = useLayout();
+  const { cramped } = useLayout();
   const { copy } = useSharing();
   const matrix = useTempoMatrix(inputs);
   const { rowIndex, columnIndex } = locatePivot(inputs.pivot, inputs.maxTuplet);
@@ -37,9 +37,9 @@ export default function TempoModulationScreen(): ReactNode {
     <ModuleFrame
       moduleId="tempo-modulation"
       shareText={() => tempoModulationText(inputs, selected, matrix.onTarget)}
-      stageHeight={wide || compact ? 370 : 600}
       stage={
         <>
+          <ScoreMarking startBpm={inputs.bpm} cell={selected} />
           <Matrix
             rows={matrix.rows}
             maxTuplet={matrix.maxTuplet}
@@ -52,9 +52,7 @@ export default function TempoModulationScreen(): ReactNode {
       controls={<MatrixParameters hasTarget={inputs.targetBpm !== null} />}
       details={
         <>
-          {wide && <SectionBar title="Selected" />}
-          <SelectedPivot
-            startBpm={inputs.bpm}
+          <HowItSounds
             cell={selected}
             moment={sound.moment}
             onContinue={() => change({ bpm: selected.bpm })}

@@ -18,6 +18,11 @@ export const scenes = [
     path: '/planner?startBpm=90&targetBpm=137&maxSteps=6&maxTuplet=13&tolerance=0',
     act: (page) => page.getByText('Closest alternatives').waitFor(),
   },
+  {
+    name: 'planner-round-trip',
+    path: '/planner?startBpm=100&viaBpms=150&targetBpm=100',
+    act: (page) => page.getByLabel(/^Step 2/).scrollIntoViewIfNeeded(),
+  },
   { name: 'planner-no-path', path: '/planner?viaBpms=96,97&maxTuplet=3&tolerance=0.01' },
   {
     name: 'planner-vias',

@@ -14,6 +14,8 @@ interface Props extends Shares {
   stage: ReactNode;
   /** For a stage whose content has `flex: 1`. Beside the panel it grows to fill the window. */
   stageHeight?: number;
+  /** In a narrow window the stage stays in view, and only the panel scrolls. */
+  pinStage?: boolean;
   /** The inputs: the top of the panel. */
   controls: ReactNode;
   /** Tables: under the stage in a wide window, and after the controls in a narrow one. */
@@ -32,6 +34,7 @@ export function ModuleFrame(props: Props): ReactNode {
     shareFiles,
     stage,
     stageHeight,
+    pinStage,
     controls,
     results,
     details,
@@ -60,8 +63,9 @@ export function ModuleFrame(props: Props): ReactNode {
       )}
 
       <View style={wide ? styles.panel : styles.filling}>
+        {!wide && pinStage && stageView}
         <Pane>
-          {!wide && stageView}
+          {!wide && !pinStage && stageView}
           {controls}
           {!wide && results}
           {details}

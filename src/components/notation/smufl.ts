@@ -6,6 +6,8 @@ export const GLYPHS = {
   wholeNotehead: '\uE0A2',
   blackNotehead: '\uE0A4',
   dot: '\uE1E7',
+  arrowLeft: '\uEC63',
+  arrowRight: '\uEC64',
   flat: '\uE260',
   natural: '\uE261',
   sharp: '\uE262',

@@ -4,9 +4,13 @@ import { useLayout } from '@/src/hooks/useLayout';
 import type { ModulationSound } from '@/src/hooks/useModulationSound';
 import { colors, sizes, spacing } from '@/src/theme';
 import { formatCount } from '@/src/theory/format';
-import { formatDeviation, pathTempos } from '@/src/theory/time/planner/describe';
+import {
+  formatDeviation,
+  formatFinalBpm,
+  formatPathTempos,
+  pathTempos,
+} from '@/src/theory/time/planner/describe';
 import type { Path } from '@/src/theory/time/planner/plan';
-import { formatBpm } from '@/src/theory/time/tempo';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -35,7 +39,7 @@ export function PathCard({ path, selected, hasFewestSteps, sound, onSelect }: Pr
   const title = formatCount(path.steps.length, 'step');
   const playing = selected && sound.playing;
   const words = [
-    `${title}: ${tempos.map(formatBpm).join(' to ')}`,
+    `${title}: ${formatPathTempos(path).join(' to ')}`,
     `deviation ${formatDeviation(path)}`,
     hasFewestSteps && 'fewest steps',
     !path.matches && 'off target',
@@ -86,7 +90,7 @@ export function PathCard({ path, selected, hasFewestSteps, sound, onSelect }: Pr
       >
         <IconButton
           icon={playing ? 'stop' : 'play'}
-          label={`${playing ? 'Stop' : 'Hear'} ${title} to ${formatBpm(path.finalBpm)}`}
+          label={`${playing ? 'Stop' : 'Hear'} ${title} to ${formatFinalBpm(path)}`}
           color={selected ? colors.onAccent : colors.accent}
           size={18}
           onPress={togglePlay}

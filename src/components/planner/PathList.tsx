@@ -43,8 +43,7 @@ export function PathList({ plan, selected, sound, onSelect }: Props): ReactNode 
         {plan.obstacle && <ObstacleNotice obstacle={plan.obstacle} />}
         {plan.startsOnTarget && plan.paths.length > 0 && (
           <Text variant="caption">
-            The start is already within tolerance of the target. These paths leave it, and never
-            return to exactly the same tempo.
+            The start is already within tolerance of the target. These paths leave it first.
           </Text>
         )}
         {plan.paths.map((path, index) => (

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { LiveMoment } from '@/src/hooks/useModulationSound';
 import { spacing } from '@/src/theme';
-import { pathTempos } from '@/src/theory/time/planner/describe';
+import { formatPathTempos, pathTempos } from '@/src/theory/time/planner/describe';
 import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
-import { formatBpm } from '@/src/theory/time/tempo';
 import { Text } from '../ui/Text';
 import { GoalLines } from './GoalLines';
 import { Staircase } from './Staircase';
@@ -15,7 +14,7 @@ import { markingsHeight } from './StaircaseMarkings';
 /** The least height, and the margins around the staircase. */
 const FRAMES = {
   large: { minHeight: 310, top: 48, left: 124, right: spacing.xl, bottom: spacing.md },
-  small: { minHeight: 164, top: 28, left: spacing.lg, right: spacing.lg, bottom: 28 },
+  small: { minHeight: 148, top: 28, left: spacing.lg, right: spacing.lg, bottom: spacing.md },
 };
 /** How far the fill reaches below the slowest tempo. */
 const PLINTH = 8;
@@ -48,7 +47,7 @@ export function PathStage({ query, path, moment }: Props): ReactNode {
     >
       <GoalLines
         label={
-          path ? `Staircase of tempos: ${tempos.map(formatBpm).join(' to ')}` : 'No path to draw'
+          path ? `Staircase of tempos: ${formatPathTempos(path).join(' to ')}` : 'No path to draw'
         }
         query={query}
         heightOf={heightOf}
@@ -56,25 +55,21 @@ export function PathStage({ query, path, moment }: Props): ReactNode {
         named={namesGoals}
       />
       {path && (
-        <>
-          <View style={[styles.stairs, { left }]}>
-            <Staircase
-              path={path}
-              size={size}
-              width={width}
-              height={floor}
-              heightOf={heightOf}
-              moment={moment}
-            />
-          </View>
-          <Text
-            aria-hidden
-            variant="label"
-            style={compact ? styles.keyBelow : [styles.keyBeside, { top: floor }]}
-          >
-            Old = new
-          </Text>
-        </>
+        <View style={[styles.stairs, { left }]}>
+          <Staircase
+            path={path}
+            size={size}
+            width={width}
+            height={floor}
+            heightOf={heightOf}
+            moment={moment}
+          />
+        </View>
+      )}
+      {path && !compact && (
+        <Text aria-hidden variant="label" style={[styles.key, { top: floor }]}>
+          In the score
+        </Text>
       )}
     </View>
   );
@@ -83,6 +78,5 @@ export function PathStage({ query, path, moment }: Props): ReactNode {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
   stairs: { position: 'absolute', top: 0 },
-  keyBeside: { position: 'absolute', left: spacing.lg, marginTop: 20 },
-  keyBelow: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+  key: { position: 'absolute', left: spacing.lg, marginTop: 20 },
 });

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSharing } from '@/src/hooks/useSharing';
 import { colors, spacing } from '@/src/theme';
-import { formatDeviation } from '@/src/theory/time/planner/describe';
+import {
+  formatDeviation,
+  formatFinalBpm,
+  formatPathTempos,
+} from '@/src/theory/time/planner/describe';
 import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
-import { formatBpm } from '@/src/theory/time/tempo';
 import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
@@ -19,7 +22,7 @@ interface Props {
 
 export function SelectedPath({ query, path }: Props): ReactNode {
   const { shareFile } = useSharing();
-  const { steps, finalBpm, matches } = path;
+  const { steps, matches } = path;
 
   function exportMidi(tap: GestureResponderEvent): void {
     const { name, bytes } = pathMidiFile(query, path);
@@ -28,12 +31,13 @@ export function SelectedPath({ query, path }: Props): ReactNode {
 
   return (
     <>
-      <SectionBar title="Selected path" note={`ends on ${formatBpm(finalBpm)}`} />
+      <SectionBar title="Selected path" note={`ends on ${formatFinalBpm(path)}`} />
       {steps.map((step, index) => (
         <StepRow
           key={index}
           number={index + 1}
           step={step}
+          arrival={formatPathTempos(path)[index + 1]}
           viaBpm={step.viaIndex === null ? null : query.viaBpms[step.viaIndex]}
           reachesTarget={matches && index === steps.length - 1}
         />

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LiveMoment } from '@/src/hooks/useModulationSound';
-import { colors, withOpacity } from '@/src/theme';
-import { pathTempos } from '@/src/theory/time/planner/describe';
+import { colors, MIN_FONT_SIZE, typography, withOpacity } from '@/src/theme';
+import { formatPathTempos, pathTempos } from '@/src/theory/time/planner/describe';
 import type { Path } from '@/src/theory/time/planner/plan';
 import { Text } from '../ui/Text';
 import { treadLabel, type TempoScale } from './staircaseGeometry';
@@ -10,8 +10,8 @@ import { StaircaseMarkings } from './StaircaseMarkings';
 import { StaircasePlayhead } from './StaircasePlayhead';
 
 const SIZES = {
-  large: { stroke: 3, fontSize: 19, labelHeight: 30 },
-  small: { stroke: 2, fontSize: 11, labelHeight: 18 },
+  large: { stroke: 3, fontSize: typography.value.fontSize, labelHeight: 28 },
+  small: { stroke: 2, fontSize: MIN_FONT_SIZE, labelHeight: 18 },
 };
 
 interface Props {
@@ -41,7 +41,7 @@ export function Staircase({ path, size, width, height, heightOf, moment }: Props
   return (
     <View aria-hidden style={[styles.staircase, { width }]}>
       <View style={{ height }}>
-        {tempos.map((bpm, index) => {
+        {formatPathTempos(path).map((tempo, index) => {
           const top = tops[index];
           const column = { left: index * treadWidth, width: treadWidth };
           const isTarget = path.matches && index === path.steps.length;
@@ -54,7 +54,7 @@ export function Staircase({ path, size, width, height, heightOf, moment }: Props
                 allowFontScaling={false}
                 style={[column, styles.tempo, { top: top - labelHeight, fontSize }]}
               >
-                {treadLabel(bpm, treadWidth, fontSize)}
+                {treadLabel(tempo, treadWidth, fontSize)}
               </Text>
             </Fragment>
           );

@@ -9,8 +9,8 @@ import { Text } from '../ui/Text';
 
 /** A width holds the widest marking with tuplet numbers of one digit, or of two. */
 const SIZES = {
-  large: { glyph: 30, oneDigitWidth: 78, twoDigitWidth: 88, height: 62 },
-  small: { glyph: 18, oneDigitWidth: 54, twoDigitWidth: 62, height: 24 },
+  large: { glyph: 26, oneDigitWidth: 120, twoDigitWidth: 132, height: 56 },
+  small: { glyph: 18, oneDigitWidth: 80, twoDigitWidth: 92, height: 24 },
 };
 
 type Size = keyof typeof SIZES;
@@ -21,9 +21,9 @@ function markingWidth(steps: Step[], size: Size): number {
   return hasTwoDigits ? SIZES[size].twoDigitWidth : SIZES[size].oneDigitWidth;
 }
 
-/** Where neighbors could touch, every other one drops to a second line. */
+/** Where neighbors could touch, they take turns on several lines. */
 function lineCount(steps: Step[], size: Size, stairsWidth: number): number {
-  return stairsWidth / (steps.length + 1) < markingWidth(steps, size) ? 2 : 1;
+  return Math.ceil(markingWidth(steps, size) / (stairsWidth / (steps.length + 1)));
 }
 
 export function markingsHeight(steps: Step[], size: Size, stairsWidth: number): number {

@@ -6,24 +6,29 @@ import { describeStep, stepWorking } from '@/src/theory/time/planner/describe';
 import type { Step } from '@/src/theory/time/planner/plan';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { NoteGlyph } from '../notation/NoteGlyph';
+import { PivotMarking } from '../notation/PivotMarking';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
+const CAPTION_NOTE_SIZE = 18;
+
 interface Props {
   number: number;
   step: Step;
+  /** The tempo that it lands on. */
+  arrival: string;
   /** The intermediate tempo that the step visits, as it was asked for. */
   viaBpm: number | null;
   reachesTarget: boolean;
 }
 
-/** A line that broke inside 133 1/3 would seem to end on 133. Only a huge fraction may break. */
+/** A line that broke inside 133 1/3 would seem to end on 133. */
 function breakingAtSigns(working: string): string {
-  return working.replace(/ (?![×=])/g, '\u00a0').replace(/\/(?=\d{9})/g, '/\u200B');
+  return working.replace(/ (?![×=≈])/g, '\u00a0');
 }
 
-export function StepRow({ number, step, viaBpm, reachesTarget }: Props): ReactNode {
+export function StepRow({ number, step, arrival, viaBpm, reachesTarget }: Props): ReactNode {
   const via = viaBpm === null ? null : `Via ${formatBpm(viaBpm)}`;
   const words = [
     `Step ${number}`,
@@ -40,20 +45,23 @@ export function StepRow({ number, step, viaBpm, reachesTarget }: Props): ReactNo
         </Text>
       </View>
       <View style={styles.pivot}>
+        <PivotMarking pivot={step.pivot} />
         <View style={styles.sentence}>
-          <Text>New</Text>
-          <NoteGlyph note={step.pivot.row} size={22} />
-          <Text>=</Text>
-          <NoteGlyph note={step.pivot.column} size={22} />
-          <Text>of the old tempo</Text>
+          <Text variant="caption">New</Text>
+          <NoteGlyph note={step.pivot.row} size={CAPTION_NOTE_SIZE} color={colors.textSecondary} />
+          <Text variant="caption">=</Text>
+          <NoteGlyph
+            note={step.pivot.column}
+            size={CAPTION_NOTE_SIZE}
+            color={colors.textSecondary}
+          />
+          <Text variant="caption">of the old tempo</Text>
         </View>
-        <Text variant="number" color={colors.textSecondary} style={styles.working}>
-          {breakingAtSigns(stepWorking(step))}
-        </Text>
+        <Text variant="smallNumber">{breakingAtSigns(stepWorking(step))}</Text>
       </View>
       <View style={styles.arrival}>
         <Text variant="value" color={reachesTarget ? colors.teal : colors.text}>
-          {formatBpm(step.toBpm)}
+          {arrival}
         </Text>
         {via !== null && <Badge label={via} color={colors.textSecondary} />}
         {reachesTarget && <Badge label="Target" color={colors.teal} />}
@@ -79,6 +87,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     columnGap: spacing.xs,
   },
-  working: { fontSize: 12 },
   arrival: { alignItems: 'flex-end', gap: 2 },
 });

@@ -1,5 +1,3 @@
-import { formatFixed } from '@/src/theory/format';
-import { formatBpm } from '@/src/theory/time/tempo';
 import { MONO_ADVANCE } from '../ui/FittedNumber';
 
 const LABEL_MARGIN = 4;
@@ -14,12 +12,10 @@ export function tempoScale(bpms: number[], top: number, bottom: number): TempoSc
   return (bpm) => bottom - (bottom - top) * (span === 0 ? 0.5 : Math.log(bpm / slowest) / span);
 }
 
-/** A tempo with as many decimals as its tread has room for. */
-export function treadLabel(bpm: number, treadWidth: number, fontSize: number): string {
+/** Cut short where its tread has no room, since rounding could make a miss read as the target. */
+export function treadLabel(tempo: string, treadWidth: number, fontSize: number): string {
   const room = Math.floor((treadWidth - LABEL_MARGIN) / (fontSize * MONO_ADVANCE));
-  const full = formatBpm(bpm);
-  if (full.length <= room) return full;
-  return formatFixed(bpm, Math.max(0, room - `${Math.floor(bpm)}.`.length));
+  return tempo.length <= room ? tempo : `${tempo.slice(0, room - 1).replace(/\.$/, '')}…`;
 }
 
 /** Moves heights, given from the top down, until they are `gap` apart and none is past `bottom`. */

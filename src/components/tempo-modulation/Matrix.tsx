@@ -1,13 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useRevealingScroll } from '@/src/hooks/useRevealingScroll';
-import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
+import { colors } from '@/src/theme';
 import type { Pivot } from '@/src/theory/time/pivot';
-import { MatrixCorner, MatrixHeaders } from './MatrixHeaders';
+import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
+import { ColumnHeaders, RowHeaders } from './MatrixHeaders';
 import { MatrixRow } from './MatrixRow';
-import { CELL_HEIGHT, HEADER_SIZE, MIN_CELL_WIDTH } from './matrixSizes';
+import { MIN_CELL_HEIGHT, MIN_CELL_WIDTH, ROW_HEADER_WIDTH, wholeCellSize } from './matrixSizes';
+
+/** Beside the panel the matrix starts from the few, and grows to fill the window. */
+const ROWS_IN_VIEW = { few: 5, many: 10 };
 
 interface Props {
   rows: MatrixCell[][];
@@ -16,56 +20,66 @@ interface Props {
   onSelect(cell: MatrixCell): void;
 }
 
-/** Scrolls both ways, with both headers staying in view. */
+/** Scrolls both ways by whole cells, with both headers staying in view. */
 export function Matrix({ rows, maxTuplet, selected, onSelect }: Props): ReactNode {
-  const { stageWidth } = useLayout();
-  const { rowIndex, columnIndex } = locatePivot(selected, maxTuplet);
-  const cellWidth = Math.max(MIN_CELL_WIDTH, (stageWidth - HEADER_SIZE) / rows.length);
+  const { wide, compact, stageWidth } = useLayout();
+  const minHeight = MIN_CELL_HEIGHT * (wide || compact ? ROWS_IN_VIEW.few : ROWS_IN_VIEW.many);
+  const [viewHeight, setViewHeight] = useState(minHeight);
+  const cellHeight = wholeCellSize(viewHeight, MIN_CELL_HEIGHT, rows.length);
+  const cellWidth = wholeCellSize(stageWidth - ROW_HEADER_WIDTH, MIN_CELL_WIDTH, rows.length);
   const width = cellWidth * rows.length;
 
-  const down = useRevealingScroll('y', rowIndex * CELL_HEIGHT, CELL_HEIGHT);
-  const { offset, scrollProps } = useRevealingScroll('x', columnIndex * cellWidth, cellWidth);
-  const followingColumns = useAnimatedStyle(() => ({ transform: [{ translateX: -offset.get() }] }));
+  const { rowIndex, columnIndex } = locatePivot(selected, maxTuplet);
+  const down = useRevealingScroll('y', rowIndex * cellHeight, cellHeight);
+  const across = useRevealingScroll('x', columnIndex * cellWidth, cellWidth);
 
   return (
-    <View style={styles.filling}>
-      <View style={styles.across}>
-        <MatrixCorner />
-        <View style={styles.headerWindow}>
-          <Animated.View style={[styles.across, { width, height: HEADER_SIZE }, followingColumns]}>
-            <MatrixHeaders maxTuplet={maxTuplet} selectedIndex={columnIndex} />
-          </Animated.View>
-        </View>
-      </View>
-
-      <Animated.ScrollView
-        {...down.scrollProps}
-        bounces={false}
-        contentContainerStyle={styles.across}
+    <>
+      <ColumnHeaders
+        maxTuplet={maxTuplet}
+        selectedIndex={columnIndex}
+        width={width}
+        offset={across.offset}
+      />
+      <View
+        style={[styles.growing, { height: minHeight }]}
+        onLayout={({ nativeEvent }) => setViewHeight(Math.round(nativeEvent.layout.height))}
       >
-        <View style={styles.rowHeaders}>
-          <MatrixHeaders maxTuplet={maxTuplet} selectedIndex={rowIndex} />
-        </View>
-        <Animated.ScrollView {...scrollProps} bounces={false}>
-          <View style={{ width }}>
-            {rows.map((cells, index) => (
-              <MatrixRow
-                key={index}
-                cells={cells}
-                selectedIndex={index === rowIndex ? columnIndex : null}
-                onSelect={onSelect}
-              />
-            ))}
-          </View>
+        <Animated.ScrollView
+          {...down.scrollProps}
+          bounces={false}
+          decelerationRate="fast"
+          snapToInterval={cellHeight}
+          contentContainerStyle={[styles.sideBySide, { height: cellHeight * rows.length }]}
+        >
+          <RowHeaders maxTuplet={maxTuplet} selectedIndex={rowIndex} />
+          <Animated.ScrollView
+            {...across.scrollProps}
+            bounces={false}
+            decelerationRate="fast"
+            snapToInterval={cellWidth}
+          >
+            <View style={{ width }}>
+              <View style={[styles.column, { left: columnIndex * cellWidth, width: cellWidth }]} />
+              {rows.map((cells, index) => (
+                <MatrixRow
+                  key={index}
+                  cells={cells}
+                  isSelectedRow={index === rowIndex}
+                  selectedColumn={columnIndex}
+                  onSelect={onSelect}
+                />
+              ))}
+            </View>
+          </Animated.ScrollView>
         </Animated.ScrollView>
-      </Animated.ScrollView>
-    </View>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  filling: { flex: 1 },
-  across: { flexDirection: 'row' },
-  headerWindow: { flex: 1, overflow: 'hidden' },
-  rowHeaders: { width: HEADER_SIZE },
+  growing: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  column: { position: 'absolute', height: '100%', backgroundColor: colors.accentTint },
 });

@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 import { Text } from '../ui/Text';
+import { cellLooks } from './cellLooks';
 
 const KEYS = [
-  {
-    name: 'Near-integer',
-    swatch: { borderColor: colors.accentMuted, backgroundColor: colors.accentMuted },
-  },
-  { name: 'Target', swatch: { borderColor: colors.teal } },
-  { name: 'Outside 20–400', swatch: { borderColor: colors.track } },
+  { name: 'Near-integer', sample: '90', look: cellLooks.nearInteger },
+  { name: 'Target', sample: '\u00a0', look: cellLooks.onTarget },
+  { name: 'Outside 20–400', sample: '450', look: cellLooks.outOfRange },
 ];
 
 export function MatrixLegend(): ReactNode {
   return (
     <View style={styles.legend}>
       <View style={styles.keys}>
-        {KEYS.map(({ name, swatch }) => (
+        {KEYS.map(({ name, sample, look }) => (
           <View key={name} style={styles.key}>
-            <View style={[styles.swatch, swatch]} />
+            <Text aria-hidden variant="smallNumber" style={[cellLooks.plain, look, styles.sample]}>
+              {sample}
+            </Text>
             <Text variant="control" style={styles.text}>
               {name}
             </Text>
@@ -36,13 +36,14 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  keys: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 2 },
-  text: { flexShrink: 1, fontSize: 12, fontWeight: '400' },
+  keys: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  key: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  sample: { paddingHorizontal: spacing.xs },
+  text: { flexShrink: 1, fontWeight: '400' },
 });

@@ -1,22 +1,30 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, fonts, spacing } from '@/src/theme';
+import { colors, sizes, typography } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { noteName } from '@/src/theory/time/noteValue';
 import type { MatrixCell } from '@/src/theory/time/tempoMatrix';
-import { CELL_HEIGHT } from './matrixSizes';
+import { cellLooks } from './cellLooks';
+import { CELL_GAP } from './matrixSizes';
 
-const RING_WIDTH = 2;
+/** A tempo that only rounds to a whole number says so. @example '133.33', '≈135' */
+function cellText(bpm: number): string {
+  const text = formatDecimal(bpm, bpm < 1000 ? 2 : 1);
+  return Number.isInteger(bpm) || text.includes('.') ? text : `≈${text}`;
+}
 
 interface CellProps {
   cell: MatrixCell;
   selected: boolean;
+  /** In the selected row or column. */
+  inLine: boolean;
   onSelect(cell: MatrixCell): void;
 }
 
 /** One native view, as the largest matrix has 676 of them. */
-const Cell = memo(function Cell({ cell, selected, onSelect }: CellProps): ReactNode {
-  const bpm = formatDecimal(cell.bpm, cell.bpm < 1000 ? 2 : 1);
+const Cell = memo(function Cell({ cell, selected, inLine, onSelect }: CellProps): ReactNode {
+  const bpm = cellText(cell.bpm);
+  const isFilled = cell.nearInteger && !cell.outOfRange;
   const marks = [
     cell.nearInteger && 'near-integer',
     cell.onTarget && 'target',
@@ -34,11 +42,13 @@ const Cell = memo(function Cell({ cell, selected, onSelect }: CellProps): ReactN
       onPress={() => onSelect(cell)}
       style={[
         styles.cell,
-        cell.nearInteger && styles.nearInteger,
-        cell.nearInteger && bpm.length <= 4 && styles.short,
-        cell.outOfRange && styles.outOfRange,
-        cell.onTarget && styles.onTarget,
-        selected && styles.selected,
+        cellLooks.plain,
+        isFilled && cellLooks.nearInteger,
+        isFilled && inLine && cellLooks.inLine,
+        isFilled && bpm.length <= 4 && styles.short,
+        cell.outOfRange && cellLooks.outOfRange,
+        cell.onTarget && cellLooks.onTarget,
+        selected && cellLooks.selected,
       ]}
     >
       {bpm}
@@ -48,53 +58,42 @@ const Cell = memo(function Cell({ cell, selected, onSelect }: CellProps): ReactN
 
 interface Props {
   cells: MatrixCell[];
-  selectedIndex: number | null;
+  isSelectedRow: boolean;
+  selectedColumn: number;
   onSelect(cell: MatrixCell): void;
 }
 
-/** The compiler does not memoize the items of a list, and a tap must redraw two cells, not all. */
+/** The compiler does not memoize the items of a list, and a tap must not redraw every cell. */
 export const MatrixRow = memo(function MatrixRow({
   cells,
-  selectedIndex,
+  isSelectedRow,
+  selectedColumn,
   onSelect,
 }: Props): ReactNode {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isSelectedRow && styles.selectedRow]}>
       {cells.map((cell, index) => (
-        <Cell key={index} cell={cell} selected={index === selectedIndex} onSelect={onSelect} />
+        <Cell
+          key={index}
+          cell={cell}
+          selected={isSelectedRow && index === selectedColumn}
+          inLine={isSelectedRow || index === selectedColumn}
+          onSelect={onSelect}
+        />
       ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  cell: {
+  row: {
     flex: 1,
-    height: CELL_HEIGHT,
-    lineHeight: CELL_HEIGHT - 2 * RING_WIDTH,
-    overflow: 'hidden',
-    borderRadius: spacing.sm,
-    borderWidth: RING_WIDTH,
-    borderColor: colors.stage,
-    backgroundColor: colors.well,
-    color: colors.textSecondary,
-    fontFamily: fonts.mono,
-    fontSize: 11.5,
-    textAlign: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CELL_GAP,
+    paddingHorizontal: CELL_GAP / 2,
   },
-  nearInteger: {
-    backgroundColor: colors.accentTint,
-    color: colors.accent,
-    fontFamily: fonts.monoBold,
-  },
-  short: { fontSize: 14 },
-  outOfRange: {
-    backgroundColor: colors.stage,
-    color: colors.textDimmed,
-    fontFamily: fonts.mono,
-    fontSize: 11,
-  },
-  onTarget: { borderColor: colors.teal, color: colors.teal },
-  selected: { backgroundColor: colors.accent, color: colors.onAccent, fontFamily: fonts.monoBold },
+  selectedRow: { backgroundColor: colors.accentTint },
+  cell: { flex: 1, lineHeight: sizes.touchTarget - 2 * cellLooks.plain.borderWidth },
+  short: { fontSize: typography.number.fontSize },
 });

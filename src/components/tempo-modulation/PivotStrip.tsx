@@ -13,8 +13,13 @@ const PIVOTS_SHOWN = 3;
 const WAITING_OPACITY = 0.35;
 
 const LANES = {
-  Old: { tempoIndex: 0, lit: colors.engraving, unlit: colors.border, unlitInk: colors.label },
-  New: { tempoIndex: 1, lit: colors.accent, unlit: colors.accentTint, unlitInk: colors.accent },
+  Before: {
+    tempoIndex: 0,
+    lit: colors.engraving,
+    unlit: colors.border,
+    unlitInk: colors.textSecondary,
+  },
+  After: { tempoIndex: 1, lit: colors.accent, unlit: colors.accentTint, unlitInk: colors.accent },
 };
 
 interface Props {
@@ -31,8 +36,8 @@ export function PivotStrip({ pivot, moment }: Props): ReactNode {
       accessibilityLabel={`The old tempo’s ${noteName(pivot.column)} lasts as long as the new tempo’s ${noteName(pivot.row)}`}
       style={styles.strip}
     >
-      <Lane tempo="Old" {...countedAs(pivot.column)} moment={moment} />
-      <Lane tempo="New" note={pivot.row} count={1} moment={moment} />
+      <Lane tempo="Before" {...countedAs(pivot.column)} moment={moment} />
+      <Lane tempo="After" note={pivot.row} count={1} moment={moment} />
     </View>
   );
 }
@@ -56,7 +61,7 @@ function Lane(props: LaneProps): ReactNode {
 
   return (
     <Animated.View style={[styles.row, presence]}>
-      <Text variant="label" style={styles.name}>
+      <Text variant="label" fit style={styles.name}>
         {tempo}
       </Text>
       {integersFrom(0, PIVOTS_SHOWN - 1).map((place) => (
@@ -100,13 +105,13 @@ function OnePivot({ tempo, note, count, moment, place }: OnePivotProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: spacing.sm, paddingVertical: spacing.xs },
+  strip: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  name: { width: 36 },
+  name: { width: 58 },
   pivot: { flex: 1 },
   block: {
     flex: 1,
-    height: 28,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: sizes.smallRadius,

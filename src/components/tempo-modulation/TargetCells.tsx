@@ -18,7 +18,7 @@ interface Props {
 
 export function TargetCells({ startBpm, cells, selected, onSelect }: Props): ReactNode {
   const columns: Column<MatrixCell>[] = [
-    { title: 'Old = new', width: 96, cell: (cell) => <PivotMarking pivot={cell} /> },
+    { title: 'In the score', width: 132, cell: (cell) => <PivotMarking pivot={cell} /> },
     {
       title: 'Working',
       cell: (cell) => pivotWorking(startBpm, cell),

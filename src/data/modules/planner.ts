@@ -1,11 +1,29 @@
+import isEqual from 'fast-deep-equal';
+import { z } from 'zod';
 import { formatCount } from '@/src/theory/format';
+import { clamp, inRange } from '@/src/theory/range';
 import { previewPlan } from '@/src/theory/time/planner/describe';
-import { PLAN_LIMITS } from '@/src/theory/time/planner/plan';
+import { PLAN_LIMITS, type PlanQuery } from '@/src/theory/time/planner/plan';
+import { toleranceRange } from '@/src/theory/time/tempo';
+import { customField } from '../fields/customField';
 import { listField } from '../fields/listField';
 import { numberField } from '../fields/numberField';
 import { maxTupletField, tempoField, toleranceField } from '../fields/timeFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
+
+const pathIdSchema = z.string().regex(/^[\d/,]{1,60}$/);
+
+function temposAskedFor({ startBpm, viaBpms, targetBpm }: PlanQuery): number[] {
+  return [startBpm, ...viaBpms, targetBpm];
+}
+
+/** One for each intermediate tempo, and one for the target unless the last of them is on it. */
+function stepsNeeded({ viaBpms, targetBpm, tolerance }: PlanQuery): number {
+  const lastVia = viaBpms.at(-1);
+  const endsOnVia = lastVia !== undefined && inRange(lastVia, toleranceRange(targetBpm, tolerance));
+  return viaBpms.length + (endsOnVia ? 0 : 1);
+}
 
 export const plannerInputs = moduleInputs(
   'planner',
@@ -33,8 +51,24 @@ export const plannerInputs = moduleInputs(
       0.5,
       'How far a path may land from the target, and from each intermediate tempo.',
     ),
+    path: {
+      ...customField('Selected path', pathIdSchema.nullable(), null, {
+        write: (id) => id ?? 'none',
+        read: (text) => (text === 'none' ? null : text),
+      }),
+      cursor: true,
+    },
   },
   {
+    consequences(change, current) {
+      const next = { ...current, ...change };
+      const needsMore = change.viaBpms && stepsNeeded(next) > stepsNeeded(current);
+      const upFromCurrent = { min: current.maxSteps, max: PLAN_LIMITS.maxSteps };
+      return {
+        maxSteps: needsMore ? clamp(stepsNeeded(next), upFromCurrent) : current.maxSteps,
+        path: isEqual(temposAskedFor(next), temposAskedFor(current)) ? current.path : null,
+      };
+    },
     summary: ({ viaBpms, maxSteps, maxTuplet }, shown) => [
       `♩ = ${shown('startBpm')} → ${shown('targetBpm')} ${shown('tolerance')}`,
       viaBpms.length > 0 && `via ${shown('viaBpms')}`,
@@ -49,8 +83,9 @@ export const plannerGuide: Guide = {
   answers: 'Which metric modulations lead from one tempo to a distant one?',
   formula: 'final BPM = start × each step’s ratio',
   tips: [
+    'Each step turns on a pivot: a note value that keeps its length while the tempo changes around it.',
     'The closest path comes first, but the match with the fewest steps is selected: it is often the better music.',
-    'Under each rise is the marking for the score, with the old tempo’s value first.',
+    'Under each step is its marking for the score. Its arrows point to the tempo that each note belongs to.',
     '“Hear path” plays the beat on wood and each pivot on a bell. The MIDI file holds the same bars.',
   ],
   example: {

@@ -19,7 +19,7 @@ export const tempoModulationInputs = moduleInputs(
     bpm: tempoField('Start BPM', 120),
     tolerance: toleranceField(
       0.05,
-      'A cell this close to a whole number is lit, and one this close to the target is ringed.',
+      'A cell this close to a whole number is filled in, and one this close to the target is ringed.',
     ),
     maxTuplet: maxTupletField,
     targetBpm: {
@@ -48,7 +48,8 @@ export const tempoModulationGuide: Guide = {
   answers: 'Which tempos lie one metric modulation away, and how is each one marked?',
   formula: 'new BPM = old BPM × row ÷ column',
   tips: [
-    'The beat moves from the row’s value to the column’s. A score prints the column’s value first.',
+    'A modulation turns on a pivot: a note value that keeps its length while the tempo changes around it.',
+    'The beat moves from the row’s value to the column’s. Write the marking as it stands above the staff.',
     'Tap a cell to copy its BPM. “Continue from here” makes its exact tempo the start.',
   ],
   example: {

@@ -1,6 +1,8 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
+import { plannerInputs } from '@/src/data/modules/planner';
 import type { Path, Plan, PlanQuery } from '@/src/theory/time/planner/plan';
 import { emptyPlan, planModulationInSlices } from '@/src/theory/time/planner/planModulation';
+import { useInputs } from '../useInputs';
 import { useSlicedJob } from '../useSlicedJob';
 
 interface PlanState {
@@ -16,17 +18,17 @@ function* search(query: PlanQuery): Generator<Plan | undefined, Plan> {
   return yield* planModulationInSlices(query);
 }
 
-/** A chosen path outlasts a deepening search, but not a change of the query. */
-export function usePlan(query: PlanQuery): PlanState {
+/** The chosen path is selected whenever the plan lists it. */
+export function usePlan(): PlanState {
+  const [{ path: chosenId, ...query }, change] = useInputs(plannerInputs);
   const { result } = useSlicedJob(JSON.stringify(query), () => search(query));
-  const [choice, setChoice] = useState<{ query: PlanQuery; pathId: string }>();
 
   // The cards take longer to draw than their paths to find, so they too yield to typing.
   const plan = useDeferredValue(result) ?? result ?? emptyPlan(query);
-  const chosen = plan.paths.find(({ id }) => plan.query === choice?.query && id === choice.pathId);
+  const chosen = plan.paths.find(({ id }) => id === chosenId);
   return {
     plan,
     selected: chosen ?? plan.fewestSteps ?? plan.paths.at(0) ?? null,
-    select: ({ id }) => setChoice({ query: plan.query, pathId: id }),
+    select: ({ id }) => change({ path: id }),
   };
 }

@@ -26,11 +26,6 @@ export function formatFineBpm(bpm: number): string {
   return smallFraction(exactFraction(bpm)) ?? formatDecimal(bpm, FINE_DECIMALS);
 }
 
-/** For links: it reads back as the very same number. @example '133 1/3', '97.09037037037037' */
-export function formatExactBpm(bpm: number): string {
-  return smallFraction(exactFraction(bpm)) ?? String(bpm);
-}
-
 /** @example '100 × 4/3 = 133 1/3', '133 1/3 × 8/39 ≈ 27.350427' */
 export function tempoEquation(fromBpm: Fraction, ratio: Fraction): string {
   const tempos = [fromBpm, fromBpm.mul(ratio)];

@@ -10,8 +10,8 @@ it('centers a scale that has only one tempo', () => {
   expect(tempoScale([90, 90], 0, 80)(90)).toBe(40);
 });
 
-it('keeps a decimal on a tempo that was rounded to fit its tread', () => {
-  expect(treadLabel(136.998, 38, 11)).toBe('137.0');
+it('does not round a tempo to fit its tread', () => {
+  expect(treadLabel('136.998', 46, 11)).toBe('136.9…');
 });
 
 it('parts labels that would overlap, without passing the bottom', () => {

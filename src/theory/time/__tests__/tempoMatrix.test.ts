@@ -109,7 +109,7 @@ it.each([
   expect(describePivot({ row: { division: 4 }, column })).toBe(text);
 });
 
-it('keeps the working exact where a double could not hold the result', () => {
+it('rounds working whose fraction would be hard to read', () => {
   const pivot = { row: { division: 4, tuplet: 13 }, column: { division: 4, tuplet: 11 } };
-  expect(pivotEquation(133.333333, pivot)).toBe('133.333333 × 11/13 = 112 10666663/13000000');
+  expect(pivotEquation(133.333333, pivot)).toBe('133.333333 × 11/13 ≈ 112.820513');
 });

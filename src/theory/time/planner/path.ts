@@ -27,7 +27,7 @@ export function pathOf({ query, viaWindows }: Search, { moves, heights }: Route)
   const deviation = Math.abs(errorBpm);
   const matches = deviation <= query.tolerance;
   return {
-    id: steps.map(({ ratio }) => ratio.toFraction()).join(' '),
+    id: steps.map(({ ratio }) => ratio.toFraction()).join(),
     steps,
     ratio: bpm.div(start),
     finalBpm: bpm.valueOf(),

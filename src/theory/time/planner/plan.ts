@@ -27,7 +27,7 @@ export interface Step {
 }
 
 export interface Path {
-  /** The same for the same steps, so a selection outlasts a longer search or a restart. */
+  /** Its steps' ratios, so that a selection outlasts the search. @example '3/2,7/4' */
   id: string;
   steps: Step[];
   /** The product of the steps' ratios. */
