@@ -12,8 +12,8 @@ export const PARTIALS_RANGE_DB = 35;
 export const MAX_PARTIALS = 64;
 
 const MIN_WINDOW_LENGTH = 64;
-/** A tone midway between two bins is this much louder than either. */
-const BETWEEN_BINS_DB = 1.5;
+/** A tone can be this much quieter than a peak that it is part of. */
+const WITHIN_PEAK_DB = 8;
 /** It parts tones 16 Hz apart. A longer one would also part a vibrato into its sidebands. */
 const LONG_WINDOW_SECONDS = 1 / 3;
 /** Of a peak's power. Tones that beat can double their summed power for a moment. */
@@ -36,15 +36,17 @@ function spectrumAt(audio: AudioReader, timeMs: number, maxLength: number): Spec
   return { powers: powerSpectrum(window), binHz: audio.sampleRate / window[0].length };
 }
 
-function floorDbOf(peaks: Peak[]): number {
-  return Math.max(...peaks.map((peak) => peak.magnitudeDb)) - PARTIALS_RANGE_DB;
-}
-
 function worthListing(peaks: Peak[]): Peak[] {
   const audible = peaks.filter(({ hz }) => isAudible(hz));
-  const floorDb = floorDbOf(audible);
+  const floorDb = Math.max(...audible.map((peak) => peak.magnitudeDb)) - PARTIALS_RANGE_DB;
   const loudEnough = audible.filter((peak) => peak.magnitudeDb >= floorDb);
   return strongest(loudEnough, MAX_PARTIALS);
+}
+
+/** The level that another peak would need, to be listed among these. */
+function listingFloorDb(listed: Peak[]): number {
+  const levels = listed.map((peak) => peak.magnitudeDb);
+  return listed.length < MAX_PARTIALS ? Math.max(...levels) - PARTIALS_RANGE_DB : Math.min(...levels);
 }
 
 /** Puts the steady tones in the place of each peak that they account for. */
@@ -72,6 +74,6 @@ export function findPartials(audio: AudioReader, timeMs: number): Peak[] {
 
   const longLength = 2 ** Math.ceil(Math.log2(LONG_WINDOW_SECONDS * audio.sampleRate));
   const long = spectrumAt(audio, timeMs, Math.max(FFT_SIZE, longLength));
-  const steady = steadyTones(long, Math.max(audio.silenceDb, floorDbOf(peaks) - BETWEEN_BINS_DB));
+  const steady = steadyTones(long, Math.max(audio.silenceDb, listingFloorDb(peaks) - WITHIN_PEAK_DB));
   return worthListing(resolve(peaks, worthListing(steady), LOBE_BINS * short.binHz));
 }

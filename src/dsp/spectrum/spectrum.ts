@@ -1,47 +1,45 @@
 import FFT from 'fft.js';
 
-interface Workspace {
-  fft: FFT;
-  /** One turn of each, over the window. */
-  cosines: Float64Array;
-  sines: Float64Array;
-  /** Scaled so that a full-scale sine comes out as 1. */
-  hann: Float64Array;
-  tapered: Float64Array;
-  packed: Float64Array;
-}
-
-/** By window length. Making one costs more than the transform does. */
-const workspaces = new Map<number, Workspace>();
-
-function createWorkspace(size: number): Workspace {
-  const angles = new Float64Array(size).map((_, index) => (2 * Math.PI * index) / size);
-  const cosines = angles.map(Math.cos);
-  const workspace = {
-    fft: new FFT(size / 2),
-    cosines,
-    sines: angles.map(Math.sin),
-    hann: cosines.map((cosine) => (1 - cosine) / size),
-    tapered: new Float64Array(size),
-    packed: new Float64Array(size),
+/** Making one of these costs more than a transform does, so each is made once for each size. */
+function oncePerSize<T>(create: (size: number) => T): (size: number) => T {
+  const made = new Map<number, T>();
+  return (size) => {
+    const value = made.get(size) ?? create(size);
+    made.set(size, value);
+    return value;
   };
-  workspaces.set(size, workspace);
-  return workspace;
 }
+
+/** One turn over the window. */
+const cosinesOf = oncePerSize((size) =>
+  new Float64Array(size).map((_, index) => Math.cos((2 * Math.PI * index) / size)),
+);
+
+/** Scaled so that a full-scale sine comes out as 1. */
+const hannOf = oncePerSize((size) => cosinesOf(size).map((cosine) => (1 - cosine) / size));
+
+/** For `size` complex numbers, each a real part followed by an imaginary one. */
+const transformOf = oncePerSize((size) => ({
+  fft: new FFT(size),
+  input: new Float64Array(2 * size),
+  output: new Float64Array(2 * size),
+}));
 
 /** Parts the even samples' spectrum from the odd ones', and joins them into a bin and its mirror. */
-function unpackPowers({ packed, cosines, sines }: Workspace): Float64Array {
+function unpackPowers(packed: Float64Array): Float64Array {
   const size = packed.length;
   const lastBin = size / 2;
+  const quarterTurn = size / 4;
+  const cosines = cosinesOf(size);
   const powers = new Float64Array(lastBin + 1);
-  for (let bin = 0; 2 * bin <= lastBin; bin += 1) {
+  for (let bin = 0; bin <= quarterTurn; bin += 1) {
     const mirror = bin === 0 ? 0 : size - 2 * bin;
     const real = packed[2 * bin];
     const imaginary = packed[2 * bin + 1];
     const mirrorReal = packed[mirror];
     const mirrorImaginary = packed[mirror + 1];
     const cosine = cosines[bin];
-    const sine = sines[bin];
+    const sine = cosines[quarterTurn - bin];
 
     const evenReal = real + mirrorReal;
     const evenImaginary = imaginary - mirrorImaginary;
@@ -62,28 +60,57 @@ function unpackPowers({ packed, cosines, sines }: Workspace): Float64Array {
  * Pairs of samples go in as the complex numbers of a transform half as long. On Hermes that is a
  * quarter quicker than the library's own transform of real input.
  */
-function channelPowers(samples: Float32Array): Float64Array {
+function monoPowers(samples: Float32Array): Float64Array {
   const { length } = samples;
-  const workspace = workspaces.get(length) ?? createWorkspace(length);
-  const { fft, hann, tapered, packed } = workspace;
-  for (let index = 0; index < length; index += 1) tapered[index] = samples[index] * hann[index];
-  fft.transform(packed, tapered);
-  return unpackPowers(workspace);
+  const hann = hannOf(length);
+  const { fft, input, output } = transformOf(length / 2);
+  for (let index = 0; index < length; index += 1) input[index] = samples[index] * hann[index];
+  fft.transform(output, input);
+  return unpackPowers(output);
+}
+
+/**
+ * The channels go in as the real and imaginary parts of one transform. A bin and its mirror then
+ * hold the power of both between them, so there is nothing to unpack.
+ */
+function stereoPowers(left: Float32Array, right: Float32Array): Float64Array {
+  const { length } = left;
+  const hann = hannOf(length);
+  const { fft, input, output } = transformOf(length);
+  for (let index = 0; index < length; index += 1) {
+    const weight = hann[index];
+    input[2 * index] = left[index] * weight;
+    input[2 * index + 1] = right[index] * weight;
+  }
+  fft.transform(output, input);
+
+  const lastBin = length / 2;
+  const powers = new Float64Array(lastBin + 1);
+  for (let bin = 0; bin <= lastBin; bin += 1) {
+    const mirror = bin === 0 ? 0 : 2 * (length - bin);
+    const real = output[2 * bin];
+    const imaginary = output[2 * bin + 1];
+    const mirrorReal = output[mirror];
+    const mirrorImaginary = output[mirror + 1];
+    const mirrorPower = mirrorReal * mirrorReal + mirrorImaginary * mirrorImaginary;
+    powers[bin] = real * real + imaginary * imaginary + mirrorPower;
+  }
+  return powers;
+}
+
+function surroundPowers(channels: Float32Array[]): Float64Array {
+  const total = channels
+    .map(monoPowers)
+    .reduce((soFar, powers) => soFar.map((power, bin) => power + powers[bin]));
+  return total.map((power) => power / channels.length);
 }
 
 /**
  * The power in each bin under a Hann window, where a full-scale sine in every channel has 1. It is
  * the mean of the channels' powers, since in a mix of their samples one could cancel another.
  */
-export function powerSpectrum(window: Float32Array[]): Float64Array {
-  const mean = channelPowers(window[0]);
-  const { length } = mean;
-  for (let count = 2; count <= window.length; count += 1) {
-    const powers = channelPowers(window[count - 1]);
-    for (let bin = 0; bin < length; bin += 1) {
-      const soFar = mean[bin];
-      mean[bin] = soFar + (powers[bin] - soFar) / count;
-    }
-  }
-  return mean;
+export function powerSpectrum(channels: Float32Array[]): Float64Array {
+  if (channels.length > 2) return surroundPowers(channels);
+  const [left, right] = channels;
+  return right ? stereoPowers(left, right) : monoPowers(left);
 }

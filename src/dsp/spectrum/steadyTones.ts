@@ -1,4 +1,3 @@
-import { sum } from '@/src/theory/sum';
 import { amplitudeOf, peakBins, peakNear, type Peak, type Spectrum } from './peaks';
 
 /** Under a Hann window, a steady sine fills this many bins to either side. */
@@ -14,30 +13,34 @@ function leakInto(bin: number, tone: Peak, binHz: number): number {
   return amplitudeOf(tone) / (Math.PI * away * (away ** 2 - 1));
 }
 
-/** A tone that starts, stops or wavers within the window spills into the bins around its own. */
-function isSteady(bin: number, { powers, binHz }: Spectrum, neighbors: Peak[]): boolean {
-  const maxOwnSpill = MAX_SPILL * Math.sqrt(powers[bin]);
-  const isClear = (other: number): boolean =>
-    Math.sqrt(powers[other]) <=
-    maxOwnSpill + sum(neighbors.map((tone) => leakInto(other, tone, binHz)));
+/** What is left of a bin's magnitude when that of the `neighbors` is taken off. */
+function spillAt(bin: number, { powers, binHz }: Spectrum, neighbors: Peak[]): number {
+  let spill = Math.sqrt(powers[bin]);
+  for (const tone of neighbors) spill -= leakInto(bin, tone, binHz);
+  return spill;
+}
 
-  const reach = Math.max(LOBE_BINS + 1, Math.round(SIDEBAND_HZ / binHz));
+/** A tone that starts, stops or wavers within the window spills into the bins around its own. */
+function isSteady(bin: number, spectrum: Spectrum, neighbors: Peak[]): boolean {
+  const maxSpill = MAX_SPILL * Math.sqrt(spectrum.powers[bin]);
+  const reach = Math.max(LOBE_BINS + 1, Math.round(SIDEBAND_HZ / spectrum.binHz));
   for (let away = LOBE_BINS + 1; away <= reach; away += 1) {
-    if (!isClear(bin - away) || !isClear(bin + away)) return false;
+    if (spillAt(bin - away, spectrum, neighbors) > maxSpill) return false;
+    if (spillAt(bin + away, spectrum, neighbors) > maxSpill) return false;
   }
   return true;
 }
 
-/** The peaks over `floorDb` that sound evenly all through the window. */
+/** The peaks over `floorDb` that sound evenly all through the window, in no order. */
 export function steadyTones(spectrum: Spectrum, floorDb: number): Peak[] {
   const bins = peakBins(spectrum, floorDb);
   const tones = bins.map((bin) => (isSteady(bin, spectrum, []) ? peakNear(bin, spectrum) : null));
 
-  // A quiet tone is not to blame for what a loud, steady neighbor leaks around it.
-  return bins.flatMap((bin, index) => {
-    if (tones[index]) return [tones[index]];
-    if (!tones[index - 1] && !tones[index + 1]) return [];
+  // A quiet tone is tried again without what a loud, steady neighbor leaks around it.
+  const besideOthers = bins.filter((bin, index) => {
+    if (tones[index] || !(tones[index - 1] || tones[index + 1])) return false;
     const neighbors = [tones[index - 1], tones[index + 1]].flatMap((tone) => tone ?? []);
-    return isSteady(bin, spectrum, neighbors) ? [peakNear(bin, spectrum)] : [];
+    return isSteady(bin, spectrum, neighbors);
   });
+  return [...tones.filter((tone) => tone !== null), ...besideOthers.map((bin) => peakNear(bin, spectrum))];
 }

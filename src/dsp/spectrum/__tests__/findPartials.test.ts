@@ -78,6 +78,16 @@ it('reads a sine in the top octave, with no mirror image lower down', () => {
   ]);
 });
 
+it.each([
+  [2, -3.01],
+  [6, -7.78],
+])('reads a full-scale sine in one of %i channels at their mean power, %f dB', (count, db) => {
+  const channels = [...Array(count - 1).fill(new Float32Array(4096)), sine(440, 1)];
+  expect(findPartials(fromChannels(channels, 44_100), 0)).toEqual([
+    { hz: expect.closeTo(440), magnitudeDb: expect.closeTo(db) },
+  ]);
+});
+
 describe.each([22_050, 44_100, 48_000])('steady tones that lie close, at %i Hz', (sampleRate) => {
   const span = { sampleRate, length: sampleRate / 2 };
 
