@@ -37,8 +37,19 @@ function bowedNote([hz, seconds]) {
   );
 }
 
-async function importPhrase(page, name, sampleRate = SAMPLE_RATE) {
-  const buffer = Buffer.from(wavFile(PHRASE.map(bowedNote).reduce(join), sampleRate));
+function pluckedNote(hz) {
+  const partials = Array.from({ length: 40 }, (_, index) => 1 / (index + 1));
+  const decaysDbPerSecond = partials.map((_, index) => 3 + index / 2);
+  const span = { sampleRate: SAMPLE_RATE, length: 3 * SAMPLE_RATE };
+  return tone(hz, span, { partials, decaysDbPerSecond, inharmonicity: 0.0004 });
+}
+
+function importPhrase(page, name, sampleRate = SAMPLE_RATE) {
+  return importAndTap(page, name, wavFile(PHRASE.map(bowedNote).reduce(join), sampleRate));
+}
+
+async function importAndTap(page, name, file) {
+  const buffer = Buffer.from(file);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Import')]);
   await chooser.setFiles({ name, mimeType: 'audio/wav', buffer });
   await page.getByRole('img', { name: 'Spectrogram from' }).click();
@@ -50,6 +61,11 @@ export const scenes = [
     name: 'spectrogram',
     path: '/spectrogram',
     act: (page) => importPhrase(page, 'Cello phrase.wav'),
+  },
+  {
+    name: 'spectrogram-stretched',
+    path: '/spectrogram',
+    act: (page) => importAndTap(page, 'Bass E1.wav', wavFile(pluckedNote(41.2), SAMPLE_RATE)),
   },
   { name: 'spectrogram-empty', path: '/spectrogram' },
   {

@@ -27,7 +27,7 @@ export function summarizeAnalysis({ durationMs, sampleRate }: Analysis): string 
 export const FUNDAMENTAL_REMARKS: Record<Fundamental['kind'], string | null> = {
   harmonic: null,
   stretched: 'Numbered as a stretched series: these partials run sharp, as a stiff string’s do.',
-  unplayed: 'This fundamental is not in the sound. The partials only imply it.',
+  unplayed: 'The partials only imply this fundamental: in the sound, it is faint or absent.',
 };
 
 /** Which peaks are listed. */

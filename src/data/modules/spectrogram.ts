@@ -43,8 +43,9 @@ export const spectrogramGuide: Guide = {
   formula: 'FFT of 4,096 samples, every 512',
   tips: [
     'Pinch sideways to zoom in time, and up and down to zoom in pitch. Tap a note on the staff to hear it, and select rows to hear them together or open them in Spectral.',
-    'The implied fundamental is the highest whose harmonics lie within 10 cents of most peaks. A series so low that it fits by chance is not shown. A piano’s stretched partials or a wide vibrato often fit none, and “Sounds as” then gives the note that you hear.',
-    'A reading covers about a tenth of a second, and partials less than about 30 Hz apart blur into one. A compressed stereo file over 12 minutes long loses its top, down to 8 kHz at half an hour, so for high partials import a WAV or a shorter excerpt.',
+    'Under one note, the fundamental is the note that you hear. A string’s partials run sharp, and are numbered as a stretched series. Under a chord, it is the highest pitch whose harmonics lie within 10 cents of most peaks, and often there is none.',
+    'Steady partials are told apart down to 16 Hz, so tap a little after the attack. Attacks, fast notes and vibrato are read over a tenth of a second, where partials under 45 Hz apart blur.',
+    'A compressed stereo file over 12 minutes long loses its top, down to 8 kHz at half an hour. For high partials, import a WAV or a shorter excerpt.',
   ],
   example: {
     text: 'A 220 Hz sawtooth has every harmonic: 220, 440, 660 Hz and on up. Together they imply A3.',

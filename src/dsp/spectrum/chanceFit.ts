@@ -19,16 +19,20 @@ function shareByChance(peaks: Peak[], fundamentalHz: number): number {
   return sum(chances) / peaks.length;
 }
 
+/** The numbers of the peaks that are too loud to lie on the series by accident. */
+export function loudHarmonics(harmonics: (number | null)[], peaks: Peak[]): number[] {
+  const floorDb = Math.max(...peaks.map((peak) => peak.magnitudeDb)) - TELLING_RANGE_DB;
+  return harmonics
+    .filter((_, index) => peaks[index].magnitudeDb >= floorDb)
+    .filter((harmonic) => harmonic !== null);
+}
+
 /**
  * Whether the loud, low harmonics share no factor. Of 5, 10, 15 and 41, the low ones are 1, 2 and 3
  * of a higher note, and the last fits by luck.
  */
 function isNeededByLowHarmonics({ harmonics }: MeasuredFundamental, peaks: Peak[]): boolean {
-  const floorDb = Math.max(...peaks.map((peak) => peak.magnitudeDb)) - TELLING_RANGE_DB;
-  const telling = harmonics
-    .filter((_, index) => peaks[index].magnitudeDb >= floorDb)
-    .filter((harmonic) => harmonic !== null)
-    .filter((harmonic) => harmonic <= LAST_TELLING_HARMONIC);
+  const telling = loudHarmonics(harmonics, peaks).filter((each) => each <= LAST_TELLING_HARMONIC);
   return telling.reduce(gcd, 0) === 1;
 }
 

@@ -46,7 +46,9 @@ function worthListing(peaks: Peak[]): Peak[] {
 /** The level that another peak would need, to be listed among these. */
 function listingFloorDb(listed: Peak[]): number {
   const levels = listed.map((peak) => peak.magnitudeDb);
-  return listed.length < MAX_PARTIALS ? Math.max(...levels) - PARTIALS_RANGE_DB : Math.min(...levels);
+  return listed.length < MAX_PARTIALS
+    ? Math.max(...levels) - PARTIALS_RANGE_DB
+    : Math.min(...levels);
 }
 
 /** Puts the steady tones in the place of each peak that they account for. */
@@ -74,6 +76,9 @@ export function findPartials(audio: AudioReader, timeMs: number): Peak[] {
 
   const longLength = 2 ** Math.ceil(Math.log2(LONG_WINDOW_SECONDS * audio.sampleRate));
   const long = spectrumAt(audio, timeMs, Math.max(FFT_SIZE, longLength));
-  const steady = steadyTones(long, Math.max(audio.silenceDb, listingFloorDb(peaks) - WITHIN_PEAK_DB));
+  const steady = steadyTones(
+    long,
+    Math.max(audio.silenceDb, listingFloorDb(peaks) - WITHIN_PEAK_DB),
+  );
   return worthListing(resolve(peaks, worthListing(steady), LOBE_BINS * short.binHz));
 }

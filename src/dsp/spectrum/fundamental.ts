@@ -1,6 +1,7 @@
 import { centsBetween } from '@/src/theory/pitch/frequency';
 import { FIT_CENTS, fundamentalFromPeaks } from '@/src/theory/pitch/impliedFundamental';
-import { isChanceFit } from './chanceFit';
+import { isChanceFit, loudHarmonics } from './chanceFit';
+import { MAX_PARTIALS } from './findPartials';
 import { fitSeries, partialHz, partialNumber } from './noteSeries';
 import { totalPower, type Peak } from './peaks';
 
@@ -17,26 +18,29 @@ export interface Fundamental {
 
 /** All else that sounds is then about 10 dB quieter than the note. */
 const MIN_SHARE_OF_POWER = 0.9;
-const HIGH_PRIMES = [5, 7, 11, 13];
-/** A tritone has two: 5 and 7. */
-const MIN_HIGH_PRIMES = 3;
+/** What lies over two octaves under the note is not counted: a piano's thump, or a room's rumble. */
+const RUMBLE_RATIO = 1 / 4;
+/** No multiples of 2 or 3. A chord has two of them at most, as a tritone has 5 and 7. */
+const UNSHARED_HARMONICS = [1, 5, 7, 11, 13];
+const MAX_UNSHARED_IN_CHORD = 2;
 
 /**
  * A chord also fits a series: that of a lower note which no one plays. It lacks that note's first
  * partial, and fills only the multiples of its own notes, such as 4, 5 and 6. A low string can lack
- * its first partial too, but it has the primes.
+ * its first partial too, but it fills the places between.
  */
-function isOneNote(harmonics: (number | null)[]): boolean {
-  const primes = HIGH_PRIMES.filter((prime) => harmonics.includes(prime));
-  return harmonics.includes(1) || primes.length >= MIN_HIGH_PRIMES;
+function isOneNote(harmonics: (number | null)[], peaks: Peak[]): boolean {
+  const unshared = UNSHARED_HARMONICS.filter((harmonic) => harmonics.includes(harmonic));
+  return loudHarmonics(harmonics, peaks).includes(1) || unshared.length > MAX_UNSHARED_IN_CHORD;
 }
 
 function playedNote(peaks: Peak[], heardHz: number): Fundamental | null {
   const series = fitSeries(peaks, heardHz);
   const harmonics = peaks.map(({ hz }) => partialNumber(series, hz));
   const numbered = peaks.filter((_, index) => harmonics[index] !== null);
-  const isDominant = totalPower(numbered) >= MIN_SHARE_OF_POWER * totalPower(peaks);
-  if (!isDominant || !isOneNote(harmonics)) return null;
+  const counted = peaks.filter(({ hz }) => hz > RUMBLE_RATIO * heardHz);
+  const isDominant = totalPower(numbered) >= MIN_SHARE_OF_POWER * totalPower(counted);
+  if (!isDominant || !isOneNote(harmonics, peaks)) return null;
 
   const hz = partialHz(series, 1);
   const top = Math.max(...harmonics.filter((harmonic) => harmonic !== null));
@@ -48,10 +52,12 @@ function impliedByPeaks(peaks: Peak[]): Fundamental | null {
   const fit = fundamentalFromPeaks(peaks);
   if (!fit || isChanceFit(fit, peaks)) return null;
   const { hz, harmonics } = fit;
-  return { hz, harmonics, kind: isOneNote(harmonics) ? 'harmonic' : 'unplayed' };
+  return { hz, harmonics, kind: isOneNote(harmonics, peaks) ? 'harmonic' : 'unplayed' };
 }
 
 /** The note that the tuner heard, if the peaks bear it out. Otherwise whatever they imply. */
 export function findFundamental(peaks: Peak[], heardHz: number | null): Fundamental | null {
-  return (heardHz === null ? null : playedNote(peaks, heardHz)) ?? impliedByPeaks(peaks);
+  if (heardHz !== null) return playedNote(peaks, heardHz) ?? impliedByPeaks(peaks);
+  const isNoise = peaks.length === MAX_PARTIALS;
+  return isNoise ? null : impliedByPeaks(peaks);
 }

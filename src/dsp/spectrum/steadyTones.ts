@@ -42,5 +42,8 @@ export function steadyTones(spectrum: Spectrum, floorDb: number): Peak[] {
     const neighbors = [tones[index - 1], tones[index + 1]].flatMap((tone) => tone ?? []);
     return isSteady(bin, spectrum, neighbors);
   });
-  return [...tones.filter((tone) => tone !== null), ...besideOthers.map((bin) => peakNear(bin, spectrum))];
+  return [
+    ...tones.filter((tone) => tone !== null),
+    ...besideOthers.map((bin) => peakNear(bin, spectrum)),
+  ];
 }

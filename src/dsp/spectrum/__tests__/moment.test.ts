@@ -38,6 +38,12 @@ it('names partials by the user’s A4 and spelling', () => {
   expect(partials[0]).toMatchObject({ pitchName: 'B♭4', cents: expect.closeTo(1.27, 1) });
 });
 
+it('hears a high note past a room’s rumble', () => {
+  const rumble = noise(24_000, { rms: 0.08, pole: 0.99 });
+  const note = mix(tone(2093, HALF_SECOND, { partials: [1] }), rumble);
+  expect(momentOf(note, 250).fundamental.hz).toBeCloseTo(2093, 0);
+});
+
 describe('a stiff string', () => {
   const FORTY = Array.from({ length: 40 }, (_, index) => index + 1);
   const bass = (hz, partials) => tone(hz, HALF_SECOND, { partials, inharmonicity: 0.0004 });
@@ -89,6 +95,12 @@ describe('a chord is not taken for a lower note', () => {
     ['a piano’s C3 and F♯3', [130.81, 185], 0.0005],
   ])('in %s', (_, notesHz, inharmonicity) => {
     expect(fundamentalOf(notesHz, inharmonicity)?.kind ?? 'none').toMatch(/none|unplayed/);
+  });
+
+  it('where a faint resonance lies under a fifth', () => {
+    const body = tone(110, HALF_SECOND, { partials: [1], amplitude: 0.01 });
+    const fifth = mix(body, tone(220, HALF_SECOND), tone(330, HALF_SECOND));
+    expect(momentOf(fifth, 250).fundamental.kind).toBe('unplayed');
   });
 
   it('where a just triad implies one', () => {
