@@ -23,10 +23,14 @@ function pause() {
   jest.setSystemTime(Date.now() + 500);
 }
 
-export async function press(name, role = 'button') {
+async function tap(element) {
   pause();
-  await userEvent.press(screen.getByRole(role, { name }));
+  await userEvent.press(element);
   await settle();
+}
+
+export async function press(name, role = 'button') {
+  await tap(screen.getByRole(role, { name }));
 }
 
 /** The second tap goes to whatever has that name by then. */
@@ -91,6 +95,6 @@ export function slide(name, position) {
 
 /** Presses a command of the top bar, which may keep it in a menu. */
 export async function pressInBar(name) {
-  if (!screen.queryByRole('button', { name })) await press(/^(More|Share)$/);
-  await press(name);
+  if (!screen.queryByLabelText(name)) await press(/^(More|Share)$/);
+  await tap(screen.getByLabelText(name));
 }

@@ -148,9 +148,9 @@ describe('the result', () => {
 
     expect(sharing.sharedText.split('\n')).toEqual([
       'Ratio Calculator',
-      '(3/2)^2 = 9/4 (2.25, 1403.910¢, just major ninth)',
+      '(3/2)^2 = 9/4 (2.25, 1403.91¢, just major ninth)',
       'Prime factors: 2⁻²·3²',
-      'Octave-reduced: 9/8 (1.125, 203.910¢, just major second)',
+      'Octave-reduced: 9/8 (1.125, 203.91¢, just major second)',
       '',
       expect.stringContaining('sesqui://ratio?'),
     ]);

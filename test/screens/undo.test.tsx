@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { durationInputs } from '@/src/data/modules/duration';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { spectralInputs } from '@/src/data/modules/spectral';
