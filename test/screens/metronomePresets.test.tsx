@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { button, followLink, press, textBox, type } from '../actions';
+import { button, followLink, press, settle, textBox, type } from '../actions';
 import { launch } from '../launch';
 import { createFakeStorage } from '../storage.fake';
 
@@ -62,6 +62,17 @@ describe('presets', () => {
     await press(/^Dance/);
     expect(button('Tempo')).toHaveAccessibilityValue({ text: '184 eighth notes per minute' });
     expect(button('Pulse 2')).toHaveAccessibilityValue({ text: 'mute' });
+  });
+
+  it('plays its ramp from the start when it is loaded while the same ramp holds', async () => {
+    await launchWith([{ ...DANCE, ramp: { startBpm: 300, endBpm: 400, bars: 2, curve: 'exp' } }]);
+    await press('Dance');
+    await press('Play');
+    await settle(1200);
+    expect(button('Tempo')).toHaveAccessibilityValue({ text: /^400 / });
+    await press('Dance');
+    await settle(200);
+    expect(button('Tempo')).toHaveAccessibilityValue({ text: /^300 / });
   });
 
   it('loads a ramp', async () => {
