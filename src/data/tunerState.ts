@@ -37,3 +37,21 @@ export function tunerSetup(state: TunerState, spelling: Spelling): TunerSetup {
 export function whereA4Lands(intonation: Intonation): string {
   return `A4 lands on ${formatFixed(temperedNote(A4_MIDI, intonation).hz, 2)} Hz`;
 }
+
+/** What a player who expects the tuning in Settings must be told beside the needle. */
+export function tuningWarnings(
+  intonation: Intonation,
+  defaults: { a4Hz: number; defaultTemperamentId: string },
+): string[] {
+  const { a4Hz, temperament } = intonation;
+  const differences = [];
+  if (a4Hz !== defaults.a4Hz) differences.push(`A4 = ${a4Hz} Hz`);
+  if (temperament.id !== defaults.defaultTemperamentId) differences.push(temperament.name);
+
+  const warnings = [];
+  if (differences.length > 0) warnings.push(`Differs from Settings: ${differences.join(', ')}`);
+  if (temperedNote(A4_MIDI, intonation).hz !== a4Hz) {
+    warnings.push(`${whereA4Lands(intonation)}, not ${a4Hz}`);
+  }
+  return warnings;
+}

@@ -13,25 +13,21 @@ import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import { useStored } from '@/src/hooks/useStored';
 import { useTunerMic } from '@/src/hooks/tuner/useTunerMic';
-import { useTunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 
 export default function TunerScreen(): ReactNode {
   const state = useStored(tunerInputs);
   const { spelling } = usePitchReference();
   const setup = tunerSetup(state, spelling);
-  const { status, inUse, listener, toggle } = useTunerMic();
-  const motion = useTunerMotion(listener, setup);
+  const { status, inUse, listener, toggle } = useTunerMic(setup);
   const tone = useReferenceTone();
 
   return (
     <ModuleFrame
       moduleId="tuner"
-      shareText={() => tunerText(state, setup, listener.latest().hz)}
-      stage={
-        <TunerStage status={status} listener={listener} setup={setup} motion={motion} tone={tone} />
-      }
+      shareText={() => tunerText(state, setup, listener.latest().reading)}
+      stage={<TunerStage status={status} listener={listener} setup={setup} tone={tone} />}
       controls={<TunerControls setup={setup} />}
-      details={<Trace toleranceCents={state.toleranceCents} motion={motion} />}
+      details={<Trace toleranceCents={state.toleranceCents} listener={listener} />}
       actions={
         <>
           {(inUse || tone.sounding) && <StayAwake />}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useHeardTarget } from '@/src/hooks/tuner/useHeardTarget';
+import { useHeard } from '@/src/hooks/tuner/useHeard';
 import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
 import { A4_MIDI } from '@/src/theory/pitch/frequency';
@@ -15,10 +15,9 @@ interface Props {
 
 /** Plays the last note's target. Before any note, that is the first string, or A4. */
 export function ReferenceButton({ listener, setup, tone }: Props): ReactNode {
-  const heard = useHeardTarget(listener, setup);
-  const stringIndex = heard.stringIndex ?? 0;
-  const { midi, name } =
-    setup.strings.at(stringIndex) ?? temperedNote(heard.midi ?? A4_MIDI, setup.intonation);
+  const stringIndex = useHeard(listener, ({ reading }) => reading?.stringIndex ?? 0);
+  const heardMidi = useHeard(listener, ({ reading }) => reading?.target.midi ?? A4_MIDI);
+  const { midi, name } = setup.strings.at(stringIndex) ?? temperedNote(heardMidi, setup.intonation);
   const playing = tone.sounding !== null;
   const toggle = playing ? tone.stop : () => tone.play({ stringIndex, midi });
   return (

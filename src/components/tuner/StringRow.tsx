@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHeardTarget } from '@/src/hooks/tuner/useHeardTarget';
+import { useHeard } from '@/src/hooks/tuner/useHeard';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
@@ -22,8 +22,9 @@ interface Props {
 
 export function StringRow({ width, listener, setup, tone }: Props): ReactNode {
   const { compact } = useLayout();
-  const heard = useHeardTarget(listener, setup);
-  const litColor = heard.inTune ? colors.green : colors.accent;
+  const litIndex = useHeard(listener, ({ reading, live }) => (live ? reading?.stringIndex : null));
+  const inTune = useHeard(listener, ({ reading }) => reading?.inTune);
+  const litColor = inTune ? colors.green : colors.accent;
   const lowestHz = Math.min(...setup.strings.map(({ hz }) => hz));
 
   const gap = compact ? spacing.xs : spacing.md;
@@ -36,7 +37,7 @@ export function StringRow({ width, listener, setup, tone }: Props): ReactNode {
     <View style={[styles.row, { gap }]}>
       {setup.strings.map(({ midi, name, hz }, stringIndex) => {
         const title = `String ${count - stringIndex}`;
-        const lit = heard.live && stringIndex === heard.stringIndex;
+        const lit = stringIndex === litIndex;
         const sounding = stringIndex === tone.sounding?.stringIndex;
         return (
           <Touchable

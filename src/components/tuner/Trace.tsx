@@ -1,14 +1,8 @@
 import { Group, Line, Points, Rect, vec, type SkPoint } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  clamp,
-  useAnimatedReaction,
-  useDerivedValue,
-  useSharedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
-import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
+import { clamp, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { PitchListener } from '@/src/services/audio/pitchListener';
 import { colors, spacing } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { Drawing, type Size } from '../drawing/Drawing';
@@ -16,16 +10,37 @@ import { DrawnText } from '../drawing/DrawnText';
 import { SectionBar } from '../ui/SectionBar';
 
 const SECONDS_SHOWN = 8;
-const REACH_CENTS = 30;
-const GRID_CENTS = [-30, -15, 0, 15, 30];
+const REACH_CENTS = 50;
+const GRID_CENTS = [-50, -25, 0, 25, 50];
 const MARGIN = { left: 30, top: 8, bottom: 24 };
+
+interface TracePoint {
+  seconds: number;
+  /** Null where no pitch was heard. */
+  cents: number | null;
+}
 
 interface Props {
   toleranceCents: number;
-  motion: SharedValue<TunerMotion>;
+  listener: PitchListener;
 }
 
-export function Trace(props: Props): ReactNode {
+/** Each frame's own pitch, so that a player sees the vibrato that the needle leaves out. */
+export function Trace({ toleranceCents, listener }: Props): ReactNode {
+  const recent = useSharedValue<TracePoint[]>([]);
+  useEffect(
+    () =>
+      listener.subscribe(({ seconds, rawCents }) =>
+        recent.modify((points) => {
+          'worklet';
+          points.push({ seconds, cents: rawCents });
+          while (seconds - points[0].seconds > SECONDS_SHOWN) points.shift();
+          return points;
+        }),
+      ),
+    [listener, recent],
+  );
+
   return (
     <>
       <SectionBar title="Recent readings" note="cents" />
@@ -33,37 +48,32 @@ export function Trace(props: Props): ReactNode {
         label={`The last ${SECONDS_SHOWN} seconds of readings, in cents`}
         style={styles.trace}
       >
-        {({ width, height }) => <Plot {...props} width={width} height={height} />}
+        {(size) => <Plot {...size} toleranceCents={toleranceCents} recent={recent} />}
       </Drawing>
     </>
   );
 }
 
-function Plot({ width, height, toleranceCents, motion }: Props & Size): ReactNode {
+interface PlotProps extends Size {
+  toleranceCents: number;
+  recent: SharedValue<TracePoint[]>;
+}
+
+function Plot({ width, height, toleranceCents, recent }: PlotProps): ReactNode {
   const pointsPerCent = (height - MARGIN.top - MARGIN.bottom) / (2 * REACH_CENTS);
   const pointsPerSecond = (width - MARGIN.left) / SECONDS_SHOWN;
-  const recent = useSharedValue<TunerMotion[]>([]);
-
-  useAnimatedReaction(
-    () => motion.get(),
-    (latest) =>
-      recent.set([
-        ...recent.get().filter(({ seconds }) => latest.seconds - seconds < SECONDS_SHOWN),
-        latest,
-      ]),
-  );
 
   const segments = useDerivedValue(() => {
-    const readings = recent.get();
-    const pointOf = ({ seconds, cents }: TunerMotion): SkPoint => ({
-      x: width - (readings[readings.length - 1].seconds - seconds) * pointsPerSecond,
+    const points = recent.get();
+    const place = (seconds: number, cents: number): SkPoint => ({
+      x: width - (points[points.length - 1].seconds - seconds) * pointsPerSecond,
       y: -clamp(cents, -REACH_CENTS, REACH_CENTS) * pointsPerCent,
     });
-    return readings
-      .slice(1)
-      .flatMap((to, index) =>
-        to.live && readings[index].live ? [pointOf(readings[index]), pointOf(to)] : [],
-      );
+    return points.slice(1).flatMap((to, index) => {
+      const from = points[index];
+      if (from.cents === null || to.cents === null) return [];
+      return [place(from.seconds, from.cents), place(to.seconds, to.cents)];
+    });
   });
 
   return (

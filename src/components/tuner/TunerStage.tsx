@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 import { tunerInputs, tunerViewField } from '@/src/data/modules/tuner';
-import { whereA4Lands } from '@/src/data/tunerState';
+import { appSettings } from '@/src/data/settings';
+import { tuningWarnings } from '@/src/data/tunerState';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
-import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
+import { useStored } from '@/src/hooks/useStored';
+import { useTunerMotion } from '@/src/hooks/tuner/useTunerMotion';
 import type { MicStatus } from '@/src/services/audio/audioEngine';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
 import { colors, spacing } from '@/src/theme';
-import { A4_MIDI } from '@/src/theory/pitch/frequency';
-import { temperedNote } from '@/src/theory/pitch/temperament';
 import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
 import { Drawing } from '../drawing/Drawing';
 import { LevelMeter } from '../microphone/LevelMeter';
@@ -19,7 +19,7 @@ import { MicNotice } from '../microphone/MicNotice';
 import { Icon } from '../ui/Icon';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
-import { Meter } from './Meter';
+import { NeedleGauge } from './NeedleGauge';
 import { Readout } from './Readout';
 import { StringRow } from './StringRow';
 import { Strobe } from './Strobe';
@@ -35,17 +35,17 @@ interface Props {
   status: MicStatus;
   listener: PitchListener;
   setup: TunerSetup;
-  motion: SharedValue<TunerMotion>;
   tone: ReferenceTone;
 }
 
-export function TunerStage({ status, listener, setup, motion, tone }: Props): ReactNode {
-  const [{ view, a4Hz, toleranceCents }, change] = useInputs(tunerInputs);
+export function TunerStage({ status, listener, setup, tone }: Props): ReactNode {
+  const [{ view, toleranceCents }, change] = useInputs(tunerInputs);
+  const warnings = tuningWarnings(setup.intonation, useStored(appSettings));
+  const motion = useTunerMotion(listener);
   const { compact, stageWidth } = useLayout();
   const margin = compact ? spacing.lg : spacing.xl;
   const levelDb = useDerivedValue(() => motion.get().levelDb);
   const listening = status === 'on';
-  const a4HasMoved = temperedNote(A4_MIDI, setup.intonation).hz !== a4Hz;
 
   return (
     <View style={[styles.stage, !compact && styles.roomy, { paddingHorizontal: margin }]}>
@@ -77,11 +77,11 @@ export function TunerStage({ status, listener, setup, motion, tone }: Props): Re
       ) : (
         <Drawing
           label={`Tuning ${view}, in tune within ${toleranceCents} cents. The reading follows`}
-          style={[styles.display, { height: compact ? 132 : 244 }]}
+          style={[styles.display, { height: compact ? 146 : 190 }]}
         >
           {({ width, height }) =>
             view === 'meter' ? (
-              <Meter
+              <NeedleGauge
                 width={width}
                 height={height}
                 toleranceCents={toleranceCents}
@@ -93,15 +93,14 @@ export function TunerStage({ status, listener, setup, motion, tone }: Props): Re
           }
         </Drawing>
       )}
-      {a4HasMoved && (
+      {warnings.length > 0 && (
         <Text variant="caption" color={colors.warning} style={styles.centered}>
-          {whereA4Lands(setup.intonation)}, not {a4Hz}
+          {warnings.join('\n')}
         </Text>
       )}
 
       <Readout
         listener={listener}
-        setup={setup}
         prompt={
           listening && tone.sounding ? 'Waiting for the reference tone to stop' : PROMPTS[status]
         }

@@ -2,9 +2,13 @@ import { INSTRUMENTS } from '@/src/data/instruments';
 import { chosenTuning, whereA4Lands, type TunerState } from '@/src/data/tunerState';
 import { formatFixed, formatSigned } from '@/src/theory/format';
 import { pitchClassName } from '@/src/theory/pitch/names';
-import { readTuner, verdict, type TunerSetup } from '@/src/theory/pitch/tunerReading';
+import { verdict, type TunerReading, type TunerSetup } from '@/src/theory/pitch/tunerReading';
 
-export function tunerText(state: TunerState, setup: TunerSetup, heardHz: number | null): string {
+export function tunerText(
+  state: TunerState,
+  setup: TunerSetup,
+  reading: TunerReading | null,
+): string {
   const { intonation, strings, toleranceCents } = setup;
   const instrument = INSTRUMENTS.find(({ id }) => id === state.instrumentId)?.name;
   const lines = [
@@ -19,9 +23,8 @@ export function tunerText(state: TunerState, setup: TunerSetup, heardHz: number 
       ...strings.map(({ name, hz }) => `${name} ${formatFixed(hz, 2)} Hz`),
     );
   }
-  if (heardHz !== null) {
-    const reading = readTuner(heardHz, setup);
-    const [heard, target] = [heardHz, reading.target.hz].map((hz) => formatFixed(hz, 2));
+  if (reading) {
+    const [heard, target] = [reading.hz, reading.target.hz].map((hz) => formatFixed(hz, 2));
     lines.push(
       '',
       `Last reading: ${reading.target.name} at ${heard} Hz, ${verdict(reading).toLowerCase()}`,

@@ -33,7 +33,7 @@ export const frequencyPitchGuide: Guide = {
     'When you change A4, a typed frequency stays put and a typed pitch moves with it.',
   ],
   example: {
-    text: 'At baroque pitch, A4 = 415 Hz, a modern A is an A♯ and 1.3 cents.',
-    params: { frequency: '440', a4Hz: '415' },
+    text: 'With A4 at 440 Hz, a baroque A of 415 Hz is a G♯, 1.3 cents flat.',
+    params: { frequency: '415' },
   },
 };

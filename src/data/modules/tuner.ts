@@ -99,18 +99,19 @@ export const tunerGuide: Guide = {
   answers: 'How far is the note that I am playing from where it should be?',
   formula: 'cents = 1200 × log₂(heard ÷ target)',
   tips: [
+    'The needle shows the center of a vibrato, and the trace below shows its swing.',
+    'If two strings ring, the tuner reads the louder.',
     'A historical temperament moves A. Turn on “Hold A4” to keep it at the reference.',
     'Tap a string to hear it, and again to stop. The tuner does not read while it sounds.',
     'The strobe drifts left when flat, right when sharp, and stands still in tune.',
   ],
   example: {
-    text: 'A baroque cello in Vallotti, with A4 held at 415 Hz.',
+    text: 'A baroque cello in Vallotti, with A4 held at the reference.',
     params: {
       tuningId: 'cello-standard',
       transpose: '0',
       temperamentId: 'vallotti',
       temperamentRoot: '0',
-      a4Hz: '415',
       holdA4: 'on',
     },
   },

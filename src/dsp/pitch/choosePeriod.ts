@@ -1,6 +1,8 @@
 import { gcd } from '@/src/theory/exact';
 import type { PartialMeter } from './partials';
 import { bestFit, bestNear, CLEAR_MISFIT, type Period } from './periods';
+import type { ShareMeter } from './powerShare';
+import { findLouderString } from './twoStrings';
 
 export interface Choice {
   shortest: Period;
@@ -71,13 +73,18 @@ export function choosePeriod(
   periods: Period[],
   sampleRate: number,
   measure: PartialMeter,
+  shareAt: ShareMeter,
 ): Choice | undefined {
   const shortest = shortestGoodFit(periods);
   if (!shortest || shortest.misfit > CLEAR_MISFIT) return undefined;
+  const louder = findLouderString(shortest, periods, shareAt);
+  if (louder) return { shortest: louder, weakFundamental: undefined };
   const higher = periods.filter(({ lag }) => Math.round(shortest.lag / lag) >= 2);
   const isSuspect = higher.length > 0 && sampleRate / shortest.lag < PHANTOM_BELOW_HZ;
   if (isSuspect && isPhantom(shortest, higher, measure)) {
-    return choosePeriod(higher, sampleRate, measure);
+    return choosePeriod(higher, sampleRate, measure, shareAt);
   }
-  return { shortest, weakFundamental: findWeakFundamental(shortest, periods, measure) };
+  const longer = findWeakFundamental(shortest, periods, measure);
+  const isOneNote = longer && !findLouderString(longer, periods, shareAt);
+  return { shortest, weakFundamental: isOneNote ? longer : undefined };
 }

@@ -1,5 +1,7 @@
 import type { Choice } from './choosePeriod';
-import { bestNear, isSameNote, type Period } from './periods';
+import { bestNear, isSameNote, SOUNDING_MISFIT, type Period } from './periods';
+import type { ShareMeter } from './powerShare';
+import { findLouderString } from './twoStrings';
 
 /** What one frame offers. */
 interface Evidence {
@@ -19,8 +21,6 @@ interface Note {
 
 /** A note this clean is believed at once. Any other must show in two frames running. */
 const CERTAIN_MISFIT = 0.05;
-/** A note that has started is followed until the noise is as loud as it is. */
-const KEEP_MISFIT = 0.5;
 
 /** A shorter period replaces the held one if its misfit is at most this many times as large… */
 const RISE_RATIO = 1.2;
@@ -44,7 +44,7 @@ function fitsBetter(rival: Period, held: Period): boolean {
 
 function findSounding(periods: Period[], { lag }: Period): Period | undefined {
   const period = bestNear(periods, lag);
-  return period && period.misfit <= KEEP_MISFIT ? period : undefined;
+  return period && period.misfit <= SOUNDING_MISFIT ? period : undefined;
 }
 
 function isSudden(rival: Period, now: Evidence, earlier: Evidence): boolean {
@@ -58,7 +58,7 @@ function isSudden(rival: Period, now: Evidence, earlier: Evidence): boolean {
  * often fades first, and a frame judged alone would then jump an octave. That harmonic takes over
  * by degrees, whereas a new note arrives all at once.
  */
-export function createNoteFollower(): (evidence: Evidence) => Note | null {
+export function createNoteFollower(): (evidence: Evidence, shareAt: ShareMeter) => Note | null {
   let past: PastFrame[] = [];
   let held: Period | undefined;
   let awaited: Period | undefined;
@@ -71,21 +71,27 @@ export function createNoteFollower(): (evidence: Evidence) => Note | null {
     return ringing && isSameNote(weakFundamental.lag, ringing.lag) ? shortest : weakFundamental;
   }
 
-  function findRival(now: Evidence, kept: Period | undefined): Period | undefined {
+  function findRival(
+    now: Evidence,
+    kept: Period | undefined,
+    shareAt: ShareMeter,
+  ): Period | undefined {
     const [earlier] = past;
     const rival = now.choice && propose(now.choice, earlier);
     if (!rival || !kept) return rival;
     if (isSameNote(rival.lag, kept.lag)) return undefined;
-    return isSudden(rival, now, earlier) || fitsBetter(rival, kept) ? rival : undefined;
+    if (isSudden(rival, now, earlier) || fitsBetter(rival, kept)) return rival;
+    // Two strings' shared period fits better than either's own, but it is no note.
+    return findLouderString(kept, now.periods, shareAt) ? rival : undefined;
   }
 
   function isConfirmed({ lag, misfit }: Period): boolean {
     return misfit <= CERTAIN_MISFIT || (awaited !== undefined && isSameNote(lag, awaited.lag));
   }
 
-  return (now) => {
+  return (now, shareAt) => {
     const kept = held && findSounding(now.periods, held);
-    const rival = findRival(now, kept);
+    const rival = findRival(now, kept, shareAt);
     const isNew = rival !== undefined && isConfirmed(rival);
 
     held = isNew ? rival : kept;

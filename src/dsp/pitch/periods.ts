@@ -17,6 +17,8 @@ interface CorrelationPeak {
 const LOWEST_PEAK = 0.2;
 /** Three quarters of the signal must repeat for a period to be clear enough to start a note. */
 export const CLEAR_MISFIT = 0.25;
+/** A note still sounds until the rest of the signal is as loud as it is. */
+export const SOUNDING_MISFIT = 0.5;
 /** A high note peaks at over a hundred multiples of its period. Past this many, they add nothing. */
 const ENOUGH_CLEAR_PEAKS = 16;
 /** A multiple of the period is trusted while it keeps this share of the first peak's height. */

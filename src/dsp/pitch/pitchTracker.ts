@@ -6,6 +6,7 @@ import { createHumDetector } from './hum';
 import { levelDb } from './level';
 import { createPartialMeters } from './partials';
 import { findPeriods, refineLag } from './periods';
+import { createShareMeters } from './powerShare';
 import { createStiffnessCorrector } from './stiffness';
 
 export interface PitchReading {
@@ -33,7 +34,8 @@ function createStages(sampleRate: number, windowLength: number): PitchTracker {
 
   const decimate = createDecimator(windowLength, factor);
   const correlate = createCorrelator(sampleCount, Math.floor(sampleCount * LONGEST_LAG_SHARE));
-  const meterFor = createPartialMeters(sampleCount);
+  const partialMeterFor = createPartialMeters(sampleCount);
+  const shareMeterFor = createShareMeters(sampleCount);
   const followNote = createNoteFollower();
   const correctStiffness = createStiffnessCorrector(rate);
   const isHum = createHumDetector();
@@ -43,9 +45,10 @@ function createStages(sampleRate: number, windowLength: number): PitchTracker {
     const db = levelDb(samples);
     const correlation = correlate(samples);
     const periods = db > SILENCE_DB ? findPeriods(correlation, rate / LOWEST_HZ) : [];
-    const measurePartial = meterFor(samples, db);
-    const choice = choosePeriod(periods, rate, measurePartial);
-    const note = followNote({ periods, choice, levelDb: db });
+    const measurePartial = partialMeterFor(samples, db);
+    const shareAt = shareMeterFor(samples, db);
+    const choice = choosePeriod(periods, rate, measurePartial, shareAt);
+    const note = followNote({ periods, choice, levelDb: db }, shareAt);
     const hz =
       note && correctStiffness(refineLag(correlation, note.period), note.isNew, measurePartial);
     if (isHum(hz, db)) return null;

@@ -1,6 +1,7 @@
 import { centsBetween, centsToRatio } from '@/src/theory/pitch/frequency';
 import { clamp } from '@/src/theory/range';
 import type { PartialMeter, PartialOffset } from './partials';
+import { createVibratoDetector } from './vibrato';
 
 /** How far a string's fundamental may be expected to lie from its period, before any evidence. */
 const TYPICAL_CENTS = 10;
@@ -18,6 +19,8 @@ const NEAR_HUM_HZ = 72;
 export function createStiffnessCorrector(
   sampleRate: number,
 ): (lag: number, isNewNote: boolean, measure: PartialMeter) => number {
+  const periodWavers = createVibratoDetector();
+  const fundamentalWavers = createVibratoDetector();
   let gapCents = 0;
   let variance = 0;
   let previousLag = 0;
@@ -56,6 +59,11 @@ export function createStiffnessCorrector(
       gapCents += trust * (gap.cents - gapCents);
       variance *= 1 - trust;
     }
-    return (sampleRate / lag) * centsToRatio(gapCents);
+
+    const periodHz = sampleRate / lag;
+    const fundamentalHz = periodHz * centsToRatio(gapCents);
+    // The two follow a vibrato differently, so the gap is then no sign of stiffness.
+    const wavers = [periodWavers(periodHz, isNewNote), fundamentalWavers(fundamentalHz, isNewNote)];
+    return wavers.every(Boolean) ? periodHz : fundamentalHz;
   };
 }

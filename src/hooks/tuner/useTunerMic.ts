@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/src/context/services';
 import type { MicStatus } from '@/src/services/audio/audioEngine';
 import { createPitchListener, type PitchListener } from '@/src/services/audio/pitchListener';
+import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
 
 interface TunerMic {
   status: MicStatus;
@@ -12,11 +13,13 @@ interface TunerMic {
   toggle(): void;
 }
 
-export function useTunerMic(): TunerMic {
+export function useTunerMic(setup: TunerSetup): TunerMic {
   const { audio } = useServices();
-  const [listener] = useState(() => createPitchListener(audio));
+  const [listener] = useState(() => createPitchListener(audio, setup));
   const status = useSyncExternalStore(audio.subscribe, audio.micStatus);
   const inUse = status === 'on' || status === 'starting';
+
+  useEffect(() => listener.aimAt(setup), [listener, setup]);
 
   useEffect(() => {
     if (!inUse) listener.hush();

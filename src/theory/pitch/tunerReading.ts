@@ -1,4 +1,5 @@
 import { centsBetween, nearestPitch } from './frequency';
+import { nearestTarget } from './nearestTarget';
 import { temperedNote, type Intonation, type TemperedNote } from './temperament';
 
 export interface TunerSetup {
@@ -15,42 +16,32 @@ export interface TunerReading {
   inTune: boolean;
   stringIndex: number | null;
   /** Given when no string is near, as with a harmonic. */
-  nearestNote: { name: string; cents: number } | null;
+  nearestNote: (TemperedNote & { cents: number }) | null;
 }
 
 const FAR_FROM_STRINGS_CENTS = 150;
 
-function nearestOf(
-  notes: TemperedNote[],
-  hz: number,
-): { note: TemperedNote; index: number; cents: number } {
-  return notes
-    .map((note, index) => ({ note, index, cents: centsBetween(note.hz, hz) }))
-    .reduce((best, next) => (Math.abs(next.cents) < Math.abs(best.cents) ? next : best));
-}
-
+/** `previous` is the last reading of the same note, if any. Its name is held. */
 export function readTuner(
   hz: number,
   { intonation, strings, toleranceCents }: TunerSetup,
+  previous: TunerReading | null = null,
 ): TunerReading {
   // A temperament can put a neighbor of the nearest equal-tempered note nearer.
   const { midi } = nearestPitch(hz, intonation.a4Hz);
-  const chromatic = nearestOf(
-    [midi - 1, midi, midi + 1].map((each) => temperedNote(each, intonation)),
-    hz,
-  );
-  const string = strings.length > 0 ? nearestOf(strings, hz) : null;
-  const { note, cents } = string ?? chromatic;
+  const notes = [midi - 1, midi, midi + 1].map((each) => temperedNote(each, intonation));
+  const note = nearestTarget(notes, hz, (previous?.nearestNote ?? previous?.target)?.hz);
+  const string = strings.length > 0 ? nearestTarget(strings, hz, previous?.target.hz) : null;
+  const target = string ?? note;
+  const cents = centsBetween(target.hz, hz);
+  const isFar = Math.abs(cents) > FAR_FROM_STRINGS_CENTS;
   return {
     hz,
-    target: note,
+    target,
     cents,
     inTune: Math.abs(cents) <= toleranceCents,
-    stringIndex: string?.index ?? null,
-    nearestNote:
-      Math.abs(cents) > FAR_FROM_STRINGS_CENTS
-        ? { name: chromatic.note.name, cents: chromatic.cents }
-        : null,
+    stringIndex: string && strings.indexOf(string),
+    nearestNote: isFar ? { ...note, cents: centsBetween(note.hz, hz) } : null,
   };
 }
 

@@ -14,11 +14,9 @@ import { integersFrom } from '@/src/theory/range';
 import { ORIGIN, pointOnCircle, type Point } from '../drawing/circle';
 import type { Size } from '../drawing/Drawing';
 import { DrawnText } from '../drawing/DrawnText';
+import { FULL_SCALE_CENTS, FULL_SCALE_RADIANS, NEEDLE, needleLayout } from './needleLayout';
 
-const FULL_SCALE_CENTS = 50;
-const FULL_SCALE_RADIANS = 1;
 const RADIANS_PER_CENT = FULL_SCALE_RADIANS / FULL_SCALE_CENTS;
-const LABEL_ROOM = 34;
 const ALL_TICKS = integersFrom(-FULL_SCALE_CENTS, FULL_SCALE_CENTS);
 const LABELED_TICKS = ALL_TICKS.filter((cents) => cents % 10 === 0);
 
@@ -40,16 +38,13 @@ interface Props extends Size {
   motion: SharedValue<TunerMotion>;
 }
 
-export function Meter({ width, height, toleranceCents, motion }: Props): ReactNode {
-  const radius = Math.min(
-    (width / 2 - LABEL_ROOM) / Math.sin(FULL_SCALE_RADIANS),
-    (height - LABEL_ROOM) * 1.9,
-  );
+export function NeedleGauge({ width, height, toleranceCents, motion }: Props): ReactNode {
+  const { radius, pivotY } = needleLayout({ width, height });
   const ticks = (list: number[], inner: number): Point[] =>
     list.flatMap((cents) => [pointAt(cents, radius * inner), pointAt(cents, radius * 0.975)]);
 
   return (
-    <Group transform={[{ translateX: width / 2 }, { translateY: LABEL_ROOM + radius }]}>
+    <Group transform={[{ translateX: width / 2 }, { translateY: pivotY }]}>
       <Group style="stroke">
         <Path path={arc(FULL_SCALE_CENTS, radius)} color={colors.border} strokeWidth={2} />
         <Path
@@ -104,7 +99,7 @@ function Needle({ radius, motion }: NeedleProps): ReactNode {
   );
   const transform = useDerivedValue(() => [{ rotate: cents.get() * RADIANS_PER_CENT }]);
   const opacity = useDerivedValue(() => withTiming<number>(motion.get().live ? 1 : 0.25));
-  const [base, tip] = [-radius / 2, -radius * 0.98];
+  const [base, tip] = [-radius * NEEDLE.base, -radius * NEEDLE.tip];
   return (
     <Group transform={transform} opacity={opacity}>
       <Path path={`M -4 ${base} L -1 ${tip} H 1 L 4 ${base} Z`} color={colors.text} />

@@ -1,0 +1,27 @@
+/** The share of a window's power that lies near the frequency whose period is `lag`. */
+export type ShareMeter = (lag: number) => number;
+
+/** Goertzel's recurrence, which gives one frequency of a Fourier transform. */
+function squaredMagnitude(samples: Float64Array, taper: Float64Array, lag: number): number {
+  const { length } = samples;
+  const feedback = 2 * Math.cos((2 * Math.PI) / lag);
+  let last = 0;
+  let beforeLast = 0;
+  for (let index = 0; index < length; index += 1) {
+    const next = samples[index] * taper[index] + feedback * last - beforeLast;
+    beforeLast = last;
+    last = next;
+  }
+  return last * last + beforeLast * beforeLast - feedback * last * beforeLast;
+}
+
+/** Gives a window's meter. Unlike a `PartialMeter`, it counts a partial that wavers or beats. */
+export function createShareMeters(
+  sampleCount: number,
+): (samples: Float64Array, signalDb: number) => ShareMeter {
+  const hann = new Float64Array(sampleCount).map(
+    (_, index) => (1 - Math.cos((2 * Math.PI * index) / sampleCount)) / sampleCount,
+  );
+  return (samples, signalDb) => (lag) =>
+    (2 * squaredMagnitude(samples, hann, lag)) / 10 ** (signalDb / 10);
+}

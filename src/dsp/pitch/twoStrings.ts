@@ -1,0 +1,53 @@
+import { gcd } from '@/src/theory/exact';
+import { bestFit, isSameNote, SOUNDING_MISFIT, type Period } from './periods';
+import type { ShareMeter } from './powerShare';
+
+/** Reaches the second partial of strings a fifth, a fourth or a third apart: 2:3, 3:4 or 4:5. */
+const HARMONICS_SEARCHED = 10;
+/** A harmonic counts as empty from 30 dB below the whole sound. */
+const EMPTY_SHARE = 1e-3;
+/** The softer string's second partial may lie 10 dB lower still. */
+const OVERTONE_SHARE = 1e-4;
+
+/** Which harmonic of `long` has the period `short`, or 0 if none has. */
+function harmonicNumber(short: Period, long: Period): number {
+  const nearest = Math.round(long.lag / short.lag);
+  return isSameNote(short.lag * nearest, long.lag) ? nearest : 0;
+}
+
+/** Whether what `shared` adds to `louder` is a second string, and not the rest of one low note. */
+function addsSecondString(shared: Period, louder: Period, shareAt: ShareMeter): boolean {
+  const louderHarmonic = harmonicNumber(louder, shared);
+  let softerHarmonic = 0;
+  let fullestGap = 0;
+  for (let harmonic = 1; harmonic <= HARMONICS_SEARCHED; harmonic += 1) {
+    if (harmonic % louderHarmonic === 0) continue;
+    const share = shareAt(shared.lag / harmonic);
+    if (share < EMPTY_SHARE) fullestGap = Math.max(fullestGap, share);
+    else softerHarmonic = gcd(harmonic, softerHarmonic);
+    if (softerHarmonic === 1) return false;
+  }
+
+  // All are empty, so whatever makes `shared` fit better lies between or above them.
+  if (softerHarmonic === 0) return louder.misfit - shared.misfit > HARMONICS_SEARCHED * EMPTY_SHARE;
+  if (louderHarmonic > 2) return true;
+  // Harmonics 2, 3 and 4 alone are one note with no fundamental. A string on 3 has 6 as well.
+  return shareAt(shared.lag / (2 * softerHarmonic)) > Math.max(OVERTONE_SHARE, fullestGap);
+}
+
+/**
+ * E4 and B3 repeat together at E2, as its harmonics 4 and 3. One note would fill the gaps between
+ * their multiples, and two strings leave them empty. Gives the louder string's period if `shared`
+ * is such a pair's.
+ */
+export function findLouderString(
+  shared: Period,
+  periods: Period[],
+  shareAt: ShareMeter,
+): Period | undefined {
+  const louder = bestFit(periods.filter((period) => harmonicNumber(period, shared) >= 2));
+  if (!louder || louder.misfit > SOUNDING_MISFIT) return undefined;
+  if (!addsSecondString(shared, louder, shareAt)) return undefined;
+  // The best fit may be a multiple of the string's period.
+  return findLouderString(louder, periods, shareAt) ?? louder;
+}
