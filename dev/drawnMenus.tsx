@@ -13,7 +13,8 @@ import type {
   SymbolName,
   ToolbarProps,
 } from '@/src/context/menus';
-import { colors, sizes, spacing } from '@/src/theme';
+import { useLayout } from '@/src/hooks/useLayout';
+import { colors, sizes, spacing, typography } from '@/src/theme';
 
 const ICONS: Partial<Record<SymbolName, IconName>> = {
   'arrow.triangle.2.circlepath': 'sync-outline',
@@ -24,6 +25,7 @@ const ICONS: Partial<Record<SymbolName, IconName>> = {
   folder: 'folder-outline',
   'music.note': 'musical-notes-outline',
   pencil: 'pencil-outline',
+  pianokeys: 'musical-note-outline',
   'plus.square.on.square': 'copy-outline',
   'questionmark.circle': 'help-circle-outline',
   'square.and.arrow.up': 'share-outline',
@@ -52,6 +54,12 @@ function MenuButton({ symbol, groups, ...button }: Menu & { color?: string }): R
   const [tap, setTap] = useState<{ x: number; y: number } | null>(null);
   const close = (): void => setTap(null);
 
+  /** The menu gives the focus back as it closes, so it goes before the command opens a text box. */
+  function choose(command: Command): void {
+    close();
+    setTimeout(command.onPress);
+  }
+
   return (
     <>
       <IconButton
@@ -77,10 +85,7 @@ function MenuButton({ symbol, groups, ...button }: Menu & { color?: string }): R
                   <MenuLine
                     key={command.label}
                     {...command}
-                    onPress={() => {
-                      close();
-                      command.onPress();
-                    }}
+                    onPress={() => choose(command)}
                   />
                 ))}
               </View>
@@ -93,6 +98,7 @@ function MenuButton({ symbol, groups, ...button }: Menu & { color?: string }): R
 }
 
 function Toolbar({ items }: ToolbarProps): ReactNode {
+  const { compact } = useLayout();
   const buttons = items.map((item) =>
     'groups' in item ? (
       <MenuButton key={item.label} {...item} />
@@ -107,7 +113,9 @@ function Toolbar({ items }: ToolbarProps): ReactNode {
     ),
   );
   return (
-    <Stack.Screen options={{ headerRight: () => <View style={styles.bar}>{buttons}</View> }} />
+    <Stack.Screen options={{
+// iOS moves the title out of the buttons' way. The browser's bar does not.
+headerTitleAlign: compact ? 'left' : 'center', headerTitleStyle: compact ? typography.strong : typography.title, headerRight: () => <View style={styles.bar}>{buttons}</View> }} />
   );
 }
 
@@ -120,8 +128,10 @@ export const drawnMenus: Menus = { Toolbar, RowMenu };
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  backdrop: { flex: 1 },
+  // The browser's sheet switches off taps on all that is outside it, as these two are.
+  backdrop: { flex: 1, pointerEvents: 'auto' },
   menu: {
+    pointerEvents: 'auto',
     position: 'absolute',
     width: MENU_WIDTH,
     gap: spacing.sm,
@@ -131,13 +141,14 @@ const styles = StyleSheet.create({
     borderColor: colors.track,
     backgroundColor: colors.well,
   },
-  group: { gap: StyleSheet.hairlineWidth, backgroundColor: colors.track },
+  group: { backgroundColor: colors.surface },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
   },
 });

@@ -41,10 +41,10 @@ export function launchChromium(...flags) {
 }
 
 /**
- * Opens the app with no saved data, as an `Install` of `dev/install.ts`. `errors` collects whatever
- * goes wrong in it.
+ * Opens the app as an `Install` of `dev/install.ts`, with no saved data but the keys in `stored`.
+ * `errors` collects whatever goes wrong in it.
  */
-export async function openApp(browser, url, viewport, install = 'unlocked') {
+export async function openApp(browser, url, viewport, install = 'unlocked', stored = {}) {
   const page = await browser.newPage({
     viewport,
     permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
@@ -53,6 +53,7 @@ export async function openApp(browser, url, viewport, install = 'unlocked') {
     (sesquiInstall) => Object.assign(globalThis, { sesquiInstall }),
     install,
   );
+  await page.addInitScript((items) => Object.assign(localStorage, items), stored);
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));

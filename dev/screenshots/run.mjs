@@ -23,7 +23,7 @@ const { values: options } = parseArgs({
   },
 });
 
-/** Each file in `scenes/` exports a list of `{ name, path, install?, act?(page) }`. */
+/** Each file in `scenes/` exports a list of `{ name, path, install?, stored?, act?(page) }`. */
 async function loadScenes() {
   const files = readdirSync(new URL('scenes', import.meta.url));
   const lists = await Promise.all(files.map((file) => import(`./scenes/${file}`)));
@@ -35,7 +35,7 @@ const browser = await launchChromium();
 
 for (const scene of await loadScenes()) {
   for (const size of options.sizes.split(',')) {
-    const { page, errors } = await openApp(browser, url + scene.path, SIZES[size], scene.install);
+    const { page, errors } = await openApp(browser, url + scene.path, SIZES[size], scene.install, scene.stored);
     await scene.act?.(page).catch((error) => errors.push(error.message));
     await page.waitForTimeout(SETTLE_MS);
     const path = `${OUTPUT}/${scene.name}-${size}.png`;
