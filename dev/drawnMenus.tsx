@@ -82,11 +82,7 @@ function MenuButton({ symbol, groups, ...button }: Menu & { color?: string }): R
             {groups.map((commands, index) => (
               <View key={index} style={styles.group}>
                 {commands.map((command) => (
-                  <MenuLine
-                    key={command.label}
-                    {...command}
-                    onPress={() => choose(command)}
-                  />
+                  <MenuLine key={command.label} {...command} onPress={() => choose(command)} />
                 ))}
               </View>
             ))}
@@ -113,9 +109,14 @@ function Toolbar({ items }: ToolbarProps): ReactNode {
     ),
   );
   return (
-    <Stack.Screen options={{
-// iOS moves the title out of the buttons' way. The browser's bar does not.
-headerTitleAlign: compact ? 'left' : 'center', headerTitleStyle: compact ? typography.strong : typography.title, headerRight: () => <View style={styles.bar}>{buttons}</View> }} />
+    <Stack.Screen
+      options={{
+        // iOS moves the title out of the buttons' way. The browser's bar does not.
+        headerTitleAlign: compact ? 'left' : 'center',
+        headerTitleStyle: compact ? typography.strong : typography.title,
+        headerRight: () => <View style={styles.bar}>{buttons}</View>,
+      }}
+    />
   );
 }
 

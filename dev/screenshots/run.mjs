@@ -35,7 +35,13 @@ const browser = await launchChromium();
 
 for (const scene of await loadScenes()) {
   for (const size of options.sizes.split(',')) {
-    const { page, errors } = await openApp(browser, url + scene.path, SIZES[size], scene.install, scene.stored);
+    const { page, errors } = await openApp(
+      browser,
+      url + scene.path,
+      SIZES[size],
+      scene.install,
+      scene.stored,
+    );
     await scene.act?.(page).catch((error) => errors.push(error.message));
     await page.waitForTimeout(SETTLE_MS);
     const path = `${OUTPUT}/${scene.name}-${size}.png`;

@@ -19,6 +19,10 @@ export function commitDrafts(): void {
   commits.forEach((commit) => commit());
 }
 
+export function isTyping(): boolean {
+  return commits.size > 0;
+}
+
 export function useIsTyping(): boolean {
-  return useSyncExternalStore(changed.subscribe, () => commits.size > 0);
+  return useSyncExternalStore(changed.subscribe, isTyping);
 }

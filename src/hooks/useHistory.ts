@@ -3,7 +3,7 @@ import { useServices } from '@/src/context/services';
 import type { Inputs } from '@/src/data/inputs';
 import { retraceInputs } from '@/src/services/storage/changeInputs';
 import type { Direction } from '@/src/services/storage/history';
-import { commitDrafts, useIsTyping } from './openDrafts';
+import { commitDrafts, isTyping, useIsTyping } from './openDrafts';
 
 interface UndoAndRedo {
   canUndo: boolean;
@@ -23,20 +23,21 @@ function useCanGo(inputs: Inputs, direction: Direction): boolean {
 /** A module's Undo and Redo. What is being typed counts as the newest step. */
 export function useHistory(inputs: Inputs): UndoAndRedo {
   const { store } = useServices();
-  const isTyping = useIsTyping();
+  const hasDraft = useIsTyping();
   const hasSteps = useCanGo(inputs, 'undo');
   const hasUndoneSteps = useCanGo(inputs, 'redo');
 
   function undo(): void {
     const before = store.get(inputs);
+    const wasTyping = isTyping();
     commitDrafts();
-    const wasOnlyTyping = isTyping && store.get(inputs) === before;
+    const wasOnlyTyping = wasTyping && store.get(inputs) === before;
     if (!wasOnlyTyping) retraceInputs(store, inputs, 'undo');
   }
 
   return {
-    canUndo: hasSteps || isTyping,
-    canRedo: hasUndoneSteps && !isTyping,
+    canUndo: hasSteps || hasDraft,
+    canRedo: hasUndoneSteps && !hasDraft,
     undo,
     redo: () => retraceInputs(store, inputs, 'redo'),
   };

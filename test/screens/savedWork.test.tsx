@@ -96,6 +96,14 @@ it('keeps the first item when a second is given its name', async () => {
   expect(savedIn(app)).toMatchObject([{ name: 'Lesson', values: { bpm: 60 } }, LESSON]);
 });
 
+it('saves what was being typed', async () => {
+  await launch('/ratio');
+  await type('Expression', '7/4');
+  await press('Saved');
+  await saveCurrent('Seventh');
+  expect(button('Seventh, 7/4 · from A3, Today')).toBeOnTheScreen();
+});
+
 it('refuses an empty name', async () => {
   const app = await launchWith([]);
   await press('Saved');

@@ -30,3 +30,9 @@ it.each([
     portableValues(inputs, sender.store.get(inputs)),
   );
 });
+
+it('says so when a link names an analysis that this device lacks', async () => {
+  await launch('/');
+  await receiveLink('sesqui://spectrogram?analysis=3f0c1d52-7a4e-4b7b-9c55-0d2f6e8a1b34');
+  expect(screen.getByText('That analysis isn’t on this device')).toBeOnTheScreen();
+});

@@ -90,4 +90,11 @@ describe('the bar that iOS is given', () => {
     await press('Increase tempo');
     expect(nativeItems()).toBe(before);
   });
+
+  it('is not rebuilt by typing', async () => {
+    await launch('/ratio?expression=7/4', { menus: nativeMenus });
+    const before = nativeItems();
+    await type('Expression', '9/8');
+    expect(nativeItems()).toBe(before);
+  });
 });

@@ -8,6 +8,7 @@ import { commitDrafts } from '@/src/hooks/openDrafts';
 import { showShareError } from '@/src/hooks/useSharing';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
 import type { SharedFile } from '@/src/services/sharing/sharing';
+import { sizes, spacing } from '@/src/theme';
 import { TopBarItems, type FileFormat } from './TopBarItems';
 
 export interface Shares {
@@ -58,5 +59,11 @@ export function TopBar({ moduleId, shareText, shareFiles = [] }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', top: 0, right: 36, width: 1, height: 1 },
+  anchor: {
+    position: 'absolute',
+    top: 0,
+    right: spacing.lg + sizes.touchTarget / 2,
+    width: 1,
+    height: 1,
+  },
 });

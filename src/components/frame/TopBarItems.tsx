@@ -25,7 +25,7 @@ function command(label: string, symbol: SymbolName, onPress: () => void, enabled
   return { label, symbol, onPress, disabled: !enabled };
 }
 
-/** Its props are compared by value: iOS rebuilds the whole bar at each render, as an edit must not. */
+/** Its props are compared by value, so that an edit does not rebuild the native bar. */
 export const TopBarItems = memo(function TopBarItems(props: Props): ReactNode {
   const { moduleId, hasText, fileFormats, onShare } = props;
   const { Toolbar } = useMenus();

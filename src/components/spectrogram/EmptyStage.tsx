@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { IMPORT_FORMATS, MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
-import { spectrogramGuide } from '@/src/data/modules/spectrogram';
+import { EXAMPLE, IMPORT_FORMATS, MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
+import { spectrogramGuide, spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { useSavedActions } from '@/src/hooks/useSavedActions';
+import { useStored } from '@/src/hooks/useStored';
 import { colors } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -15,6 +16,8 @@ interface Props {
 
 export function EmptyStage({ missing }: Props): ReactNode {
   const { remove } = useSavedActions('spectrogram');
+  const { analysis: openId } = useStored(spectrogramInputs);
+  const isElsewhere = openId !== null && openId !== EXAMPLE.id;
   return missing ? (
     <StageMessage
       figure={<Icon name="alert-circle-outline" size={48} color={colors.warning} />}
@@ -31,7 +34,7 @@ export function EmptyStage({ missing }: Props): ReactNode {
   ) : (
     <StageMessage
       figure={<Icon name="pulse" size={48} />}
-      title="See inside a sound"
+      title={isElsewhere ? 'That analysis isn’t on this device' : 'See inside a sound'}
       detail={`Record one, or import a ${IMPORT_FORMATS} file of up to ${MAX_IMPORT_MINUTES} minutes.`}
     >
       <Button
