@@ -15,7 +15,7 @@ import { usePlan } from '@/src/hooks/planner/usePlan';
 import { useSharing } from '@/src/hooks/useSharing';
 
 export default function PlannerScreen(): ReactNode {
-  const { cramped } = useLayout();
+  const { compact, cramped } = useLayout();
   const { copy } = useSharing();
   const { plan, selected, select } = usePlan();
   const { query } = plan;
@@ -28,7 +28,7 @@ export default function PlannerScreen(): ReactNode {
       shareText={selected && (() => plannerText(plan, selected))}
       shareFiles={selected ? [{ format: 'MIDI', make: () => pathMidiFile(query, selected) }] : []}
       stage={<PathStage query={query} path={selected} moment={sound.moment} />}
-      pinStage
+      pinStage={compact}
       controls={<PlannerParameters />}
       results={<PathList plan={plan} selected={selected} sound={sound} onSelect={select} />}
       details={selected && <SelectedPath query={query} path={selected} />}

@@ -27,7 +27,7 @@ interface Props {
 
 /** The selected path against the tempos that were asked for. Its card can be far down the list. */
 export function PathStage({ query, path, moment }: Props): ReactNode {
-  const { compact, stageWidth } = useLayout();
+  const { wide, compact, stageWidth } = useLayout();
   const size = compact ? 'small' : 'large';
   const { minHeight, top, right, bottom } = FRAMES[size];
   const [height, setHeight] = useState(minHeight);
@@ -42,7 +42,7 @@ export function PathStage({ query, path, moment }: Props): ReactNode {
 
   return (
     <View
-      style={[styles.stage, { minHeight }]}
+      style={[wide && styles.growing, { minHeight }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <GoalLines
@@ -76,7 +76,7 @@ export function PathStage({ query, path, moment }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1 },
+  growing: { flexGrow: 1 },
   stairs: { position: 'absolute', top: 0 },
   key: { position: 'absolute', left: spacing.lg, marginTop: 20 },
 });

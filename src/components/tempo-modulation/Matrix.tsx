@@ -28,6 +28,7 @@ export function Matrix({ rows, maxTuplet, selected, onSelect }: Props): ReactNod
   const cellHeight = wholeCellSize(viewHeight, MIN_CELL_HEIGHT, rows.length);
   const cellWidth = wholeCellSize(stageWidth - ROW_HEADER_WIDTH, MIN_CELL_WIDTH, rows.length);
   const width = cellWidth * rows.length;
+  const height = cellHeight * rows.length;
 
   const { rowIndex, columnIndex } = locatePivot(selected, maxTuplet);
   const down = useRevealingScroll('y', rowIndex * cellHeight, cellHeight);
@@ -50,7 +51,7 @@ export function Matrix({ rows, maxTuplet, selected, onSelect }: Props): ReactNod
           bounces={false}
           decelerationRate="fast"
           snapToInterval={cellHeight}
-          contentContainerStyle={[styles.sideBySide, { height: cellHeight * rows.length }]}
+          contentContainerStyle={[styles.sideBySide, { height }]}
         >
           <RowHeaders maxTuplet={maxTuplet} selectedIndex={rowIndex} />
           <Animated.ScrollView
@@ -59,7 +60,7 @@ export function Matrix({ rows, maxTuplet, selected, onSelect }: Props): ReactNod
             decelerationRate="fast"
             snapToInterval={cellWidth}
           >
-            <View style={{ width }}>
+            <View style={{ width, height }}>
               <View style={[styles.column, { left: columnIndex * cellWidth, width: cellWidth }]} />
               {rows.map((cells, index) => (
                 <MatrixRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, spacing } from '@/src/theme';
+import { colors, MIN_FONT_SIZE, spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import { integersFrom } from '@/src/theory/range';
 import { BEAT_UNITS } from '@/src/theory/time/noteValue';
@@ -17,7 +17,7 @@ import { Text } from '../ui/Text';
 const MAX_NOTE_SIZE = 56;
 /** As shares of the stage's width. */
 const NOTE_SIZE = 0.08;
-const FIGURE_WIDTH = 0.22;
+const FIGURE_WIDTH = 0.2;
 /** As shares of the pivot's notes. */
 const BEAT_SIZE = 0.85;
 const FIGURE_SIZE = 0.6;
@@ -34,7 +34,8 @@ export function ScoreMarking({ startBpm, cell }: Props): ReactNode {
   const size = Math.min(stageWidth * NOTE_SIZE, MAX_NOTE_SIZE);
   const [from, to] = [startBpm, cell.bpm].map((bpm) => `= ${formatBpm(bpm)}`);
   const characters = Math.max(from.length, to.length);
-  const fontSize = fittedSize(characters, stageWidth * FIGURE_WIDTH, size * FIGURE_SIZE);
+  const fitted = fittedSize(characters, stageWidth * FIGURE_WIDTH, size * FIGURE_SIZE);
+  const fontSize = Math.max(fitted, MIN_FONT_SIZE);
   const caption = (
     <Text variant="caption" fit style={styles.caption}>
       {capitalize(describePivot(cell))}

@@ -3,7 +3,7 @@ import { compareEffort, type Effort } from './effort';
 import type { Move } from './moves';
 import { leastCost } from './reach';
 import type { Search } from './search';
-import type { Sliced } from './sliced';
+import { forEachSliced, type Sliced } from './sliced';
 import type { Stop } from './stops';
 
 /** Moves from the start. Its effort is the least that it could take once finished. */
@@ -29,7 +29,7 @@ export function* bestRoute(search: Search, end: Stop, rival?: Route): Sliced<Rou
       return;
     }
     yield;
-    for (const longer of oneStepLonger(search, stops, route, best)) yield* finish(longer);
+    for (const longer of yield* oneStepLonger(search, stops, route, best)) yield* finish(longer);
   }
 
   yield* finish({ moves: [], heights: [0], change: end.change, cost: end.cost });
@@ -37,7 +37,12 @@ export function* bestRoute(search: Search, end: Stop, rival?: Route): Sliced<Rou
 }
 
 /** Each way on that can still reach the next stop in time and beat `best`, most promising first. */
-function oneStepLonger(search: Search, stops: Stop[], route: Route, best?: Route): Route[] {
+function* oneStepLonger(
+  search: Search,
+  stops: Stop[],
+  route: Route,
+  best?: Route,
+): Sliced<Route[]> {
   const { moves, reach, allowed, viaWindows } = search;
   const stepsTaken = route.moves.length;
   const stopIndex = stops.findIndex(({ step }) => step > stepsTaken);
@@ -55,7 +60,8 @@ function oneStepLonger(search: Search, stops: Stop[], route: Route, best?: Route
     inRange(next, allowed) && !inRange(next, stopWindow) && !sinceLastStop.includes(next);
 
   const routes: Route[] = [];
-  moves.forEach((move, rise) => {
+  function consider(move: Move): void {
+    const { rise } = move;
     const change = otherChange + Math.abs(rise) + Math.abs(gap - rise);
     if (best && change > best.change) return;
     const cost = otherCost + move.cost + leastCost(reach, stepsLeft - 1, gap - rise);
@@ -64,7 +70,11 @@ function oneStepLonger(search: Search, stops: Stop[], route: Route, best?: Route
       const heights = [...route.heights, height + rise];
       routes.push({ moves: [...route.moves, move], heights, change, cost });
     }
-  });
+  }
+
+  // Only a look beyond the tables takes long enough to be worth pauses.
+  if (stepsLeft > reach.tables.length) yield* forEachSliced(moves.values(), consider);
+  else moves.forEach(consider);
   return routes.sort(
     (a, b) => compareEffort(a, b) || a.moves[stepsTaken].rise - b.moves[stepsTaken].rise,
   );
