@@ -112,6 +112,13 @@ export function createIntake(
     return store.get(savedAnalyses).find(({ id }) => id === EXAMPLE.id);
   }
 
+  /** It is listed without its audio, or open without being listed. */
+  function isExampleBroken(): boolean {
+    const example = listedExample();
+    if (example) return openAnalysisAudio(audioFiles, example) === null;
+    return store.get(spectrogramInputs).analysis === EXAMPLE.id;
+  }
+
   async function importExample(signal: AbortSignal): Promise<void> {
     const result = await importAudio(services, exampleFile(services), showingProgress(signal));
     if (result?.ok !== false) return;
@@ -128,8 +135,7 @@ export function createIntake(
 
   async function recover(signal: AbortSignal): Promise<Analysis[]> {
     const recovered = await recoverAnalyses(services, showingProgress(signal));
-    const example = listedExample();
-    if (example && !openAnalysisAudio(audioFiles, example)) await importExample(signal);
+    if (isExampleBroken()) await importExample(signal);
     return recovered;
   }
 
