@@ -1,6 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Dimensions, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Dimensions,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModuleGroup } from '@/src/components/home/ModuleGroup';
 import { TrialBanner } from '@/src/components/home/TrialBanner';
@@ -17,7 +24,8 @@ const WINDOW_CONTROLS_WIDTH = 64;
 function useIsWindowed(): boolean {
   const { width, height } = useWindowDimensions();
   const display = Dimensions.get('screen');
-  return width * height < display.width * display.height;
+  const isPad = Platform.OS === 'ios' && Platform.isPad;
+  return isPad && width * height < display.width * display.height;
 }
 
 export default function HomeScreen(): ReactNode {
