@@ -7,7 +7,7 @@ export const MIN_FONT_SIZE = 11;
 
 export const typography = StyleSheet.create({
   largeTitle: { fontSize: 28, fontWeight: '700', color: colors.text },
-  heading: { fontSize: 24, fontWeight: '700', color: colors.text },
+  heading: { fontSize: 22, fontWeight: '700', color: colors.text },
   title: { fontSize: 17, fontWeight: '600', color: colors.text },
   listItem: { fontSize: 17, color: colors.text },
   strong: { fontSize: 15, fontWeight: '600', color: colors.text },
@@ -31,12 +31,18 @@ export const typography = StyleSheet.create({
   },
   headline: { fontFamily: fonts.monoBold, fontSize: 40, color: colors.text },
   figure: { fontFamily: fonts.monoBold, fontSize: 22, color: colors.text },
+  largeValue: { fontFamily: fonts.monoBold, fontSize: 20, color: colors.text },
   value: { fontFamily: fonts.monoBold, fontSize: 16, color: colors.text },
+  smallValue: { fontFamily: fonts.monoBold, fontSize: 15, color: colors.text },
+  key: { fontFamily: fonts.mono, fontSize: 22, color: colors.text },
   number: { fontFamily: fonts.mono, fontSize: 14, color: colors.text },
   smallNumber: { fontFamily: fonts.mono, fontSize: MIN_FONT_SIZE, color: colors.textSecondary },
 });
 
 export type TextVariant = keyof typeof typography;
+
+/** For text inside a drawing. */
+export const drawnTextSizes = { small: MIN_FONT_SIZE, medium: 12, large: 13, selected: 15 };
 
 /** How far the system's text size may enlarge prose, which wraps, and figures, which cannot. */
 export const textScaleLimit = { prose: 2, fitted: 1.2 } as const;

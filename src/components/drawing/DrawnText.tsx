@@ -1,7 +1,7 @@
 import { Skia, Text } from '@shopify/react-native-skia';
 import { use, type ReactNode } from 'react';
 import { TypefacesContext, type Typefaces } from '@/src/context/typefaces';
-import { colors } from '@/src/theme';
+import { colors, drawnTextSizes } from '@/src/theme';
 
 const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 
@@ -22,7 +22,7 @@ export function DrawnText(props: Props): ReactNode {
     text,
     x,
     baseline,
-    size = 11,
+    size = drawnTextSizes.small,
     color = colors.label,
     align = 'center',
     face = 'mono',

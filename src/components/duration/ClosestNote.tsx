@@ -28,7 +28,7 @@ export function ClosestNote({ durationMs, bpm, table }: Props): ReactNode {
       <Text variant="label">Closest note value at {formatBpm(bpm)} BPM</Text>
       <View accessible accessibilityLabel={`Closest: ${noteName(note)}`} style={styles.name}>
         <NoteGlyph note={note} size={38} color={colors.accent} />
-        <Text variant="title" style={styles.large}>
+        <Text variant="heading" fit>
           {capitalize(noteName(note))}
         </Text>
       </View>
@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  large: { fontSize: 21 },
   stats: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -36,7 +36,7 @@ export function DurationCell({
       <View style={styles.reading}>
         {!compact && <NoteGlyph note={note} size={30} color={color} />}
         <View style={styles.figures}>
-          <Text variant="value" color={color} fit style={compact ? styles.small : styles.large}>
+          <Text variant={compact ? 'smallValue' : 'largeValue'} color={color} fit>
             {formatFixed(ms, 2)}
             {!compact && <Text variant="smallNumber"> ms</Text>}
           </Text>
@@ -69,8 +69,6 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   reading: { flexDirection: 'row', alignItems: 'flex-end' },
   figures: { flex: 1, alignItems: 'flex-end' },
-  small: { fontSize: 15 },
-  large: { fontSize: 20 },
   track: { height: 3, borderRadius: 2, backgroundColor: colors.surface },
   bar: { height: 3, borderRadius: 2, backgroundColor: colors.accentMedium },
 });

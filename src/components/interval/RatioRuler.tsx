@@ -1,7 +1,7 @@
 import { Circle, Line, Path, Rect, vec } from '@shopify/react-native-skia';
 import type { Fraction } from 'fraction.js';
 import { Fragment, type ReactNode } from 'react';
-import { colors } from '@/src/theme';
+import { colors, drawnTextSizes } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import { abridgeRatio } from '@/src/theory/pitch/ratioText';
@@ -11,8 +11,8 @@ import { Ruler } from '../drawing/Ruler';
 import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { placeLabels, roundTicks } from './rulerLayout';
 
-const LABEL_SIZE = 12;
-const SELECTED_SIZE = 15;
+const LABEL_SIZE = drawnTextSizes.medium;
+const SELECTED_SIZE = drawnTextSizes.selected;
 const SHORTEST_STEM = 22;
 const TALLEST_ROW = 34;
 /** From a pin's head up to its label's baseline. */

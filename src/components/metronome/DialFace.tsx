@@ -1,7 +1,7 @@
 import { Circle, Group, Path, Points, Skia } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { colors } from '@/src/theme';
+import { colors, drawnTextSizes } from '@/src/theme';
 import { formatRange } from '@/src/theory/format';
 import { BPM_RANGE, integersFrom } from '@/src/theory/range';
 import { formatBpm } from '@/src/theory/time/tempo';
@@ -85,7 +85,7 @@ export function DialFace({ size, bpm, knobBpm, rampEndBpm }: Props): ReactNode {
                   text={`${tempo}`}
                   x={x}
                   baseline={y + 4}
-                  size={12}
+                  size={drawnTextSizes.medium}
                   color={color}
                 />
               );

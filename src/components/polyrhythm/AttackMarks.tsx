@@ -1,13 +1,13 @@
 import { Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { colors } from '@/src/theme';
+import { colors, drawnTextSizes } from '@/src/theme';
 import { isCoincidence, type AttackPoint, type Composite } from '@/src/theory/time/polyrhythm';
 import { pointOnCircle } from '../drawing/circle';
 import { DrawnFigures, type Figure } from '../drawing/DrawnFigures';
 import { numberedAttacks, type Wheel } from './wheel';
 
 const RING_STROKE = 1.5;
-const NUMBER_SIZE = 13;
+const NUMBER_SIZE = drawnTextSizes.large;
 const NUMBER_DISTANCE = 27;
 /** The arc that three digits need. */
 const NUMBER_ROOM = 28;

@@ -1,13 +1,12 @@
 import { Path, Points, Skia } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { Stream } from '@/src/data/streams';
-import { colors, sizes } from '@/src/theme';
+import { colors, drawnTextSizes, sizes } from '@/src/theme';
 import { isCoincidence, type AttackPoint, type Composite } from '@/src/theory/time/polyrhythm';
 import { DrawnFigures, type Figure } from '../drawing/DrawnFigures';
 import { streamColor, streamInk } from './streamLook';
 import { POSITION_LINE_HEIGHT, positionTexts, type Strip } from './stripLayout';
 
-const POSITION_SIZE = 10;
 const FRACTION_BAR_WIDTH = 10;
 
 function xOf({ number }: AttackPoint, { xs }: Strip): number {
@@ -113,12 +112,12 @@ function Positions({ attacks, strip }: PartProps): ReactNode {
   const fractionBars = figures
     .filter(({ line }) => line > 0)
     .flatMap(({ x, baseline }) => [
-      { x: x - FRACTION_BAR_WIDTH / 2, y: baseline - POSITION_SIZE },
-      { x: x + FRACTION_BAR_WIDTH / 2, y: baseline - POSITION_SIZE },
+      { x: x - FRACTION_BAR_WIDTH / 2, y: baseline - drawnTextSizes.small },
+      { x: x + FRACTION_BAR_WIDTH / 2, y: baseline - drawnTextSizes.small },
     ]);
   return (
     <>
-      <DrawnFigures figures={figures} size={POSITION_SIZE} color={colors.label} />
+      <DrawnFigures figures={figures} size={drawnTextSizes.small} color={colors.label} />
       <Points mode="lines" points={fractionBars} color={colors.line} strokeWidth={1} />
     </>
   );

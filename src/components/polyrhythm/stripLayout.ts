@@ -1,14 +1,15 @@
+import { drawnTextSizes } from '@/src/theme';
 import { formatPosition, type AttackPoint } from '@/src/theory/time/polyrhythm';
 
-const FULL = { laneHeight: 24, dotSize: 12, numberSize: 14, positionLines: 1 };
+const FULL = { laneHeight: 24, dotSize: 12, numberSize: drawnTextSizes.large, positionLines: 1 };
 /** A phone stacks its fractions. */
-const COMPACT = { laneHeight: 15, dotSize: 8, numberSize: 11, positionLines: 2 };
+const COMPACT = { laneHeight: 15, dotSize: 8, numberSize: drawnTextSizes.small, positionLines: 2 };
 const NUMBER_HEIGHT = 24;
 const CHARACTER_ROOM = 6.6;
 const COLUMN_GAP = 4;
 const MARGIN = { right: 16, bottom: 12 };
 
-export const POSITION_LINE_HEIGHT = 13;
+export const POSITION_LINE_HEIGHT = 14;
 
 /** The measures of the composite: a lane for each stream, then numbers, then positions. */
 export type Strip = typeof FULL & {

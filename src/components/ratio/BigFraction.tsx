@@ -47,7 +47,7 @@ export function BigFraction({ ratio, width, large }: Props): ReactNode {
           </Text>
         </View>
         <Text
-          variant="control"
+          variant={large ? 'heading' : 'control'}
           color={colors.accent}
           style={[styles.caption, large && styles.largeCaption]}
         >
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   term: { paddingHorizontal: 6, textAlign: 'center' },
   bar: { height: 3, borderRadius: 2, backgroundColor: colors.accent },
   largeBar: { height: 4, marginVertical: spacing.xs },
-  caption: { minHeight: 18, fontSize: 14, textAlign: 'center' },
-  largeCaption: { minHeight: 28, marginTop: spacing.md, fontSize: 22 },
+  caption: { minHeight: 18, textAlign: 'center' },
+  largeCaption: { minHeight: 28, marginTop: spacing.md },
 });

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
-import { colors, fonts, sizes, spacing } from '@/src/theme';
+import { colors, fonts, sizes, spacing, typography } from '@/src/theme';
 import { Badge } from '../ui/Badge';
 import { fittedSize } from '../ui/FittedNumber';
 import { Problem } from '../ui/Problem';
@@ -12,7 +12,7 @@ import { TextBox } from '../ui/TextBox';
 
 const BADGE_AND_MARGINS = 110;
 /** Text that is still too long at this size scrolls. */
-const SMALLEST_SIZE = 15;
+const SMALLEST_SIZE = typography.smallValue.fontSize;
 
 interface Props {
   entry: RatioEntry;

@@ -5,7 +5,7 @@ import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
-import { colors, fonts, sizes, spacing, withOpacity } from '@/src/theme';
+import { colors, sizes, spacing, withOpacity } from '@/src/theme';
 import { deleteBackward, entryBetween, typeRatio, typeSign } from '@/src/theory/parse/keypad';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
@@ -105,7 +105,7 @@ function Key({ sign, onPress }: KeyProps): ReactNode {
       {sign === '⌫' ? (
         <Icon name="backspace-outline" size={24} color={ink} />
       ) : (
-        <Text variant="figure" color={ink} style={[styles.sign, sign === 'AC' && styles.word]}>
+        <Text variant="key" color={ink}>
           {sign}
         </Text>
       )}
@@ -118,6 +118,4 @@ const styles = StyleSheet.create({
   chips: { marginBottom: 2 },
   row: { flexDirection: 'row', gap: 6 },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: sizes.radius },
-  sign: { fontFamily: fonts.mono, fontSize: 24 },
-  word: { fontSize: 17 },
 });

@@ -17,7 +17,7 @@ interface Props {
 
 /** A dot on each beat, where the reference click falls. A long rhythm gets one every few beats. */
 export function BeatRuler({ timed, timeline }: Props): ReactNode {
-  const { rulerY: y, labelSize } = timeline;
+  const { rulerY: y } = timeline;
   const totalBeats = timed.totalBeats.valueOf();
   const beatMs = timed.totalMs / totalBeats;
   const xOf = (beat: number): number => timeline.xAt(beat * beatMs);
@@ -63,7 +63,6 @@ export function BeatRuler({ timed, timeline }: Props): ReactNode {
           text={`${formatDecimal(beat * beatMs, 1)} ms`}
           x={xOf(beat)}
           baseline={y + 21}
-          size={labelSize}
           align={align}
         />
       ))}

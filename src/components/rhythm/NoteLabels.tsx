@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@/src/theme';
+import { colors, typography } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import type { TimedNote } from '@/src/theory/time/rhythm/timing';
 import { NoteGlyph } from '../notation/NoteGlyph';
@@ -24,7 +24,7 @@ interface Props {
 
 /** Over each box, as much of its note's value and time as it has room for. */
 export function NoteLabels({ notes, timeline, filled, playing }: Props): ReactNode {
-  const { boxTop, boxHeight, labelSize } = timeline;
+  const { boxTop, boxHeight } = timeline;
 
   function labelOf(note: TimedNote): ReactNode {
     const { left, width } = timeline.spanOf(note);
@@ -36,7 +36,9 @@ export function NoteLabels({ notes, timeline, filled, playing }: Props): ReactNo
     const glyphSize = Math.min(boxHeight / 3, (width - EDGES) * (dotted ? 1.1 : 1.4));
     const time = [1, 0]
       .map((decimals) => formatFixed(note.durationMs, decimals))
-      .find((text) => text.length * labelSize * MONO_ADVANCE <= width - EDGES);
+      .find(
+        (text) => text.length * typography.smallNumber.fontSize * MONO_ADVANCE <= width - EDGES,
+      );
 
     return (
       <View key={note.number} style={[styles.label, { left, width, height: boxHeight }]}>
@@ -46,7 +48,7 @@ export function NoteLabels({ notes, timeline, filled, playing }: Props): ReactNo
             variant="smallNumber"
             allowFontScaling={false}
             color={rest || note === filled || playing ? ink : levelColor(note.inside)}
-            style={[styles.time, { fontSize: labelSize }]}
+            style={styles.time}
           >
             {time}
           </Text>

@@ -1,8 +1,8 @@
 import type { TimedRhythm } from '@/src/theory/time/rhythm/timing';
 import { countLevels } from '@/src/theory/time/rhythm/tree';
 
-const FULL = { margin: 32, bracketHeight: 28, boxHeight: 116, boxRadius: 8, labelSize: 11 };
-const COMPACT = { margin: 16, bracketHeight: 21, boxHeight: 104, boxRadius: 6, labelSize: 10 };
+const FULL = { margin: 32, bracketHeight: 28, boxHeight: 116, boxRadius: 8 };
+const COMPACT = { margin: 16, bracketHeight: 21, boxHeight: 104, boxRadius: 6 };
 const TOP = 8;
 const RULER_HEIGHT = 46;
 const BOX_GAP = 3;

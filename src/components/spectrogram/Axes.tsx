@@ -35,16 +35,14 @@ export function Axes({ plot, recent, a4Hz, showsHz }: Props): ReactNode {
             face={isC ? 'monoBold' : 'mono'}
             color={isC ? colors.text : colors.label}
           />
-          {showsHz && (
-            <DrawnText text={hz.toFixed(0)} x={x - 8} baseline={4} size={10} align="right" />
-          )}
+          {showsHz && <DrawnText text={hz.toFixed(0)} x={x - 8} baseline={4} align="right" />}
         </AtRow>
       ))}
       <Rect x={x} y={foot} width={width} height={1} color={colors.border} />
       {timeTicks(recent.timeMs, width).map(({ timeMs, label }) => (
         <AtTime key={timeMs} plot={plot} timeMs={timeMs} endMargin={LAST_LABEL_MARGIN}>
           <Rect x={-0.5} y={foot} width={1} height={5} color={colors.line} />
-          <DrawnText text={label} x={0} baseline={foot + 18} size={10} />
+          <DrawnText text={label} x={0} baseline={foot + 18} />
         </AtTime>
       ))}
     </>

@@ -8,7 +8,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import type { TunerMotion } from '@/src/hooks/tuner/useTunerMotion';
-import { colors } from '@/src/theme';
+import { colors, drawnTextSizes } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { integersFrom } from '@/src/theory/range';
 import { ORIGIN, pointOnCircle, type Point } from '../drawing/circle';
@@ -75,7 +75,7 @@ export function NeedleGauge({ width, height, toleranceCents, motion }: Props): R
             text={formatSigned(cents, 0)}
             x={x}
             baseline={y + 5}
-            size={13}
+            size={drawnTextSizes.large}
             color={color}
           />
         );
