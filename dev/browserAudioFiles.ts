@@ -31,8 +31,8 @@ async function keepForNextVisit(): Promise<void> {
   }
 }
 
-function chooseFile(): Promise<File | undefined> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'audio/*' });
+export function chooseFile(accept = ''): Promise<File | undefined> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
   return new Promise((resolve) => {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();
@@ -53,7 +53,7 @@ export const browserAudioFiles: AudioFiles = {
   ...folder,
 
   async pick(path) {
-    const file = await chooseFile();
+    const file = await chooseFile('audio/*');
     if (file) contents.set(path, new Uint8Array(await file.arrayBuffer()));
     return file?.name ?? null;
   },

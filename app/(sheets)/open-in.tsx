@@ -11,21 +11,22 @@ import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useModuleHref } from '@/src/hooks/useModuleHref';
 
 export default function OpenInSheet(): ReactNode {
-  const { from, kind, value, summary } = useLocalSearchParams<Record<string, string>>();
+  const { from, kind, value, summary, track } = useLocalSearchParams<Record<string, string>>();
   const entitlement = useEntitlement();
   const moduleHref = useModuleHref();
-  const handovers = HANDOVERS.filter((handover) => handover.kind === kind && handover.to !== from);
-  if (handovers.length === 0 || !value) return <BrokenLink />;
+  const offered: Record<string, string> = { track, [kind]: value };
+  const handovers = HANDOVERS.filter((handover) => offered[handover.kind] && handover.to !== from);
+  if (handovers.length === 0) return <BrokenLink />;
 
   return (
     <Sheet title="Open in…">
       <Hint>{summary}</Hint>
-      {handovers.map(({ to, params }) => (
+      {handovers.map(({ kind: taken, to, wording, params }) => (
         <ModuleRow
-          key={to}
-          module={moduleById(to)}
+          key={`${taken} ${to}`}
+          module={{ ...moduleById(to), ...wording }}
           locked={!canOpen(moduleById(to), entitlement)}
-          onPress={() => router.dismissTo(moduleHref(to, params(value)))}
+          onPress={() => router.dismissTo(moduleHref(to, params(offered[taken])))}
         />
       ))}
     </Sheet>

@@ -1,17 +1,25 @@
 import type { LinkParams } from './link';
 import type { ModuleId } from './modules';
 
-export type HandoverKind = 'tempo' | 'frequency' | 'ratio' | 'tones';
+export type HandoverKind = 'tempo' | 'frequency' | 'ratio' | 'tones' | 'track';
 
 interface Handover {
   kind: HandoverKind;
   to: ModuleId;
+  /** In place of the module's own. */
+  wording?: { title: string; blurb: string };
   params(value: string): LinkParams;
 }
 
 /** Where "Open in…" can take each kind of result. A tempo counts quarter notes. */
 export const HANDOVERS: Handover[] = [
   { kind: 'tempo', to: 'metronome', params: (bpm) => ({ bpm, beatUnit: 'quarter' }) },
+  {
+    kind: 'track',
+    to: 'metronome',
+    wording: { title: 'Click track', blurb: 'Practice it, add to it, export it' },
+    params: (track) => ({ track }),
+  },
   { kind: 'tempo', to: 'duration', params: (bpm) => ({ bpm }) },
   { kind: 'tempo', to: 'tempo-modulation', params: (bpm) => ({ bpm }) },
   { kind: 'tempo', to: 'planner', params: (startBpm) => ({ startBpm }) },

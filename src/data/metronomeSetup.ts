@@ -8,6 +8,7 @@ import {
 } from '@/src/theory/time/metronome';
 import type { BeatUnit } from '@/src/theory/time/noteValue';
 import type { SoundSetId } from './soundSets';
+import type { TrackValues } from './trackSetup';
 
 /** All that decides what is heard. */
 export interface MetronomeSetup extends MetronomeTiming, BarPattern {
@@ -15,7 +16,7 @@ export interface MetronomeSetup extends MetronomeTiming, BarPattern {
 }
 
 /** A setup as the screen's fields hold it. A ramp that is switched off keeps its values. */
-export type MetronomeValues = {
+export type SteadyValues = {
   bpm: number;
   beatUnit: BeatUnit;
   /** A unit picked by hand outlasts changes of meter. */
@@ -32,7 +33,9 @@ export type MetronomeValues = {
   rampCurve: Ramp['curve'];
 };
 
-export function valuesToSetup(values: MetronomeValues): MetronomeSetup {
+export type MetronomeValues = SteadyValues & TrackValues & { view: 'steady' | 'track' };
+
+export function valuesToSetup(values: SteadyValues): MetronomeSetup {
   const { bpm, beatUnit, meter, subdivision, countInBars } = values;
   const { rampStartBpm: startBpm, rampEndBpm: endBpm, rampBars: bars, rampCurve: curve } = values;
   return {

@@ -19,6 +19,7 @@ export function steadyPlaythrough(values: MetronomeValues, rampFromBar = 0): Pla
     },
 
     afterEdit(edited, place) {
+      if (edited.view !== 'steady') return null;
       const bar = Math.max(0, Math.floor(place));
       const rampBar = rampBarAfterEdit(bar - rampFromBar, setup.ramp, valuesToSetup(edited).ramp);
       return steadyPlaythrough(edited, bar - rampBar);

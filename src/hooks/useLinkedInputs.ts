@@ -10,7 +10,7 @@ import { changeInputs, undoBackTo } from '@/src/services/storage/changeInputs';
 import type { Store } from '@/src/services/storage/store';
 import { commitDrafts } from './openDrafts';
 
-function replaceInputs(store: Store, inputs: Inputs, change: Values): void {
+export function replaceInputs(store: Store, inputs: Inputs, change: Values): void {
   const before = store.get(inputs);
   const outcome = changeInputs(store, inputs, change);
   if (!outcome.ok) showError(`Nothing was changed. ${outcome.message}`);

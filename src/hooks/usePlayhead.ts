@@ -2,14 +2,22 @@ import { useEffect } from 'react';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useServices } from '@/src/context/services';
 import type { ClickPosition } from '@/src/services/audio/audioEngine';
+import { clamp, type Range } from '@/src/theory/range';
 import { useIsSounding } from './useSound';
 
-const READING_INTERVAL_MS = 100;
+const READING_INTERVAL_MS: Range = { min: 10, max: 100 };
 /** The audio clock moves a buffer at a time, so a reading can trail the picture by this much. */
 const CLOCK_JITTER_SECONDS = 0.05;
 
 interface Reading extends ClickPosition {
   takenAtMs: number;
+}
+
+/** The pace can change at each whole place, such as a barline, so one reading is taken right there. */
+function msToNextReading(position: ClickPosition | null): number {
+  if (!position?.placesPerSecond) return READING_INTERVAL_MS.min;
+  const placesLeft = Math.floor(position.place) + 1 - position.place;
+  return clamp(Math.ceil((1000 * placesLeft) / position.placesPerSecond), READING_INTERVAL_MS);
 }
 
 /**
@@ -33,15 +41,16 @@ export function usePlayhead(soundId: string): SharedValue<number | null> {
 
   useEffect(() => {
     if (!playing) return;
+    let timer: ReturnType<typeof setTimeout>;
     function read(): void {
       const position = audio.soundingIds().includes(soundId) ? audio.clickPosition() : null;
       reading.set(position && { ...position, takenAtMs: Date.now() });
+      timer = setTimeout(read, msToNextReading(position));
     }
     read();
-    const timer = setInterval(read, READING_INTERVAL_MS);
     setActive(true);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       setActive(false);
       reading.set(null);
       place.set(null);

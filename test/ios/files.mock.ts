@@ -94,6 +94,10 @@ class File extends Entry {
     this.write(new Uint8Array());
   }
 
+  async bytes(): Promise<Uint8Array> {
+    return bytesAt(this.uri);
+  }
+
   write(bytes: Uint8Array): void {
     ios.disk.set(this.uri, bytes);
   }

@@ -41,3 +41,30 @@ it('replaces a file that was shared under the same name', async () => {
   await sharing.shareFile('Click.mid', Uint8Array.of(3), ANCHOR);
   expect(sheet.bytes).toEqual(Uint8Array.of(3));
 });
+
+it('shares a file that was written in slices, and then removes it', async () => {
+  const file = (await startNativeServices()).sharing.createFile('Click.wav');
+  file.append(Uint8Array.of(1));
+  file.append(Uint8Array.of(2));
+  await file.share(ANCHOR);
+  file.remove();
+  expect(sheet.bytes).toEqual(Uint8Array.of(1, 2));
+  expect(ios.disk.has(sheet.url)).toBe(false);
+});
+
+describe('a picked file', () => {
+  async function pick(bytes) {
+    const { sharing } = await startNativeServices();
+    ios.pickedFile = { name: 'Score.mid', bytes };
+    return sharing.pickFile(1);
+  }
+
+  it('is read, and leaves no copy behind', async () => {
+    expect((await pick(Uint8Array.of(1, 2))).value.bytes).toEqual(Uint8Array.of(1, 2));
+    expect([...ios.disk.keys()].filter((uri) => uri.endsWith('.mid'))).toEqual([]);
+  });
+
+  it('is refused if it is too large', async () => {
+    expect((await pick(new Uint8Array(1_000_001))).message).toBe('That file is over 1 MB.');
+  });
+});

@@ -15,6 +15,12 @@ const SUBHARMONICS = '/harmonic-series?fundamental=1000&mode=subharmonic&selecte
 
 const ROUTES = [
   { from: MATRIX, to: 'metronome', arrives: { bpm: 400 / 3 } },
+  {
+    from: MATRIX,
+    to: 'metronome',
+    row: 'Click track',
+    arrives: { track: 'q=800/9 4/4x2 q3=q 4/4x2' },
+  },
   { from: MATRIX, to: 'duration', arrives: { bpm: 400 / 3 } },
   { from: DOTTED_BEAT, to: 'tempo-modulation', arrives: { bpm: 400 / 3 } },
   { from: MATRIX, to: 'planner', arrives: { startBpm: 400 / 3 } },
@@ -40,10 +46,10 @@ it('has a case here for every hand-over', () => {
 
 it.each(ROUTES)(
   'takes a result to $to unrounded, and Back returns',
-  async ({ from, to, arrives }) => {
+  async ({ from, to, row, arrives }) => {
     const { title, inputs } = moduleById(to);
     const { store } = await launch(from);
-    await openIn(title);
+    await openIn(row ?? title);
     expect(screen).toHavePathname(`/${to}`);
     expect(store.get(inputs)).toMatchObject(arrives);
 

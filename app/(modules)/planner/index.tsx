@@ -43,7 +43,13 @@ export default function PlannerScreen(): ReactNode {
             flex={1}
             onPress={() => selected && copy(pathText(selected), 'the path')}
           />
-          <OpenTempoButton from="planner" bpm={finalBpm} disabled={!selected} flex={1} />
+          <OpenTempoButton
+            from="planner"
+            bpm={finalBpm}
+            steps={selected?.steps}
+            disabled={!selected}
+            flex={1}
+          />
         </>
       }
     />

@@ -26,7 +26,8 @@ export default function TempoModulationScreen(): ReactNode {
   const matrix = useTempoMatrix(inputs);
   const { rowIndex, columnIndex } = locatePivot(inputs.pivot, inputs.maxTuplet);
   const selected = matrix.rows[rowIndex][columnIndex];
-  const sound = useModulationSound([{ fromBpm: inputs.bpm, pivot: selected }]);
+  const steps = [{ fromBpm: inputs.bpm, pivot: selected }];
+  const sound = useModulationSound(steps);
 
   function select({ row, column, bpm }: MatrixCell): void {
     change({ pivot: { row, column } });
@@ -77,12 +78,7 @@ export default function TempoModulationScreen(): ReactNode {
             flex={1}
             onPress={() => copy(formatBpm(selected.bpm))}
           />
-          <OpenTempoButton
-            from="tempo-modulation"
-            bpm={selected.bpm}
-            disabled={selected.outOfRange}
-            flex={1}
-          />
+          <OpenTempoButton from="tempo-modulation" bpm={selected.bpm} steps={steps} flex={1} />
         </>
       }
     />

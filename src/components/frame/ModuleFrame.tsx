@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { moduleById, type ModuleId } from '@/src/data/modules';
@@ -10,6 +10,8 @@ import { TopBar, type Shares } from './TopBar';
 
 interface Props extends Shares {
   moduleId: ModuleId;
+  /** For a module with two views: above the panel, and above a stage that is over the panel. */
+  viewSwitch?: ReactNode;
   /** The drawn result, on black. */
   stage: ReactNode;
   /** For a stage whose content has `flex: 1`. Beside the panel it grows to fill the window. */
@@ -22,6 +24,8 @@ interface Props extends Shares {
   results?: ReactNode;
   /** The rest of the panel. */
   details?: ReactNode;
+  /** In place of `details`, a list that scrolls by itself. The controls then stay in view. */
+  list?: ReactNode;
   /** Buttons that stay at the foot. */
   actions: ReactNode;
 }
@@ -32,18 +36,21 @@ export function ModuleFrame(props: Props): ReactNode {
     moduleId,
     shareText,
     shareFiles,
+    viewSwitch,
     stage,
     stageHeight,
     pinStage,
     controls,
     results,
     details,
+    list,
     actions,
   } = props;
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
   useLinkedInputs(moduleById(moduleId).inputs);
 
+  const Panel = list ? Fragment : Pane;
   const stageView = (
     <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>{stage}</View>
   );
@@ -63,13 +70,14 @@ export function ModuleFrame(props: Props): ReactNode {
       )}
 
       <View style={wide ? styles.panel : styles.filling}>
+        {viewSwitch}
         {!wide && pinStage && stageView}
-        <Pane>
+        <Panel>
           {!wide && !pinStage && stageView}
           {controls}
           {!wide && results}
-          {details}
-        </Pane>
+          {list ?? details}
+        </Panel>
         <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
           {actions}
         </View>

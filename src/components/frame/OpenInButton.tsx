@@ -14,6 +14,8 @@ interface Result {
   value: string | (() => string);
   /** The same for people: '♩ = 133.333'. */
   summary: string;
+  /** The click track that leads to a tempo, which is offered too. */
+  track?: string;
 }
 
 /** Opens the sheet that lists where a result can go. */

@@ -11,11 +11,16 @@ import type { SharedFile } from '@/src/services/sharing/sharing';
 import { sizes, spacing } from '@/src/theme';
 import { TopBarItems, type FileFormat } from './TopBarItems';
 
+/** A file that takes a while to write has a sheet of its own, in place of `make`. */
+type FileShare = { format: FileFormat } & (
+  { make(): SharedFile | Promise<SharedFile> } | { openSheet(): void }
+);
+
 export interface Shares {
   /** The inputs, result and working as a message. Null while there is nothing to share. */
   shareText: (() => string) | null;
   /** The files that the result can be shared as. Each is made only when it is asked for. */
-  shareFiles?: { format: FileFormat; make(): SharedFile | Promise<SharedFile> }[];
+  shareFiles?: FileShare[];
 }
 
 interface Props extends Shares {
@@ -37,7 +42,9 @@ export function TopBar({ moduleId, shareText, shareFiles = [] }: Props): ReactNo
 
   async function sendFile(format: FileFormat): Promise<void> {
     commitDrafts();
-    const file = await shareFiles.find((each) => each.format === format)?.make();
+    const share = shareFiles.find((each) => each.format === format);
+    if (share && 'openSheet' in share) return share.openSheet();
+    const file = await share?.make();
     if (file) await sharing.shareFile(file.name, file.bytes, anchor.current);
   }
 

@@ -45,10 +45,12 @@ const LIST_SHEETS = [
   '(modules)/rhythm/editor',
 ];
 
+const LONG_FORMS = ['(modules)/metronome/row', '(modules)/metronome/text'];
+
 /** On a phone the result stays in view above the sheet. */
 function sheetHeights(routeName: string, compact: boolean): ScreenOptions['sheetAllowedDetents'] {
   if (routeName === PAYWALL_ROUTE) return [1];
-  if (compact) return [0.55, 1];
+  if (compact) return LONG_FORMS.includes(routeName) ? [0.85, 1] : [0.55, 1];
   return LIST_SHEETS.includes(routeName) ? [1] : 'fitToContents';
 }
 

@@ -1,5 +1,6 @@
 /** Bravura's code points, from the Standard Music Font Layout. Its em is four staff spaces. */
 export const GLYPHS = {
+  fermata: '\uE4C0',
   brace: '\uE000',
   trebleClef: '\uE050',
   bassClef: '\uE062',

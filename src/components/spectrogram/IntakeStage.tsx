@@ -9,7 +9,7 @@ import { formatClock } from '@/src/theory/time/timecode';
 import { LevelMeter } from '../microphone/LevelMeter';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Gauge } from './Gauge';
+import { Gauge } from '../ui/Gauge';
 import { StageMessage } from './StageMessage';
 
 interface Props {

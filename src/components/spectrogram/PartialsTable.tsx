@@ -7,7 +7,7 @@ import { formatFixed, formatSigned } from '@/src/theory/format';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { describePartial } from './analysisText';
-import { Gauge } from './Gauge';
+import { Gauge } from '../ui/Gauge';
 
 export const STRAY_MARK = '×';
 const EMPTY_GAUGE_DB = -120;

@@ -10,11 +10,18 @@ interface Props<T> {
   options: Option<T>[];
   value: T;
   onChange(value: T): void;
+  /** A sheet has the usual track's color, so there it is darker. */
+  onSheet?: boolean;
 }
 
-export function Segments<T>({ label, options, value, onChange }: Props<T>): ReactNode {
+export function Segments<T>({ label, options, value, onChange, onSheet }: Props<T>): ReactNode {
+  const trackColor = onSheet ? colors.background : colors.surface;
   return (
-    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.track}>
+    <View
+      accessibilityRole="radiogroup"
+      accessibilityLabel={label}
+      style={[styles.track, { backgroundColor: trackColor }]}
+    >
       {options.map((option) => {
         const checked = option.value === value;
         return (
@@ -24,7 +31,7 @@ export function Segments<T>({ label, options, value, onChange }: Props<T>): Reac
             accessibilityLabel={option.label}
             accessibilityState={{ checked }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && styles.checked]}
+            style={[styles.segment, { borderColor: trackColor }, checked && styles.checked]}
           >
             <Text variant="control" color={checked ? colors.accent : undefined} fit>
               {option.label}
@@ -37,7 +44,7 @@ export function Segments<T>({ label, options, value, onChange }: Props<T>): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: sizes.radius, backgroundColor: colors.surface },
+  track: { flexDirection: 'row', borderRadius: sizes.radius },
   segment: {
     flex: 1,
     alignItems: 'center',
@@ -46,7 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: sizes.radius,
     borderWidth: 3,
-    borderColor: colors.surface,
   },
   checked: { backgroundColor: colors.accentTint },
 });

@@ -18,9 +18,19 @@ import {
 } from '../fields/metronomeFields';
 import { numberField } from '../fields/numberField';
 import { beatUnitField, tempoField } from '../fields/timeFields';
+import { viewField } from '../fields/trackFields';
 import type { Guide } from '../guide';
 import { moduleInputs, type Values } from '../inputs';
 import { valuesToSetup, type MetronomeValues } from '../metronomeSetup';
+import {
+  loopConsequences,
+  portableTrack,
+  trackFields,
+  trackResult,
+  trackSummary,
+  viewConsequences,
+  withFreshPractice,
+} from './metronomeTrack';
 
 type Change = Partial<MetronomeValues>;
 
@@ -96,25 +106,31 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
         { value: 'exp', label: 'Exp.', detail: 'Exponential: the same percentage each bar' },
       ],
     }),
+    view: viewField,
+    ...trackFields,
   },
   {
     consequences: (change, current) => ({
       ...rampConsequences(change, current),
       ...meterConsequences(change, current),
       ...beatUnitConsequences(change),
+      ...viewConsequences(change),
+      ...loopConsequences(change, current),
     }),
-    rewriteParams: joinGroups,
+    rewriteParams: (params, current) => withFreshPractice(joinGroups(params, current)),
     linkConflict({ accents, meter }, current) {
       const pulses = pulseCount((meter ?? current.meter).meterGroups);
       if (!accents || accents.length === pulses) return null;
       return `Accents: Give one for each pulse. The bar has ${pulses}, not ${accents.length}.`;
     },
     portable(values) {
-      const { beatUnitPicked, ...heard } = values;
+      if (values.view === 'track') return portableTrack(values);
+      const { beatUnitPicked, view, track, startBar, loop, speed, clicks, ...heard } = values;
       const { rampStartBpm, rampEndBpm, rampBars, rampCurve, ...steady } = heard;
       return { ...(values.ramp ? heard : steady), accents: valuesToSetup(values).accents };
     },
     summary(values, shown) {
+      if (values.view === 'track') return trackSummary(values);
       const setup = valuesToSetup(values);
       const { meterGroups, accents, subdivision, countInBars, ramp } = setup;
       const hasOwnAccents = accents.join() !== defaultAccents(meterGroups).join();
@@ -129,9 +145,12 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
         shown('sound'),
       ];
     },
-    suggestedName: ({ ramp, bpm, meter }) =>
-      `${ramp ? 'Ramp' : tempoName(bpm)} in ${formatSignature(meter)}`,
+    suggestedName({ view, ramp, bpm, meter }) {
+      if (view === 'track') return 'Click track';
+      return `${ramp ? 'Ramp' : tempoName(bpm)} in ${formatSignature(meter)}`;
+    },
     result(values) {
+      if (values.view === 'track') return trackResult(values);
       const setup = valuesToSetup(values);
       if (setup.ramp) return `${describeTempo(setup)} in ${formatCount(setup.ramp.bars, 'bar')}`;
       const pulseMs = pulseSeconds(setup, setup.bpm) * 1000;
@@ -146,6 +165,7 @@ export const metronomeGuide: Guide = {
   tips: [
     'Drag the knob, tap the beat, or tap the number to type. Setting a tempo switches the ramp off.',
     'Tap a pulse to raise its accent: off, medium, strong, then mute. “Off” still clicks.',
+    'Track clicks through a whole piece. Add its rows, type them as Text, or import the score’s MIDI file. Tap a row to start from it.',
     'The click goes on when you leave, so you can tune or look something up over it.',
     '“Export MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
   ],

@@ -2,13 +2,14 @@ import { useState, useSyncExternalStore } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '@/src/context/services';
-import type { BarReadout, BeginPlaythrough } from '@/src/dsp/playthrough';
+import type { BarReadout, BeginPlaythrough, Playthrough } from '@/src/dsp/playthrough';
 import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
 import { usePlayhead } from '../usePlayhead';
 import { useSound, type Sound } from '../useSound';
 
 /** Each is null until the clicks start, and again when they stop. */
 export interface Progress {
+  playthrough: Playthrough | null;
   /** In bars, on the UI thread. */
   playhead: SharedValue<number | null>;
   /** The bar that is sounding, from 0. Negative in the count-in. */
@@ -36,8 +37,8 @@ export function usePlaythrough(): Progress {
     },
   );
 
-  if (!playthrough || bar === null) return { playhead, bar: null, readout: null };
-  return { playhead, bar, readout: playthrough.readoutAt(bar) };
+  if (!playthrough || bar === null) return { playthrough, playhead, bar: null, readout: null };
+  return { playthrough, playhead, bar, readout: playthrough.readoutAt(bar) };
 }
 
 /** For the Play button of one of the Metronome's views. */

@@ -21,7 +21,7 @@ export function compareExact(a: Exact, b: Exact): number {
 }
 
 /** Rounded once, half up. @example exactFrame(new Fraction(1, 8), 44100) // 5513 */
-export function exactFrame(seconds: Exact, sampleRate: number): number {
+function exactFrame(seconds: Exact, sampleRate: number): number {
   return Number(roundedQuotient(seconds.n * BigInt(Math.round(sampleRate)), seconds.d));
 }
 

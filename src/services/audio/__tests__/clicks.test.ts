@@ -1,7 +1,7 @@
-import { Fraction } from 'fraction.js';
 import { onsetsIn, peakOf, setupWith } from '@/src/dsp/__tests__/clickSupport';
-import { finiteSequence } from '@/src/dsp/finiteSequence';
 import { metronomeSequence } from '@/src/dsp/metronomeSequence';
+import { trackSequence } from '@/src/dsp/trackSequence';
+import { runOf } from '@/test/tracks';
 import { createRig, pass } from './engineRig';
 
 const metronome = (changes?) => metronomeSequence(setupWith(changes));
@@ -185,12 +185,7 @@ describe('the playhead', () => {
 
 it('ends a finite sequence by itself', async () => {
   const { engine, heard } = createRig();
-  const clicks = [0, 1].map((time) => ({
-    seconds: new Fraction(time),
-    soundSetId: 'rim',
-    role: 'off',
-  }));
-  engine.schedule(finiteSequence(clicks, 2), 'modulation');
+  engine.schedule(trackSequence(runOf('q=60 2/4'), 'rim'), 'modulation');
   await pass(2);
   expect(engine.soundingIds()).toEqual(['modulation']);
   await pass(0.2);

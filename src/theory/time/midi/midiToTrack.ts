@@ -109,9 +109,10 @@ export function midiToTrack(bytes: Uint8Array): Parsed<ClickTrack> {
   let before: Tempo | undefined;
   // Each passage is fitted from where the track has got to, so that roundings never add up.
   let reachedSeconds = 0;
-  for (const passage of passagesOf(bars.value, timeline)) {
-    const gapSeconds = Number((passage.startSeconds - reachedSeconds).toFixed(3));
-    const holdSeconds = gapSeconds > SHORTEST_HOLD_SECONDS / 2 ? gapSeconds : 0;
+  const passages = passagesOf(bars.value, timeline);
+  for (const [index, passage] of passages.entries()) {
+    const gapSeconds = passage.startSeconds - (passages[index - 1]?.endSeconds ?? 0);
+    const holdSeconds = Number(gapSeconds.toFixed(4));
     const quarters = sum(passage.bars.map(({ meter }) => quartersIn(meter)));
     const usualUnit = BEAT_UNITS[usualBeatUnit(passage.bars[0].meter)];
     const seconds = passage.endSeconds - reachedSeconds - holdSeconds;
@@ -120,10 +121,15 @@ export function midiToTrack(bytes: Uint8Array): Parsed<ClickTrack> {
       return refuse(`The tempo of bar ${rows.length + 1} is beyond what a track can hold.`);
 
     const isSame = before?.bpm === tempo.bpm && sameNote(before.unit, tempo.unit);
-    const opening = { holdSeconds, tempo: isSame ? undefined : { kind: 'set' as const, ...tempo } };
-    passage.bars.forEach((bar, index) => {
-      rows.push({ meter: bar.meter, barCount: 1, mark: markOf(bar), ...(index === 0 && opening) });
-    });
+    const [first, ...others] = passage.bars.map((bar) => ({
+      meter: bar.meter,
+      barCount: 1,
+      mark: markOf(bar),
+    }));
+    rows.push(
+      { ...first, holdSeconds, tempo: isSame ? undefined : { kind: 'set', ...tempo } },
+      ...others,
+    );
     before = tempo;
     reachedSeconds += holdSeconds + secondsOf(quarters, tempo);
   }

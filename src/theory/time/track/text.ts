@@ -1,4 +1,5 @@
 import { exactFraction } from '../../exact';
+import { formatDecimal } from '../../format';
 import { formatGroups, pulseCount, sameMeter, usualMeter, type Meter } from '../meter';
 import type { NoteValue } from '../noteValue';
 import type { ClickTrack, TempoChange, TrackRow } from './clickTrack';
@@ -12,7 +13,7 @@ function unitWord({ division, dotted, tuplet }: NoteValue): string {
 }
 
 /** It reads back as the same number, and has no space, since `186 2/3` is a tempo and a bar. */
-function bpmWord(bpm: number): string {
+export function bpmWord(bpm: number): string {
   const isShortDecimal = String(bpm).length <= 12;
   return isShortDecimal ? String(bpm) : exactFraction(bpm).toFraction();
 }
@@ -42,7 +43,11 @@ export function barsWord({ meter, barCount }: TrackRow): string {
 
 function rowText(row: TrackRow): string {
   const { holdSeconds, mark, tempo } = row;
-  return [holdSeconds && `hold ${holdSeconds}`, mark && `[${mark}]`, tempo && tempoWord(tempo)]
+  return [
+    holdSeconds && `hold ${formatDecimal(holdSeconds, 6)}`,
+    mark && `[${mark}]`,
+    tempo && tempoWord(tempo),
+  ]
     .filter(Boolean)
     .concat(barsWord(row))
     .join(' ');

@@ -1,4 +1,5 @@
 import type { Fraction } from 'fraction.js';
+import { firstIndexWhere } from '../../bisect';
 import { exactFraction } from '../../exact';
 import { runningTotals } from '../../sum';
 import { pulseCount, usualBeatUnit, type Meter } from '../meter';
@@ -27,6 +28,7 @@ export interface TimedBar extends BarSpan {
 }
 
 export interface TimedTrack {
+  rows: ClickTrack;
   bars: TimedBar[];
   durationSeconds: number;
 }
@@ -62,7 +64,9 @@ function tempoOf({ tempo, meter }: TrackRow, before: RowTempo | undefined): RowT
   const old = before.modulated ?? exactFraction(before.endBpm).mul(noteBeats(before.unit));
   const modulated = old.mul(pivotRatio(tempo.pivot));
   const unit = BEAT_UNITS[usualBeatUnit(meter)];
-  const bpm = modulated.div(noteBeats(unit)).valueOf();
+  const { n, d } = modulated.div(noteBeats(unit));
+  // Through text, because some builds of Hermes misread an integer of over 63 bits.
+  const bpm = Number(String(n)) / Number(String(d));
   const staysExact = modulated.d <= LARGEST_EXACT_DENOMINATOR;
   return { unit, bpm, endBpm: bpm, modulated: staysExact ? modulated : undefined };
 }
@@ -118,11 +122,24 @@ export function timeClickTrack(track: ClickTrack): TimedTrack {
       });
     }
   });
-  return { bars, durationSeconds: layEndToEnd(bars) };
+  return { rows: track, bars, durationSeconds: layEndToEnd(bars) };
 }
 
 /** The share of a bar's time that has passed at `position`, a share of its written length. */
 export function timeShareAt({ bpm, endBpm }: TimedBar, position: number): number {
   const growth = (endBpm - bpm) / bpm;
   return growth === 0 ? position : Math.log1p(growth * position) / Math.log1p(growth);
+}
+
+/** The inverse of `timeShareAt`. */
+export function positionAt({ bpm, endBpm }: TimedBar, timeShare: number): number {
+  'worklet';
+  const growth = (endBpm - bpm) / bpm;
+  return growth === 0 ? timeShare : Math.expm1(timeShare * Math.log1p(growth)) / growth;
+}
+
+/** A row's bars. */
+export function barsOfRow({ rows, bars }: TimedTrack, rowIndex: number): TimedBar[] {
+  const first = firstIndexWhere(bars, (bar) => bar.rowIndex >= rowIndex);
+  return bars.slice(first, first + rows[rowIndex].barCount);
 }

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useMetronome } from '@/src/hooks/metronome/useMetronome';
+import { ModuleFrame } from '../frame/ModuleFrame';
+import { StayAwake } from '../frame/StayAwake';
+import { openNameSheet } from '../navigation/routes';
+import { SavedSection } from '../saved/SavedSection';
+import { Button } from '../ui/Button';
+import { PlayButton } from '../ui/PlayButton';
+import { ExportButtons } from './ExportButtons';
+import { MetronomeParameters } from './MetronomeParameters';
+import { MetronomeStage } from './MetronomeStage';
+import { metronomeMidiFile } from './midiFile';
+import { RampSection } from './RampSection';
+import { metronomeText } from './shareText';
+import { Timing } from './Timing';
+import { ViewSwitch } from './ViewSwitch';
+
+/** The Metronome's view of one meter. */
+export function SteadyView(): ReactNode {
+  const metronome = useMetronome();
+
+  return (
+    <ModuleFrame
+      moduleId="metronome"
+      shareText={() => metronomeText(metronome.setup)}
+      shareFiles={[{ format: 'MIDI', make: () => metronomeMidiFile(metronome.setup) }]}
+      viewSwitch={<ViewSwitch />}
+      stage={<MetronomeStage metronome={metronome} />}
+      controls={
+        <>
+          <MetronomeParameters />
+          <RampSection bpm={metronome.bpm} />
+        </>
+      }
+      details={
+        <>
+          <SavedSection moduleId="metronome" />
+          <Timing metronome={metronome} />
+          <ExportButtons metronome={metronome} />
+        </>
+      }
+      actions={
+        <>
+          {metronome.sound.playing && <StayAwake />}
+          <PlayButton sound={metronome.sound} flex={4} />
+          <Button
+            label="Save"
+            icon="bookmark-outline"
+            flex={1}
+            onPress={() => openNameSheet('metronome')}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,175 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatTrackTime } from '@/src/data/trackSetup';
+import { colors, MIN_FONT_SIZE, sizes, spacing } from '@/src/theme';
+import { clamp } from '@/src/theory/range';
+import { formatBarRange } from '@/src/theory/time/track/outline';
+import type { BarRange } from '@/src/theory/time/track/run';
+import { inQuarters, type TimedBar, type TimedTrack } from '@/src/theory/time/track/timing';
+import { MONO_ADVANCE } from '../ui/FittedNumber';
+import { Text } from '../ui/Text';
+import { Fermata } from './Fermata';
+import { MarkBox } from './MarkBox';
+import { withoutCollisions } from './tempoCurve';
+import { TempoMark } from './TempoMark';
+import { briefBpm } from './words';
+
+const DIGIT_WIDTH = MIN_FONT_SIZE * MONO_ADVANCE;
+/** Of a tempo's note and its equals sign. */
+const UNIT_WIDTH = 30;
+const FERMATA_WIDTH = 14;
+const MARK = { size: 20, letterWidth: 8, widest: 96 };
+const NARROWEST_LOOP = { detailed: 112, plain: 48 };
+
+export interface GraphScale {
+  width: number;
+  height: number;
+  pointsPerSecond: number;
+  pointsPerBpm: number;
+}
+
+interface Props {
+  track: TimedTrack;
+  scale: GraphScale;
+}
+
+/** Each tempo that lasts long enough for its label, and each hold that has room for a fermata. */
+export function TempoLabels({ track: { rows, bars, durationSeconds }, scale }: Props): ReactNode {
+  const { pointsPerSecond, pointsPerBpm } = scale;
+  const changes = bars.filter(
+    (bar, index) => bar.rowIndex !== bars[index - 1]?.rowIndex && rows[bar.rowIndex].tempo,
+  );
+  const steady = changes.filter((bar, index) => {
+    const room =
+      ((changes[index + 1]?.startSeconds ?? durationSeconds) - bar.startSeconds) * pointsPerSecond;
+    return bar.bpm === bar.endBpm && room >= UNIT_WIDTH + briefBpm(bar.bpm).length * DIGIT_WIDTH;
+  });
+  const held = bars.filter((bar) => bar.holdSeconds * pointsPerSecond >= FERMATA_WIDTH);
+  const above = (bar: TimedBar): number =>
+    inQuarters(bar.bpm, bar.unit) * pointsPerBpm + spacing.sm;
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {steady.map((bar) => (
+        <View
+          key={bar.number}
+          style={[
+            styles.label,
+            { left: bar.startSeconds * pointsPerSecond + spacing.xs, bottom: above(bar) },
+          ]}
+        >
+          <TempoMark unit={bar.unit} fontSize={MIN_FONT_SIZE} color={colors.text}>
+            {briefBpm(bar.bpm)}
+          </TempoMark>
+        </View>
+      ))}
+      {held.map((bar) => {
+        const left = (bar.startSeconds - bar.holdSeconds / 2) * pointsPerSecond - FERMATA_WIDTH / 2;
+        return (
+          <View key={bar.number} style={[styles.label, { left, bottom: above(bar) }]}>
+            <Fermata size={FERMATA_WIDTH} color={colors.textSecondary} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+interface MarksProps extends Props {
+  markedBar: TimedBar | undefined;
+  detailed: boolean;
+}
+
+/** As many marks as fit under the graph, and the track's length. */
+export function MarkLabels({ track, markedBar, scale, detailed }: MarksProps): ReactNode {
+  const length = formatTrackTime(track.durationSeconds);
+  const labels = withoutCollisions(
+    track.bars
+      .filter((bar) => bar.mark)
+      .map(({ mark = '', number, startSeconds }) => {
+        const boxWidth = Math.min(MARK.widest, MARK.size + (mark.length - 1) * MARK.letterWidth);
+        const numberWidth = detailed ? spacing.sm + String(number).length * DIGIT_WIDTH : 0;
+        return {
+          mark,
+          number,
+          left: startSeconds * scale.pointsPerSecond,
+          width: boxWidth + numberWidth + spacing.xs,
+        };
+      }),
+    scale.width - length.length * DIGIT_WIDTH,
+  );
+
+  return (
+    <View aria-hidden style={styles.axis}>
+      {labels.map(({ mark, number, left, width }) => (
+        <View key={number} style={[styles.label, { left, maxWidth: width }]}>
+          <MarkBox
+            mark={mark}
+            size={MARK.size}
+            color={number === markedBar?.number ? colors.accent : colors.label}
+          />
+          {detailed && (
+            <Text variant="smallNumber" allowFontScaling={false}>
+              {number}
+            </Text>
+          )}
+        </View>
+      ))}
+      <Text variant="smallNumber" allowFontScaling={false}>
+        {length}
+      </Text>
+    </View>
+  );
+}
+
+interface LoopProps extends Props {
+  loop: BarRange | null;
+  detailed: boolean;
+}
+
+/** A band over the loop. Where that is too short for its name, a line marks its true span. */
+export function LoopBand({ track: { bars }, loop, scale, detailed }: LoopProps): ReactNode {
+  if (!loop) return <View style={styles.loopRow} />;
+  const last = bars[loop.lastBar - 1];
+  const left = bars[loop.firstBar - 1].startSeconds * scale.pointsPerSecond;
+  const width = (last.startSeconds + last.lengthSeconds) * scale.pointsPerSecond - left;
+  const nameWidth = Math.max(width, detailed ? NARROWEST_LOOP.detailed : NARROWEST_LOOP.plain);
+  const nameLeft = clamp(left + (width - nameWidth) / 2, { min: 0, max: scale.width - nameWidth });
+
+  return (
+    <View aria-hidden style={styles.loopRow}>
+      <View style={[styles.loopName, { left: nameLeft, width: nameWidth }]}>
+        <Text variant="label" color={colors.teal} fit>
+          {detailed ? `Loop ${formatBarRange(loop)}` : 'Loop'}
+        </Text>
+      </View>
+      {width < nameWidth && <View style={[styles.loopLine, { left, width }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  axis: {
+    height: MARK.size,
+    marginTop: spacing.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  loopRow: { height: 20 },
+  loopName: {
+    position: 'absolute',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.smallRadius,
+    backgroundColor: colors.tealTint,
+  },
+  loopLine: {
+    position: 'absolute',
+    bottom: 0,
+    minWidth: 2,
+    height: 2,
+    backgroundColor: colors.teal,
+  },
+});

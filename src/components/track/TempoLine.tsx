@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing, typography } from '@/src/theme';
+import { formatDecimal } from '@/src/theory/format';
+import { noteName } from '@/src/theory/time/noteValue';
+import { formatBpm } from '@/src/theory/time/tempo';
+import type { TempoChange } from '@/src/theory/time/track/clickTrack';
+import type { TimedBar } from '@/src/theory/time/track/timing';
+import { Text } from '../ui/Text';
+import { TempoMark } from './TempoMark';
+import { briefBpm, sentence } from './words';
+
+/** In points at a scale of 1. */
+const FONT_SIZE = 50;
+const NOTE_FONT_SIZE = 19;
+
+interface Props {
+  bar: TimedBar;
+  /** That of the bar's row. */
+  tempo: TempoChange | undefined;
+  speedPercent: number;
+  scale: number;
+}
+
+/** The tempo that is heard at the start of the bar, and how it comes about. */
+export function TempoLine({ bar, tempo, speedPercent, scale }: Props): ReactNode {
+  const ramp = tempo?.kind === 'ramp' && tempo.bpm !== tempo.endBpm ? tempo : undefined;
+  const format = ramp ? briefBpm : formatBpm;
+  const heard = (bpm: number): string => format((bpm * speedPercent) / 100);
+  const note = sentence(
+    ramp && `${ramp.endBpm > ramp.bpm ? 'accel.' : 'rit.'} to ${heard(ramp.endBpm)}`,
+    speedPercent !== 100 && `${formatDecimal(speedPercent, 2)}% of the written ${format(bar.bpm)}`,
+  );
+  const fontSize = Math.max(typography.caption.fontSize, scale * NOTE_FONT_SIZE);
+
+  return (
+    <View
+      accessible
+      accessibilityLabel={sentence(
+        `${heard(bar.bpm)} ${noteName(bar.unit)} notes per minute`,
+        note,
+      )}
+      style={styles.line}
+    >
+      <View>
+        <TempoMark unit={bar.unit} fontSize={scale * FONT_SIZE} color={colors.accent}>
+          {heard(bar.bpm)}
+        </TempoMark>
+      </View>
+      <Text
+        variant="caption"
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={[styles.note, { fontSize }]}
+      >
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 32 },
+  note: { flex: 1 },
+});

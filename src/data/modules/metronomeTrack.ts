@@ -1,0 +1,64 @@
+import { formatBarRange } from '@/src/theory/time/track/outline';
+import {
+  clicksField,
+  loopField,
+  speedField,
+  startBarField,
+  trackField,
+} from '../fields/trackFields';
+import type { Values } from '../inputs';
+import type { MetronomeValues } from '../metronomeSetup';
+import { describeLength, formatTrackTime, practiceRange, timedTrack } from '../trackSetup';
+
+type Change = Partial<MetronomeValues>;
+
+const SUMMARY_LENGTH = 48;
+const OF_BOTH_VIEWS = ['view', 'sound', 'countInBars'];
+
+export const trackFields = {
+  track: trackField,
+  startBar: startBarField(),
+  loop: loopField(),
+  speed: speedField,
+  clicks: clicksField,
+};
+
+/** A link or a preset opens the view that its values belong to. */
+export function viewConsequences(change: Change): Change {
+  const names = Object.keys(change).filter((name) => !OF_BOTH_VIEWS.includes(name));
+  if (names.length === 0) return {};
+  return { view: names.some((name) => name in trackFields) ? 'track' : 'steady' };
+}
+
+/** A new loop is played from its top, and a start past the loop ends it. */
+export function loopConsequences({ loop, startBar }: Change, current: MetronomeValues): Change {
+  if (loop) return { startBar: loop.firstBar };
+  return startBar && current.loop && startBar > current.loop.lastBar ? { loop: null } : {};
+}
+
+/** A linked track does not take over how the last one was being practiced. */
+export function withFreshPractice(params: Values): Values {
+  return 'track' in params ? { startBar: '1', loop: 'none', speed: '100', ...params } : params;
+}
+
+export function portableTrack(values: MetronomeValues): Change {
+  const { view, track, speed, clicks, sound, countInBars } = values;
+  return { view, track, ...practiceRange(values), speed, clicks, sound, countInBars };
+}
+
+export function trackSummary(values: MetronomeValues): (string | false)[] {
+  const { loop } = practiceRange(values);
+  const words = values.track.replace(/\n/g, ' ');
+  return [
+    describeLength(timedTrack(values.track)),
+    words.length > SUMMARY_LENGTH
+      ? `${words.slice(0, words.lastIndexOf(' ', SUMMARY_LENGTH))}…`
+      : words,
+    loop !== null && `loop ${formatBarRange(loop)}`,
+    values.speed !== 100 && `${values.speed}%`,
+  ];
+}
+
+export function trackResult({ track, speed }: MetronomeValues): string {
+  return `The track takes ${formatTrackTime((100 * timedTrack(track).durationSeconds) / speed)}`;
+}

@@ -1,0 +1,62 @@
+import { formatGrouped } from '@/src/theory/format';
+import { parseClickTrack } from '@/src/theory/parse/clickTrack';
+import { accept, acceptedValue, type Parsed } from '@/src/theory/parse/parsed';
+import { formatClock } from '@/src/theory/time/timecode';
+import { chosenPattern, type ClickChoice } from '@/src/theory/time/track/clicks';
+import type { BarRange, RunPlan } from '@/src/theory/time/track/run';
+import { timeClickTrack, type TimedTrack } from '@/src/theory/time/track/timing';
+
+/** The inputs of the Metronome's Track view alone. It shares the sound and the count-in. */
+export type TrackValues = {
+  /** As text, which is how it is stored, linked and shared. */
+  track: string;
+  startBar: number;
+  loop: BarRange | null;
+  /** In percent. */
+  speed: number;
+  clicks: ClickChoice;
+};
+
+let lastRead: { text: string; track: Parsed<TimedTrack> } | undefined;
+
+/** The store, the player and the screen each ask for the same text, so the last answer is kept. */
+export function readTrack(text: string): Parsed<TimedTrack> {
+  if (lastRead?.text !== text) {
+    const rows = parseClickTrack(text);
+    lastRead = { text, track: rows.ok ? accept(timeClickTrack(rows.value)) : rows };
+  }
+  return lastRead.track;
+}
+
+/** For a text that has been committed. */
+export function timedTrack(text: string): TimedTrack {
+  return acceptedValue(readTrack(text));
+}
+
+/** An edit can take away the bars that the start and the loop named. This is what is left of them. */
+export function practiceRange(values: TrackValues): Pick<TrackValues, 'startBar' | 'loop'> {
+  const barCount = timedTrack(values.track).bars.length;
+  const loop =
+    values.loop && values.loop.firstBar <= barCount
+      ? { firstBar: values.loop.firstBar, lastBar: Math.min(values.loop.lastBar, barCount) }
+      : null;
+  const isPlayed = values.startBar <= (loop?.lastBar ?? barCount);
+  return { startBar: isPlayed ? values.startBar : (loop?.firstBar ?? 1), loop };
+}
+
+/** The whole track, as it goes into a file. Playing adds the start and the loop. */
+export function wholeTrackPlan(values: TrackValues & { countInBars: number }): RunPlan {
+  const { clicks, speed, countInBars } = values;
+  return { clicksOf: chosenPattern(clicks), speed: speed / 100, countInBars };
+}
+
+/** To the nearest tenth. @example formatTrackTime(85.58) // '1:25.6' */
+export function formatTrackTime(seconds: number): string {
+  return formatClock(100 * Math.round(10 * seconds), 1);
+}
+
+/** @example '45 bars · 1:25.6' */
+export function describeLength({ bars, durationSeconds }: TimedTrack): string {
+  const barCount = bars.length === 1 ? '1 bar' : `${formatGrouped(bars.length)} bars`;
+  return `${barCount} · ${formatTrackTime(durationSeconds)}`;
+}
