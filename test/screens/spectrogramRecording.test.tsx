@@ -65,9 +65,9 @@ describe('recording', () => {
   });
 
   it('does not come back if all data is deleted during its import', async () => {
-    const { audioFiles, store } = await launch('/spectrogram');
-    await press('Record');
-    jest.setSystemTime(Date.now() + 590_000);
+    const { audioFiles, intake, store } = await recordTwoSeconds();
+    // No time passes in these three steps, so the import is still under way.
+    await act(async () => intake.stopRecording());
     await act(async () => router.navigate('/delete-data'));
     await act(async () => fireEvent.press(button('Delete for good')));
     await catchUp();
