@@ -4,19 +4,30 @@ import { ModuleRow } from '@/src/components/catalog/ModuleRow';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Hint } from '@/src/components/ui/Hint';
 import { Sheet } from '@/src/components/ui/Sheet';
+import { useServices } from '@/src/context/services';
 import { canOpen } from '@/src/data/entitlement';
 import { HANDOVERS } from '@/src/data/handovers';
-import { moduleById } from '@/src/data/modules';
+import { keepSpelling } from '@/src/data/keepSpelling';
+import { moduleById, type ModuleId } from '@/src/data/modules';
+import { appSettings } from '@/src/data/settings';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useModuleHref } from '@/src/hooks/useModuleHref';
 
 export default function OpenInSheet(): ReactNode {
-  const { from, kind, value, summary, track } = useLocalSearchParams<Record<string, string>>();
+  const { from, kind, value, names, summary, track } =
+    useLocalSearchParams<Record<string, string>>();
+  const { store } = useServices();
   const entitlement = useEntitlement();
   const moduleHref = useModuleHref();
   const offered: Record<string, string> = { track, [kind]: value };
   const handovers = HANDOVERS.filter((handover) => offered[handover.kind] && handover.to !== from);
   if (handovers.length === 0) return <BrokenLink />;
+
+  /** A module may keep an A4 of its own. */
+  function spelledFor(to: ModuleId, text: string): string {
+    const receiver = { ...store.get(appSettings), ...store.get(moduleById(to).inputs) };
+    return names ? keepSpelling(text, names, receiver) : text;
+  }
 
   return (
     <Sheet title="Open in…">
@@ -26,7 +37,7 @@ export default function OpenInSheet(): ReactNode {
           key={`${taken} ${to}`}
           module={{ ...moduleById(to), ...wording }}
           locked={!canOpen(moduleById(to), entitlement)}
-          onPress={() => router.dismissTo(moduleHref(to, params(offered[taken])))}
+          onPress={() => router.dismissTo(moduleHref(to, params(spelledFor(to, offered[taken]))))}
         />
       ))}
     </Sheet>

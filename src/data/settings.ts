@@ -23,7 +23,7 @@ export const accidentalsField = choiceField<Accidentals>({
     { value: 'semitone', label: 'Semitones', detail: 'Sharps and flats' },
     { value: 'quarter', label: 'Quarter tones', detail: 'Steps of 50 cents' },
     { value: 'sixth', label: 'Sixth tones', detail: 'An arrow is 33⅓ cents' },
-    { value: 'eighth', label: 'Eighth tones', detail: 'Quarter tones, and an arrow is 25 cents' },
+    { value: 'eighth', label: 'Eighth tones', detail: 'An arrow is 25 cents' },
     {
       value: 'just',
       label: 'Helmholtz–Ellis',

@@ -14,6 +14,7 @@ interface Layout {
   /** Too narrow for three labeled buttons in a row: Slide Over, or a zoomed small phone. */
   cramped: boolean;
   stageWidth: number;
+  panelWidth: number;
 }
 
 export function useLayout(): Layout {
@@ -24,5 +25,6 @@ export function useLayout(): Layout {
     compact: width < COMPACT_BELOW,
     cramped: width < CRAMPED_BELOW,
     stageWidth: wide ? width - sizes.panelWidth : width,
+    panelWidth: wide ? sizes.panelWidth : width,
   };
 }

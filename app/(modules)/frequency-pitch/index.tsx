@@ -15,20 +15,22 @@ import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { appSettings } from '@/src/data/settings';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useInputs } from '@/src/hooks/useInputs';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useNotation } from '@/src/hooks/useNotation';
 import { useLinkedDraft } from '@/src/hooks/frequency-pitch/useLinkedDraft';
 import { usePitchSound } from '@/src/hooks/frequency-pitch/usePitchSound';
 import { useSharing } from '@/src/hooks/useSharing';
-import { formatHz, isAudible, readFrequency } from '@/src/theory/pitch/frequency';
+import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import { noteAt } from '@/src/theory/pitch/spelledNote';
 
 export default function FrequencyPitchScreen(): ReactNode {
   const [{ a4Hz }, change] = useInputs(frequencyPitchInputs);
   const draft = useLinkedDraft();
-  const reference = { a4Hz, spelling: usePitchReference().spelling };
+  const notation = { ...useNotation(), a4Hz };
   const { heldTone, strike } = usePitchSound();
   const { copy } = useSharing();
   const tick = useHapticTick();
-  const { hz, midi, cents } = readFrequency(draft.value, a4Hz);
+  const note = noteAt(draft.value, notation);
+  const { hz, nearest } = note;
   const refused = draft.message !== null;
 
   function pressKey(key: number): void {
@@ -40,22 +42,16 @@ export default function FrequencyPitchScreen(): ReactNode {
   return (
     <ModuleFrame
       moduleId="frequency-pitch"
-      shareText={refused ? null : () => frequencyPitchText(hz, reference)}
+      shareText={refused ? null : () => frequencyPitchText(note, a4Hz)}
       stage={
         <Outdated when={refused} grows>
-          <PitchStage
-            midi={midi}
-            cents={cents}
-            reference={reference}
-            onPressNote={strike}
-            onPressKey={pressKey}
-          />
+          <PitchStage note={note} reference={notation} onPressNote={strike} onPressKey={pressKey} />
         </Outdated>
       }
       controls={
         <>
           <SectionBar title="Linked fields" note="Edit one and the others follow" />
-          <LinkedFields draft={draft} reference={reference} />
+          <LinkedFields draft={draft} note={note} />
           <ValueGrid>
             <FieldCell inputs={frequencyPitchInputs} name="a4Hz" />
             <FieldCell inputs={appSettings} name="spelling" />
@@ -64,7 +60,7 @@ export default function FrequencyPitchScreen(): ReactNode {
       }
       details={
         <Outdated when={refused}>
-          <Neighbors midi={midi} cents={cents} reference={reference} />
+          <Neighbors nearest={nearest} reference={notation} />
         </Outdated>
       }
       actions={
@@ -81,6 +77,7 @@ export default function FrequencyPitchScreen(): ReactNode {
             from="frequency-pitch"
             kind="frequency"
             value={String(hz)}
+            pitches={[nearest]}
             summary={`${formatHz(hz)} Hz`}
             disabled={refused || !isAudible(hz)}
             flex={0.5}

@@ -10,32 +10,32 @@ import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
 import { useHarmonicSeries } from '@/src/hooks/harmonic-series/useHarmonicSeries';
+import { useChordSound } from '@/src/hooks/useChordSound';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { useTones } from '@/src/hooks/useSound';
-import { chord } from '@/src/theory/pitch/tones';
+import { isAudible } from '@/src/theory/pitch/frequency';
 
 export default function HarmonicSeriesScreen(): ReactNode {
-  const [{ mode, family, selected }, change] = useInputs(harmonicSeriesInputs);
+  const [{ mode, family, selected, playback }, change] = useInputs(harmonicSeriesInputs);
   const { series, toggle } = useHarmonicSeries();
   const reference = usePitchReference();
   const { wide, compact } = useLayout();
   const selection = series.filter(({ number }) => selected.includes(number));
-  const selectedHz = selection.map(({ hz }) => hz);
-  const tones = chord(selectedHz);
-  const sound = useTones('harmonic-series/selected', tones, 'sine');
+  const audible = selection.filter(({ hz }) => isAudible(hz));
+  const sound = useChordSound('harmonic-series/selected', audible, playback);
 
   return (
     <ModuleFrame
       moduleId="harmonic-series"
       shareText={() => harmonicSeriesText(series, selection, mode, reference)}
-      stage={<SeriesStaff series={series} family={family} selected={selected} />}
+      stage={<SeriesStaff series={series} chord={audible} />}
+      pinStage={compact}
       controls={<SeriesControls />}
       results={
         <>
           {!wide && <PartialsBar selection={selection} mode={mode} />}
-          <PartialsTable series={series} family={family} selected={selected} onToggle={toggle} />
+          <PartialsTable series={series} selected={selected} onToggle={toggle} />
         </>
       }
       details={
@@ -51,8 +51,8 @@ export default function HarmonicSeriesScreen(): ReactNode {
         <>
           <PlayButton
             sound={sound}
-            label={`Play selected (${tones.length})`}
-            disabled={tones.length === 0}
+            label={`Play selected (${audible.length})`}
+            disabled={audible.length === 0}
             flex={2}
           />
           <Button
@@ -63,7 +63,7 @@ export default function HarmonicSeriesScreen(): ReactNode {
           />
           <OpenTonesButton
             from="harmonic-series"
-            tonesHz={selection.length > 0 ? selectedHz : [series[0].hz]}
+            tones={selection.length > 0 ? selection : [series[0]]}
             iconOnly={compact}
             flex={0.5}
           />

@@ -13,17 +13,17 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { transposeHz } from '@/src/theory/pitch/ratio';
 
 export default function IntervalScreen(): ReactNode {
-  const { study, form, rootHz, hasRoot, select } = useIntervalStudy();
+  const { study, form, rootHz, notes, select } = useIntervalStudy();
   const { wide } = useLayout();
   const { interval, selected } = study;
-  const beatingRootHz = hasRoot ? rootHz : null;
+  const beatingRootHz = notes ? rootHz : null;
   const neighbors = <TemperedNeighbors cents={interval.cents} rootHz={rootHz} />;
 
   return (
     <ModuleFrame
       moduleId="interval"
-      shareText={() => intervalText(study, beatingRootHz)}
-      stage={<IntervalStage study={study} rootHz={rootHz} />}
+      shareText={() => intervalText(study, notes, rootHz)}
+      stage={<IntervalStage study={study} notes={notes} rootHz={rootHz} />}
       controls={<IntervalControls form={form} label={interval.label} />}
       results={<CandidateLists study={study} rootHz={rootHz} onSelect={select} />}
       details={

@@ -73,7 +73,7 @@ export default function RatioScreen(): ReactNode {
       actions={
         <DyadButtons
           rootHz={result.rootHz}
-          otherHz={result.otherHz}
+          otherHz={result.note.hz}
           whySilent={describeSound(result)}
           disabled={refused}
         />

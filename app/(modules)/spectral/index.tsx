@@ -4,27 +4,30 @@ import { ChordButtons } from '@/src/components/spectral/ChordButtons';
 import { CombinationTables } from '@/src/components/spectral/CombinationTables';
 import { Fundamentals } from '@/src/components/spectral/Fundamentals';
 import { spectralText } from '@/src/components/spectral/shareText';
+import { SpectralChord } from '@/src/components/spectral/SpectralChord';
 import { SpectralStage } from '@/src/components/spectral/SpectralStage';
 import { SpectrumTable } from '@/src/components/spectral/SpectrumTable';
 import { ToneGrid } from '@/src/components/spectral/ToneGrid';
 import { ToneList } from '@/src/components/spectral/ToneList';
-import { useInputTones } from '@/src/hooks/spectral/useInputTones';
+import { spectralInputs } from '@/src/data/modules/spectral';
 import { useLayout } from '@/src/hooks/useLayout';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { spectrumOf } from '@/src/theory/pitch/combinationTones';
+import { useNotation } from '@/src/hooks/useNotation';
+import { useStored } from '@/src/hooks/useStored';
+import { chordOf, spellSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 
 export default function SpectralScreen(): ReactNode {
-  const { tonesHz } = useInputTones();
-  const reference = usePitchReference();
+  const inputs = useStored(spectralInputs);
+  const notation = useNotation();
   const { wide, compact } = useLayout();
-  const spectrum = spectrumOf(tonesHz);
+  const spectrum = spellSpectrum(inputs.tones, notation);
+  const chord = chordOf(spectrum, inputs.chord);
   const { tones, fundamentals, pitches } = spectrum;
 
   return (
     <ModuleFrame
       moduleId="spectral"
-      shareText={() => spectralText(spectrum, reference)}
-      stage={<SpectralStage spectrum={spectrum} />}
+      shareText={() => spectralText(spectrum, notation)}
+      stage={<SpectralStage spectrum={spectrum} chord={chord} />}
       controls={
         <>
           {wide ? <ToneList /> : <ToneGrid />}
@@ -32,6 +35,7 @@ export default function SpectralScreen(): ReactNode {
         </>
       }
       results={compact ? <SpectrumTable pitches={pitches} /> : <CombinationTables tones={tones} />}
+      details={<SpectralChord chord={chord} />}
       actions={<ChordButtons spectrum={spectrum} />}
     />
   );

@@ -15,11 +15,11 @@ import { useCursor } from '@/src/hooks/spectrogram/useCursor';
 import { useFilePlayback } from '@/src/hooks/spectrogram/useFilePlayback';
 import { useIntake } from '@/src/hooks/spectrogram/useIntake';
 import { useLayout } from '@/src/hooks/useLayout';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useNotation } from '@/src/hooks/useNotation';
 
 export default function SpectrogramScreen(): ReactNode {
   const { compact } = useLayout();
-  const reference = usePitchReference();
+  const notation = useNotation();
   const { state, micDenied, record, importFile } = useIntake();
   const current = useOpenAnalysis();
   const analysis = state.phase === 'idle' ? current : undefined;
@@ -51,7 +51,7 @@ export default function SpectrogramScreen(): ReactNode {
       <SpectrogramBar analysisName={analysis?.name} />
       <ModuleFrame
         moduleId="spectrogram"
-        shareText={analysis && moment ? () => spectrogramText(analysis, moment, reference) : null}
+        shareText={analysis && moment ? () => spectrogramText(analysis, moment, notation) : null}
         stage={renderStage()}
         stageHeight={compact ? 330 : 560}
         controls={micDenied && <MicNotice meanwhile="You can still import a file." />}

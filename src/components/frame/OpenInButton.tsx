@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { pitchLink } from '@/src/data/fields/pitchFields';
 import type { HandoverKind } from '@/src/data/handovers';
 import type { ModuleId } from '@/src/data/modules';
+import type { SpelledPitch } from '@/src/theory/pitch/spelledPitch';
 import { Button, type ButtonLook } from '../ui/Button';
 
 interface Result {
@@ -12,6 +14,8 @@ interface Result {
    * slow to write out can wait for the tap.
    */
   value: string | (() => string);
+  /** How its frequencies are spelled. */
+  pitches?: SpelledPitch[];
   /** The same for people: '♩ = 133.333'. */
   summary: string;
   /** The click track that leads to a tempo, which is offered too. */
@@ -19,8 +23,9 @@ interface Result {
 }
 
 /** Opens the sheet that lists where a result can go. */
-export function offerHandovers({ value, ...rest }: Result): void {
-  const params = { ...rest, value: typeof value === 'string' ? value : value() };
+export function offerHandovers({ value, pitches = [], ...rest }: Result): void {
+  const names = pitches.map((pitch) => pitchLink({ ...pitch, cents: 0 })).join(',');
+  const params = { ...rest, names, value: typeof value === 'string' ? value : value() };
   router.navigate({ pathname: '/open-in', params });
 }
 

@@ -3,6 +3,7 @@ import type { ModuleId } from '@/src/data/modules';
 import { TONE_COUNT } from '@/src/data/modules/spectral';
 import { formatRange } from '@/src/theory/format';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { Button, type ButtonLook } from '../ui/Button';
 import { showError } from '../ui/Toasts';
@@ -20,20 +21,22 @@ function whyNot(tonesHz: number[]): string | null {
 
 interface Props {
   from: ModuleId;
-  tonesHz: number[];
+  tones: SpelledNote[];
   iconOnly?: boolean;
   look?: ButtonLook;
   flex?: number;
 }
 
 /** "Open in…" for selected partials: one travels as a frequency, and several go to Spectral. */
-export function OpenTonesButton({ from, tonesHz, ...layout }: Props): ReactNode {
+export function OpenTonesButton({ from, tones, ...layout }: Props): ReactNode {
+  const tonesHz = tones.map(({ hz }) => hz);
   const problem = whyNot(tonesHz);
   return problem === null ? (
     <OpenInButton
       from={from}
       kind={tonesHz.length === 1 ? 'frequency' : 'tones'}
       value={tonesHz.join(',')}
+      pitches={tones.map(({ nearest }) => nearest)}
       summary={`${tonesHz.map(formatHz).join(', ')} Hz`}
       {...layout}
     />

@@ -3,19 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import type { LinkedDraft } from '@/src/hooks/frequency-pitch/useLinkedDraft';
 import { spacing } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
-import { formatHz, isAudible, readFrequency } from '@/src/theory/pitch/frequency';
-import { pitchName, type PitchReference } from '@/src/theory/pitch/names';
+import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import { spelledName } from '@/src/theory/pitch/names';
+import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
+import { midiOf } from '@/src/theory/pitch/spelledPitch';
 import { inRange, MIDI_RANGE } from '@/src/theory/range';
 import { Inset } from '../ui/Inset';
 import { LinkedField } from './LinkedField';
 
 interface Props {
   draft: LinkedDraft;
-  reference: PitchReference;
+  note: SpelledNote;
 }
 
-export function LinkedFields({ draft, reference }: Props): ReactNode {
-  const { hz, midi, cents } = readFrequency(draft.value, reference.a4Hz);
+export function LinkedFields({ draft, note: { hz, nearest } }: Props): ReactNode {
+  const midi = midiOf(nearest);
   const pastMidi = !inRange(midi, MIDI_RANGE);
 
   return (
@@ -35,7 +37,7 @@ export function LinkedFields({ draft, reference }: Props): ReactNode {
           range="C-1–G9"
           outOfRange={pastMidi}
           keyboard="letters"
-          restingText={pitchName(midi, reference.spelling)}
+          restingText={spelledName(nearest)}
         />
       </View>
       <View style={styles.pair}>
@@ -52,7 +54,7 @@ export function LinkedFields({ draft, reference }: Props): ReactNode {
           label="Cents"
           range="±50"
           keyboard="numbers"
-          restingText={formatSigned(cents, 1)}
+          restingText={formatSigned(nearest.cents, 1)}
         />
       </View>
     </Inset>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
-import { isAudible, midiToHz, type Pitch } from '@/src/theory/pitch/frequency';
-import { pitchName, type PitchReference } from '@/src/theory/pitch/names';
+import { isAudible, midiToHz } from '@/src/theory/pitch/frequency';
+import { pitchName, spelledName, type PitchReference } from '@/src/theory/pitch/names';
+import { midiOf, type SpelledPitch } from '@/src/theory/pitch/spelledPitch';
 import { SectionBar } from '../ui/SectionBar';
 import { Table, type Column } from '../ui/Table';
 
@@ -38,16 +39,18 @@ const COLUMNS: Column<Neighbor>[] = [
   },
 ];
 
-interface Props extends Pitch {
+interface Props {
+  nearest: SpelledPitch;
   reference: PitchReference;
 }
 
-export function Neighbors({ midi, cents, reference }: Props): ReactNode {
+export function Neighbors({ nearest, reference }: Props): ReactNode {
+  const midi = midiOf(nearest);
   const neighbors = SEMITONES_AWAY.map((semitones) => ({
-    name: pitchName(midi + semitones, reference.spelling),
+    name: semitones === 0 ? spelledName(nearest) : pitchName(midi + semitones, reference.spelling),
     midi: midi + semitones,
     hz: midiToHz(midi + semitones, reference.a4Hz),
-    offset: formatSigned(cents - semitones * 100, 1),
+    offset: formatSigned(nearest.cents - semitones * 100, 1),
     isNearest: semitones === 0,
   }));
 

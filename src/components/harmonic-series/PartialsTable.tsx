@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
+import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
 import { useLayout } from '@/src/hooks/useLayout';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useNotation } from '@/src/hooks/useNotation';
+import { useStored } from '@/src/hooks/useStored';
 import { colors } from '@/src/theme';
 import { capitalize, formatFixed, formatSigned } from '@/src/theory/format';
 import { isAudible } from '@/src/theory/pitch/frequency';
-import { isInFamily, type Family, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
-import { pitchName, type PitchReference } from '@/src/theory/pitch/names';
+import { isInFamily, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
+import { spelledName } from '@/src/theory/pitch/names';
+import { PitchLabel } from '../notation/PitchLabel';
+import { WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { SideBySide } from '../ui/SideBySide';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { CentsBar } from './CentsBar';
 import { centsColor, describePartial } from './partialLook';
 
-interface PartialRow extends SeriesPartial, PitchReference {
+interface PartialRow extends SeriesPartial {
   highlighted: boolean;
 }
 
@@ -19,23 +23,31 @@ function familyColor({ highlighted }: PartialRow): string {
   return highlighted ? colors.accent : colors.text;
 }
 
-const COLUMNS: Column<PartialRow>[] = [
+const LEADING_COLUMNS: Column<PartialRow>[] = [
   CHECKS,
-  { title: '#', width: 22, cell: ({ number }) => String(number), color: familyColor },
-  // Seven figures and two decimals would not fit the narrowest phone.
-  { title: 'Hz', width: 78, align: 'right', cell: ({ hz }) => formatFixed(hz, hz < 1e6 ? 2 : 1) },
-  GUTTER,
   {
-    title: 'Pitch',
-    width: 54,
-    cell: ({ midi, spelling, highlighted }) =>
-      pitchName(midi, spelling) + (highlighted ? ' •' : ''),
+    title: '#',
+    width: 26,
+    cell: ({ number, highlighted }) => `${number}${highlighted ? '•' : ''}`,
+    color: familyColor,
+  },
+  // Six figures and two decimals would not fit the narrowest phone.
+  { title: 'Hz', width: 70, align: 'right', cell: ({ hz }) => formatFixed(hz, hz < 1e5 ? 2 : 0) },
+  GUTTER,
+];
+
+const SEMITONE_COLUMNS: Column<PartialRow>[] = [
+  ...LEADING_COLUMNS,
+  {
+    title: 'Nearest',
+    width: 58,
+    cell: ({ nearest }) => spelledName(nearest),
     color: familyColor,
   },
   {
     title: '',
     align: 'right',
-    cell: ({ hz, cents }) => (
+    cell: ({ hz, nearest: { cents } }) => (
       <CentsBar cents={cents} color={isAudible(hz) ? centsColor(cents) : colors.line} />
     ),
   },
@@ -43,48 +55,61 @@ const COLUMNS: Column<PartialRow>[] = [
     title: 'Cents',
     width: 44,
     align: 'right',
-    cell: ({ cents }) => formatSigned(cents, 1),
-    color: ({ cents }) => centsColor(cents),
+    cell: ({ nearest }) => formatSigned(nearest.cents, 1),
+    color: ({ nearest }) => centsColor(nearest.cents),
   },
 ];
 
+const MICROTONE_COLUMNS: Column<PartialRow>[] = [
+  ...LEADING_COLUMNS,
+  {
+    title: 'Nearest',
+    cell: ({ hz, nearest }) => (
+      <PitchLabel
+        pitch={nearest}
+        color={isAudible(hz) ? colors.textSecondary : colors.textDimmed}
+        centsColor={isAudible(hz) ? centsColor(nearest.cents) : undefined}
+      />
+    ),
+  },
+  WRITTEN_COLUMN,
+];
+
 function describeRow(row: PartialRow): string {
-  return capitalize(
-    describePartial(row, row.highlighted, { a4Hz: row.a4Hz, spelling: row.spelling }),
-  );
+  return capitalize(describePartial(row, row.highlighted));
 }
 
 /** A hook, so that the rows outlast a change of selection and a tap redraws one, not all 64. */
-function usePartialRows(series: SeriesPartial[], family: Family): PartialRow[] {
-  const reference = usePitchReference();
+function usePartialRows(series: SeriesPartial[]): PartialRow[] {
+  const { family } = useStored(harmonicSeriesInputs);
   return series.map((partial) => ({
     ...partial,
-    ...reference,
     highlighted: isInFamily(partial.number, family),
   }));
 }
 
 interface Props {
   series: SeriesPartial[];
-  family: Family;
   selected: number[];
   onToggle(number: number): void;
 }
 
-export function PartialsTable({ series, family, selected, onToggle }: Props): ReactNode {
+export function PartialsTable({ series, selected, onToggle }: Props): ReactNode {
   const { compact } = useLayout();
-  const rows = usePartialRows(series, family);
+  const { accidentals } = useNotation();
+  const rows = usePartialRows(series);
   const half = Math.ceil(rows.length / 2);
+  const toggleRow = ({ number }: PartialRow): void => onToggle(number);
 
   function renderTable(items: PartialRow[]): ReactNode {
     return (
       <Table
-        columns={COLUMNS}
+        columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
         items={items}
         describe={describeRow}
         isSelected={({ number }) => selected.includes(number)}
         isDimmed={({ hz }) => !isAudible(hz)}
-        onPress={({ number }) => onToggle(number)}
+        onPress={toggleRow}
       />
     );
   }

@@ -48,7 +48,7 @@ export function Selection({ series, selection, mode, family, onSelect }: Props):
   const highlighted = numbers.filter((number) => isInFamily(number, family));
   return (
     <>
-      <SectionBar title="Selected" note={formatCount(selection.length, 'partial')} />
+      <SectionBar title="Chord" note={formatCount(selection.length, 'partial')} />
       {selection.length === 0 ? (
         <Hint>Tap rows of the table to build a chord.</Hint>
       ) : (

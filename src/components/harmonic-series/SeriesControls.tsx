@@ -28,7 +28,7 @@ export function SeriesControls(): ReactNode {
       {wide && <SectionBar title="Series" />}
       <PanelValues />
       {wide && <SectionBar title="Highlight a family" />}
-      <FamilyChips twoAcross />
+      <FamilyChips twoAcross={cramped} />
     </>
   ) : (
     <>
@@ -66,7 +66,7 @@ function PanelValues(): ReactNode {
       <ValueGrid>
         <ValueCell
           label="Fundamental"
-          value={detunedName(hz, reference, 1)}
+          value={detunedName(fundamental, reference, 1)}
           onPress={editFundamental}
         />
         <ValueCell label="Hz" value={formatHz(hz)} onPress={editFundamental} />

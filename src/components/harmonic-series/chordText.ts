@@ -12,9 +12,10 @@ function tenthsOff(cents: number): number {
 
 /** Names the partial that a player must bend the most. There must be at least one. */
 export function describeTuning(partials: SeriesPartial[]): string {
-  const { number, cents } = partials.reduce((furthest, partial) =>
-    tenthsOff(partial.cents) > tenthsOff(furthest.cents) ? partial : furthest,
+  const { number, nearest } = partials.reduce((furthest, partial) =>
+    tenthsOff(partial.nearest.cents) > tenthsOff(furthest.nearest.cents) ? partial : furthest,
   );
+  const { cents } = nearest;
   const distance = formatFixed(Math.abs(cents), 1);
   return tenthsOff(cents) === 0
     ? 'In tune with 12-TET.'

@@ -1,6 +1,6 @@
 import { colors } from '@/src/theme';
 import type { SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
-import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
+import { describeNote } from '@/src/theory/pitch/names';
 
 /** From here on a partial is nearer to a quarter tone than to its written note. */
 const FAR_CENTS = 25;
@@ -10,10 +10,6 @@ export function centsColor(cents: number): string {
 }
 
 /** For VoiceOver. @example 'partial 7, 288.42 Hz, D4 −31.2¢, highlighted' */
-export function describePartial(
-  { number, hz }: SeriesPartial,
-  highlighted: boolean,
-  reference: PitchReference,
-): string {
-  return `partial ${number}, ${describeFrequency(hz, reference)}${highlighted ? ', highlighted' : ''}`;
+export function describePartial(partial: SeriesPartial, highlighted: boolean): string {
+  return `partial ${partial.number}, ${describeNote(partial)}${highlighted ? ', highlighted' : ''}`;
 }

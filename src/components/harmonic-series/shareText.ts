@@ -1,14 +1,10 @@
 import { capitalize, formatDecimal } from '@/src/theory/format';
 import type { SeriesMode, SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
-import { describeFrequency, detunedName, type PitchReference } from '@/src/theory/pitch/names';
+import { describeNote, nameAndCents, type PitchReference } from '@/src/theory/pitch/names';
 import { seriesChord } from '@/src/theory/pitch/seriesChord';
 import { describeSteps } from './chordText';
 
-function selectionLines(
-  selection: SeriesPartial[],
-  mode: SeriesMode,
-  reference: PitchReference,
-): string[] {
+function selectionLines(selection: SeriesPartial[], mode: SeriesMode): string[] {
   if (selection.length === 0) return [];
   const { proportion, name, steps } = seriesChord(
     selection.map(({ number }) => number),
@@ -16,7 +12,7 @@ function selectionLines(
   );
   return [
     `Selected: ${proportion}${name === null ? '' : `, ${name}`}`,
-    selection.map(({ hz }) => detunedName(hz, reference, 1)).join(', '),
+    selection.map(({ written }) => nameAndCents(written, 1)).join(', '),
     ...(steps.length > 0 ? [describeSteps(steps, mode)] : []),
     '',
   ];
@@ -28,12 +24,12 @@ export function harmonicSeriesText(
   mode: SeriesMode,
   reference: PitchReference,
 ): string {
-  const fundamentalHz = series[0].hz;
+  const [fundamental] = series;
   return [
-    `${capitalize(mode)} series of ${detunedName(fundamentalHz, reference, 1)}, at A4 = ${reference.a4Hz} Hz`,
-    `Partial n = ${formatDecimal(fundamentalHz, 4)} Hz ${mode === 'harmonic' ? '×' : '÷'} n`,
+    `${capitalize(mode)} series of ${nameAndCents(fundamental.written, 1)}, at A4 = ${reference.a4Hz} Hz`,
+    `Partial n = ${formatDecimal(fundamental.hz, 4)} Hz ${mode === 'harmonic' ? '×' : '÷'} n`,
     '',
-    ...selectionLines(selection, mode, reference),
-    ...series.map(({ number, hz }) => `${number}: ${describeFrequency(hz, reference)}`),
+    ...selectionLines(selection, mode),
+    ...series.map((partial) => `${partial.number}: ${describeNote(partial)}`),
   ].join('\n');
 }

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, sizes, spacing } from '@/src/theme';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
-import type { IntervalStudy } from '@/src/theory/pitch/intervalStudy';
+import type { IntervalNotes, IntervalStudy } from '@/src/theory/pitch/intervalStudy';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import { abridgeRatio, ratioName } from '@/src/theory/pitch/ratioText';
+import { NoteReadout } from '../notation/NoteReadout';
 import { FittedNumber } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { CandidateRulers } from './CandidateRulers';
@@ -13,10 +14,11 @@ import { PlayIntervalButton } from './PlayIntervalButton';
 
 interface Props {
   study: IntervalStudy;
+  notes: IntervalNotes | null;
   rootHz: number;
 }
 
-export function IntervalStage({ study, rootHz }: Props): ReactNode {
+export function IntervalStage({ study, notes, rootHz }: Props): ReactNode {
   const { compact, stageWidth } = useLayout();
   const { interval, selected } = study;
   const margin = compact ? spacing.lg : 40;
@@ -51,6 +53,17 @@ export function IntervalStage({ study, rootHz }: Props): ReactNode {
             {caption.join(separator)}
           </Text>
         </View>
+        {notes && (
+          <View style={styles.notes}>
+            <NoteReadout label="Your note" note={notes.typed} />
+            <NoteReadout
+              label="Just note"
+              note={notes.selected}
+              color={colors.accent}
+              align="right"
+            />
+          </View>
+        )}
       </View>
       <CandidateRulers study={study} />
     </View>
@@ -63,5 +76,6 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', alignItems: 'center' },
   selected: { flexGrow: 1, alignItems: 'flex-end' },
   captions: { flexDirection: 'row', gap: spacing.sm },
+  notes: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm },
   selectedCaption: { flex: 1, textAlign: 'right' },
 });

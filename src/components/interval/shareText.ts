@@ -1,8 +1,13 @@
 import type { Fraction } from 'fraction.js';
 import { formatDecimal, formatFixed, formatSigned } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
-import { formatError, type IntervalStudy } from '@/src/theory/pitch/intervalStudy';
+import {
+  formatError,
+  type IntervalNotes,
+  type IntervalStudy,
+} from '@/src/theory/pitch/intervalStudy';
 import type { Candidate } from '@/src/theory/pitch/justRatios';
+import { describeWritten, nameAndCents } from '@/src/theory/pitch/names';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import { formatRatio, ratioName } from '@/src/theory/pitch/ratioText';
 import { beatsAgainstTempered, temperedNeighbors } from '@/src/theory/pitch/tempered';
@@ -22,7 +27,15 @@ function beatsLine(rootHz: number, ratio: Fraction): string {
   return `${lead}: ${formatFixed(beatHz, 2)} a second, between the root’s partial ${root.partial} (${formatHz(root.hz)} Hz) and the tempered note’s partial ${tempered.partial} (${formatHz(tempered.hz)} Hz)`;
 }
 
-export function intervalText(study: IntervalStudy, rootHz: number | null): string {
+function notesLine({ root, typed, selected }: IntervalNotes): string {
+  return `From ${nameAndCents(root, 1)}: yours is ${describeWritten(typed)}; the selected is ${describeWritten(selected)}`;
+}
+
+export function intervalText(
+  study: IntervalStudy,
+  notes: IntervalNotes | null,
+  rootHz: number,
+): string {
   const { interval, selected } = study;
   const size = `${formatDecimal(interval.cents, 3)}¢`;
   const name = ratioName(selected);
@@ -36,6 +49,6 @@ export function intervalText(study: IntervalStudy, rootHz: number | null): strin
     `Closest: ${listOf(study.closest)}`,
     `Simplest: ${listOf(study.simplest)}`,
     `Selected: ${formatRatio(selected)}, ${formatFixed(centsOf(selected), 2)}¢${name ? `, ${name}` : ''}`,
-    ...(rootHz === null ? [] : [beatsLine(rootHz, selected)]),
+    ...(notes ? [notesLine(notes), beatsLine(rootHz, selected)] : []),
   ].join('\n');
 }

@@ -1,19 +1,26 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useColumnsInView } from '@/src/hooks/useColumnsInView';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useLayout } from '@/src/hooks/useLayout';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
-import { writeNotes, type WrittenNote } from '@/src/theory/pitch/staff';
+import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
+import type { SpelledPitch } from '@/src/theory/pitch/spelledPitch';
+import { placeInRow, type StaffPlace } from '@/src/theory/pitch/staff';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { fitStaff, type StaffGeometry } from './staffGeometry';
-import { CLEF_SPACES, ClosingBarline, StaffLines } from './StaffLines';
-import { StaffNotehead, type Notehead } from './StaffNotehead';
+import { layOutChord, layOutNote } from './chordLayout';
+import { CHORD_MARGINS, ChordMeasure } from './ChordMeasure';
+import { fitStaff, type Notehead, type StaffGeometry } from './staffGeometry';
+import { CLEF_SPACES, ClosingBarline, OpeningDoubleBarline, StaffLines } from './StaffLines';
+import { StaffMarks } from './StaffMarks';
 
 const TAG_HEIGHT = 20;
+const MIN_CHORD_WIDTH = 72;
+/** Past this share of the panel's width, a chord makes the staff smaller. */
+const MAX_CHORD_SHARE = 0.5;
 
 export interface StaffNote {
-  midi: number;
+  pitch: SpelledPitch;
   /** The note in words, for VoiceOver. */
   label: string;
   color: string;
@@ -34,19 +41,26 @@ interface Props {
   space: number;
   head?: Notehead;
   minColumnWidth?: number;
+  /** Stays whole and in view at the end of the staff. */
+  chord?: SpelledNote[];
+  chordName?: string;
 }
 
 /** Notes side by side, each a button. They scroll past the clefs when there are many. */
 export function GrandStaff(props: Props): ReactNode {
-  const { notes, height, space, head = 'black', minColumnWidth = sizes.touchTarget } = props;
-  const { spelling } = usePitchReference();
-  const written = writeNotes(
-    notes.map((note) => note.midi),
-    spelling,
-  );
-  const hasTags = notes.some((note) => note.tag !== undefined);
-  const staff = fitStaff(written, height, space, hasTags ? TAG_HEIGHT : 0);
-  const { indexes, padding, scrollProps } = useColumnsInView(notes.length, minColumnWidth);
+  const { notes, height, space, chordName } = props;
+  const { head = 'black', minColumnWidth = sizes.touchTarget } = props;
+  const { panelWidth } = useLayout();
+  const places = placeInRow(notes.map(({ pitch }) => pitch));
+  const chord = layOutChord(props.chord ?? []);
+  const chordSpaces = chord.width + CHORD_MARGINS;
+  const maxSpace = Math.min(space, (MAX_CHORD_SHARE * panelWidth) / chordSpaces);
+  const headroom = notes.some((note) => note.tag !== undefined) ? TAG_HEIGHT : 0;
+  const staff = fitStaff([...places, ...chord.places], height, maxSpace, headroom);
+  const widestNote = Math.max(0, ...places.map((place) => layOutNote(place, head).width));
+  const columnWidth = Math.max(minColumnWidth, Math.ceil(widestNote * staff.space));
+  const chordWidth = Math.max(MIN_CHORD_WIDTH, chordSpaces * staff.space);
+  const { indexes, padding, scrollProps } = useColumnsInView(notes.length, columnWidth);
 
   return (
     <View style={[styles.staff, { minHeight: height }]}>
@@ -55,28 +69,47 @@ export function GrandStaff(props: Props): ReactNode {
         {...scrollProps}
         horizontal
         alwaysBounceHorizontal={false}
-        style={{ marginLeft: staff.space * CLEF_SPACES }}
+        style={[styles.scroller, { marginLeft: staff.space * CLEF_SPACES }]}
         contentContainerStyle={[styles.columns, padding]}
       >
         {indexes.map((index) => (
           <Column
             key={index}
             {...notes[index]}
-            {...written[index]}
+            {...places[index]}
             {...staff}
             head={head}
-            width={minColumnWidth}
+            width={columnWidth}
             height={height}
           />
         ))}
         {/* It scrolls with the notes, so a staff that is open at the right has more to show. */}
         <ClosingBarline {...staff} />
       </ScrollView>
+      {chord.heads.length > 0 && (
+        <View style={[styles.chord, { width: chordWidth }]}>
+          <OpeningDoubleBarline {...staff} />
+          <ChordMeasure chord={chord} staff={staff} width={chordWidth} height={height} />
+          <Text variant="label" color={colors.accent} aria-hidden>
+            Chord
+          </Text>
+          {chordName !== undefined && (
+            <Text
+              variant="smallNumber"
+              color={colors.text}
+              numberOfLines={2}
+              style={styles.chordName}
+            >
+              {chordName}
+            </Text>
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
-interface ColumnProps extends StaffNote, WrittenNote, StaffGeometry {
+interface ColumnProps extends StaffNote, StaffPlace, StaffGeometry {
   head: Notehead;
   width: number;
   height: number;
@@ -85,7 +118,7 @@ interface ColumnProps extends StaffNote, WrittenNote, StaffGeometry {
 /** Memoized on flat props, so that selecting one of many notes redraws that one alone. */
 const Column = memo(function Column(props: ColumnProps): ReactNode {
   const { label, color, selected, tag, caption, onPress, head, width, height } = props;
-  const { step, accidental, ottava, space, middleCY } = props;
+  const { pitch, step, ottava, showsSign, space, middleCY } = props;
   return (
     <Touchable
       accessibilityLabel={label}
@@ -95,10 +128,8 @@ const Column = memo(function Column(props: ColumnProps): ReactNode {
     >
       {selected && <View style={styles.band} />}
       <View style={{ height }}>
-        <StaffNotehead
-          step={step}
-          accidental={accidental}
-          ottava={ottava}
+        <StaffMarks
+          marks={layOutNote({ pitch, step, ottava, showsSign }, head)}
           staff={{ space, middleCY }}
           head={head}
           color={color}
@@ -115,7 +146,10 @@ const Column = memo(function Column(props: ColumnProps): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  staff: { overflow: 'hidden' },
+  staff: { flexDirection: 'row', overflow: 'hidden' },
+  scroller: { flex: 1 },
+  chord: { alignItems: 'center', gap: 3 },
+  chordName: { textAlign: 'center', paddingLeft: spacing.xs },
   // A glyph's box is wider than its ink, and must not add to what scrolls.
   columns: { flexGrow: 1, overflow: 'hidden' },
   column: {

@@ -1,30 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { colors } from '@/src/theme';
+import { spacing } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
-import { isBeat } from '@/src/theory/pitch/combinationTones';
-import { isAudible, nearestPitch } from '@/src/theory/pitch/frequency';
-import { pitchName } from '@/src/theory/pitch/names';
+import type { SpelledPitch } from '@/src/theory/pitch/spelledPitch';
 import { Text } from '../ui/Text';
+import { PitchName } from './PitchName';
 
 interface Props {
-  hz: number;
+  pitch: SpelledPitch;
+  color?: string;
+  centsColor?: string;
 }
 
-/** For a table: the nearest pitch, with its cents in small figures. Dimmed if it cannot be heard. */
-export function PitchLabel({ hz }: Props): ReactNode {
-  const { a4Hz, spelling } = usePitchReference();
-  const { midi, cents } = nearestPitch(hz, a4Hz);
-  const color = isAudible(hz) ? undefined : colors.textDimmed;
-  if (isBeat(hz)) return <Text variant="caption">A beat</Text>;
+/** For a table: a pitch, with its cents in small figures. */
+export function PitchLabel({ pitch, color, centsColor = color }: Props): ReactNode {
   return (
     <View style={styles.label}>
-      <Text variant="number" color={color}>
-        {pitchName(midi, spelling)}
-      </Text>
-      <Text variant="smallNumber" color={color}>
-        {formatSigned(cents, 1)}
+      <PitchName pitch={pitch} variant="number" color={color} />
+      <Text variant="smallNumber" color={centsColor}>
+        {formatSigned(pitch.cents, 1)}
       </Text>
     </View>
   );
@@ -35,7 +29,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     flexShrink: 1,
-    alignItems: 'baseline',
-    columnGap: 6,
+    width: 80,
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: spacing.xs,
   },
 });

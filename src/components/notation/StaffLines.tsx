@@ -39,12 +39,21 @@ export function StaffLines(staff: StaffGeometry): ReactNode {
   );
 }
 
+function spanOfBarline(staff: StaffGeometry): { top: number; height: number } {
+  const top = yOf(staff, STAFF_STEPS.max);
+  return { top, height: yOf(staff, STAFF_STEPS.min) - top };
+}
+
 /** Ends the staff at its parent's right edge. */
 export function ClosingBarline(staff: StaffGeometry): ReactNode {
-  const top = yOf(staff, STAFF_STEPS.max);
-  return (
-    <View style={[styles.barline, { right: 0, top, height: yOf(staff, STAFF_STEPS.min) - top }]} />
-  );
+  return <View style={[styles.barline, { right: 0 }, spanOfBarline(staff)]} />;
+}
+
+/** Starts a section at its parent's left edge. */
+export function OpeningDoubleBarline(staff: StaffGeometry): ReactNode {
+  return [0, 3].map((left) => (
+    <View key={left} style={[styles.barline, { left }, spanOfBarline(staff)]} />
+  ));
 }
 
 const styles = StyleSheet.create({

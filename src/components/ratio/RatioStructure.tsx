@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLayout } from '@/src/hooks/useLayout';
 import { spacing } from '@/src/theme';
+import { letterName } from '@/src/theory/pitch/names';
 import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
@@ -18,7 +19,7 @@ export function RatioStructure({ result }: Props): ReactNode {
   const width = useLayout().stageWidth - 2 * spacing.lg;
   return (
     <>
-      <SectionBar title="On the circle" note="From C" />
+      <SectionBar title="On the circle" note={`From ${letterName(result.root)}`} />
       <Inset>
         <RatioWheel result={result} size={Math.min(LARGEST_WHEEL, width)} />
         <PrimeFactors factors={result.primeFactors} width={width} />

@@ -29,7 +29,7 @@ interface Props {
 
 export function RatioWheel({ result, size }: Props): ReactNode {
   const { spelling } = usePitchReference();
-  const wheel = ratioWheel(result.ratio, result.calculation.stack, spelling);
+  const wheel = ratioWheel(result, spelling);
   const isSpiral = wheel.shape === 'spiral';
   const center = { x: size / 2, y: size / 2 };
   const nameRadius = size / 2 - 12;

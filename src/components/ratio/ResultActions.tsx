@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { ratioInputs } from '@/src/data/modules/ratio';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useSharing } from '@/src/hooks/useSharing';
-import { spacing } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
+import { isAudible } from '@/src/theory/pitch/frequency';
 import { describeSound, type RatioResult } from '@/src/theory/pitch/ratioResult';
 import { abridgeRatio, formatRatio } from '@/src/theory/pitch/ratioText';
 import { FieldCell } from '../editor/FieldCell';
 import { OpenInButton } from '../frame/OpenInButton';
+import { NoteReadout } from '../notation/NoteReadout';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -28,9 +30,13 @@ export function ResultActions({ result }: Props): ReactNode {
         <View style={styles.root}>
           <FieldCell inputs={ratioInputs} name="root" />
         </View>
-        <Text variant="caption" style={styles.sound}>
-          {describeSound(result)}
-        </Text>
+        {isAudible(result.rootHz) && isAudible(result.note.hz) ? (
+          <NoteReadout label="Resulting note" note={result.note} color={colors.accent} />
+        ) : (
+          <Text variant="caption" style={styles.sound}>
+            {describeSound(result)}
+          </Text>
+        )}
       </View>
       <View style={[styles.buttons, !compact && styles.besideRoot]}>
         <Button

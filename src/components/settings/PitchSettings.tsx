@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { a4Field } from '@/src/data/fields/pitchFields';
-import { appSettings, spellingField } from '@/src/data/settings';
+import { accidentalsField, appSettings, spellingField } from '@/src/data/settings';
 import { temperamentField } from '@/src/data/temperaments';
 import { useInputs } from '@/src/hooks/useInputs';
 import { colors, sizes } from '@/src/theme';
@@ -16,6 +16,7 @@ export function PitchSettings(): ReactNode {
   const temperament = temperamentField.options.find(
     ({ value }) => value === settings.defaultTemperamentId,
   );
+  const accidentals = accidentalsField.options.find(({ value }) => value === settings.accidentals);
   return (
     <SettingsGroup title="Pitch">
       <SettingRow
@@ -32,7 +33,7 @@ export function PitchSettings(): ReactNode {
         value={temperament?.label}
         onPress={() => openEditor(appSettings, 'defaultTemperamentId')}
       />
-      <SettingRow icon="musical-note-outline" label="Note spelling" detail="For the black keys">
+      <SettingRow icon="musical-note-outline" label="Note spelling" detail="For values in Hz">
         <View style={styles.segments}>
           <Segments
             label="Note spelling"
@@ -42,6 +43,13 @@ export function PitchSettings(): ReactNode {
           />
         </View>
       </SettingRow>
+      <SettingRow
+        icon="musical-notes-outline"
+        label={accidentalsField.label}
+        detail="For every staff"
+        value={accidentals?.label}
+        onPress={() => openEditor(appSettings, 'accidentals')}
+      />
     </SettingsGroup>
   );
 }

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
-import { useTones } from '@/src/hooks/useSound';
-import { isSounded, type Spectrum } from '@/src/theory/pitch/combinationTones';
-import { chord } from '@/src/theory/pitch/tones';
+import { spectralInputs } from '@/src/data/modules/spectral';
+import { useChordSound } from '@/src/hooks/useChordSound';
+import { useStored } from '@/src/hooks/useStored';
+import { isSounded } from '@/src/theory/pitch/combinationTones';
+import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { PlayButton } from '../ui/PlayButton';
 
 interface Props {
-  spectrum: Spectrum;
+  spectrum: SpelledSpectrum;
 }
 
-export function ChordButtons({ spectrum: { inputsHz, pitches } }: Props): ReactNode {
-  const allHz = pitches.filter(isSounded).map(({ hz }) => hz);
-  const all = useTones('spectral/all', chord(allHz), 'sine');
-  const inputs = useTones('spectral/inputs', chord(inputsHz), 'sine');
+export function ChordButtons({ spectrum }: Props): ReactNode {
+  const { playback } = useStored(spectralInputs);
+  const pitches = playback === 'exact' ? spectrum.pitches : spectrum.noteheads;
+  const all = useChordSound('spectral/all', pitches.filter(isSounded), playback);
+  const inputs = useChordSound('spectral/inputs', spectrum.inputs, playback);
   return (
     <>
       <PlayButton sound={inputs} label="Play inputs" flex={1} />

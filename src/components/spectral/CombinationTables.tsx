@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useNotation } from '@/src/hooks/useNotation';
 import { colors } from '@/src/theme';
 import type { CombinationKind, CombinationTone } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
-import { PitchLabel } from '../notation/PitchLabel';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
+import { WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
 import { SideBySide } from '../ui/SideBySide';
 import { GUTTER, type Column } from '../ui/Table';
+import { NearestPitch } from './NearestPitch';
 import { ToneTable } from './ToneTable';
 import { describeTone, KIND_TITLES, TABLE_FOOTNOTE } from './toneText';
 import { WithReinforcedBadge } from './WithReinforcedBadge';
 
-const COLUMNS: Column<CombinationTone>[] = [
+const COLUMNS: Column<Spelled<CombinationTone>>[] = [
   { title: 'From', width: 42, cell: ({ source }) => source, color: () => colors.textSecondary },
   {
     title: 'Hz',
@@ -26,14 +28,16 @@ const COLUMNS: Column<CombinationTone>[] = [
     title: 'Pitch',
     cell: (tone) => (
       <WithReinforcedBadge tone={tone}>
-        <PitchLabel hz={tone.hz} />
+        <NearestPitch tone={tone} />
       </WithReinforcedBadge>
     ),
   },
 ];
 
+const MICROTONE_COLUMNS: typeof COLUMNS = [...COLUMNS, WRITTEN_COLUMN];
+
 interface Props {
-  tones: CombinationTone[];
+  tones: Spelled<CombinationTone>[];
 }
 
 /** Every combination tone under its kind, where there is room for two columns. */
@@ -61,16 +65,16 @@ interface KindProps extends Props {
 }
 
 function KindTable({ kind, tones }: KindProps): ReactNode {
-  const reference = usePitchReference();
+  const { accidentals } = useNotation();
   const ofKind = tones.filter((tone) => tone.kind === kind);
   return (
     <>
       <SectionBar title={KIND_TITLES[kind]} note="Hz" />
       <ToneTable
-        hideHeader
-        columns={COLUMNS}
+        hideHeader={accidentals === 'semitone'}
+        columns={accidentals === 'semitone' ? COLUMNS : MICROTONE_COLUMNS}
         items={ofKind}
-        describe={(tone) => describeTone(tone, reference)}
+        describe={describeTone}
         nameOf={({ source }) => source}
       />
       {ofKind.length === 0 && <Hint>None: the inputs are in unison.</Hint>}

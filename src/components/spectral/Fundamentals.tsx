@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors, spacing } from '@/src/theme';
 import { formatList } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { FIT_CENTS, type ImpliedFundamental } from '@/src/theory/pitch/impliedFundamental';
-import { detunedName } from '@/src/theory/pitch/names';
+import { nameAndCents } from '@/src/theory/pitch/names';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { Card } from '../ui/Card';
 import { Hint } from '../ui/Hint';
@@ -24,7 +24,7 @@ import { describeFundamental } from './toneText';
 const NONE = `None: no fundamental from ${HZ_RANGE.min} Hz up has a partial that close to every input. Try the chord an octave higher.`;
 
 interface Props {
-  fundamentals: ImpliedFundamental[];
+  fundamentals: Spelled<ImpliedFundamental>[];
 }
 
 export function Fundamentals({ fundamentals }: Props): ReactNode {
@@ -39,21 +39,20 @@ export function Fundamentals({ fundamentals }: Props): ReactNode {
 }
 
 function InFull({ fundamentals: [first, ...lower] }: Props): ReactNode {
-  const reference = usePitchReference();
   return (
     <>
       <Inset>
         <Card style={styles.card}>
           <Touchable
-            accessibilityLabel={`Implied fundamental ${describeFundamental(first, reference)}`}
-            onPress={() => offerFrequency(first.hz)}
+            accessibilityLabel={`Implied fundamental ${describeFundamental(first)}`}
+            onPress={() => offerFrequency(first)}
             style={styles.filling}
           >
             <View style={styles.line}>
               <Text variant="headline" color={colors.teal} fit>
                 {formatHz(first.hz)} Hz
               </Text>
-              <Text variant="figure">{detunedName(first.hz, reference)}</Text>
+              <Text variant="figure">{nameAndCents(first.nearest)}</Text>
             </View>
             <Text variant="caption">
               The inputs are its partials {formatList(first.harmonics)}.
@@ -77,17 +76,16 @@ function InFull({ fundamentals: [first, ...lower] }: Props): ReactNode {
 /** One line, which unfolds into the list of them all. */
 function Folded({ fundamentals }: Props): ReactNode {
   const [expanded, setExpanded] = useState(false);
-  const reference = usePitchReference();
   const [first] = fundamentals;
   return (
     <>
       <Row
-        label={`Implied fundamental ${describeFundamental(first, reference)}. ${expanded ? 'Hide' : 'Show'} the lower ones`}
+        label={`Implied fundamental ${describeFundamental(first)}. ${expanded ? 'Hide' : 'Show'} the lower ones`}
         onPress={() => setExpanded(!expanded)}
       >
         <View style={[styles.filling, styles.line, styles.folded]}>
           <Text variant="figure" color={colors.teal}>
-            {formatHz(first.hz)} Hz <Text variant="value">{detunedName(first.hz, reference)}</Text>
+            {formatHz(first.hz)} Hz <Text variant="value">{nameAndCents(first.nearest)}</Text>
           </Text>
           <Text variant="caption">partials {first.harmonics.join(':')}</Text>
         </View>

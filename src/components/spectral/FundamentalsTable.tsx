@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
 import { breakingAtColons, formatFixed } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import type { ImpliedFundamental } from '@/src/theory/pitch/impliedFundamental';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { PitchLabel } from '../notation/PitchLabel';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { ToneTable } from './ToneTable';
 import { describeFundamental } from './toneText';
 
-const COLUMNS: Column<ImpliedFundamental>[] = [
+const COLUMNS: Column<Spelled<ImpliedFundamental>>[] = [
   { title: 'Hz', width: 68, cell: ({ hz }) => formatFixed(hz, 2) },
-  { title: 'Pitch', width: 68, cell: ({ hz }) => <PitchLabel hz={hz} /> },
+  { title: 'Pitch', width: 68, cell: ({ nearest }) => <PitchLabel pitch={nearest} /> },
   {
     title: 'Partials',
     align: 'right',
@@ -26,16 +26,15 @@ const COLUMNS: Column<ImpliedFundamental>[] = [
 ];
 
 interface Props {
-  fundamentals: ImpliedFundamental[];
+  fundamentals: Spelled<ImpliedFundamental>[];
 }
 
 export function FundamentalsTable({ fundamentals }: Props): ReactNode {
-  const reference = usePitchReference();
   return (
     <ToneTable
       columns={COLUMNS}
       items={fundamentals}
-      describe={(fundamental) => `Fundamental ${describeFundamental(fundamental, reference)}`}
+      describe={(fundamental) => `Fundamental ${describeFundamental(fundamental)}`}
       nameOf={({ hz }) => `fundamental ${formatHz(hz)} Hz`}
     />
   );

@@ -1,27 +1,29 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spectralInputs } from '@/src/data/modules/spectral';
+import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useStrike } from '@/src/hooks/useStrike';
-import { colors, sizes, spacing } from '@/src/theme';
-import { formatDecimal } from '@/src/theory/format';
-import { isSounded, type Spectrum, type SpectrumPitch } from '@/src/theory/pitch/combinationTones';
-import { isAudible, nearestPitch } from '@/src/theory/pitch/frequency';
-import { detunedName } from '@/src/theory/pitch/names';
+import { colors, spacing } from '@/src/theme';
+import { formatDecimal, formatSigned } from '@/src/theory/format';
+import { isSounded, type SpectrumPitch } from '@/src/theory/pitch/combinationTones';
+import { isAudible } from '@/src/theory/pitch/frequency';
+import { playedHz, type Spelled } from '@/src/theory/pitch/spelledNote';
+import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { GrandStaff, type StaffNote } from '../notation/GrandStaff';
+import { PitchName } from '../notation/PitchName';
+import { PlaybackSegments } from '../notation/PlaybackSegments';
+import { StaffBar } from '../notation/StaffBar';
 import { Stat, StatRow } from '../ui/Stat';
 import { Text } from '../ui/Text';
 import { describePitch } from './toneText';
-
-/** Room for a name and its cents: 'C♯5 −14'. */
-const NAMED_COLUMN_WIDTH = 62;
 
 function isOnlyLowerFundamental(pitch: SpectrumPitch): boolean {
   return pitch.fundamental === 'lower' && !isSounded(pitch);
 }
 
 /** Lowest first, except that the lower fundamentals go last, as they would fill a phone's staff. */
-function inStaffOrder(pitches: SpectrumPitch[]): SpectrumPitch[] {
+function inStaffOrder(pitches: Spelled<SpectrumPitch>[]): Spelled<SpectrumPitch>[] {
   return [
     ...pitches.filter((pitch) => !isOnlyLowerFundamental(pitch)),
     ...pitches.filter(isOnlyLowerFundamental).reverse(),
@@ -40,38 +42,42 @@ function tagOf({ inputLetters, fundamental }: SpectrumPitch): string | undefined
 }
 
 interface Props {
-  spectrum: Spectrum;
+  spectrum: SpelledSpectrum;
+  chord: Spelled<SpectrumPitch>[];
 }
 
-export function SpectralStage({ spectrum: { inputsHz, tones, noteheads } }: Props): ReactNode {
+export function SpectralStage({ spectrum: { inputs, tones, noteheads }, chord }: Props): ReactNode {
   const { compact } = useLayout();
-  const reference = usePitchReference();
+  const [{ playback }, change] = useInputs(spectralInputs);
   const strike = useStrike();
   const reinforcedCount = noteheads.filter((pitch) => pitch.reinforced).length;
 
-  function toNote(pitch: SpectrumPitch): StaffNote {
+  function toNote(pitch: Spelled<SpectrumPitch>): StaffNote {
     return {
-      midi: nearestPitch(pitch.hz, reference.a4Hz).midi,
+      pitch: pitch.written,
       color: colorOf(pitch),
-      label: `Play note ${describePitch(pitch, reference)}`,
-      selected: pitch.inputLetters.length > 0,
+      label: `Play note ${describePitch(pitch)}`,
+      selected: chord.includes(pitch),
       tag: tagOf(pitch),
-      onPress: () => strike(pitch.hz),
-      caption: <Caption pitch={pitch} name={compact ? null : detunedName(pitch.hz, reference)} />,
+      onPress: () => strike(playedHz(pitch, playback)),
+      caption: <Caption pitch={pitch} />,
     };
   }
 
   return (
     <View style={styles.stage}>
+      <StaffBar>
+        <PlaybackSegments value={playback} onChange={(next) => change({ playback: next })} />
+      </StaffBar>
       <GrandStaff
         notes={inStaffOrder(noteheads.filter(({ hz }) => isAudible(hz))).map(toNote)}
-        height={compact ? 190 : 280}
-        space={compact ? 9 : 13}
-        minColumnWidth={compact ? sizes.touchTarget : NAMED_COLUMN_WIDTH}
+        height={compact ? 200 : 240}
+        space={compact ? 9 : 12}
+        chord={chord}
       />
       {!compact && (
         <StatRow>
-          <Stat label="Inputs" value={String(inputsHz.length)} color={colors.accent} />
+          <Stat label="Inputs" value={String(inputs.length)} color={colors.accent} />
           <Stat label="Combination tones" value={String(tones.length)} />
           <Stat label="Reinforced pitches" value={String(reinforcedCount)} color={colors.teal} />
         </StatRow>
@@ -81,21 +87,17 @@ export function SpectralStage({ spectrum: { inputsHz, tones, noteheads } }: Prop
 }
 
 interface CaptionProps {
-  pitch: SpectrumPitch;
-  name: string | null;
+  pitch: Spelled<SpectrumPitch>;
 }
 
-function Caption({ pitch, name }: CaptionProps): ReactNode {
+function Caption({ pitch }: CaptionProps): ReactNode {
   return (
     <View style={styles.caption}>
-      <Text variant={name === null ? 'smallNumber' : 'number'} color={colorOf(pitch)}>
+      <Text variant="smallNumber" color={colorOf(pitch)}>
         {formatDecimal(pitch.hz, pitch.hz < 1000 ? 1 : 0)}
       </Text>
-      {name !== null && (
-        <Text variant="smallNumber" fit>
-          {name}
-        </Text>
-      )}
+      <PitchName pitch={pitch.written} variant="smallNumber" />
+      <Text variant="smallNumber">{formatSigned(pitch.written.cents, 0)}</Text>
       <View style={[styles.dot, pitch.reinforced && styles.reinforced]} />
     </View>
   );

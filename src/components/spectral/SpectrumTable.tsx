@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useNotation } from '@/src/hooks/useNotation';
 import { colors } from '@/src/theme';
 import type { CombinationKind, SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
-import { PitchLabel } from '../notation/PitchLabel';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
+import { WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
+import { NearestPitch } from './NearestPitch';
 import { ToneTable } from './ToneTable';
 import { describePitch, sourcesOf, TABLE_FOOTNOTE } from './toneText';
 import { WithReinforcedBadge } from './WithReinforcedBadge';
@@ -19,47 +21,57 @@ const SHORT_KINDS: Record<CombinationKind, string> = {
   secondOrder: '2nd order',
 };
 
-const COLUMNS: Column<SpectrumPitch>[] = [
-  {
-    title: 'Hz',
-    width: 68,
-    cell: ({ hz }) => formatHz(hz),
-    color: ({ reinforced }) => (reinforced ? colors.teal : undefined),
-  },
-  { title: 'Pitch', width: 68, cell: ({ hz }) => <PitchLabel hz={hz} /> },
-  {
-    title: 'From',
-    cell: (pitch) => (
-      <WithReinforcedBadge tone={pitch}>
-        <Text variant="smallNumber" style={styles.sources}>
-          {sourcesOf(pitch)}
+type PitchColumn = Column<Spelled<SpectrumPitch>>;
+
+const HZ: PitchColumn = {
+  title: 'Hz',
+  width: 68,
+  cell: ({ hz }) => formatHz(hz),
+  color: ({ reinforced }) => (reinforced ? colors.teal : undefined),
+};
+const PITCH: PitchColumn = {
+  title: 'Pitch',
+  cell: (pitch) => <NearestPitch tone={pitch} />,
+};
+const SOURCES: PitchColumn = {
+  title: 'From',
+  cell: (pitch) => (
+    <WithReinforcedBadge tone={pitch}>
+      <Text variant="smallNumber" style={styles.sources}>
+        {sourcesOf(pitch)}
+      </Text>
+      {!pitch.reinforced && (
+        <Text variant="caption" fit>
+          {SHORT_KINDS[pitch.tones[0].kind]}
         </Text>
-        {!pitch.reinforced && (
-          <Text variant="caption" fit>
-            {SHORT_KINDS[pitch.tones[0].kind]}
-          </Text>
-        )}
-      </WithReinforcedBadge>
-    ),
-  },
+      )}
+    </WithReinforcedBadge>
+  ),
+};
+const SEMITONE_COLUMNS: PitchColumn[] = [HZ, { ...PITCH, width: 68 }, SOURCES];
+const MICROTONE_COLUMNS: PitchColumn[] = [
+  HZ,
+  { ...PITCH, width: 42 },
+  { ...WRITTEN_COLUMN, width: 60 },
+  SOURCES,
 ];
 
 interface Props {
-  pitches: SpectrumPitch[];
+  pitches: Spelled<SpectrumPitch>[];
 }
 
 /** The combination tones on a phone: a row for each pitch, from the lowest up. */
 export function SpectrumTable({ pitches }: Props): ReactNode {
-  const reference = usePitchReference();
+  const { accidentals } = useNotation();
   const reinforcedCount = pitches.filter((pitch) => pitch.reinforced).length;
   return (
     <>
       <SectionBar title="Combination tones" note={`${reinforcedCount} reinforced`} />
       <ToneTable
-        columns={COLUMNS}
+        columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
         items={pitches.filter((pitch) => pitch.tones.length > 0)}
-        describe={(pitch) => describePitch(pitch, reference)}
-        nameOf={sourcesOf}
+        describe={describePitch}
+        nameOf={(pitch) => sourcesOf(pitch)}
       />
       <Hint>{TABLE_FOOTNOTE}</Hint>
     </>

@@ -26,7 +26,7 @@ export function ToneList(): ReactNode {
         return (
           <Row
             key={letter}
-            label={`Tone ${letter}, ${describeFrequency(hz, reference)}`}
+            label={`Tone ${letter}, ${describeFrequency(tone, reference)}`}
             onPress={() => edit(index)}
             accessory={
               <RemoveButton

@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
 import { formatRange } from '@/src/theory/format';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
+import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { offerHandovers } from '../frame/OpenInButton';
 import { Table, type Column } from '../ui/Table';
 import { showError } from '../ui/Toasts';
 import { PlayToneButton } from './PlayToneButton';
 
-export function offerFrequency(hz: number): void {
+export function offerFrequency({ hz, nearest }: SpelledNote): void {
   const summary = `${formatHz(hz)} Hz`;
   if (isAudible(hz))
-    offerHandovers({ from: 'spectral', kind: 'frequency', value: String(hz), summary });
+    offerHandovers({
+      from: 'spectral',
+      kind: 'frequency',
+      value: String(hz),
+      pitches: [nearest],
+      summary,
+    });
   else showError(`${summary} lies outside ${formatRange(HZ_RANGE)} Hz.`);
 }
 
@@ -24,12 +31,12 @@ interface Props<T> {
 }
 
 /** A table of frequencies. Each has a play button, and a tap offers it to other modules. */
-export function ToneTable<T extends { hz: number }>({ nameOf, ...table }: Props<T>): ReactNode {
+export function ToneTable<T extends SpelledNote>({ nameOf, ...table }: Props<T>): ReactNode {
   return (
-    <Table
+    <Table<T>
       {...table}
       isDimmed={({ hz }) => !isAudible(hz)}
-      onPress={({ hz }) => offerFrequency(hz)}
+      onPress={offerFrequency}
       accessory={(item) => <PlayToneButton hz={item.hz} subject={nameOf(item)} />}
     />
   );

@@ -1,6 +1,7 @@
-import { toneLetter, type Spectrum } from '@/src/theory/pitch/combinationTones';
+import { toneLetter } from '@/src/theory/pitch/combinationTones';
 import { FIT_CENTS } from '@/src/theory/pitch/impliedFundamental';
-import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
+import { describeNote, type PitchReference } from '@/src/theory/pitch/names';
+import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { describeFundamental, describeTone, KIND_TITLES } from './toneText';
 
 function section(title: string, lines: string[]): string {
@@ -8,23 +9,20 @@ function section(title: string, lines: string[]): string {
 }
 
 export function spectralText(
-  { inputsHz, tones, fundamentals }: Spectrum,
+  { inputs, tones, fundamentals }: SpelledSpectrum,
   reference: PitchReference,
 ): string {
   return [
     section(
       `Spectral, at A4 = ${reference.a4Hz} Hz`,
-      inputsHz.map((hz, index) => `${toneLetter(index)} = ${describeFrequency(hz, reference)}`),
+      inputs.map((input, index) => `${toneLetter(index)} = ${describeNote(input)}`),
     ),
     section(
       `Implied fundamentals, within ${FIT_CENTS} cents`,
-      fundamentals.map((fundamental) => describeFundamental(fundamental, reference)),
+      fundamentals.map(describeFundamental),
     ),
     ...Object.entries(KIND_TITLES).map(([kind, title]) =>
-      section(
-        title,
-        tones.filter((tone) => tone.kind === kind).map((tone) => describeTone(tone, reference)),
-      ),
+      section(title, tones.filter((tone) => tone.kind === kind).map(describeTone)),
     ),
   ].join('\n\n');
 }

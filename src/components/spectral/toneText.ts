@@ -7,7 +7,8 @@ import {
 } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import type { ImpliedFundamental } from '@/src/theory/pitch/impliedFundamental';
-import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
+import { describeNote } from '@/src/theory/pitch/names';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
 
 export const KIND_TITLES: Record<CombinationKind, string> = {
   difference: 'Difference (Tartini)',
@@ -25,28 +26,20 @@ export function sourcesOf({ tones, inputLetters }: SpectrumPitch): string {
 }
 
 /** @example 'b−a = 110 Hz, A2 0.0¢, reinforced' */
-export function describeTone(
-  { source, hz, reinforced }: Omit<CombinationTone, 'kind'>,
-  reference: PitchReference,
-): string {
-  const heard = isBeat(hz) ? `${formatHz(hz)} Hz, a beat` : describeFrequency(hz, reference);
-  return `${source} = ${heard}${reinforced ? ', reinforced' : ''}`;
+export function describeTone(tone: Spelled<Omit<CombinationTone, 'kind'>>): string {
+  const heard = isBeat(tone.hz) ? `${formatHz(tone.hz)} Hz, a beat` : describeNote(tone);
+  return `${tone.source} = ${heard}${tone.reinforced ? ', reinforced' : ''}`;
 }
 
-export function describePitch(pitch: SpectrumPitch, reference: PitchReference): string {
+export function describePitch(pitch: Spelled<SpectrumPitch>): string {
   const source = sourcesOf(pitch);
-  const description = source
-    ? describeTone({ ...pitch, source }, reference)
-    : describeFrequency(pitch.hz, reference);
+  const description = source ? describeTone({ ...pitch, source }) : describeNote(pitch);
   return pitch.fundamental
     ? `${description}, ${FUNDAMENTAL_WORDS[pitch.fundamental]}`
     : description;
 }
 
 /** @example '110 Hz, A2 0.0¢, partials 4:5:6' */
-export function describeFundamental(
-  { hz, harmonics }: ImpliedFundamental,
-  reference: PitchReference,
-): string {
-  return `${describeFrequency(hz, reference)}, partials ${harmonics.join(':')}`;
+export function describeFundamental(fundamental: Spelled<ImpliedFundamental>): string {
+  return `${describeNote(fundamental)}, partials ${fundamental.harmonics.join(':')}`;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { colors, spacing } from '@/src/theme';
+import { colors, sizes, spacing } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { detunedName } from '@/src/theory/pitch/names';
 import { offerHandovers } from '../frame/OpenInButton';
@@ -24,24 +24,28 @@ function openElsewhere(hz: number): void {
 
 interface Props {
   hz: number | undefined;
-  /** Small, to stand beside the staff. */
-  stacked?: boolean;
+  /** On one line with its label. */
+  small?: boolean;
 }
 
 /** The implied fundamental. A tap opens it in another module. */
-export function Fundamental({ hz, stacked }: Props): ReactNode {
+export function Fundamental({ hz, small }: Props): ReactNode {
   const reference = usePitchReference();
-  const layout = stacked ? styles.stacked : styles.across;
-  const label = stacked && <Text variant="label">Fundamental</Text>;
+  const layout = small ? styles.small : styles.across;
+  const label = small && (
+    <Text variant="section" style={styles.filling}>
+      Fundamental
+    </Text>
+  );
 
   if (hz === undefined) {
     return (
       <View accessible accessibilityLabel="Implied fundamental: none" style={layout}>
+        {label}
         <Text variant="figure" color={colors.textSecondary}>
           None
         </Text>
-        {label}
-        {!stacked && (
+        {!small && (
           <Text variant="caption" style={styles.filling}>
             Too few peaks lie on one series.
           </Text>
@@ -59,21 +63,21 @@ export function Fundamental({ hz, stacked }: Props): ReactNode {
       onPress={() => openElsewhere(hz)}
       style={layout}
     >
+      {label}
       <Text
-        variant={stacked ? 'value' : 'headline'}
+        variant={small ? 'value' : 'headline'}
         color={colors.teal}
         fit
-        style={!stacked && styles.filling}
+        style={!small && styles.filling}
       >
         {summary}
       </Text>
       <View style={styles.name}>
-        <Text variant={stacked ? 'value' : 'figure'} color={colors.text}>
+        <Text variant={small ? 'value' : 'figure'} color={colors.text}>
           {name}
         </Text>
-        <Icon name="open-outline" size={stacked ? 14 : 16} color={colors.label} />
+        <Icon name="open-outline" size={small ? 14 : 16} color={colors.label} />
       </View>
-      {label}
     </Touchable>
   );
 }
@@ -87,7 +91,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.stage,
   },
-  stacked: { minWidth: 104, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  small: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+  },
   filling: { flex: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COUNT } from '@/src/data/modules/spectral';
+import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { strongest } from '@/src/dsp/spectrum/peaks';
 import type { Moment } from '@/src/dsp/spectrum/moment';
+import { useChordSound } from '@/src/hooks/useChordSound';
+import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { useTones } from '@/src/hooks/useSound';
+import { useNotation } from '@/src/hooks/useNotation';
 import { useStrike } from '@/src/hooks/useStrike';
 import { colors, spacing } from '@/src/theme';
-import { describeFrequency } from '@/src/theory/pitch/names';
-import { chord } from '@/src/theory/pitch/tones';
+import { describeNote } from '@/src/theory/pitch/names';
+import { noteAt, playedHz, type SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { formatTimecode } from '@/src/theory/time/timecode';
 import { OpenTonesButton } from '../frame/OpenTonesButton';
 import { GrandStaff } from '../notation/GrandStaff';
+import { PlaybackSegments } from '../notation/PlaybackSegments';
+import { StaffBar } from '../notation/StaffBar';
 import { Hint } from '../ui/Hint';
 import { PlayButton } from '../ui/PlayButton';
 import { SectionBar } from '../ui/SectionBar';
@@ -29,16 +33,19 @@ interface Props {
 
 /** The fundamental and the partials at the cursor. */
 export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode {
-  const { timeMs, partials, fundamental } = moment;
+  const { timeMs, fundamental } = moment;
   const { wide, compact } = useLayout();
-  const reference = usePitchReference();
+  const [{ playback }, change] = useInputs(spectrogramInputs);
+  const notation = useNotation();
   const strike = useStrike();
+  const partials = moment.partials.map((peak) => ({ ...peak, ...noteAt(peak.hz, notation) }));
+  const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
 
   /** The selection, or without one the `count` strongest. */
-  function chosenHz(count: number): number[] {
-    return selectedHz.length > 0 ? selectedHz : strongest(partials, count).map(({ hz }) => hz);
+  function chosen(count: number): SpelledNote[] {
+    return selection.length > 0 ? selection : strongest(partials, count);
   }
-  const together = useTones('spectrogram/partials', chord(chosenHz(partials.length)), 'sine');
+  const together = useChordSound('spectrogram/partials', chosen(partials.length), playback);
 
   const partialsBar = <SectionBar title="Partials" note={`at ${formatTimecode(timeMs)}`} />;
   if (partials.length === 0) {
@@ -51,11 +58,11 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
   }
 
   const notes = partials.map((partial) => ({
-    midi: partial.midi,
-    label: `Play ${describeFrequency(partial.hz, reference)}`,
+    pitch: partial.written,
+    label: `Play ${describeNote(partial)}`,
     color: partialColor(partial),
     selected: selectedHz.includes(partial.hz),
-    onPress: () => strike(partial.hz),
+    onPress: () => strike(playedHz(partial, playback)),
   }));
 
   const remarkText = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
@@ -68,14 +75,14 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
   return (
     <>
       {wide && <SectionBar title="Implied fundamental" />}
-      {wide && <Fundamental hz={fundamental?.hz} />}
-      {wide && remark}
+      <Fundamental hz={fundamental?.hz} small={!wide} />
+      {remark}
       {partialsBar}
       <View style={styles.notation}>
-        <View style={styles.staff}>
-          <GrandStaff notes={notes} height={compact ? 120 : 156} space={8} />
-        </View>
-        {!wide && <Fundamental hz={fundamental?.hz} stacked />}
+        <StaffBar>
+          <PlaybackSegments value={playback} onChange={(next) => change({ playback: next })} />
+        </StaffBar>
+        <GrandStaff notes={notes} chord={selection} height={compact ? 140 : 156} space={8} />
       </View>
       <View style={styles.buttons}>
         <PlayButton
@@ -84,14 +91,8 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
           look="plain"
           flex={1}
         />
-        <OpenTonesButton
-          from="spectrogram"
-          tonesHz={chosenHz(TONE_COUNT.max)}
-          look="plain"
-          flex={1}
-        />
+        <OpenTonesButton from="spectrogram" tones={chosen(TONE_COUNT.max)} look="plain" flex={1} />
       </View>
-      {!wide && remark}
       <PartialsTable partials={partials} selectedHz={selectedHz} onToggle={onToggle} />
       <Hint>
         {`${listingRule(moment)}. # is the harmonic number, and ${STRAY_MARK} marks a peak that the fundamental leaves out.`}
@@ -101,12 +102,11 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  notation: { flexDirection: 'row', paddingHorizontal: spacing.sm, backgroundColor: colors.stage },
+  notation: { padding: spacing.sm, backgroundColor: colors.stage },
   remark: {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     backgroundColor: colors.stage,
   },
-  staff: { flex: 1 },
   buttons: { flexDirection: 'row', marginTop: -spacing.sm, backgroundColor: colors.stage },
 });

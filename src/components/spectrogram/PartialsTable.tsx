@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PartialPeak } from '@/src/dsp/spectrum/moment';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useNotation } from '@/src/hooks/useNotation';
 import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
+import { PitchLabel } from '../notation/PitchLabel';
+import { WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { describePartial } from './analysisText';
@@ -16,7 +19,9 @@ export function partialColor({ isStray }: PartialPeak): string {
   return isStray ? colors.textDimmed : colors.teal;
 }
 
-const COLUMNS: Column<PartialPeak>[] = [
+type PeakColumn = Column<Spelled<PartialPeak>>;
+
+const LEADING_COLUMNS: PeakColumn[] = [
   CHECKS,
   {
     title: '#',
@@ -26,6 +31,10 @@ const COLUMNS: Column<PartialPeak>[] = [
   },
   { title: 'Hz', width: 60, align: 'right', cell: ({ hz }) => formatFixed(hz, 1) },
   GUTTER,
+];
+
+const SEMITONE_COLUMNS: PeakColumn[] = [
+  ...LEADING_COLUMNS,
   { title: 'Pitch', width: 36, cell: ({ pitchName }) => pitchName, color: partialColor },
   {
     title: 'Cents',
@@ -51,19 +60,38 @@ const COLUMNS: Column<PartialPeak>[] = [
   },
 ];
 
+const MICROTONE_COLUMNS: PeakColumn[] = [
+  ...LEADING_COLUMNS,
+  {
+    title: 'Pitch',
+    cell: (partial) => <PitchLabel pitch={partial.nearest} color={partialColor(partial)} />,
+  },
+  { ...WRITTEN_COLUMN, flex: 1.15 },
+  {
+    title: 'dB',
+    width: 34,
+    align: 'right',
+    cell: ({ magnitudeDb }) => (
+      <Text variant="smallNumber" fit>
+        {formatFixed(magnitudeDb, 1)}
+      </Text>
+    ),
+  },
+];
+
 interface Props {
-  partials: PartialPeak[];
+  partials: Spelled<PartialPeak>[];
   selectedHz: number[];
   onToggle(hz: number): void;
 }
 
 export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactNode {
-  const reference = usePitchReference();
+  const { accidentals } = useNotation();
   return (
     <Table
-      columns={COLUMNS}
+      columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
       items={partials}
-      describe={(partial) => describePartial(partial, reference)}
+      describe={describePartial}
       isSelected={({ hz }) => selectedHz.includes(hz)}
       isDimmed={({ isStray }) => isStray}
       onPress={({ hz }) => onToggle(hz)}

@@ -4,7 +4,8 @@ import type { Fundamental } from '@/src/dsp/spectrum/fundamental';
 import type { Moment, PartialPeak } from '@/src/dsp/spectrum/moment';
 import { topHz } from '@/src/dsp/spectrum/viewport';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
-import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
+import { describeNote } from '@/src/theory/pitch/names';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { formatTimecode } from '@/src/theory/time/timecode';
 
@@ -38,9 +39,9 @@ export function listingRule({ partials }: Moment): string {
 }
 
 /** @example '660 Hz, E5 +2.0¢, −21.6 dB, harmonic 3' */
-export function describePartial(partial: PartialPeak, reference: PitchReference): string {
-  const { hz, magnitudeDb, harmonic, isStray } = partial;
-  const description = `${describeFrequency(hz, reference)}, ${formatFixed(magnitudeDb, 1)} dB`;
+export function describePartial(partial: Spelled<PartialPeak>): string {
+  const { magnitudeDb, harmonic, isStray } = partial;
+  const description = `${describeNote(partial)}, ${formatFixed(magnitudeDb, 1)} dB`;
   if (isStray) return `${description}, left out of the fundamental`;
   return harmonic === null ? description : `${description}, harmonic ${harmonic}`;
 }

@@ -2,7 +2,8 @@ import type { Analysis } from '@/src/data/analyses';
 import type { Moment } from '@/src/dsp/spectrum/moment';
 import { formatGrouped } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
-import { describeFrequency, type PitchReference } from '@/src/theory/pitch/names';
+import { describeFrequency } from '@/src/theory/pitch/names';
+import { noteAt, type Notation } from '@/src/theory/pitch/spelledNote';
 import { formatTimecode } from '@/src/theory/time/timecode';
 import {
   describePartial,
@@ -11,29 +12,25 @@ import {
   summarizeAnalysis,
 } from './analysisText';
 
-function findings(moment: Moment, reference: PitchReference): string[] {
+function findings(moment: Moment, notation: Notation): string[] {
   const { partials, fundamental } = moment;
   if (partials.length === 0) return ['Silence: no partials.'];
   const remark = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
   return [
-    `Implied fundamental: ${fundamental ? describeFrequency(fundamental.hz, reference) : 'none'}`,
+    `Implied fundamental: ${fundamental ? describeFrequency(fundamental.hz, notation) : 'none'}`,
     ...(remark ? [remark] : []),
     '',
     `${listingRule(moment)}:`,
-    ...partials.map((partial) => describePartial(partial, reference)),
+    ...partials.map((partial) => describePartial({ ...partial, ...noteAt(partial.hz, notation) })),
   ];
 }
 
-export function spectrogramText(
-  analysis: Analysis,
-  moment: Moment,
-  reference: PitchReference,
-): string {
+export function spectrogramText(analysis: Analysis, moment: Moment, notation: Notation): string {
   return [
     `Spectrogram of “${analysis.name}” at ${formatTimecode(moment.timeMs)}`,
-    ...findings(moment, reference),
+    ...findings(moment, notation),
     '',
     `${summarizeAnalysis(analysis)} · FFT ${formatGrouped(analysis.fftSize)}, Hann window`,
-    `A4 = ${formatHz(reference.a4Hz)} Hz. A full-scale sine is 0 dB.`,
+    `A4 = ${formatHz(notation.a4Hz)} Hz. A full-scale sine is 0 dB.`,
   ].join('\n');
 }

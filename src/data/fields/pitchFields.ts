@@ -3,8 +3,15 @@ import { formatDecimal } from '@/src/theory/format';
 import { DETUNING_CENTS, parseFrequency, parseHz } from '@/src/theory/parse/frequency';
 import { formatHz, readFrequency, type Frequency } from '@/src/theory/pitch/frequency';
 import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
-import { isBlackKey, MAX_ALTERATION, spellPitch } from '@/src/theory/pitch/spelledPitch';
+import type { Playback } from '@/src/theory/pitch/spelledNote';
+import {
+  isBlackKey,
+  MAX_ALTERATION,
+  spellPitch,
+  type SpelledPitch,
+} from '@/src/theory/pitch/spelledPitch';
 import { clamp, HZ_RANGE, MIDI_RANGE, type Range } from '@/src/theory/range';
+import { choiceField } from './choiceField';
 import type { TypedField } from './field';
 import { numberField } from './numberField';
 
@@ -27,18 +34,31 @@ export const a4Field: TypedField<number> = {
   parse: (text) => parseHz(text, A4_RANGE),
 };
 
+export const playbackField = choiceField<Playback>({
+  label: 'Playback',
+  initial: 'exact',
+  options: [
+    { value: 'exact', label: 'Exact' },
+    { value: 'written', label: 'As written' },
+  ],
+});
+
 function toText(frequency: Frequency, reference: PitchReference): string {
   return typeof frequency === 'number'
     ? formatDecimal(frequency, 3)
     : detunedName(frequency, reference, 1);
 }
 
-/** @example '261.625565', 'Bb3', 'F#4+3.91' */
-function toLink(frequency: Frequency, { spelling }: PitchReference): string {
-  if (typeof frequency === 'number') return String(frequency);
-  const { letter, alteration, octave, cents } = spellPitch(frequency, spelling);
+/** @example 'Bb3', 'F#4+3.91' */
+export function pitchLink({ letter, alteration, octave, cents }: SpelledPitch): string {
   const name = letter + (alteration > 0 ? '#' : 'b').repeat(Math.abs(alteration)) + octave;
   return cents === 0 ? name : `${name}${cents > 0 ? '+' : ''}${cents}`;
+}
+
+function toLink(frequency: Frequency, { spelling }: PitchReference): string {
+  return typeof frequency === 'number'
+    ? String(frequency)
+    : pitchLink(spellPitch(frequency, spelling));
 }
 
 /** Takes Hz or a pitch name. */

@@ -20,7 +20,7 @@ export const frequencyPitchInputs = moduleInputs(
     summary: (_, shown) => [shown('frequency'), `A4 = ${shown('a4Hz')}`],
     result({ frequency, a4Hz }, { spelling }) {
       const hz = frequencyToHz(frequency, a4Hz);
-      return `${formatHz(hz)} Hz is ${detunedName(hz, { a4Hz, spelling }, 1)}`;
+      return `${formatHz(hz)} Hz is ${detunedName(frequency, { a4Hz, spelling }, 1)}`;
     },
   },
 );

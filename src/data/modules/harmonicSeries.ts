@@ -1,13 +1,14 @@
 import { formatCount } from '@/src/theory/format';
-import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
-import { partialHz, type Family, type SeriesMode } from '@/src/theory/pitch/harmonicSeries';
-import { detunedName } from '@/src/theory/pitch/names';
+import { formatHz } from '@/src/theory/pitch/frequency';
+import { seriesPartial, type Family, type SeriesMode } from '@/src/theory/pitch/harmonicSeries';
+import { nameAndCents } from '@/src/theory/pitch/names';
+import { inSemitones } from '@/src/theory/pitch/spelledNote';
 import type { Range } from '@/src/theory/range';
 import { choiceField } from '../fields/choiceField';
 import type { Option } from '../fields/field';
 import { listField } from '../fields/listField';
 import { numberField } from '../fields/numberField';
-import { frequencyField } from '../fields/pitchFields';
+import { frequencyField, playbackField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
@@ -62,6 +63,7 @@ export const harmonicSeriesInputs = moduleInputs(
       [4, 5, 6, 7],
       { min: 0, max: PARTIAL_NUMBERS.max },
     ),
+    playback: playbackField,
   },
   {
     // The list grows to take in every partial that is being selected.
@@ -74,8 +76,8 @@ export const harmonicSeriesInputs = moduleInputs(
       selected.length > 0 && `selected ${shown('selected')}`,
     ],
     result({ fundamental, mode, partials }, reference) {
-      const lastHz = partialHz(frequencyToHz(fundamental, reference.a4Hz), mode, partials);
-      return `Partial ${partials} is ${formatHz(lastHz)} Hz, ${detunedName(lastHz, reference)}`;
+      const { hz, nearest } = seriesPartial(fundamental, mode, partials, inSemitones(reference));
+      return `Partial ${partials} is ${formatHz(hz)} Hz, ${nameAndCents(nearest)}`;
     },
   },
 );

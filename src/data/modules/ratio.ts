@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { accept, type Parsed } from '@/src/theory/parse/parsed';
 import { evaluateRatio } from '@/src/theory/parse/ratio';
-import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { describeSound, ratioResult, type RatioForm } from '@/src/theory/pitch/ratioResult';
+import { inSemitones } from '@/src/theory/pitch/spelledNote';
 import { choiceField } from '../fields/choiceField';
 import { customField } from '../fields/customField';
 import type { CustomField } from '../fields/field';
@@ -47,7 +47,7 @@ export const ratioInputs = moduleInputs(
     form: formField,
     root: {
       ...frequencyField('Root', { midi: 57, cents: 0, alteration: 0 }),
-      help: 'The note that the ratio sounds from. It doesn’t change the result.',
+      help: 'The note that the ratio is played and spelled from.',
     },
     recent: customField('Recent', z.array(expressionSchema).max(MAX_RECENT), []),
   },
@@ -60,8 +60,8 @@ export const ratioInputs = moduleInputs(
       form === 'reduced' && 'octave-reduced',
       `from ${shown('root')}`,
     ],
-    result: ({ expression, form, root }, { a4Hz }) =>
-      describeSound(ratioResult(expression, form, frequencyToHz(root, a4Hz))),
+    result: ({ expression, form, root }, reference) =>
+      describeSound(ratioResult(expression, form, root, inSemitones(reference))),
   },
 );
 

@@ -1,9 +1,11 @@
-import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
-import { impliedFundamentals } from '@/src/theory/pitch/impliedFundamental';
-import { detunedName } from '@/src/theory/pitch/names';
+import { formatHz } from '@/src/theory/pitch/frequency';
+import { nameAndCents } from '@/src/theory/pitch/names';
+import { inSemitones } from '@/src/theory/pitch/spelledNote';
+import { spellSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import type { Range } from '@/src/theory/range';
+import { choiceField } from '../fields/choiceField';
 import { listField } from '../fields/listField';
-import { frequencyField } from '../fields/pitchFields';
+import { frequencyField, playbackField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
@@ -11,15 +13,28 @@ export const TONE_COUNT: Range = { min: 2, max: 6 };
 
 export const toneField = frequencyField('Tone', 440);
 
+export const chordField = choiceField({
+  label: 'Chord',
+  initial: 'inputs',
+  options: [
+    { value: 'inputs', label: 'Inputs' },
+    { value: 'all', label: 'All tones' },
+  ],
+});
+
 export const spectralInputs = moduleInputs(
   'spectral',
-  { tones: { ...listField(toneField, [440, 550, 660], TONE_COUNT), label: 'Tones' } },
+  {
+    tones: { ...listField(toneField, [440, 550, 660], TONE_COUNT), label: 'Tones' },
+    chord: chordField,
+    playback: playbackField,
+  },
   {
     summary: (_, shown) => [shown('tones')],
     result({ tones }, reference) {
-      const [first] = impliedFundamentals(tones.map((tone) => frequencyToHz(tone, reference.a4Hz)));
+      const [first] = spellSpectrum(tones, inSemitones(reference)).fundamentals;
       return first
-        ? `Fundamental ${formatHz(first.hz)} Hz, ${detunedName(first.hz, reference)}`
+        ? `Fundamental ${formatHz(first.hz)} Hz, ${nameAndCents(first.nearest)}`
         : 'No implied fundamental';
     },
   },

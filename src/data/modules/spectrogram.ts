@@ -6,6 +6,7 @@ import { customField } from '../fields/customField';
 import type { CustomField } from '../fields/field';
 import { numberField } from '../fields/numberField';
 import { optionalField } from '../fields/optionalField';
+import { playbackField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
@@ -30,7 +31,11 @@ const cursorField = numberField({
 
 export const spectrogramInputs = moduleInputs(
   'spectrogram',
-  { analysis: analysisField, cursorMs: { ...optionalField(cursorField, null), cursor: true } },
+  {
+    analysis: analysisField,
+    cursorMs: { ...optionalField(cursorField, null), cursor: true },
+    playback: playbackField,
+  },
   {
     consequences: ({ analysis }, current) =>
       analysis === undefined || analysis === current.analysis ? {} : { cursorMs: null },

@@ -10,7 +10,6 @@ import type { Peak } from './peaks';
 
 export interface PartialPeak extends Peak {
   timeMs: number;
-  midi: number;
   pitchName: string;
   cents: number;
   /** Null for a stray, and where there is no fundamental. */
@@ -49,7 +48,6 @@ export function readMoment(audio: AudioReader, timeMs: number, reference: PitchR
     return {
       ...peak,
       timeMs,
-      midi,
       cents,
       harmonic,
       isStray: fundamental !== null && harmonic === null,

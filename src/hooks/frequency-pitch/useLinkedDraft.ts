@@ -21,9 +21,12 @@ function parseMidi(text: string): Parsed<Frequency> {
   return midi.ok ? accept({ midi: midi.value, cents: 0 }) : midi;
 }
 
-function parseCents(text: string, midi: number): Parsed<Frequency> {
+/** From the nearest note, which keeps the spelling that it was typed with. */
+function parseCents(text: string, frequency: Frequency, a4Hz: number): Parsed<Frequency> {
   const cents = parseNumber(text, { unit: '¢', min: -50, max: 50 });
-  return cents.ok ? accept({ midi, cents: cents.value }) : cents;
+  const { midi } = readFrequency(frequency, a4Hz);
+  const nearest = typeof frequency !== 'number' && frequency.midi === midi ? frequency : { midi };
+  return cents.ok ? accept({ ...nearest, cents: cents.value }) : cents;
 }
 
 /** The one frequency, as it is being typed in any of its four boxes. */
@@ -33,7 +36,7 @@ export function useLinkedDraft(): LinkedDraft {
     Hz: (text) => parseFrequency(text, a4Hz),
     Pitch: parseDetunedPitch,
     MIDI: parseMidi,
-    Cents: (text) => parseCents(text, readFrequency(frequency, a4Hz).midi),
+    Cents: (text) => parseCents(text, frequency, a4Hz),
   };
   return useDraft({
     value: frequency,

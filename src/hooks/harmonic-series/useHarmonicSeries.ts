@@ -1,9 +1,8 @@
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
-import { frequencyToHz } from '@/src/theory/pitch/frequency';
 import { harmonicSeries, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
 import { useHapticTick } from '../useHapticTick';
 import { useInputs } from '../useInputs';
-import { usePitchReference } from '../usePitchReference';
+import { useNotation } from '../useNotation';
 import { useStableHandler } from '../useStableHandler';
 
 interface HarmonicSeries {
@@ -13,9 +12,9 @@ interface HarmonicSeries {
 
 export function useHarmonicSeries(): HarmonicSeries {
   const [{ fundamental, mode, partials, selected }, change] = useInputs(harmonicSeriesInputs);
-  const { a4Hz } = usePitchReference();
+  const notation = useNotation();
   const tick = useHapticTick();
-  const series = harmonicSeries(frequencyToHz(fundamental, a4Hz), mode, partials, a4Hz);
+  const series = harmonicSeries(fundamental, mode, partials, notation);
 
   const toggle = useStableHandler((number: number) => {
     tick();

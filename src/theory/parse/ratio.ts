@@ -13,6 +13,7 @@ import {
   type Factors,
   type PrimePower,
 } from '../pitch/factors';
+import type { Transposition } from '../pitch/transpose';
 import { inRange, type Range } from '../range';
 import { accept, refuse, type Parsed } from './parsed';
 import {
@@ -29,7 +30,7 @@ import { ratioTokens } from './ratioTokens';
 
 /** One interval taken several times over. It descends if its cents are negative. */
 export interface Stack {
-  stepCents: number;
+  step: Transposition;
   steps: number;
 }
 
@@ -99,8 +100,9 @@ function readPower(reader: Reader): Factors {
   const exponent = readExponent(reader);
   if (peek(reader) === '^') throw new Refusal('Bracket a power of a power: (2^3)^2.');
   if (isFirst && Math.abs(exponent) > 1) {
-    const stepCents = factorsToCents(base) * Math.sign(exponent);
-    reader.stack = { stepCents, steps: Math.abs(exponent) };
+    const once = raise(base, Math.sign(exponent));
+    const step = { cents: factorsToCents(once), factors: primePowers(once) };
+    reader.stack = { step, steps: Math.abs(exponent) };
   }
   return withinSize(raise(base, exponent));
 }

@@ -1,12 +1,13 @@
 import { integersFrom } from '../range';
-import { readFrequency, type Pitch } from './frequency';
+import { factorize, primePowers, raise } from './factors';
+import { frequencyToHz, ratioToCents, type Frequency } from './frequency';
+import { noteFrom, type Notation, type SpelledNote } from './spelledNote';
 
 export type SeriesMode = 'harmonic' | 'subharmonic';
 
-export interface SeriesPartial extends Pitch {
+export interface SeriesPartial extends SpelledNote {
   /** 1 is the fundamental. */
   number: number;
-  hz: number;
 }
 
 /** Doubling a partial's number only changes its octave, so a family is a set of odd numbers. */
@@ -20,21 +21,28 @@ const FAMILY_ODD_PARTS = {
 
 export type Family = keyof typeof FAMILY_ODD_PARTS;
 
-/** @example partialHz(110, 'subharmonic', 2) // 55 */
-export function partialHz(fundamentalHz: number, mode: SeriesMode, number: number): number {
-  return mode === 'harmonic' ? fundamentalHz * number : fundamentalHz / number;
+export function seriesPartial(
+  fundamental: Frequency,
+  mode: SeriesMode,
+  number: number,
+  notation: Notation,
+): SeriesPartial {
+  const direction = mode === 'harmonic' ? 1 : -1;
+  const cents = direction * ratioToCents(number);
+  const factors = primePowers(raise(factorize(BigInt(number)), direction));
+  const { nearest, written } = noteFrom(fundamental, { cents, factors }, notation);
+  const fundamentalHz = frequencyToHz(fundamental, notation.a4Hz);
+  const hz = mode === 'harmonic' ? fundamentalHz * number : fundamentalHz / number;
+  return { number, hz, nearest, written };
 }
 
 export function harmonicSeries(
-  fundamentalHz: number,
+  fundamental: Frequency,
   mode: SeriesMode,
   count: number,
-  a4Hz: number,
+  notation: Notation,
 ): SeriesPartial[] {
-  return integersFrom(1, count).map((number) => ({
-    number,
-    ...readFrequency(partialHz(fundamentalHz, mode, number), a4Hz),
-  }));
+  return integersFrom(1, count).map((number) => seriesPartial(fundamental, mode, number, notation));
 }
 
 /** @example oddPart(12) // 3 */

@@ -1,8 +1,13 @@
 import type { Fraction } from 'fraction.js';
 import { formatSigned } from '../format';
-import type { Interval } from '../parse/interval';
+import { transpositionOf, type Interval } from '../parse/interval';
+import { primePowersOf } from './factors';
+import type { Frequency } from './frequency';
 import { closestRatios, simplestRatios, type Candidate } from './justRatios';
+import { centsOf } from './ratio';
 import { formatRatio } from './ratioText';
+import { noteFrom, type Notation, type SpelledNote } from './spelledNote';
+import { spellFrequency, type SpelledPitch } from './spelledPitch';
 
 /** An interval and the just ratios around it. */
 export interface IntervalStudy {
@@ -14,6 +19,13 @@ export interface IntervalStudy {
   unlisted: Candidate[];
   /** What the headline, the beats and playback follow. */
   selected: Fraction;
+}
+
+/** Where the interval and the selected ratio lead from a root. */
+export interface IntervalNotes {
+  root: SpelledPitch;
+  typed: SpelledNote;
+  selected: SpelledNote;
 }
 
 /** `chosen` is a listed ratio, such as '5/4'. Any other text chooses nothing. */
@@ -34,6 +46,19 @@ export function studyInterval(
     simplest,
     unlisted: isUnlisted ? [{ ratio: typed, errorCents: 0 }] : [],
     selected: listed.find((ratio) => formatRatio(ratio) === chosen) ?? typed ?? listed[0],
+  };
+}
+
+export function intervalNotes(
+  { interval, selected }: IntervalStudy,
+  root: Frequency,
+  notation: Notation,
+): IntervalNotes {
+  const just = { cents: centsOf(selected), factors: primePowersOf(selected) };
+  return {
+    root: spellFrequency(root, notation),
+    typed: noteFrom(root, transpositionOf(interval), notation),
+    selected: noteFrom(root, just, notation),
   };
 }
 

@@ -1,6 +1,6 @@
 import { nearestKey } from './frequency';
 import type { Spelling } from './names';
-import { MAX_ALTERATION, midiOf, spellPitch, type SpelledPitch } from './spelledPitch';
+import { isBlackKey, MAX_ALTERATION, midiOf, spellPitch, type SpelledPitch } from './spelledPitch';
 
 export type ToneFraction = 'quarter' | 'sixth' | 'eighth';
 
@@ -23,7 +23,7 @@ function roundOnLetter(pitch: SpelledPitch, fraction: ToneFraction): SpelledPitc
   };
 }
 
-/** For a pitch whose letter means nothing. A quarter tone goes the way of the sharps or the flats. */
+/** For a pitch whose letter means nothing. A quarter tone is written from the white key beside it. */
 export function roundFreely(
   pitch: SpelledPitch,
   fraction: ToneFraction,
@@ -32,7 +32,9 @@ export function roundFreely(
   const { midi, cents } = nearestKey({ midi: midiOf(pitch), cents: pitch.cents });
   const rounded = roundOnLetter(spellPitch({ midi, cents }, spelling), fraction);
   if (rounded.microtone?.kind !== 'quarter') return rounded;
-  const shift = spelling === 'sharps' ? Math.floor(cents / 100) : Math.ceil(cents / 100);
+  const [down, up] = cents < 0 ? [-1, 0] : [0, 1];
+  const [usual, other] = spelling === 'sharps' ? [down, up] : [up, down];
+  const shift = isBlackKey(midi + usual) ? other : usual;
   return roundOnLetter(
     spellPitch({ midi: midi + shift, cents: cents - 100 * shift }, spelling),
     fraction,
@@ -46,8 +48,7 @@ export function roundPitch(
   spelling: Spelling,
 ): SpelledPitch {
   const rounded = roundOnLetter(pitch, fraction);
-  const { alteration, microtone } = rounded;
-  const direction = microtone && microtone.kind !== 'just' ? microtone.direction : 0;
-  const hasSign = Math.abs(alteration + direction) <= MAX_ALTERATION;
+  const centsOfSign = Math.round(100 * pitch.alteration + pitch.cents - rounded.cents);
+  const hasSign = Math.abs(centsOfSign) <= 100 * MAX_ALTERATION;
   return hasSign ? rounded : roundFreely(pitch, fraction, spelling);
 }

@@ -2,7 +2,7 @@ import { formatCount, formatSigned } from '../format';
 import { accidentalName, hasMicrotonalSign } from './accidental';
 import { formatHz, frequencyToHz, isAudible, type Frequency } from './frequency';
 import { commaName } from './helmholtzEllis';
-import type { SpelledNote } from './spelledNote';
+import { isWrittenAsNearest, type SpelledNote } from './spelledNote';
 import { spellFrequency, spellPitch, type Comma, type SpelledPitch } from './spelledPitch';
 
 export type Spelling = 'sharps' | 'flats';
@@ -75,10 +75,14 @@ export function describeFrequency(frequency: Frequency, reference: PitchReferenc
 }
 
 /** @example '453.24 Hz, A♯4 −48.7¢, written A quarter-sharp 4 +1.3' */
-export function describeNote({ hz, nearest, written }: SpelledNote): string {
-  const description = describePitchAt(hz, nearest);
-  const isSame = written.letter === nearest.letter && written.alteration === nearest.alteration;
-  return isSame && !hasMicrotonalSign(written)
+export function describeNote(note: SpelledNote): string {
+  const description = describePitchAt(note.hz, note.nearest);
+  return isWrittenAsNearest(note) || !isAudible(note.hz)
     ? description
-    : `${description}, written ${nameAndCents(written, 1)}`;
+    : `${description}, written ${nameAndCents(note.written, 1)}`;
+}
+
+/** @example 'G♭4 −60.4, 357.31 Hz' */
+export function describeWritten({ hz, written }: SpelledNote): string {
+  return `${nameAndCents(written, 1)}, ${formatHz(hz)} Hz`;
 }

@@ -1,16 +1,15 @@
-import type { Fraction } from 'fraction.js';
 import { formatCount, formatSigned } from '../format';
 import type { Stack } from '../parse/ratio';
 import { integersFrom } from '../range';
-import { NATURALS } from './namedIntervals';
-import { pitchClassName, type Spelling } from './names';
+import { letterName, type Spelling } from './names';
 import { centsOf, octaveReduce, octavesIn } from './ratio';
-import { pitchClass } from './spelledPitch';
+import type { RatioResult } from './ratioResult';
+import { spellInterval, type Transposition } from './transpose';
 
-/** A result as a path around a dial, from C. Places are in turns, clockwise from the top. */
+/** A result as a path around a dial, from the root. Places are in turns, clockwise from the top. */
 export interface Wheel {
   shape: 'spiral' | 'circle';
-  /** The notes along the path: the first is C and the last is where it ends. */
+  /** The notes along the path: the first is the root and the last is where it ends. */
   stops: number[];
   spokes: { turn: number; name: string }[];
   /** The end's distance from a whole number of octaves: '+23.46¢', 'past 7 octaves'. */
@@ -20,19 +19,13 @@ export interface Wheel {
 
 const ROUNDING = 1e-9;
 
-/** How many letters an interval spans, by its semitones: a fifth (7) goes up four. */
-const LETTER_STEPS = [0, 1, 1, 2, 2, 3, 3, 4, 5, 5, 6, 6];
-const ACCIDENTALS: Record<number, string | undefined> = { 0: '', 1: '♯', 11: '♭' };
+type NameOf = (interval: Transposition) => string;
 
-/** The nearest tempered note, on the letter that the stack reaches if one accidental will do. */
-function stackedName(stepCents: number, step: number, spelling: Spelling): string {
-  const letterStep = LETTER_STEPS[pitchClass(Math.round(stepCents / 100))];
-  const natural = NATURALS[(letterStep * step) % NATURALS.length];
-  const semitones = Math.round((stepCents * step) / 100);
-  const accidental = ACCIDENTALS[pitchClass(semitones - natural)];
-  return accidental === undefined
-    ? pitchClassName(semitones, spelling)
-    : pitchClassName(natural, spelling) + accidental;
+function repeated({ cents, factors }: Transposition, times: number): Transposition {
+  return {
+    cents: cents * times,
+    factors: factors?.map(({ prime, power }) => ({ prime, power: power * times })),
+  };
 }
 
 function describeOctaves(octaves: number): string {
@@ -53,33 +46,34 @@ function describeGap(cents: number, octaves: number): Pick<Wheel, 'gap' | 'capti
  * One turn is the whole number of octaves nearest to the stack, so a comma shows as a near miss.
  * The gap is from the octaves that were taken off the stack, if any were.
  */
-function spiral({ stepCents, steps }: Stack, octavesOff: number, spelling: Spelling): Wheel {
-  const nearestOctaves = Math.round((stepCents * steps) / 1200);
+function spiral({ step, steps }: Stack, octavesOff: number, nameOf: NameOf): Wheel {
+  const nearestOctaves = Math.round((step.cents * steps) / 1200);
   const centsPerTurn = 1200 * Math.max(1, Math.abs(nearestOctaves));
-  const stops = integersFrom(0, steps).map((step) => (stepCents * step) / centsPerTurn);
+  const stops = integersFrom(0, steps).map((times) => (step.cents * times) / centsPerTurn);
   const octaves = octavesOff === 0 ? nearestOctaves : octavesOff;
   return {
     shape: 'spiral',
     stops,
-    spokes: stops.map((turn, step) => ({ turn, name: stackedName(stepCents, step, spelling) })),
-    ...describeGap(stepCents * steps - 1200 * octaves, octaves),
+    spokes: stops.map((turn, times) => ({ turn, name: nameOf(repeated(step, times)) })),
+    ...describeGap(step.cents * steps - 1200 * octaves, octaves),
   };
 }
 
 /** The stack that the ratio comes to, octaves aside, or else the ratio's place in the octave. */
-export function ratioWheel(ratio: Fraction, stack: Stack | null, spelling: Spelling): Wheel {
+export function ratioWheel({ ratio, stack, root }: RatioResult, spelling: Spelling): Wheel {
+  const nameOf: NameOf = (interval) => letterName(spellInterval(root, interval, spelling));
   if (stack) {
-    const octavesOff = (stack.stepCents * stack.steps - centsOf(ratio)) / 1200;
+    const octavesOff = (stack.step.cents * stack.steps - centsOf(ratio)) / 1200;
     const isWhole = Math.abs(octavesOff - Math.round(octavesOff)) < ROUNDING;
-    if (isWhole) return spiral(stack, Math.round(octavesOff), spelling);
+    if (isWhole) return spiral(stack, Math.round(octavesOff), nameOf);
   }
   const cents = centsOf(octaveReduce(ratio));
   return {
     shape: 'circle',
     stops: [0, cents / 1200],
-    spokes: integersFrom(0, 11).map((note) => ({
-      turn: note / 12,
-      name: pitchClassName(note, spelling),
+    spokes: integersFrom(0, 11).map((semitones) => ({
+      turn: semitones / 12,
+      name: nameOf({ cents: 100 * semitones }),
     })),
     ...describeGap(cents, octavesIn(ratio)),
   };

@@ -1,3 +1,4 @@
+import { hasMicrotonalSign } from './accidental';
 import { centsToRatio, frequencyToHz, type Frequency } from './frequency';
 import { spellJustInterval } from './helmholtzEllis';
 import { roundFreely, roundPitch, type ToneFraction } from './microtones';
@@ -20,7 +21,14 @@ export interface SpelledNote {
   written: SpelledPitch;
 }
 
+export type Spelled<T> = T & SpelledNote;
+
 export type Playback = 'exact' | 'written';
+
+/** For a line of plain text, which has no room for a microtone in words. */
+export function inSemitones({ a4Hz, spelling }: PitchReference): Notation {
+  return { a4Hz, spelling, accidentals: 'semitone' };
+}
 
 function isFraction(accidentals: Accidentals): accidentals is ToneFraction {
   return accidentals !== 'semitone' && accidentals !== 'just';
@@ -55,6 +63,11 @@ export function noteFrom(
     nearest: nearestSpelling(pitch, spelling),
     written: isFraction(accidentals) ? roundPitch(pitch, accidentals, spelling) : (just ?? pitch),
   };
+}
+
+export function isWrittenAsNearest({ nearest, written }: SpelledNote): boolean {
+  const isSameKey = written.letter === nearest.letter && written.alteration === nearest.alteration;
+  return isSameKey && !hasMicrotonalSign(written);
 }
 
 /** As written, a note loses the cents that its signs leave over. */

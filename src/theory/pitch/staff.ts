@@ -1,13 +1,14 @@
-import type { Spelling } from './names';
-import { spellPitch, stepOf, STEPS_PER_OCTAVE } from './spelledPitch';
 import { integersFrom, type Range } from '../range';
+import { isNatural } from './accidental';
+import { stepOf, STEPS_PER_OCTAVE, type SpelledPitch } from './spelledPitch';
 
-/** A note on a grand staff. A step is one line or space: middle C is 0, and D above it is 1. */
-export interface WrittenNote {
+/** Where a pitch stands on a grand staff. */
+export interface StaffPlace {
+  pitch: SpelledPitch;
   step: number;
-  accidental: 'sharp' | 'flat' | 'natural' | null;
   /** By how many octaves it sounds above where it is written. */
   ottava: number;
+  showsSign: boolean;
 }
 
 const MAX_OTTAVA = 3;
@@ -17,33 +18,45 @@ export const STAFF_STEPS: Range = { min: -10, max: 10 };
 /** As far as four ledger lines reach, either way. */
 const LAST_READABLE_STEP = STAFF_STEPS.max + 9;
 
-function writeNote(midi: number, spelling: Spelling): WrittenNote {
-  const pitch = spellPitch({ midi, cents: 0 }, spelling);
-  const sounding = stepOf(pitch);
-  const stepsTooFar = Math.abs(sounding) - LAST_READABLE_STEP;
-  const ottava =
-    stepsTooFar > 0
-      ? Math.sign(sounding) * Math.min(MAX_OTTAVA, Math.ceil(stepsTooFar / STEPS_PER_OCTAVE))
-      : 0;
-  const alteration = spelling === 'sharps' ? 'sharp' : 'flat';
-  return {
-    step: sounding - ottava * STEPS_PER_OCTAVE,
-    accidental: pitch.alteration ? alteration : null,
-    ottava,
-  };
+function ottavaFor(step: number): number {
+  const octaves = Math.ceil((Math.abs(step) - LAST_READABLE_STEP) / STEPS_PER_OCTAVE);
+  return octaves > 0 ? Math.sign(step) * Math.min(MAX_OTTAVA, octaves) : 0;
 }
 
 /** Notes in a row. One gets a natural if the last note on its line or space was altered. */
-export function writeNotes(midis: number[], spelling: Spelling): WrittenNote[] {
+export function placeInRow(pitches: SpelledPitch[]): StaffPlace[] {
   const alteredSteps = new Set<number>();
-  return midis.map((midi) => {
-    const note = writeNote(midi, spelling);
-    if (note.accidental) {
-      alteredSteps.add(note.step);
-      return note;
-    }
-    const wasAltered = alteredSteps.delete(note.step);
-    return wasAltered ? { ...note, accidental: 'natural' } : note;
+  return pitches.map((pitch) => {
+    const ottava = ottavaFor(stepOf(pitch));
+    const step = stepOf(pitch) - ottava * STEPS_PER_OCTAVE;
+    const followsAltered = alteredSteps.delete(step);
+    if (!isNatural(pitch)) alteredSteps.add(step);
+    return { pitch, step, ottava, showsSign: followsAltered || !isNatural(pitch) };
+  });
+}
+
+/** One sign moves all of a chord's notes on a staff, and must leave them on its side of middle C. */
+function sharedOttava(steps: number[]): number {
+  const distances = steps.map(Math.abs);
+  const spareOctaves = Math.floor((Math.min(...distances) - 1) / STEPS_PER_OCTAVE);
+  const octaves = Math.min(ottavaFor(Math.max(0, ...distances)), spareOctaves);
+  return octaves > 0 ? Math.sign(steps[0]) * octaves : 0;
+}
+
+/** Notes at once. One gets a natural if another on its line or space is altered. */
+export function placeInChord(pitches: SpelledPitch[]): StaffPlace[] {
+  const steps = pitches.map(stepOf);
+  const alteredSteps = new Set(steps.filter((_, index) => !isNatural(pitches[index])));
+  const trebleOttava = sharedOttava(steps.filter((step) => step >= 0));
+  const bassOttava = sharedOttava(steps.filter((step) => step < 0));
+  return steps.map((step, index) => {
+    const ottava = step >= 0 ? trebleOttava : bassOttava;
+    return {
+      pitch: pitches[index],
+      step: step - ottava * STEPS_PER_OCTAVE,
+      ottava,
+      showsSign: alteredSteps.has(step),
+    };
   });
 }
 

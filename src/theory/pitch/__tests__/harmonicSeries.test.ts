@@ -1,6 +1,8 @@
 import { integersFrom } from '../../range';
 import { harmonicSeries, isInFamily } from '../harmonicSeries';
-import { pitchName } from '../names';
+import { spelledName } from '../names';
+
+const NOTATION = { a4Hz: 440, spelling: 'sharps', accidentals: 'semitone' };
 
 describe('harmonicSeries', () => {
   it.each([
@@ -15,21 +17,28 @@ describe('harmonicSeries', () => {
     ['subharmonic', 3, 880, 293.3333, 'D4', -1.955],
     ['subharmonic', 5, 880, 176, 'F3', 13.6863],
     ['subharmonic', 7, 880, 125.7143, 'B2', 31.1741],
-    ['subharmonic', 45, 880, 19.5556, 'D♯0', 9.7763],
+    ['subharmonic', 45, 880, 19.5556, 'E♭0', 9.7763],
   ] as const)(
     'puts %s %d of %d Hz at %d Hz, %s %d¢',
     (mode, number, fundamentalHz, hz, name, cents) => {
-      const partial = harmonicSeries(fundamentalHz, mode, 64, 440)[number - 1];
+      const partial = harmonicSeries(fundamentalHz, mode, 64, NOTATION)[number - 1];
       expect(partial.hz).toBeCloseTo(hz, 3);
-      expect(pitchName(partial.midi, 'sharps')).toBe(name);
-      expect(partial.cents).toBeCloseTo(cents, 3);
+      expect(spelledName(partial.nearest)).toBe(name);
+      expect(partial.nearest.cents).toBeCloseTo(cents, 3);
     },
   );
 
   it('measures pitches from the given A4', () => {
-    expect(harmonicSeries(415, 'harmonic', 1, 415)).toEqual([
-      { number: 1, hz: 415, midi: 69, cents: 0 },
-    ]);
+    const [{ nearest }] = harmonicSeries(415, 'harmonic', 1, { ...NOTATION, a4Hz: 415 });
+    expect(nearest).toMatchObject({ letter: 'A', alteration: 0, octave: 4, cents: 0 });
+  });
+
+  it.each([
+    ['harmonic', 34, ['B♭3', 'D4', 'F4', 'A♭4']],
+    ['subharmonic', 82, ['B♭3', 'G♭3', 'E♭3', 'C3']],
+  ])('spells %ss 4 to 7 from a typed B♭', (mode, midi, names) => {
+    const series = harmonicSeries({ midi, cents: 0, alteration: -1 }, mode, 7, NOTATION);
+    expect(series.slice(3).map(({ written }) => spelledName(written))).toEqual(names);
   });
 });
 

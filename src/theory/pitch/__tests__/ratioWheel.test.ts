@@ -1,10 +1,10 @@
-import { acceptedValue } from '../../parse/parsed';
-import { evaluateExpression } from '../../parse/ratio';
+import { ratioResult } from '../ratioResult';
 import { ratioWheel, spacedSpokes } from '../ratioWheel';
 
-function wheelOf(text) {
-  const { ratio, stack } = acceptedValue(evaluateExpression(text));
-  return ratioWheel(ratio, stack, 'sharps');
+const NOTATION = { a4Hz: 440, spelling: 'sharps', accidentals: 'semitone' };
+
+function wheelOf(text, root = { midi: 60, cents: 0 }) {
+  return ratioWheel(ratioResult(text, 'full', root, NOTATION), 'sharps');
 }
 
 const names = (spokes) => spokes.map(({ name }) => name).join(' ');
@@ -35,4 +35,11 @@ it('gives one label to two ends that meet', () => {
 
 it('leaves out the labels that would crowd each other', () => {
   expect(names(spacedSpokes(wheelOf('(81/80)^5'), 0.06))).toBe('C C♯');
+});
+
+it.each([
+  ['(3/2)^3', 'E♭ B♭ F C'],
+  ['5/4', 'E♭ F♭ F G♭ G A♭ A B♭ C♭ C D♭ D'],
+])('starts the wheel of %s on the root', (text, notes) => {
+  expect(names(wheelOf(text, { midi: 63, cents: 0, alteration: -1 }).spokes)).toBe(notes);
 });

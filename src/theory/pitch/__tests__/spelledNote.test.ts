@@ -97,7 +97,9 @@ describe('in fractions of a tone', () => {
   it.each([
     [452, 'sharps', 'A quarter-sharp 4 −3'],
     [454, 'sharps', 'A quarter-sharp 4 +4'],
-    [452, 'flats', 'B three-quarters-flat 4 −3'],
+    [770, 'sharps', 'G quarter-flat 5 +19'],
+    [339, 'sharps', 'E quarter-sharp 4 −1'],
+    [339, 'flats', 'F quarter-flat 4 −1'],
   ])('writes %d Hz with %s as %s', (hz, spelling, name) => {
     expect(nameAndCents(noteAt(hz, notation('quarter', spelling)).written)).toBe(name);
   });

@@ -1,21 +1,48 @@
-import { ledgerSteps, writeNotes } from '../staff';
+import { acceptedValue } from '../../parse/parsed';
+import { parsePitch } from '../../parse/pitch';
+import { spellPitch } from '../spelledPitch';
+import { ledgerSteps, placeInChord, placeInRow } from '../staff';
+
+const pitches = (names) =>
+  names.split(' ').map((name) => spellPitch(acceptedValue(parsePitch(name)), 'sharps'));
 
 it.each([
-  ['middle C', 60, 'sharps', { step: 0, accidental: null, ottava: 0 }],
-  ['F♯4', 66, 'sharps', { step: 3, accidental: 'sharp', ottava: 0 }],
-  ['G♭4', 66, 'flats', { step: 4, accidental: 'flat', ottava: 0 }],
-  ['A6 over four ledger lines', 93, 'sharps', { step: 19, accidental: null, ottava: 0 }],
-  ['B6 under 8va', 95, 'sharps', { step: 13, accidental: null, ottava: 1 }],
-  ['C8 under 15ma', 108, 'sharps', { step: 14, accidental: null, ottava: 2 }],
-  ['G9 under 22ma', 127, 'sharps', { step: 18, accidental: null, ottava: 3 }],
-  ['E1 under four ledger lines', 28, 'sharps', { step: -19, accidental: null, ottava: 0 }],
-  ['A0 over 8vb', 21, 'sharps', { step: -16, accidental: null, ottava: -1 }],
-])('writes %s', (_, midi, spelling, written) => {
-  expect(writeNotes([midi], spelling)).toEqual([written]);
+  ['C4', { step: 0, showsSign: false, ottava: 0 }],
+  ['F#4', { step: 3, showsSign: true }],
+  ['Gb4', { step: 4, showsSign: true }],
+  ['B#3', { step: -1 }],
+  ['A6', { step: 19, ottava: 0 }],
+  ['B6', { step: 13, ottava: 1 }],
+  ['C8', { step: 14, ottava: 2 }],
+  ['G9', { step: 18, ottava: 3 }],
+  ['E1', { step: -19, ottava: 0 }],
+  ['A0', { step: -16, ottava: -1 }],
+])('places %s at %j', (name, place) => {
+  expect(placeInRow(pitches(name))).toMatchObject([place]);
 });
 
-it('gives B a natural after B♭', () => {
-  expect(writeNotes([70, 71], 'flats').map((note) => note.accidental)).toEqual(['flat', 'natural']);
+it('gives B a natural after B♭, once', () => {
+  expect(placeInRow(pitches('Bb4 B4 B4')).map((place) => place.showsSign)).toEqual([
+    true,
+    true,
+    false,
+  ]);
+});
+
+it('gives F a natural in a chord with F♯', () => {
+  expect(placeInChord(pitches('D4 F4 F#4')).map((place) => place.showsSign)).toEqual([
+    false,
+    true,
+    true,
+  ]);
+});
+
+it.each([
+  ['C3 E5 C7', [0, 1, 1]],
+  ['C3 E4 C7', [0, 0, 0]],
+  ['A0 E2 C4', [-1, -1, 0]],
+])('moves each staff of the chord %s as a whole, by %j octaves', (names, ottavas) => {
+  expect(placeInChord(pitches(names)).map((place) => place.ottava)).toEqual(ottavas);
 });
 
 it.each([

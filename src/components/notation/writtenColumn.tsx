@@ -1,0 +1,10 @@
+import { isAudible } from '@/src/theory/pitch/frequency';
+import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
+import type { Column } from '../ui/Table';
+import { PitchLabel } from './PitchLabel';
+
+/** What a table of pitches gains when microtones are chosen. What cannot be heard is not written. */
+export const WRITTEN_COLUMN: Column<SpelledNote> = {
+  title: 'Written',
+  cell: ({ hz, written }) => isAudible(hz) && <PitchLabel pitch={written} />,
+};

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { colors } from '@/src/theme';
+import { isBeat } from '@/src/theory/pitch/combinationTones';
+import { isAudible } from '@/src/theory/pitch/frequency';
+import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
+import { PitchLabel } from '../notation/PitchLabel';
+import { Text } from '../ui/Text';
+
+interface Props {
+  tone: SpelledNote;
+}
+
+export function NearestPitch({ tone: { hz, nearest } }: Props): ReactNode {
+  if (isBeat(hz)) return <Text variant="caption">A beat</Text>;
+  return <PitchLabel pitch={nearest} color={isAudible(hz) ? undefined : colors.textDimmed} />;
+}

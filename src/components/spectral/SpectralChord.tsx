@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { chordField, spectralInputs } from '@/src/data/modules/spectral';
+import { useInputs } from '@/src/hooks/useInputs';
+import { formatCount } from '@/src/theory/format';
+import type { SpectrumPitch } from '@/src/theory/pitch/combinationTones';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
+import { ChordStaff } from '../notation/ChordStaff';
+import { Card } from '../ui/Card';
+import { Inset } from '../ui/Inset';
+import { SectionBar } from '../ui/SectionBar';
+import { Segments } from '../ui/Segments';
+
+interface Props {
+  chord: Spelled<SpectrumPitch>[];
+}
+
+export function SpectralChord({ chord }: Props): ReactNode {
+  const [values, change] = useInputs(spectralInputs);
+  const notes = chord.map((pitch) => ({
+    ...pitch,
+    tag: pitch.inputLetters[0] ?? pitch.tones[0].source,
+  }));
+  return (
+    <>
+      <SectionBar title="Chord" note={formatCount(chord.length, 'note')} />
+      <Inset>
+        <Segments
+          label={chordField.label}
+          options={chordField.options}
+          value={values.chord}
+          onChange={(next) => change({ chord: next })}
+        />
+        <Card>
+          <ChordStaff notes={notes} />
+        </Card>
+      </Inset>
+    </>
+  );
+}
