@@ -8,6 +8,7 @@ import { loadBrowserAudio } from './browserAudioFiles';
 import { paywallDetour } from './browserGate';
 import { browserKeychain } from './browserKeychain';
 import { browserServices } from './browserServices';
+import { focusStackedSheets } from './browserSheets';
 import { addControls, addDevMenu } from './controls';
 import { drawnMenus } from './drawnMenus';
 import { keychainText, type Install } from './install';
@@ -24,6 +25,7 @@ if (Platform.OS === 'web') {
   if (typeof sesquiInstall !== 'undefined' && browserKeychain.read() === null) {
     browserKeychain.write(keychainText(sesquiInstall));
   }
+  focusStackedSheets();
   const services = browserServices(billing);
   addControls(services.access, billing, browserKeychain);
   // Skia reads the global as it is imported, which happens when the routes load.

@@ -5,7 +5,7 @@ import { portableValues } from '@/src/data/inputs';
 import { MODULES } from '@/src/data/modules';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { savedWork } from '@/src/data/savedWork';
-import { button, followLink, press, settle, textBox, type } from '../actions';
+import { button, doubleTap, followLink, press, settle, textBox, type } from '../actions';
 import { launch } from '../launch';
 import { receiveLink, stack } from '../navigation';
 import { tuplet } from '../rhythms';
@@ -145,6 +145,12 @@ it.each(['Replace with current', 'Delete'])(
     expect(savedIn(app)).toEqual([LESSON]);
   },
 );
+
+it('does not load the item that a double tap on an answer lands on', async () => {
+  const { store } = await pick('Delete');
+  await doubleTap('Keep it', /^Lesson/);
+  expect(store.get(rhythmInputs)).toEqual(rhythmInputs.initial);
+});
 
 it('says when part of an item could not be read', async () => {
   await launchWith([{ ...LESSON, values: { ...LESSON.values, bpm: 'fast' } }]);

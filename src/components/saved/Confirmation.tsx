@@ -25,8 +25,8 @@ export function Confirmation({ question, label, onConfirm, onAnswered }: Props):
   return (
     <View style={styles.confirmation}>
       <Text style={styles.question}>{question}</Text>
-      <Button label={label} look="destructive" onPress={confirm} />
-      <Button label="Keep it" onPress={onAnswered} />
+      <Button label={label} look="destructive" once="saved item" onPress={confirm} />
+      <Button label="Keep it" once="saved item" onPress={onAnswered} />
     </View>
   );
 }

@@ -17,11 +17,12 @@ export function ManagedRow({ moduleId, item, ...row }: Props): ReactNode {
   const { RowMenu } = useMenus();
   const { replace, duplicate, remove } = useSavedActions(moduleId);
   const [askedTo, askTo] = useState<'Replace' | 'Delete' | null>(null);
+  const { holdsInputs } = shelfOf(moduleId);
 
   if (askedTo) {
     return (
       <Confirmation
-        question={`${askedTo} “${item.name}”?`}
+        question={`${askedTo} “${item.name}”${holdsInputs ? '' : ' and its audio'}?`}
         label={`${askedTo} for good`}
         onConfirm={() => (askedTo === 'Delete' ? remove(item) : replace(item))}
         onAnswered={() => askTo(null)}
@@ -39,7 +40,7 @@ export function ManagedRow({ moduleId, item, ...row }: Props): ReactNode {
   ];
   const commands: Command[] = [
     { label: 'Rename', symbol: 'pencil', onPress: () => openNameSheet(moduleId, item.id) },
-    ...(shelfOf(moduleId).holdsInputs ? forInputsOnly : []),
+    ...(holdsInputs ? forInputsOnly : []),
     { label: 'Delete', symbol: 'trash', destructive: true, onPress: () => askTo('Delete') },
   ];
   return (

@@ -32,6 +32,7 @@ export function SavedRow({ moduleId, item, onOpened }: Props): ReactNode {
       item={item}
       label={`${item.name}, ${summary}, ${day}`}
       selected={isOpen}
+      once="saved item"
       onPress={() => {
         open(item);
         onOpened?.();

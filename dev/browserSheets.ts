@@ -1,0 +1,11 @@
+function sheetAround(target: EventTarget | null): Element | null {
+  return target instanceof Element ? target.closest('[role=dialog]') : null;
+}
+
+/** In a browser a sheet holds on to the focus, so a text box in one opened over it loses its `autoFocus`. */
+export function focusStackedSheets(): void {
+  document.addEventListener('focusin', ({ target, relatedTarget }) => {
+    const [entered, left] = [target, relatedTarget].map(sheetAround);
+    if (left && entered !== left) entered?.querySelector('input')?.focus();
+  });
+}
