@@ -32,6 +32,12 @@ it('solves for the tempo at which twenty quarters fill 12.4 s', async () => {
   expect(screen.getByLabelText('Tempo that fits: 96.774')).toBeOnTheScreen();
 });
 
+it('leaves the solver’s note alone when a cell of the table is tapped', async () => {
+  await launch('/duration?duration=12.4s&count=20');
+  await press(/^dotted eighth/);
+  expect(screen.getByLabelText('Tempo that fits: 96.774')).toBeOnTheScreen();
+});
+
 it('uses the solved tempo unrounded', async () => {
   await launch('/duration?duration=350');
   await choose('Note value', 'Dotted eighth');

@@ -26,14 +26,14 @@ export default function DurationScreen(): ReactNode {
   const { wide } = useLayout();
   const { copy } = useSharing();
   const table = durationTable(inputs.bpm, inputs.offset);
-  const note = NOTES_BY_ID[inputs.note];
+  const note = NOTES_BY_ID[inputs.cell];
   const noteMs = formatDecimal(timeNote(note, inputs.bpm, inputs.offset).ms, 2);
 
   const tableView = (
     <DurationTable
       table={table}
       selected={note}
-      onSelect={(next) => change({ note: noteId(next) })}
+      onSelect={(next) => change({ cell: noteId(next) })}
     />
   );
 

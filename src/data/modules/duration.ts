@@ -36,6 +36,16 @@ function timeField(
   };
 }
 
+const noteField = choiceField({
+  label: 'Note value',
+  initial: 'quarter',
+  options: STANDARD_NOTES.map((note) => ({
+    value: noteId(note),
+    label: capitalize(noteName(note)),
+    note,
+  })),
+});
+
 /** A narrow window shows one of the two. */
 export const durationViewField = choiceField({
   label: 'View',
@@ -65,15 +75,8 @@ export const durationInputs = moduleInputs(
       hint: 'Such as 900, 12.4 s or 1:12.5.',
       presets: ['250', '500', '1 s', '2 s', '10 s'],
     },
-    note: choiceField({
-      label: 'Note value',
-      initial: 'quarter',
-      options: STANDARD_NOTES.map((note) => ({
-        value: noteId(note),
-        label: capitalize(noteName(note)),
-        note,
-      })),
-    }),
+    note: noteField,
+    cell: { ...noteField, label: 'Selected cell', cursor: true },
     count: numberField({
       label: 'Count',
       help: 'How many of the note value fill the duration.',
@@ -87,16 +90,17 @@ export const durationInputs = moduleInputs(
     view: { ...durationViewField, cursor: true },
   },
   {
+    // The table shows the solver's note, but the solver does not follow the table.
+    consequences: ({ note }) => (note ? { cell: note } : {}),
     summary: ({ offset, duration, count, note }, shown) => [
       shown('bpm'),
       offset > 0 && `from ${shown('offset')}`,
       `${count} × ${noteText(NOTES_BY_ID[note])} in ${formatDecimal(duration, 3)} ms`,
     ],
-    result({ bpm, offset, duration, count, note: id }) {
-      const note = NOTES_BY_ID[id];
-      const { ms, timecode } = timeNote(note, bpm, offset);
-      const fittingBpm = solveTempo(duration, noteBeats(note).mul(count));
-      return `${noteText(note)}: ${formatDecimal(ms, 2)} ms, ${timecode}\nTempo that fits: ${formatBpm(fittingBpm)}`;
+    result({ bpm, offset, duration, count, note, cell }) {
+      const { ms, timecode } = timeNote(NOTES_BY_ID[cell], bpm, offset);
+      const fittingBpm = solveTempo(duration, noteBeats(NOTES_BY_ID[note]).mul(count));
+      return `${noteText(NOTES_BY_ID[cell])}: ${formatDecimal(ms, 2)} ms, ${timecode}\nTempo that fits: ${formatBpm(fittingBpm)}`;
     },
   },
 );
