@@ -1,5 +1,7 @@
 import { centsToRatio, ratioToCents } from '@/src/theory/pitch/frequency';
+import { clamp } from '@/src/theory/range';
 import type { PitchReading } from './pitchTracker';
+import { swingOf } from './vibrato';
 
 export interface CenteredReading extends PitchReading {
   /** The pitch that `hz` wavers around, which is the one that a listener hears. */
@@ -16,16 +18,20 @@ const LEAP_CENTS = 150;
 const MOVE_READINGS = 3;
 /** A smaller move is left to the average. */
 const MOVE_CENTS = 3;
+/** The average of an uneven vibrato still ripples by up to this share of its swing. */
+const RIPPLE_SHARE = 1 / 10;
+/** How far the center goes toward the average at each reading, while only a ripple parts them. */
+const EASING = 1 / AVERAGED_READINGS;
 
 /** Whether the latest pitches have left the range of those before them. */
 function hasMoved(cents: number[]): boolean {
   const before = cents.slice(0, -MOVE_READINGS);
   const latest = cents.slice(-MOVE_READINGS);
-  if (before.length < CYCLE_READINGS) return false;
-  return (
-    Math.min(...latest) > Math.max(...before) + MOVE_CENTS ||
-    Math.max(...latest) < Math.min(...before) - MOVE_CENTS
-  );
+  const [lowest, highest] = [Math.min(...latest), Math.max(...latest)];
+  // It takes a whole cycle to learn a vibrato's range, but a pitch that holds still has none.
+  const needed = highest - lowest < MOVE_CENTS ? 1 : CYCLE_READINGS;
+  if (before.length < needed) return false;
+  return lowest > Math.max(...before) + MOVE_CENTS || highest < Math.min(...before) - MOVE_CENTS;
 }
 
 function mean(values: number[]): number {
@@ -33,10 +39,18 @@ function mean(values: number[]): number {
 }
 
 /** The mean over one cycle cancels most of a vibrato, and the mean of such means cancels the rest. */
-function centerOf(cents: number[]): number {
+function averageOf(cents: number[]): number {
   const span = Math.max(CYCLE_READINGS, Math.ceil(cents.length / 2));
   if (cents.length <= span) return mean(cents);
   return mean(cents.slice(span - 1).map((_, start) => mean(cents.slice(start, start + span))));
+}
+
+/** Keeps up with the average but not with its ripple, which would flip a borderline verdict. */
+function nextCenter(center: number, cents: number[]): number {
+  const average = averageOf(cents);
+  const ripple = RIPPLE_SHARE * swingOf(cents);
+  const eased = center + EASING * (average - center);
+  return clamp(eased, { min: average - ripple, max: average + ripple });
 }
 
 /**
@@ -46,6 +60,7 @@ function centerOf(cents: number[]): number {
 export function createCenterFinder(): (reading: PitchReading | null) => CenteredReading | null {
   /** In cents above 1 Hz. */
   let recent: number[] = [];
+  let center = 0;
   let readingsSinceMove = 0;
 
   return (reading) => {
@@ -61,6 +76,7 @@ export function createCenterFinder(): (reading: PitchReading | null) => Centered
     }
     recent = [...recent, cents].slice(-AVERAGED_READINGS);
     readingsSinceMove = hasMoved(recent) ? 1 : readingsSinceMove + 1;
-    return { ...reading, centerHz: centsToRatio(centerOf(recent.slice(-readingsSinceMove))) };
+    center = nextCenter(center, recent.slice(-readingsSinceMove));
+    return { ...reading, centerHz: centsToRatio(center) };
   };
 }

@@ -28,6 +28,8 @@ const RISE_RATIO = 1.2;
 const RISE_MARGIN = 0.0001;
 /** A longer period replaces the held one only with this share of its misfit. */
 const FALL_RATIO = 1 / 3;
+/** A second string 20 dB down adds this much misfit. Less may be the last of a fading fundamental. */
+const SECOND_STRING_MISFIT = 0.01;
 
 /** A rise in level that only a new note makes. */
 const ATTACK_DB = 6;
@@ -82,7 +84,8 @@ export function createNoteFollower(): (evidence: Evidence, shareAt: ShareMeter) 
     if (isSameNote(rival.lag, kept.lag)) return undefined;
     if (isSudden(rival, now, earlier) || fitsBetter(rival, kept)) return rival;
     // Two strings' shared period fits better than either's own, but it is no note.
-    return findLouderString(kept, now.periods, shareAt) ? rival : undefined;
+    const mayBeShared = rival.misfit - kept.misfit > SECOND_STRING_MISFIT;
+    return mayBeShared && findLouderString(kept, now.periods, shareAt) ? rival : undefined;
   }
 
   function isConfirmed({ lag, misfit }: Period): boolean {

@@ -28,9 +28,8 @@ function addsSecondString(shared: Period, louder: Period, shareAt: ShareMeter): 
     if (softerHarmonic === 1) return false;
   }
 
-  // All are empty, so whatever makes `shared` fit better lies between or above them.
-  if (softerHarmonic === 0) return louder.misfit - shared.misfit > HARMONICS_SEARCHED * EMPTY_SHARE;
-  if (louderHarmonic > 2) return true;
+  // If all are empty, the softer string lies between or above them.
+  if (softerHarmonic === 0 || louderHarmonic > 2) return true;
   // Harmonics 2, 3 and 4 alone are one note with no fundamental. A string on 3 has 6 as well.
   return shareAt(shared.lag / (2 * softerHarmonic)) > Math.max(OVERTONE_SHARE, fullestGap);
 }

@@ -1,16 +1,25 @@
-import { centsBetween } from '@/src/theory/pitch/frequency';
+import { ratioToCents } from '@/src/theory/pitch/frequency';
 
 /** More than a cycle of the slowest vibrato. */
 const FRAMES_WATCHED = 7;
-/** A vibrato of ±10 cents moves this far in a frame. */
-const SWING_CENTS = 8;
+/** The swing of a vibrato of about ±10 cents. */
+const VIBRATO_SWING_CENTS = 8;
 
-/** Whether a note's pitch has both risen and fallen of late. A turned peg goes one way. */
+/**
+ * How far successive pitches move in one step both up and down. A vibrato has a swing, and a
+ * turned peg, which goes one way, has none.
+ */
+export function swingOf(cents: number[]): number {
+  const steps = cents.slice(1).map((to, index) => to - cents[index]);
+  return Math.min(Math.max(0, ...steps), -Math.min(0, ...steps));
+}
+
+/** Takes each frame's pitch, and tells whether the note has a vibrato. */
 export function createVibratoDetector(): (hz: number, isNewNote: boolean) => boolean {
   let recent: number[] = [];
   return (hz, isNewNote) => {
-    recent = isNewNote ? [hz] : [...recent, hz].slice(-FRAMES_WATCHED);
-    const moves = recent.slice(1).map((to, index) => centsBetween(recent[index], to));
-    return Math.max(...moves) > SWING_CENTS && Math.min(...moves) < -SWING_CENTS;
+    if (isNewNote) recent = [];
+    recent = [...recent, ratioToCents(hz)].slice(-FRAMES_WATCHED);
+    return swingOf(recent) > VIBRATO_SWING_CENTS;
   };
 }
