@@ -1,14 +1,13 @@
-import { findModule } from '@/src/data/modules';
+import { receiveLink } from '@/src/services/navigation/incomingLinks';
 
-const LINK = /^sesqui:\/+([\w-]+)\/?\?(.*)$/i;
-const PLUS_BETWEEN_DIGITS = /(\d)\+(?=\d)/g;
+const SCHEME = /^(sesqui:)?\/+/i;
 
 /**
- * Hands the router a link that carries a module's values as a path, with its sharps and pluses
- * escaped. Given the URL, it cuts F#4 off at the sharp and reads D4+31 as "D4 31", escaped or not.
+ * Takes Sesqui's links out of the router's hands. It would open a second copy of a module, or open
+ * one behind a sheet, and it cuts F#4 off at the sharp.
  */
-export function redirectSystemPath({ path: url }: { path: string }): string {
-  const [, route, query] = LINK.exec(url) ?? [];
-  if (!findModule(route)) return url;
-  return `/${route}?${query.replaceAll('#', '%23').replace(PLUS_BETWEEN_DIGITS, '$1%2B')}`;
+export function redirectSystemPath(link: { path: string; initial: boolean }): string | null {
+  if (!SCHEME.test(link.path)) return link.path;
+  receiveLink(link.path.replace(SCHEME, '/'));
+  return link.initial ? '/' : null;
 }

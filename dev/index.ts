@@ -5,8 +5,8 @@ import { deviceKeychain } from '@/src/services/access/deviceKeychain';
 import { start } from '@/src/start';
 import { createFakeBilling } from './billing.fake';
 import { loadBrowserAudio } from './browserAudioFiles';
-import { paywallDetour } from './browserGate';
 import { browserKeychain } from './browserKeychain';
+import { takeAddressAsLink } from './browserLink';
 import { browserServices } from './browserServices';
 import { focusStackedSheets } from './browserSheets';
 import { addControls, addDevMenu } from './controls';
@@ -31,9 +31,8 @@ if (Platform.OS === 'web') {
   // Skia reads the global as it is imported, which happens when the routes load.
   Promise.all([CanvasKitInit(), loadBrowserAudio().catch(console.warn)]).then(([CanvasKit]) => {
     Object.assign(globalThis, { CanvasKit });
-    const detour = paywallDetour(services.access);
-    if (detour) location.replace(detour);
-    else start(services, drawnMenus);
+    takeAddressAsLink();
+    start(services, drawnMenus);
   });
 } else {
   const services = deviceServices(billing);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
+import { receiveLink } from '@/src/services/navigation/incomingLinks';
 
 const DRAWING_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 600, height: 300 } } };
 
@@ -83,8 +84,13 @@ export async function goBack() {
   await settle();
 }
 
-export async function followLink(url) {
-  act(() => router.navigate(url));
+export async function followLink(path) {
+  act(() => receiveLink(path));
+  await settle();
+}
+
+export async function openSheet(path) {
+  act(() => router.navigate(path));
   await settle();
 }
 

@@ -1,6 +1,5 @@
-import { useNavigation, useNavigationContainerRef } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
-import { rearrange, withoutModulesOrSheets } from '@/src/components/navigation/stackRules';
 import { Button } from '@/src/components/ui/Button';
 import { Inset } from '@/src/components/ui/Inset';
 import { Sheet } from '@/src/components/ui/Sheet';
@@ -14,14 +13,12 @@ import { colors } from '@/src/theme';
 export default function DeleteDataSheet(): ReactNode {
   const { audioFiles, intake, metronome, store } = useServices();
   const navigation = useNavigation();
-  const container = useNavigationContainerRef();
   const close = useCloseSheet();
   const counts = useSavedCounts();
 
   async function deleteAll(): Promise<void> {
     if (!navigation.isFocused()) return;
-    // A link can leave a module open underneath, still showing what is about to go.
-    rearrange(container, withoutModulesOrSheets);
+    close();
     metronome.stop();
     await intake.abandon();
     // The records go first, so that none is ever left without its audio.

@@ -1,24 +1,26 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleRow } from '@/src/components/catalog/ModuleRow';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Hint } from '@/src/components/ui/Hint';
 import { Sheet } from '@/src/components/ui/Sheet';
+import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import { canOpen } from '@/src/data/entitlement';
 import { HANDOVERS } from '@/src/data/handovers';
 import { keepSpelling } from '@/src/data/keepSpelling';
+import { readLink, type LinkParams } from '@/src/data/link';
 import { moduleById, type ModuleId } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
+import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
-import { useModuleHref } from '@/src/hooks/useModuleHref';
 
 export default function OpenInSheet(): ReactNode {
   const { from, kind, value, names, summary, track } =
     useLocalSearchParams<Record<string, string>>();
-  const { store } = useServices();
   const entitlement = useEntitlement();
-  const moduleHref = useModuleHref();
+  const { store } = useServices();
+  const openModule = useOpenModule();
   const offered: Record<string, string> = { track, [kind]: value };
   const handovers = HANDOVERS.filter((handover) => offered[handover.kind] && handover.to !== from);
   if (handovers.length === 0) return <BrokenLink />;
@@ -29,6 +31,13 @@ export default function OpenInSheet(): ReactNode {
     return names ? keepSpelling(text, names, receiver) : text;
   }
 
+  function handOver(to: ModuleId, params: LinkParams): void {
+    const { title, inputs } = moduleById(to);
+    const change = readLink(inputs, params, store.get(appSettings), store.get(inputs));
+    if (change.ok) openModule(to, params);
+    else showError(`${title} can’t take that. ${change.message}`);
+  }
+
   return (
     <Sheet title="Open in…">
       <Hint>{summary}</Hint>
@@ -37,7 +46,7 @@ export default function OpenInSheet(): ReactNode {
           key={`${taken} ${to}`}
           module={{ ...moduleById(to), ...wording }}
           locked={!canOpen(moduleById(to), entitlement)}
-          onPress={() => router.dismissTo(moduleHref(to, params(spelledFor(to, offered[taken]))))}
+          onPress={() => handOver(to, params(spelledFor(to, offered[taken])))}
         />
       ))}
     </Sheet>

@@ -1,7 +1,6 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useRoute, type RouteProp } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { moduleHref } from '@/src/components/navigation/routes';
 import { PaidModules } from '@/src/components/paywall/PaidModules';
 import { PaywallActions } from '@/src/components/paywall/PaywallActions';
 import { PaywallFrame } from '@/src/components/paywall/PaywallFrame';
@@ -9,6 +8,7 @@ import { Terms } from '@/src/components/paywall/Terms';
 import { canOpen } from '@/src/data/entitlement';
 import type { LinkParams } from '@/src/data/link';
 import { findModule } from '@/src/data/modules';
+import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
 
@@ -21,12 +21,13 @@ export default function PaywallSheet(): ReactNode {
   const [openedInTrial] = useState(status === 'trial');
   const isFocused = useIsFocused();
   const close = useCloseSheet();
+  const openModule = useOpenModule();
 
   const hasGainedAccess = status === 'unlocked' || (status === 'trial' && !openedInTrial);
   const isDone = requested ? canOpen(requested, entitlement) : hasGainedAccess;
 
   const leave = useEffectEvent(() => {
-    if (requested) router.replace(moduleHref(requested.id, values));
+    if (requested) openModule(requested.id, values);
     else close();
   });
 

@@ -24,7 +24,11 @@ export const HANDOVERS: Handover[] = [
   { kind: 'tempo', to: 'tempo-modulation', params: (bpm) => ({ bpm }) },
   { kind: 'tempo', to: 'planner', params: (startBpm) => ({ startBpm }) },
   { kind: 'frequency', to: 'frequency-pitch', params: (frequency) => ({ frequency }) },
-  { kind: 'frequency', to: 'harmonic-series', params: (fundamental) => ({ fundamental }) },
+  {
+    kind: 'frequency',
+    to: 'harmonic-series',
+    params: (fundamental) => ({ fundamental, mode: 'harmonic' }),
+  },
   { kind: 'ratio', to: 'interval', params: (interval) => ({ interval }) },
   { kind: 'ratio', to: 'ratio', params: (expression) => ({ expression }) },
   { kind: 'tones', to: 'spectral', params: (tones) => ({ tones }) },

@@ -5,9 +5,26 @@ import { portableValues, type Inputs, type Values } from './inputs';
 /** A module's inputs by name, each written as it would be typed. */
 export type LinkParams = Record<string, string>;
 
+/** A name that a link gives twice has a list. */
+export type ReceivedParams = Record<string, string | string[]>;
+
+const PATH = /^\/([^?]*?)\/?(?:\?(.*))?$/s;
+const PLUS_BETWEEN_DIGITS = /(\d)\+(?=\d)/g;
+
+/** A sharp or a plus typed into a value stays one, as in `/frequency-pitch?frequency=F#4+31`. */
+export function splitLink(path: string): { screen: string; params: ReceivedParams } {
+  const [, screen = '', typedQuery = ''] = PATH.exec(path) ?? [];
+  const query = new URLSearchParams(typedQuery.replace(PLUS_BETWEEN_DIGITS, '$1%2B'));
+  const params = [...query.keys()].map((name) => {
+    const values = query.getAll(name);
+    return [name, values.length > 1 ? values : values[0]];
+  });
+  return { screen: screen.toLowerCase(), params: Object.fromEntries(params) };
+}
+
 /** Reads a link's parameters with the module's own parsers. One bad value refuses them all. */
 export function readLink(
-  { fields, rewriteParams }: Inputs,
+  { fields, rewriteParams, linkConflict }: Inputs,
   params: Record<string, unknown>,
   reference: PitchReference,
   current: Values,
@@ -21,7 +38,8 @@ export function readLink(
     if (!parsed.ok) return refuse(`${field.label}: ${parsed.message}`);
     Object.assign(change, field.alsoGives?.(text), { [name]: parsed.value });
   }
-  return accept(change);
+  const conflict = linkConflict?.(change, current);
+  return conflict ? refuse(conflict) : accept(change);
 }
 
 /** The link that brings these inputs back. @example 'sesqui://spectral?tones=C4,E4,392.5' */

@@ -11,6 +11,7 @@ import {
   goBack,
   keyIn,
   leaveApp,
+  openSheet,
   press,
   pressReturn,
   textBox,
@@ -66,7 +67,7 @@ it.each([
 
 it('keeps a timbre that was picked while the pulses stood refused', async () => {
   const { store } = await launch('/polyrhythm');
-  await followLink('/polyrhythm/stream?index=0');
+  await openSheet('/polyrhythm/stream?index=0');
   await keyIn('Pulses', '99');
   await press('Cowbell');
   await press('Done');
@@ -75,7 +76,7 @@ it('keeps a timbre that was picked while the pulses stood refused', async () => 
 
 it('keeps typed pulses along with a timbre picked after them', async () => {
   const { store } = await launch('/polyrhythm');
-  await followLink('/polyrhythm/stream?index=0');
+  await openSheet('/polyrhythm/stream?index=0');
   await type('Pulses', '9');
   await press('Cowbell');
   expect(store.get(polyrhythmInputs).streams[0]).toMatchObject({ pulses: 9, timbreId: 'cowbell' });

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { HANDOVERS } from '@/src/data/handovers';
 import { moduleById } from '@/src/data/modules';
 import { durationInputs } from '@/src/data/modules/duration';
+import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
 import { intervalInputs } from '@/src/data/modules/interval';
 import { metronomeInputs } from '@/src/data/modules/metronome';
 import { followLink, goBack, press } from '../actions';
@@ -77,10 +78,19 @@ it('has the Metronome play a tempo as quarter notes, whatever it counted or ramp
   expect(store.get(metronomeInputs)).toMatchObject({ beatUnit: 'quarter', ramp: false });
 });
 
-it('says why a result does not fit, and leaves the saved inputs alone', async () => {
+it('says why a result does not fit, before leaving', async () => {
   const { store } = await launch('/ratio?expression=2^11');
   await openIn('Interval & Tuning');
 
-  expect(screen.getByText(/^Nothing was changed.*that is 13,200¢/)).toBeOnTheScreen();
+  expect(screen.getByText(/can’t take that.*that is 13,200¢/)).toBeOnTheScreen();
+  expect(screen).toHavePathname('/open-in');
   expect(store.get(intervalInputs)).toEqual(intervalInputs.initial);
+});
+
+it('opens a fundamental’s harmonic series, whichever mode was used last', async () => {
+  const { store } = await launch('/harmonic-series?mode=subharmonic');
+  await followLink('/frequency-pitch');
+  await openIn('Harmonic Series');
+
+  expect(store.get(harmonicSeriesInputs).mode).toBe('harmonic');
 });

@@ -39,7 +39,8 @@ describe.each(MODULES)('$title', ({ id, inputs }) => {
 });
 
 it('carries an example from the user guide through the paywall, and Back returns', async () => {
-  const { store } = await launch('/settings/guide', { install: 'fresh' });
+  const { store } = await launch('/settings', { install: 'fresh' });
+  await press('User guide');
   await press('Duration');
   await press('Load this example');
   await press('Start 7-day free trial');
@@ -54,7 +55,8 @@ it.each([
   ['harmonic-series', 'partial'],
   ['tuner', 'cent'],
 ])('has the help of %s say what a %s is before it uses the word', async (moduleId, word) => {
-  await launch(`/help/${moduleId}`);
+  await launch(`/${moduleId}`);
+  await pressInBar('Help');
   const [firstUse] = screen.getAllByText(new RegExp(`\\b${word}`));
   expect(firstUse).toHaveTextContent(new RegExp(`^A ${word} is`));
 });

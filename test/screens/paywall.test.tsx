@@ -82,7 +82,7 @@ describe('a pending approval', () => {
     const { keychain } = await openPaywall({ mode: 'pending' });
     await press(BUY);
     screen.unmount();
-    const { access } = await launch('/paywall', { keychain });
+    const { access } = await launch('/ratio', { keychain });
     jest.setSystemTime(Date.now() + hours * 3_600_000);
     await act(access.refresh);
   }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Button } from '@/src/components/ui/Button';
@@ -7,12 +7,12 @@ import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
 import { meaningsFor } from '@/src/data/glossary';
 import { findModule } from '@/src/data/modules';
-import { useModuleHref } from '@/src/hooks/useModuleHref';
+import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { colors } from '@/src/theme';
 
 export default function HelpSheet(): ReactNode {
   const module = findModule(useLocalSearchParams().moduleId);
-  const moduleHref = useModuleHref();
+  const openModule = useOpenModule();
   if (!module) return <BrokenLink />;
 
   const { answers, formula, tips, example } = module.guide;
@@ -37,7 +37,7 @@ export default function HelpSheet(): ReactNode {
         <Button
           label="Load this example"
           look="primary"
-          onPress={() => router.dismissTo(moduleHref(module.id, example.params))}
+          onPress={() => openModule(module.id, example.params)}
         />
       </Inset>
       <Inset>

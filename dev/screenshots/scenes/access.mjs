@@ -12,7 +12,7 @@ async function openAfterRefund(page) {
 
 export const scenes = [
   { name: 'paywall', path: '/', install: 'fresh', act: (page) => press(page, 'Ratio, locked') },
-  { name: 'paywall-offline', path: '/paywall', install: { trialDaysUsed: 8 }, act: buyOffline },
+  { name: 'paywall-offline', path: '/ratio', install: { trialDaysUsed: 8 }, act: buyOffline },
   { name: 'paywall-refunded', path: '/', act: openAfterRefund },
   { name: 'settings', path: '/settings', install: { trialDaysUsed: 2 } },
   {
@@ -21,6 +21,10 @@ export const scenes = [
     act: (page) => press(page, 'Delete all saved data'),
   },
   { name: 'settings-privacy', path: '/settings', act: (page) => press(page, 'Privacy policy') },
-  { name: 'settings-guide', path: '/settings/guide' },
-  { name: 'settings-acknowledgements', path: '/settings/acknowledgements' },
+  { name: 'settings-guide', path: '/settings', act: (page) => press(page, 'User guide') },
+  {
+    name: 'settings-acknowledgements',
+    path: '/settings',
+    act: (page) => press(page, 'Acknowledgements'),
+  },
 ];

@@ -1,4 +1,1 @@
-export const scenes = [
-  { name: 'home', path: '/', install: 'fresh' },
-  { name: 'broken-link', path: '/no-such-screen' },
-];
+export const scenes = [{ name: 'home', path: '/', install: 'fresh' }];

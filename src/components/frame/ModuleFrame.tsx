@@ -1,9 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { moduleById, type ModuleId } from '@/src/data/modules';
+import type { ModuleId } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useLinkedInputs } from '@/src/hooks/useLinkedInputs';
 import { colors, sizes, spacing } from '@/src/theme';
 import { Pane } from './Pane';
 import { TopBar, type Shares } from './TopBar';
@@ -30,7 +29,7 @@ interface Props extends Shares {
   actions: ReactNode;
 }
 
-/** What every module's screen is laid out in. It also takes in the values of a link. */
+/** What every module's screen is laid out in. */
 export function ModuleFrame(props: Props): ReactNode {
   const {
     moduleId,
@@ -48,7 +47,6 @@ export function ModuleFrame(props: Props): ReactNode {
   } = props;
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  useLinkedInputs(moduleById(moduleId).inputs);
 
   const Panel = list ? Fragment : Pane;
   const stageView = (

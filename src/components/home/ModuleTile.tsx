@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canOpen } from '@/src/data/entitlement';
 import type { Module } from '@/src/data/modules';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
-import { useModuleHref } from '@/src/hooks/useModuleHref';
+import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { colors, sizes, spacing } from '@/src/theme';
 import { LockBadge } from '../catalog/LockBadge';
 import { ModuleArt } from '../catalog/ModuleArt';
@@ -21,13 +20,13 @@ interface Props {
 
 export function ModuleTile({ module, shape }: Props): ReactNode {
   const locked = !canOpen(module, useEntitlement());
-  const moduleHref = useModuleHref();
+  const openModule = useOpenModule();
   const small = shape === 'small';
   return (
     <Touchable
       accessibilityLabel={locked ? `${module.name}, locked` : module.name}
       accessibilityHint={module.blurb}
-      onPress={() => router.navigate(moduleHref(module.id))}
+      onPress={() => openModule(module.id)}
       style={[styles.tile, styles[shape]]}
     >
       <View style={shape === 'tall' && styles.centeredArt}>

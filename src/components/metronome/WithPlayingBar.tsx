@@ -1,22 +1,13 @@
-import { router } from 'expo-router';
-import { useNavigationState } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlayingBarHeightContext } from '@/src/context/playingBarHeight';
+import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
+import { useScreenInView } from '@/src/hooks/navigation/useScreenInView';
 import { useIsSounding } from '@/src/hooks/useSound';
 import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
-import { isSheet, moduleOfRoute } from '../navigation/routes';
+import { moduleRoute } from '../navigation/routes';
 import { PlayingBar } from './PlayingBar';
-
-type Whereabouts = 'in view' | 'covered' | 'closed';
-
-function findMetronome(routes: { name: string }[] = []): Whereabouts {
-  const screens = routes.filter(({ name }) => !isSheet(name));
-  const moduleIds = screens.map((screen) => moduleOfRoute(screen)?.id);
-  if (moduleIds.at(-1) === 'metronome') return 'in view';
-  return moduleIds.includes('metronome') ? 'covered' : 'closed';
-}
 
 interface Props {
   /** The app's stack. */
@@ -26,14 +17,10 @@ interface Props {
 /** Puts the playing bar under every other screen for as long as the Metronome plays. */
 export function WithPlayingBar({ children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const metronome = useNavigationState(({ routes }) => findMetronome(routes[0].state?.routes));
-  const hasBar = useIsSounding(METRONOME_SOUND) && metronome !== 'in view';
+  const openModule = useOpenModule();
+  const isElsewhere = useScreenInView() !== moduleRoute('metronome');
+  const hasBar = useIsSounding(METRONOME_SOUND) && isElsewhere;
   const [barHeight, setBarHeight] = useState(0);
-
-  function openMetronome(): void {
-    if (metronome === 'covered') router.dismissTo('/metronome');
-    else router.navigate('/metronome');
-  }
 
   return (
     <PlayingBarHeightContext value={hasBar ? barHeight : 0}>
@@ -42,7 +29,7 @@ export function WithPlayingBar({ children }: Props): ReactNode {
       </SafeAreaInsetsContext>
       {hasBar && (
         <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
-          <PlayingBar onOpen={openMetronome} />
+          <PlayingBar onOpen={() => openModule('metronome')} />
         </View>
       )}
     </PlayingBarHeightContext>

@@ -1,15 +1,17 @@
 import { Stack } from 'expo-router';
 import { DarkTheme, ThemeProvider } from 'expo-router/react-navigation';
-import { type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ComponentProps, type ReactNode } from 'react';
+import { canOpen } from '@/src/data/entitlement';
 import { MODULES } from '@/src/data/modules';
+import { useIncomingLinks } from '@/src/hooks/navigation/useIncomingLinks';
+import { usePaywallOnLock } from '@/src/hooks/navigation/usePaywallOnLock';
+import { useScreenInView } from '@/src/hooks/navigation/useScreenInView';
+import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useSilence } from '@/src/hooks/useSilence';
-import { useStackRules } from '@/src/hooks/useStackRules';
 import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
 import { colors, typography } from '@/src/theme';
-import { AccessGate } from './AccessGate';
-import { isSheet } from './routes';
-import { PAYWALL_ROUTE } from './stackRules';
+import { isSheet, moduleOfScreen, moduleRoute, PAYWALL_ROUTE } from './routes';
 
 type ScreenOptions = Extract<ComponentProps<typeof Stack>['screenOptions'], { title?: string }>;
 
@@ -25,7 +27,7 @@ const theme = {
 };
 
 function screenOptions(routeName: string, cramped: boolean): ScreenOptions {
-  const module = MODULES.find(({ id }) => routeName === `(modules)/${id}/index`);
+  const module = moduleOfScreen(routeName);
   return {
     title: cramped ? module?.name : module?.title,
     // Left unset, a screen that follows a sheet is presented as a modal, with no Back button.
@@ -66,8 +68,13 @@ function sheetOptions(routeName: string, compact: boolean): ScreenOptions {
 
 export function AppStack(): ReactNode {
   const { compact, cramped } = useLayout();
-  const silence = useSilence(METRONOME_SOUND);
-  useStackRules(silence);
+  const entitlement = useEntitlement();
+  useIncomingLinks();
+  usePaywallOnLock();
+
+  const screenInView = useScreenInView();
+  const silence = useEffectEvent(useSilence(METRONOME_SOUND));
+  useEffect(() => silence(), [screenInView]);
 
   return (
     <ThemeProvider value={theme}>
@@ -77,9 +84,13 @@ export function AppStack(): ReactNode {
             ? sheetOptions(route.name, compact)
             : screenOptions(route.name, cramped)
         }
-        screenLayout={({ children, route }) => <AccessGate route={route}>{children}</AccessGate>}
       >
         <Stack.Screen name="index" options={{ title: 'Sesqui', headerShown: false }} />
+        {MODULES.map((module) => (
+          <Stack.Protected key={module.id} guard={canOpen(module, entitlement)}>
+            <Stack.Screen name={moduleRoute(module.id)} />
+          </Stack.Protected>
+        ))}
       </Stack>
     </ThemeProvider>
   );

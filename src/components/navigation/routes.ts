@@ -1,23 +1,21 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
+import type { NavigationState } from 'expo-router/react-navigation';
 import type { Inputs, Values } from '@/src/data/inputs';
-import type { LinkParams } from '@/src/data/link';
-import { findModule, type Module, type ModuleId } from '@/src/data/modules';
+import { MODULES, type Module, type ModuleId } from '@/src/data/modules';
 
-export function moduleHref(id: ModuleId, params?: LinkParams): Href {
-  return { pathname: `/${id}`, params };
+export const PAYWALL_ROUTE = '(sheets)/paywall';
+
+export function moduleRoute(id: ModuleId): string {
+  return `(modules)/${id}/index`;
 }
 
-/** The paywall, which opens the module with `params` once it is unlocked. */
-export function paywallHref(id: ModuleId, params?: LinkParams): Href {
-  return { pathname: '/paywall', params: { ...params, next: id } };
+export function moduleOfScreen(routeName: string | undefined): Module | undefined {
+  return MODULES.find(({ id }) => moduleRoute(id) === routeName);
 }
 
-/** The module that a route shows or edits: its screen, its own sheets, and those that name it as `owner`. */
-export function moduleOfRoute(route: { name: string; params?: object }): Module | undefined {
-  const { name, params = {} } = route;
-  const [group, folder] = name.split('/');
-  if (group === '(modules)') return findModule(folder);
-  return 'owner' in params ? findModule(params.owner) : undefined;
+/** The names of the open routes, from Home up. The router keeps them inside a root route of its own. */
+export function stackOf(root: NavigationState): string[] {
+  return root.routes[0].state?.routes.map(({ name }) => name) ?? [];
 }
 
 /** Opens the edit sheet on a field, or on one item of a list field. */

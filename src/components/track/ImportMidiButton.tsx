@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useServices } from '@/src/context/services';
 import { metronomeInputs } from '@/src/data/modules/metronome';
-import { replaceInputs } from '@/src/hooks/useLinkedInputs';
+import { useReplaceInputs } from '@/src/hooks/useReplaceInputs';
+import { accept } from '@/src/theory/parse/parsed';
 import { midiToTrack } from '@/src/theory/time/midi/midiToTrack';
 import { clickTrackText } from '@/src/theory/time/track/text';
 import { Button } from '../ui/Button';
@@ -16,7 +17,8 @@ interface Props {
 }
 
 export function ImportMidiButton({ onImported }: Props): ReactNode {
-  const { metronome, sharing, store } = useServices();
+  const { metronome, sharing } = useServices();
+  const replaceInputs = useReplaceInputs();
 
   async function importMidi(): Promise<void> {
     const file = await sharing.pickFile(MAX_MEGABYTES);
@@ -27,7 +29,7 @@ export function ImportMidiButton({ onImported }: Props): ReactNode {
     onImported?.();
     metronome.stop();
     const track = clickTrackText(rows.value);
-    replaceInputs(store, metronomeInputs, { track, startBar: 1, loop: null, speed: 100 });
+    replaceInputs(metronomeInputs, accept({ track, startBar: 1, loop: null, speed: 100 }));
   }
 
   return (

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { InputSheet } from '@/src/components/editor/InputSheet';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
-import { moduleOfRoute } from '@/src/components/navigation/routes';
 import type { Inputs } from '@/src/data/inputs';
+import { findModule } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
 
 export default function EditSheet(): ReactNode {
@@ -13,7 +12,7 @@ export default function EditSheet(): ReactNode {
     name: string;
     index?: string;
   }>();
-  const module = moduleOfRoute(useRoute());
+  const module = findModule(owner);
   const inputs: Inputs | undefined = owner === appSettings.key ? appSettings : module?.inputs;
   if (!inputs) return <BrokenLink />;
   return <InputSheet key={owner} inputs={inputs} name={name} index={Number(index)} />;

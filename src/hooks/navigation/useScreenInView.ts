@@ -1,0 +1,7 @@
+import { useNavigationState } from 'expo-router/react-navigation';
+import { isSheet, stackOf } from '@/src/components/navigation/routes';
+
+/** For the root layout: the name of the topmost route that is not a sheet. */
+export function useScreenInView(): string | undefined {
+  return useNavigationState((root) => stackOf(root).findLast((name) => !isSheet(name)));
+}
