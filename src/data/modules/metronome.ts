@@ -17,7 +17,7 @@ import {
   subdivisionField,
 } from '../fields/metronomeFields';
 import { numberField } from '../fields/numberField';
-import { beatUnitField, tempoField } from '../fields/timeFields';
+import { beatTempoField, beatUnitField } from '../fields/timeFields';
 import { viewField } from '../fields/trackFields';
 import type { Guide } from '../guide';
 import { moduleInputs, type Values } from '../inputs';
@@ -73,7 +73,7 @@ function joinGroups({ groups, ...params }: Values, { meter }: MetronomeValues): 
 export const metronomeInputs = moduleInputs<MetronomeValues>(
   'metronome',
   {
-    bpm: tempoField('Tempo', 100),
+    bpm: beatTempoField('Tempo', 100),
     beatUnit: beatUnitField,
     beatUnitPicked: { ...switchField('Beat unit picked by hand', false), cursor: true },
     meter: meterField,
@@ -82,9 +82,12 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
     sound: soundField,
     countInBars: countInField,
     ramp: switchField('Tempo ramp', false),
-    rampStartBpm: { ...tempoField('Ramp start', 100), help: 'The tempo of the ramp’s first bar.' },
+    rampStartBpm: {
+      ...beatTempoField('Ramp start', 100),
+      help: 'The tempo of the ramp’s first bar.',
+    },
     rampEndBpm: {
-      ...tempoField('Ramp end', 144),
+      ...beatTempoField('Ramp end', 144),
       help: 'The tempo of the ramp’s last bar, which then holds. It may be slower than the start.',
     },
     rampBars: numberField({
