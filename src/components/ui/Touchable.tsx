@@ -19,7 +19,7 @@ interface Props extends Omit<PressableProps, 'style'> {
 /** A button unless given another role. It dims while pressed, and more when disabled. */
 export function Touchable({ style, disabled, once, onPress, ...rest }: Props): ReactNode {
   const press = useStableHandler((tap: GestureResponderEvent) => {
-    if (once === undefined || !isSecondTap(once)) onPress?.(tap);
+    if (!isSecondTap({ action: once, place: tap?.nativeEvent })) onPress?.(tap);
   });
   return (
     <Pressable

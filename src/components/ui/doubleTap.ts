@@ -1,14 +1,28 @@
+import { sizes } from '@/src/theme';
+
 const DOUBLE_TAP_MS = 400;
 
-let lastTap = { action: '', atMs: 0 };
+interface Tap {
+  /** Names what must be done only once. */
+  action: string | undefined;
+  /** A key press has no place. */
+  place: { pageX: number; pageY: number } | undefined;
+}
+
+let first: Tap & { atMs: number } = { action: undefined, place: undefined, atMs: 0 };
+
+function isNear(a: Tap['place'], b: Tap['place']): boolean {
+  return !!a && !!b && Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY) < sizes.touchTarget / 2;
+}
 
 /**
- * Notes a tap, and tells whether it is the second half of a double tap. It goes by the action, not
- * by the button, since the first tap can move another button under the finger.
+ * Notes a tap, and tells whether it is the second half of a double tap on an action. That can land
+ * on another button, which the first half has moved under the finger.
  */
-export function isSecondTap(action: string): boolean {
+export function isSecondTap(tap: Tap): boolean {
   const atMs = Date.now();
-  if (action === lastTap.action && Math.abs(atMs - lastTap.atMs) < DOUBLE_TAP_MS) return true;
-  lastTap = { action, atMs };
+  const isQuick = Math.abs(atMs - first.atMs) < DOUBLE_TAP_MS;
+  if (isQuick && (tap.action === first.action || isNear(tap.place, first.place))) return true;
+  if (tap.action !== undefined) first = { ...tap, atMs };
   return false;
 }
