@@ -54,7 +54,7 @@ export default function SpectrogramScreen(): ReactNode {
         shareText={analysis && moment ? () => spectrogramText(analysis, moment, notation) : null}
         stage={renderStage()}
         stageHeight={compact ? 330 : 560}
-        controls={micDenied && <MicNotice meanwhile="You can still import a file." />}
+        notice={micDenied && <MicNotice meanwhile="You can still import a file." />}
         details={
           analysis && audio ? (
             <AnalysisPanel analysis={analysis} cursor={cursor} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { StayAwake } from '@/src/components/frame/StayAwake';
+import { MicNotice } from '@/src/components/microphone/MicNotice';
 import { ReferenceButton } from '@/src/components/tuner/ReferenceButton';
 import { tunerText } from '@/src/components/tuner/shareText';
 import { Trace } from '@/src/components/tuner/Trace';
@@ -28,6 +29,7 @@ export default function TunerScreen(): ReactNode {
       stage={<TunerStage status={status} listener={listener} setup={setup} tone={tone} />}
       controls={<TunerControls setup={setup} />}
       details={<Trace toleranceCents={state.toleranceCents} listener={listener} />}
+      notice={status === 'denied' && <MicNotice meanwhile="Reference tones still play." />}
       actions={
         <>
           {(inUse || tone.sounding) && <StayAwake />}
@@ -36,6 +38,7 @@ export default function TunerScreen(): ReactNode {
             icon={inUse ? 'mic-off-outline' : 'mic-outline'}
             look="primary"
             flex={2}
+            once="listen"
             onPress={toggle}
           />
           <ReferenceButton listener={listener} setup={setup} tone={tone} />

@@ -18,13 +18,15 @@ interface Props extends Shares {
   /** In a narrow window the stage stays in view, and only the panel scrolls. */
   pinStage?: boolean;
   /** The inputs: the top of the panel. */
-  controls: ReactNode;
+  controls?: ReactNode;
   /** Tables: under the stage in a wide window, and after the controls in a narrow one. */
   results?: ReactNode;
   /** The rest of the panel. */
   details?: ReactNode;
-  /** In place of `details`, a list that scrolls by itself. The controls then stay in view. */
+  /** In place of `details`, a list that scrolls by itself, under a pinned stage and its controls. */
   list?: ReactNode;
+  /** Why an action can't be done. It stays in view, above the buttons. */
+  notice?: ReactNode;
   /** Buttons that stay at the foot. */
   actions: ReactNode;
 }
@@ -43,43 +45,61 @@ export function ModuleFrame(props: Props): ReactNode {
     results,
     details,
     list,
+    notice,
     actions,
   } = props;
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
 
   const Panel = list ? Fragment : Pane;
-  const stageView = (
-    <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>{stage}</View>
+  const isPinned = pinStage && !wide;
+  const panel = (
+    <>
+      {controls}
+      {!wide && results}
+      {list ?? details}
+    </>
+  );
+  const foot = (
+    <>
+      {notice}
+      <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+        {actions}
+      </View>
+    </>
   );
 
+  // The stage has one place in this tree, so that turning the iPad does not remount it.
   return (
     <View style={styles.frame}>
       <TopBar moduleId={moduleId} shareText={shareText} shareFiles={shareFiles} />
 
-      {wide && (
+      <View style={styles.filling}>
+        {!wide && viewSwitch}
         <Pane
-          style={[styles.filling, results === undefined && styles.stage]}
-          contentContainerStyle={[styles.growing, { paddingBottom: bottom }]}
+          style={[isPinned && styles.pinned, wide && results === undefined && styles.stage]}
+          contentContainerStyle={wide && [styles.growing, { paddingBottom: bottom }]}
         >
-          {stageView}
-          {results}
+          <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>
+            {stage}
+          </View>
+          {wide ? results : !isPinned && panel}
         </Pane>
-      )}
-
-      <View style={wide ? styles.panel : styles.filling}>
-        {viewSwitch}
-        {!wide && pinStage && stageView}
-        <Panel>
-          {!wide && !pinStage && stageView}
-          {controls}
-          {!wide && results}
-          {list ?? details}
-        </Panel>
-        <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-          {actions}
-        </View>
+        {isPinned && (
+          <View style={styles.filling}>
+            <Panel>{panel}</Panel>
+          </View>
+        )}
+        {!wide && foot}
       </View>
+
+      {wide && (
+        <View style={styles.panel}>
+          {viewSwitch}
+          <Panel>{panel}</Panel>
+          {foot}
+        </View>
+      )}
     </View>
   );
 }
@@ -88,6 +108,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   filling: { flex: 1 },
   growing: { flexGrow: 1 },
+  pinned: { flexGrow: 0 },
   stage: { backgroundColor: colors.stage },
   panel: {
     width: sizes.panelWidth,

@@ -15,7 +15,6 @@ import { colors, spacing } from '@/src/theme';
 import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
 import { Drawing } from '../drawing/Drawing';
 import { LevelMeter } from '../microphone/LevelMeter';
-import { MicNotice } from '../microphone/MicNotice';
 import { Icon } from '../ui/Icon';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
@@ -72,27 +71,23 @@ export function TunerStage({ status, listener, setup, tone }: Props): ReactNode 
         </View>
       </View>
 
-      {status === 'denied' ? (
-        <MicNotice meanwhile="Reference tones still play." />
-      ) : (
-        <Drawing
-          label={`Tuning ${view}, in tune within ${toleranceCents} cents. The reading follows`}
-          style={[styles.display, { height: compact ? 146 : 190 }]}
-        >
-          {({ width, height }) =>
-            view === 'meter' ? (
-              <NeedleGauge
-                width={width}
-                height={height}
-                toleranceCents={toleranceCents}
-                motion={motion}
-              />
-            ) : (
-              <Strobe width={width} height={height} motion={motion} />
-            )
-          }
-        </Drawing>
-      )}
+      <Drawing
+        label={`Tuning ${view}, in tune within ${toleranceCents} cents. The reading follows`}
+        style={[styles.display, { height: compact ? 146 : 190 }]}
+      >
+        {({ width, height }) =>
+          view === 'meter' ? (
+            <NeedleGauge
+              width={width}
+              height={height}
+              toleranceCents={toleranceCents}
+              motion={motion}
+            />
+          ) : (
+            <Strobe width={width} height={height} motion={motion} />
+          )
+        }
+      </Drawing>
       {warnings.length > 0 && (
         <Text variant="caption" color={colors.warning} style={styles.centered}>
           {warnings.join('\n')}
