@@ -4,7 +4,8 @@ const expoConfig = require('eslint-config-expo/flat');
 // Each layer imports only from those after it.
 const LAYERS = [
   ['app'],
-  ['src/components', 'src/hooks'],
+  ['src/components'],
+  ['src/hooks'],
   ['src/context'],
   ['src/services'],
   ['src/dsp'],

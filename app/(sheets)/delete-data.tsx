@@ -4,10 +4,10 @@ import { Button } from '@/src/components/ui/Button';
 import { Inset } from '@/src/components/ui/Inset';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
-import { showConfirmation, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { useSavedCounts } from '@/src/hooks/useSavedCounts';
+import { showConfirmation, showError } from '@/src/services/toasts';
 import { colors } from '@/src/theme';
 
 export default function DeleteDataSheet(): ReactNode {

@@ -4,7 +4,6 @@ import { ModuleRow } from '@/src/components/catalog/ModuleRow';
 import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Hint } from '@/src/components/ui/Hint';
 import { Sheet } from '@/src/components/ui/Sheet';
-import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import { canOpen } from '@/src/data/entitlement';
 import { HANDOVERS } from '@/src/data/handovers';
@@ -14,6 +13,7 @@ import { moduleById, type ModuleId } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
 import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { useEntitlement } from '@/src/hooks/useEntitlement';
+import { showError } from '@/src/services/toasts';
 
 export default function OpenInSheet(): ReactNode {
   const { from, kind, value, names, summary, track } =

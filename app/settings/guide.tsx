@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ModuleRow } from '@/src/components/catalog/ModuleRow';
-import { openHelp } from '@/src/components/navigation/routes';
 import { SettingsGroup } from '@/src/components/settings/SettingsGroup';
 import { SettingsPage } from '@/src/components/settings/SettingsPage';
 import { MODULE_GROUPS, MODULES } from '@/src/data/modules';
+import { openHelp } from '@/src/services/navigation/routes';
 
 export default function GuideScreen(): ReactNode {
   return (

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { showConfirmation } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import { awaitsApproval } from '@/src/data/entitlement';
 import type { StoreOutcome } from '@/src/services/billing/billing';
+import { showConfirmation } from '@/src/services/toasts';
 import { withDeadline } from '@/src/services/withDeadline';
 import { useEntitlement } from './useEntitlement';
 

@@ -1,7 +1,7 @@
-import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import type { Inputs, Values } from '@/src/data/inputs';
 import { changeInputs } from '@/src/services/storage/changeInputs';
+import { showError } from '@/src/services/toasts';
 import { commitDrafts } from './openDrafts';
 import { useStored } from './useStored';
 

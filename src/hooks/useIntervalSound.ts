@@ -1,4 +1,4 @@
-import { showError } from '@/src/components/ui/Toasts';
+import { showError } from '@/src/services/toasts';
 import { isAudible } from '@/src/theory/pitch/frequency';
 import type { Tone } from '@/src/theory/pitch/tones';
 import { useSound, type Sound } from './useSound';

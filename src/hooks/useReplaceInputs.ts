@@ -1,7 +1,7 @@
-import { offerUndo, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import type { Inputs, Values } from '@/src/data/inputs';
 import { changeInputs, undoBackTo } from '@/src/services/storage/changeInputs';
+import { offerUndo, showError } from '@/src/services/toasts';
 import type { Parsed } from '@/src/theory/parse/parsed';
 
 /** Commits values that came from elsewhere, such as a link or a file, and offers to undo that. */

@@ -1,4 +1,3 @@
-import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import { portableValues, type Values } from '@/src/data/inputs';
 import { moduleById, type ModuleId } from '@/src/data/modules';
@@ -7,6 +6,7 @@ import type { SavedWork } from '@/src/data/savedWork';
 import { shelfOf, type SavedItem } from '@/src/data/shelves';
 import { changeInputs } from '@/src/services/storage/changeInputs';
 import { newId } from '@/src/services/storage/newId';
+import { showError } from '@/src/services/toasts';
 
 interface SavedActions {
   /** Saves the current inputs. Resolves to whether they reached the disk. */

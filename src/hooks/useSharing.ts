@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
-import { showConfirmation, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
+import { showConfirmation, showError } from '@/src/services/toasts';
 import { commitDrafts } from './openDrafts';
 
 interface SharingActions {

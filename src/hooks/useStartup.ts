@@ -3,10 +3,10 @@ import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { showConfirmation, showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import type { Analysis } from '@/src/data/analyses';
 import { appSettings } from '@/src/data/settings';
+import { showConfirmation, showError } from '@/src/services/toasts';
 import { fontFiles } from '@/src/theme';
 
 function showRecovered(analyses: Analysis[]): void {

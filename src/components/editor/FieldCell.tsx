@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Inputs, Values } from '@/src/data/inputs';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useStored } from '@/src/hooks/useStored';
-import { openEditor } from '../navigation/routes';
+import { openEditor } from '@/src/services/navigation/routes';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { ValueCell } from '../ui/ValueGrid';
 

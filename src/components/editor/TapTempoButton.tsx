@@ -2,11 +2,11 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useUndoStep } from '@/src/hooks/useUndoStep';
+import { showError } from '@/src/services/toasts';
 import { colors, sizes } from '@/src/theme';
 import { BPM_RANGE } from '@/src/theory/range';
 import { addTap, tappedBpm } from '@/src/theory/time/tapTempo';
 import { Text } from '../ui/Text';
-import { showError } from '../ui/Toasts';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {

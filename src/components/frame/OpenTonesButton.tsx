@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { ModuleId } from '@/src/data/modules';
 import { TONE_COUNT } from '@/src/data/modules/spectral';
+import { showError } from '@/src/services/toasts';
 import { formatRange } from '@/src/theory/format';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
 import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { Button, type ButtonLook } from '../ui/Button';
-import { showError } from '../ui/Toasts';
 import { OpenInButton } from './OpenInButton';
 
 function whyNot(tonesHz: number[]): string | null {

@@ -4,7 +4,7 @@ import { useMenus, type Command, type Menu, type SymbolName } from '@/src/contex
 import { moduleById, type ModuleId } from '@/src/data/modules';
 import { useHistory } from '@/src/hooks/useHistory';
 import { useLayout } from '@/src/hooks/useLayout';
-import { openHelp, openSaved } from '../navigation/routes';
+import { openHelp, openSaved } from '@/src/services/navigation/routes';
 
 const FILE_SYMBOLS = {
   MIDI: 'pianokeys',

@@ -9,11 +9,11 @@ import {
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { openEditor } from '@/src/services/navigation/routes';
 import { colors } from '@/src/theme';
 import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
 import { detunedName } from '@/src/theory/pitch/names';
 import { FieldCell } from '../editor/FieldCell';
-import { openEditor } from '../navigation/routes';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';

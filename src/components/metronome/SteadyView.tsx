@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useMetronome } from '@/src/hooks/metronome/useMetronome';
+import { openNameSheet } from '@/src/services/navigation/routes';
 import { ModuleFrame } from '../frame/ModuleFrame';
 import { StayAwake } from '../frame/StayAwake';
-import { openNameSheet } from '../navigation/routes';
 import { SavedSection } from '../saved/SavedSection';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';

@@ -6,7 +6,7 @@ import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { useScreenInView } from '@/src/hooks/navigation/useScreenInView';
 import { useIsSounding } from '@/src/hooks/useSound';
 import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
-import { moduleRoute } from '../navigation/routes';
+import { moduleRoute } from '@/src/services/navigation/routes';
 import { PlayingBar } from './PlayingBar';
 
 interface Props {

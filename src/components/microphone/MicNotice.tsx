@@ -1,11 +1,11 @@
 import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
+import { showError } from '@/src/services/toasts';
 import { colors } from '@/src/theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Inset } from '../ui/Inset';
 import { Text } from '../ui/Text';
-import { showError } from '../ui/Toasts';
 
 interface Props {
   /** What still works without the microphone. */

@@ -10,8 +10,13 @@ import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useSilence } from '@/src/hooks/useSilence';
 import { METRONOME_SOUND } from '@/src/services/audio/metronomePlayer';
+import {
+  isSheet,
+  moduleOfScreen,
+  moduleRoute,
+  PAYWALL_ROUTE,
+} from '@/src/services/navigation/routes';
 import { colors, typography } from '@/src/theme';
-import { isSheet, moduleOfScreen, moduleRoute, PAYWALL_ROUTE } from './routes';
 
 type ScreenOptions = Extract<ComponentProps<typeof Stack>['screenOptions'], { title?: string }>;
 

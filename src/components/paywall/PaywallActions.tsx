@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/src/context/services';
 import { TRIAL_DAYS } from '@/src/data/entitlement';
 import { useCheckout } from '@/src/hooks/useCheckout';
+import { showError } from '@/src/services/toasts';
 import { spacing } from '@/src/theme';
 import { Button } from '../ui/Button';
-import { showError } from '../ui/Toasts';
 import { CheckoutStatus } from './CheckoutStatus';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useMenus, type Command } from '@/src/context/menus';
 import type { ModuleId } from '@/src/data/modules';
 import { shelfOf, type SavedItem } from '@/src/data/shelves';
 import { useSavedActions } from '@/src/hooks/useSavedActions';
-import { openNameSheet } from '../navigation/routes';
+import { openNameSheet } from '@/src/services/navigation/routes';
 import { Row } from '../ui/Row';
 import { Confirmation } from './Confirmation';
 

@@ -6,7 +6,7 @@ import { summarizeInputs } from '@/src/data/summary';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useSavedActions } from '@/src/hooks/useSavedActions';
 import { useStored } from '@/src/hooks/useStored';
-import { showConfirmation } from '../ui/Toasts';
+import { showConfirmation } from '@/src/services/toasts';
 import { NameSheet } from './NameSheet';
 
 interface Props {

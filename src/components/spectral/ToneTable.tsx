@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { showError } from '@/src/services/toasts';
 import { formatRange } from '@/src/theory/format';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
 import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { offerHandovers } from '../frame/OpenInButton';
 import { Table, type Column } from '../ui/Table';
-import { showError } from '../ui/Toasts';
 import { PlayToneButton } from './PlayToneButton';
 
 export function offerFrequency({ hz, nearest }: SpelledNote): void {

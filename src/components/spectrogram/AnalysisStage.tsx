@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Analysis } from '@/src/data/analyses';
+import { plotMargins } from '@/src/hooks/spectrogram/plot';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useViewport } from '@/src/hooks/spectrogram/useViewport';
 import type { AnalysisAudio } from '@/src/services/analyses/analysisFolder';
@@ -10,7 +11,6 @@ import { Text } from '../ui/Text';
 import { describeRate } from './analysisText';
 import { ColorScale } from './ColorScale';
 import { OverviewStrip } from './OverviewStrip';
-import { plotMargins } from './plot';
 import { SpectrogramPlot } from './SpectrogramPlot';
 import { ZoomButtons } from './ZoomButtons';
 

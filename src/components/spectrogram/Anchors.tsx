@@ -1,7 +1,7 @@
 import { Group } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { opacityAt, xOf, yOf, type Plot } from './plot';
+import { opacityAt, xOf, yOf, type Plot } from '@/src/hooks/spectrogram/plot';
 
 interface Props {
   plot: Plot;

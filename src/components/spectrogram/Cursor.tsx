@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { hzToRow } from '@/src/dsp/spectrum/column';
+import { opacityAt, xOf, type Plot } from '@/src/hooks/spectrogram/plot';
 import { colors, fonts, sizes, spacing } from '@/src/theme';
 import { formatTimecode } from '@/src/theory/time/timecode';
 import { Text } from '../ui/Text';
 import { AtRow, AtTime } from './Anchors';
-import { opacityAt, xOf, type Plot } from './plot';
 
 const FLAG = { width: 84, height: 22 };
 const SMALL_DOTS_BELOW = 300;

@@ -15,9 +15,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import { dbToLevel, FULL_LEVEL, ROW_COUNT } from '@/src/dsp/spectrum/column';
 import type { Picture } from '@/src/dsp/spectrum/picture';
+import { xOf, yOf, type Plot } from '@/src/hooks/spectrogram/plot';
 import { heatColors } from '@/src/theme';
 import type { Range } from '@/src/theory/range';
-import { xOf, yOf, type Plot } from './plot';
 
 /**
  * The image holds one column on each of its lines, so its axes are swapped. A point on a small

@@ -6,8 +6,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { panned, type ViewportLimits } from '@/src/dsp/spectrum/viewport';
+import { opacityAt, xOf, type Plot } from '@/src/hooks/spectrogram/plot';
 import { colors } from '@/src/theme';
-import { opacityAt, xOf, type Plot } from './plot';
 
 interface Props {
   plot: Plot;

@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { rowToHz } from '@/src/dsp/spectrum/column';
 import { createPainter, gridFor, shownMs } from '@/src/dsp/spectrum/picture';
 import type { Viewport } from '@/src/dsp/spectrum/viewport';
+import { plotMargins } from '@/src/hooks/spectrogram/plot';
 import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { usePlotGestures } from '@/src/hooks/spectrogram/usePlotGestures';
@@ -18,7 +19,6 @@ import { Axes } from './Axes';
 import { CursorFlag, CursorLine } from './Cursor';
 import { HeatMap } from './HeatMap';
 import { Playhead } from './Playhead';
-import { plotMargins } from './plot';
 
 function describe({ timeMs, rows }: Viewport): string {
   const hz = { min: Math.round(rowToHz(rows.min) * 10) / 10, max: Math.round(rowToHz(rows.max)) };

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useServices } from '@/src/context/services';
 import { metronomeInputs } from '@/src/data/modules/metronome';
 import { useReplaceInputs } from '@/src/hooks/useReplaceInputs';
+import { showError } from '@/src/services/toasts';
 import { accept } from '@/src/theory/parse/parsed';
 import { midiToTrack } from '@/src/theory/time/midi/midiToTrack';
 import { clickTrackText } from '@/src/theory/time/track/text';
 import { Button } from '../ui/Button';
-import { showError } from '../ui/Toasts';
 
 /** Several times a symphony's. */
 const MAX_MEGABYTES = 20;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -8,23 +8,6 @@ import { colors, sizes, spacing } from '@/src/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-function show(type: string, message: string, visibilityTime: number, onUndo?: () => void): void {
-  Toast.show({ type, text1: message, visibilityTime, props: { onUndo } });
-  AccessibilityInfo.announceForAccessibility(message);
-}
-
-export function showConfirmation(message: string): void {
-  show('success', message, 1500);
-}
-
-export function showError(message: string): void {
-  show('error', message, 5000);
-}
-
-export function offerUndo(message: string, onUndo: () => void): void {
-  show('success', message, 8000, onUndo);
-}
 
 const config: ToastConfig = {
   success: ({ text1, props }) => (

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { showError } from '@/src/components/ui/Toasts';
 import { splitLink } from '@/src/data/link';
 import { findModule } from '@/src/data/modules';
 import { followLinks } from '@/src/services/navigation/incomingLinks';
+import { showError } from '@/src/services/toasts';
 import { useOpenModule } from './useOpenModule';
 import { useShowRoute } from './useShowRoute';
 

@@ -1,9 +1,9 @@
-import { moduleRoute, PAYWALL_ROUTE } from '@/src/components/navigation/routes';
 import { useServices } from '@/src/context/services';
 import { canOpen } from '@/src/data/entitlement';
 import { readLink, type ReceivedParams } from '@/src/data/link';
 import { moduleById, type ModuleId } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
+import { moduleRoute, PAYWALL_ROUTE } from '@/src/services/navigation/routes';
 import { commitDrafts } from '../openDrafts';
 import { useReplaceInputs } from '../useReplaceInputs';
 import { useShowRoute } from './useShowRoute';

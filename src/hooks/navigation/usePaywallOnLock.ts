@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { moduleOfScreen } from '@/src/components/navigation/routes';
 import { useServices } from '@/src/context/services';
 import { canOpen } from '@/src/data/entitlement';
+import { moduleOfScreen } from '@/src/services/navigation/routes';
 import { useOpenModule } from './useOpenModule';
 import { useScreenInView } from './useScreenInView';
 

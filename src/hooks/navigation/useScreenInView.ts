@@ -1,5 +1,5 @@
 import { useNavigationState } from 'expo-router/react-navigation';
-import { isSheet, stackOf } from '@/src/components/navigation/routes';
+import { isSheet, stackOf } from '@/src/services/navigation/routes';
 
 /** For the root layout: the name of the topmost route that is not a sheet. */
 export function useScreenInView(): string | undefined {

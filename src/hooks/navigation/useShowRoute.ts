@@ -1,5 +1,5 @@
 import { router, useNavigationContainerRef, type Href } from 'expo-router';
-import { isSheet, stackOf } from '@/src/components/navigation/routes';
+import { isSheet, stackOf } from '@/src/services/navigation/routes';
 
 /** Gives the function that returns to a route if it is open, and otherwise opens it. */
 export function useShowRoute(): (routeName: string, href: Href) => void {

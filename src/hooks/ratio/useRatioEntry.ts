@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { showConfirmation, showError } from '@/src/components/ui/Toasts';
 import { parseExpression, ratioInputs, withRecent } from '@/src/data/modules/ratio';
+import { showConfirmation, showError } from '@/src/services/toasts';
 import { afterEquals, entryBetween, type Entry } from '@/src/theory/parse/keypad';
 import { evaluateExpression } from '@/src/theory/parse/ratio';
 import { useDraft } from '../useDraft';

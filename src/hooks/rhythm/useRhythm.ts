@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { showError } from '@/src/components/ui/Toasts';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
+import { showError } from '@/src/services/toasts';
 import type { Edited } from '@/src/theory/time/rhythm/edits';
 import {
   resolveSelection,

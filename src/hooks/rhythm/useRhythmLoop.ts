@@ -1,7 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated';
-import { showError } from '@/src/components/ui/Toasts';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { rhythmSequence } from '@/src/dsp/rhythmSequence';
+import { showError } from '@/src/services/toasts';
 import { usePlayhead } from '../usePlayhead';
 import { useLiveSound, type Sound } from '../useSound';
 

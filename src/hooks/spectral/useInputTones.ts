@@ -1,5 +1,5 @@
-import { openEditor } from '@/src/components/navigation/routes';
 import { spectralInputs, TONE_COUNT } from '@/src/data/modules/spectral';
+import { openEditor } from '@/src/services/navigation/routes';
 import { suggestedToneHz } from '@/src/theory/pitch/combinationTones';
 import { frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
 import { useInputs } from '../useInputs';

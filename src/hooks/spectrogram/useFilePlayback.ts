@@ -5,13 +5,13 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { showError } from '@/src/components/ui/Toasts';
 import { useServices } from '@/src/context/services';
 import type { Analysis } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { appSettings } from '@/src/data/settings';
 import { playablePath } from '@/src/services/analyses/analysisFolder';
 import { borrowSession, PLAYBACK, POLL_MS } from '@/src/services/analyses/borrowSession';
+import { showError } from '@/src/services/toasts';
 import { useLiveSound, type Sound } from '../useSound';
 
 /** Skipped under Reduce Motion, it would leave the playhead jerking along ahead of the sound. */

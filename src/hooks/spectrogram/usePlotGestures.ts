@@ -1,8 +1,8 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Plot } from '@/src/components/spectrogram/plot';
 import { panned, valueAt, zoomed, type ViewportLimits } from '@/src/dsp/spectrum/viewport';
+import type { Plot } from './plot';
 
 /** Less than a scroll view's own threshold, so that a drag on the picture moves the picture. */
 export const DRAG_DISTANCE = 6;
