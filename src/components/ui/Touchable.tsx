@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,8 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { DoubleTapsContext } from '@/src/context/doubleTaps';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
-import { isSecondTap } from './doubleTap';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,6 +18,7 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** A button unless given another role. It dims while pressed, and more when disabled. */
 export function Touchable({ style, disabled, once, onPress, ...rest }: Props): ReactNode {
+  const isSecondTap = use(DoubleTapsContext);
   const press = useStableHandler((tap: GestureResponderEvent) => {
     if (!isSecondTap({ action: once, place: tap?.nativeEvent })) onPress?.(tap);
   });

@@ -1,0 +1,32 @@
+import { createContext } from 'react';
+import { sizes } from '@/src/theme';
+
+const DOUBLE_TAP_MS = 400;
+
+interface Tap {
+  /** Names what must be done only once. */
+  action?: string;
+  /** A key press has no place. */
+  place?: { pageX: number; pageY: number };
+}
+
+function isNear(a: Tap['place'], b: Tap['place']): boolean {
+  return !!a && !!b && Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY) < sizes.touchTarget / 2;
+}
+
+/**
+ * Gives a function that notes each tap, and tells whether it is the second half of a double tap on
+ * an action. That can land on another button, which the first half has moved under the finger.
+ */
+export function watchDoubleTaps(): (tap: Tap) => boolean {
+  let first: Tap = {};
+  let firstMs = 0;
+  return (tap) => {
+    const isQuick = Math.abs(Date.now() - firstMs) < DOUBLE_TAP_MS;
+    if (isQuick && (tap.action === first.action || isNear(tap.place, first.place))) return true;
+    if (tap.action !== undefined) [first, firstMs] = [tap, Date.now()];
+    return false;
+  };
+}
+
+export const DoubleTapsContext = createContext(watchDoubleTaps());
