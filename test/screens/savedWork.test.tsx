@@ -5,7 +5,7 @@ import { portableValues } from '@/src/data/inputs';
 import { MODULES } from '@/src/data/modules';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { savedWork } from '@/src/data/savedWork';
-import { button, doubleTap, followLink, press, settle, textBox, type } from '../actions';
+import { button, doubleTap, openSheet, press, settle, textBox, type } from '../actions';
 import { launch } from '../launch';
 import { receiveLink, stack } from '../navigation';
 import { tuplet } from '../rhythms';
@@ -160,7 +160,7 @@ it('says when part of an item could not be read', async () => {
 
 it('acts on a choice from the native menu', async () => {
   const app = await launchWith([LESSON], '/rhythm', { menus: nativeMenus });
-  await followLink('/saved/rhythm');
+  await openSheet('/saved/rhythm');
   const menu = screen.UNSAFE_getByType(MenuView);
   const { id } = menu.props.actions.find(({ title }) => title === 'Duplicate');
   fireEvent(menu, 'pressAction', { nativeEvent: { event: id } });

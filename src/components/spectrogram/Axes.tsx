@@ -1,10 +1,10 @@
 import { Rect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { Viewport } from '@/src/dsp/spectrum/viewport';
+import type { Plot } from '@/src/hooks/spectrogram/plot';
 import { colors, withOpacity } from '@/src/theme';
 import { DrawnText } from '../drawing/DrawnText';
 import { AtRow, AtTime } from './Anchors';
-import type { Plot } from './plot';
 import { pitchTicks, timeTicks } from './ticks';
 
 const OCTAVE_LINE = withOpacity(colors.text, 0.14);
