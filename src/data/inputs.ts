@@ -9,6 +9,8 @@ type Fields<V> = { [Name in keyof V]: Field<V[Name]> };
 interface Rules<V> {
   /** What else must change along with `change`, wherever it came from. */
   consequences?(change: Partial<V>, current: V): Partial<V>;
+  /** Fields as they are typed and shown, where that depends on the other inputs. */
+  fieldsGiven?(values: V): Partial<Fields<V>>;
   /** Runs before a link is read: to join parameters that spell one field, or add an implied one. */
   rewriteParams?(params: Values, current: V): Values;
   /** Why a link's values, each good by itself, do not go together. */
@@ -29,6 +31,15 @@ export interface Inputs<V extends Values = Values> extends Slot<V>, Rules<V> {
 }
 
 export type ValuesOf<I extends Inputs> = I['initial'];
+
+/** The field that a cell shows and the edit sheet edits, while the inputs have these values. */
+export function currentField<V extends Values, Name extends keyof V>(
+  inputs: Inputs<V>,
+  name: Name,
+  values: V,
+): Field<V[Name]> {
+  return inputs.fieldsGiven?.(values)[name] ?? inputs.fields[name];
+}
 
 /** What a shared link or a saved item holds. Loading it leaves the other inputs alone. */
 export function portableValues(inputs: Inputs, values: Values): Values {

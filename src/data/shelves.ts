@@ -1,5 +1,5 @@
 import type { PitchReference } from '@/src/theory/pitch/names';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 import { savedAnalyses, type Analysis } from './analyses';
 import { portableValues, type Values } from './inputs';
 import { moduleById, type ModuleId } from './modules';
@@ -33,7 +33,7 @@ const analysesShelf: Shelf<Analysis> = {
   holdsInputs: false,
   valuesOf: ({ id }) => ({ analysis: id }),
   summarize: ({ sourceType, durationMs }) =>
-    `${sourceType === 'mic' ? 'Recording' : 'File'} · ${formatTimecode(durationMs)}`,
+    `${sourceType === 'mic' ? 'Recording' : 'File'} · ${formatTime(durationMs)}`,
 };
 
 const PRESET_WORDS = {

@@ -1,6 +1,6 @@
 import type { PitchReference } from '@/src/theory/pitch/names';
 import type { Field } from './fields/field';
-import type { Inputs, Values } from './inputs';
+import { currentField, type Inputs, type Values } from './inputs';
 
 function formatValue(field: Field<unknown>, value: unknown, reference: PitchReference): string {
   switch (field.kind) {
@@ -17,6 +17,7 @@ function formatValue(field: Field<unknown>, value: unknown, reference: PitchRefe
 
 /** A module's inputs in a line. @example '5:4 inside 3:2 · ♩ = 60 · 2000 ms' */
 export function summarizeInputs(inputs: Inputs, values: Values, reference: PitchReference): string {
-  const shown = (name: string): string => formatValue(inputs.fields[name], values[name], reference);
+  const shown = (name: string): string =>
+    formatValue(currentField(inputs, name, values), values[name], reference);
   return (inputs.summary?.(values, shown) ?? []).filter(Boolean).join(' · ');
 }

@@ -1,7 +1,7 @@
 import { formatGrouped } from '@/src/theory/format';
 import { parseClickTrack } from '@/src/theory/parse/clickTrack';
 import { accept, acceptedValue, type Parsed } from '@/src/theory/parse/parsed';
-import { formatClock } from '@/src/theory/time/timecode';
+import { formatClock } from '@/src/theory/time/clock';
 import { chosenPattern, type ClickChoice } from '@/src/theory/time/track/clicks';
 import type { BarRange, RunPlan } from '@/src/theory/time/track/run';
 import { timeClickTrack, type TimedTrack } from '@/src/theory/time/track/timing';

@@ -1,18 +1,19 @@
 import type { Fraction } from 'fraction.js';
 import type { ValuesOf } from '@/src/data/inputs';
 import { NOTES_BY_ID, type durationInputs } from '@/src/data/modules/duration';
+import { columnsText } from '@/src/theory/columns';
 import { capitalize, formatDecimal, formatSigned } from '@/src/theory/format';
 import { byCloseness, solveTempo, type TimedNote } from '@/src/theory/time/duration';
 import { noteBeats, noteName } from '@/src/theory/time/noteValue';
 import { formatBpm, formatFineBpm } from '@/src/theory/time/tempo';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 
 /** @example '60000 × 3/2 ÷ 900 = 100' */
 export function solverWorking(durationMs: number, beats: Fraction): string {
   return `60000 × ${beats.toFraction()} ÷ ${durationMs} = ${formatBpm(solveTempo(durationMs, beats))}`;
 }
 
-/** With tabs between columns. Beats are decimals, as a spreadsheet takes 1/3 for a date. */
+/** Beats are decimals, as a spreadsheet takes 1/3 for a date. */
 export function durationTableText(table: TimedNote[]): string {
   const rows = table.map(({ note, ms, timecode }) => [
     capitalize(noteName(note)),
@@ -20,9 +21,7 @@ export function durationTableText(table: TimedNote[]): string {
     formatDecimal(ms, 3),
     timecode,
   ]);
-  return [['Note value', 'Beats', 'ms', 'Timecode'], ...rows]
-    .map((row) => row.join('\t'))
-    .join('\n');
+  return columnsText([['Note value', 'Beats', 'ms', 'Timecode'], ...rows]);
 }
 
 export function durationText(inputs: ValuesOf<typeof durationInputs>, table: TimedNote[]): string {
@@ -31,7 +30,7 @@ export function durationText(inputs: ValuesOf<typeof durationInputs>, table: Tim
   const [closest] = byCloseness(table, duration);
   return [
     'Duration',
-    `♩ = ${formatFineBpm(bpm)}, from ${formatTimecode(offset)}`,
+    `♩ = ${formatFineBpm(bpm)}, from ${formatTime(offset)}`,
     ...table.map(
       ({ note, ms, timecode }) =>
         `${capitalize(noteName(note))}: ${formatDecimal(ms, 2)} ms, ends at ${timecode}`,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Inputs, Values } from '@/src/data/inputs';
+import { currentField, type Inputs, type Values } from '@/src/data/inputs';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useStored } from '@/src/hooks/useStored';
 import { openEditor } from '@/src/services/navigation/routes';
@@ -18,8 +18,9 @@ interface Props<V extends Values> {
 /** A cell of the value grid that shows a saved input, and opens its edit sheet. */
 export function FieldCell<V extends Values>({ inputs, name, label, color }: Props<V>): ReactNode {
   const reference = usePitchReference();
-  const value = useStored(inputs)[name];
-  const field = inputs.fields[name];
+  const values = useStored(inputs);
+  const value = values[name];
+  const field = currentField(inputs, name, values);
   const option =
     field.kind === 'choice' ? field.options.find((each) => each.value === value) : undefined;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Field } from '@/src/data/fields/field';
-import type { Inputs, Values } from '@/src/data/inputs';
+import { currentField, type Inputs, type Values } from '@/src/data/inputs';
 import { appSettings } from '@/src/data/settings';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { useInputs } from '@/src/hooks/useInputs';
@@ -22,7 +22,7 @@ export function InputSheet({ inputs, name, index }: Props): ReactNode {
   const settings = useStored(appSettings);
   const preview = usePreview(inputs);
   const close = useCloseSheet();
-  const field: Field<unknown> | undefined = inputs.fields[name];
+  const field: Field<unknown> | undefined = currentField(inputs, name, values);
   const value = values[name];
 
   if (field?.kind === 'typed' || field?.kind === 'choice') {

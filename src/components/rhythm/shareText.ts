@@ -1,3 +1,4 @@
+import { columnsText } from '@/src/theory/columns';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
 import { BEAT_UNITS, noteText } from '@/src/theory/time/noteValue';
 import { equivalentGroupings } from '@/src/theory/time/rhythm/groupings';
@@ -29,7 +30,7 @@ export function rhythmText(timed: TimedRhythm): string {
   ].join('\n');
 }
 
-/** Tab-separated. Beats are decimals and a nesting is words, or a spreadsheet would see dates and times. */
+/** Beats are decimals and a nesting is words, or a spreadsheet would see dates and times. */
 export function noteTableText({ notes }: TimedRhythm): string {
   const rows = notes.map((note) => [
     note.number,
@@ -39,5 +40,5 @@ export function noteTableText({ notes }: TimedRhythm): string {
     formatDecimal(note.durationMs, 3),
   ]);
   const titles = ['#', 'Note', 'Beats', 'Starts ms', 'Lasts ms'];
-  return [titles, ...rows].map((row) => row.join('\t')).join('\n');
+  return columnsText([titles, ...rows]);
 }

@@ -5,7 +5,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { hzToRow } from '@/src/dsp/spectrum/column';
 import { opacityAt, xOf, type Plot } from '@/src/hooks/spectrogram/plot';
 import { colors, fonts, sizes, spacing } from '@/src/theme';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 import { Text } from '../ui/Text';
 import { AtRow, AtTime } from './Anchors';
 
@@ -46,7 +46,7 @@ export function CursorFlag({ plot: { area, view }, timeMs }: Props): ReactNode {
   return (
     <Animated.View aria-hidden style={[styles.flag, { top: area.y - FLAG.height }, place]}>
       <Text variant="smallNumber" color={colors.onAccent} style={styles.time}>
-        {formatTimecode(timeMs)}
+        {formatTime(timeMs)}
       </Text>
     </Animated.View>
   );

@@ -5,7 +5,7 @@ import { useServices } from '@/src/context/services';
 import { MAX_RECORDING_MINUTES } from '@/src/data/analyses';
 import type { IntakeState } from '@/src/services/analyses/intake';
 import { colors, spacing } from '@/src/theme';
-import { formatClock } from '@/src/theory/time/timecode';
+import { formatClock } from '@/src/theory/time/clock';
 import { LevelMeter } from '../microphone/LevelMeter';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -12,7 +12,7 @@ import { useStrike } from '@/src/hooks/useStrike';
 import { colors, spacing } from '@/src/theme';
 import { describeNote } from '@/src/theory/pitch/names';
 import { noteAt, playedHz, type SpelledNote } from '@/src/theory/pitch/spelledNote';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 import { OpenTonesButton } from '../frame/OpenTonesButton';
 import { GrandStaff } from '../notation/GrandStaff';
 import { PlaybackSegments } from '../notation/PlaybackSegments';
@@ -47,7 +47,7 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
   }
   const together = useChordSound('spectrogram/partials', chosen(partials.length), playback);
 
-  const partialsBar = <SectionBar title="Partials" note={`at ${formatTimecode(timeMs)}`} />;
+  const partialsBar = <SectionBar title="Partials" note={`at ${formatTime(timeMs)}`} />;
   if (partials.length === 0) {
     return (
       <>

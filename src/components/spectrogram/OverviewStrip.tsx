@@ -9,7 +9,7 @@ import { centered, shareOf, spanOf, valueAt } from '@/src/dsp/spectrum/viewport'
 import { DRAG_DISTANCE, LONGEST_TAP_MS } from '@/src/hooks/spectrogram/usePlotGestures';
 import type { ViewportState } from '@/src/hooks/spectrogram/useViewport';
 import { colors, sizes } from '@/src/theme';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 import { Drawing } from '../drawing/Drawing';
 import { adjustable } from '../ui/adjustable';
 
@@ -73,7 +73,7 @@ export function OverviewStrip({ overview, viewport, cursorMs, onSetCursor }: Pro
       <View
         {...adjustable(step)}
         accessibilityLabel="Cursor"
-        aria-valuetext={cursorMs === null ? 'Not set' : formatTimecode(cursorMs)}
+        aria-valuetext={cursorMs === null ? 'Not set' : formatTime(cursorMs)}
         style={styles.strip}
       >
         <Drawing

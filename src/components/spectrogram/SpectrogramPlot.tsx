@@ -13,7 +13,7 @@ import { useSlicedJob } from '@/src/hooks/useSlicedJob';
 import type { ViewportState } from '@/src/hooks/spectrogram/useViewport';
 import type { AnalysisAudio } from '@/src/services/analyses/analysisFolder';
 import { formatRange } from '@/src/theory/format';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 import { Drawing } from '../drawing/Drawing';
 import { Axes } from './Axes';
 import { CursorFlag, CursorLine } from './Cursor';
@@ -22,7 +22,7 @@ import { Playhead } from './Playhead';
 
 function describe({ timeMs, rows }: Viewport): string {
   const hz = { min: Math.round(rowToHz(rows.min) * 10) / 10, max: Math.round(rowToHz(rows.max)) };
-  return `Spectrogram from ${formatTimecode(timeMs.min)} to ${formatTimecode(timeMs.max)}, ${formatRange(hz)} Hz`;
+  return `Spectrogram from ${formatTime(timeMs.min)} to ${formatTime(timeMs.max)}, ${formatRange(hz)} Hz`;
 }
 
 interface Props {

@@ -7,7 +7,7 @@ import { formatDecimal, formatFixed } from '@/src/theory/format';
 import { describeNote } from '@/src/theory/pitch/names';
 import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 
 function formatKilohertz(hz: number): string {
   return `${formatDecimal(hz / 1000, 2)} kHz`;
@@ -22,7 +22,7 @@ export function describeRate(sampleRate: number): string {
 
 /** @example '00:06.000 · 44.1 kHz' */
 export function summarizeAnalysis({ durationMs, sampleRate }: Analysis): string {
-  return `${formatTimecode(durationMs)} · ${describeRate(sampleRate)}`;
+  return `${formatTime(durationMs)} · ${describeRate(sampleRate)}`;
 }
 
 export const FUNDAMENTAL_REMARKS: Record<Fundamental['kind'], string | null> = {

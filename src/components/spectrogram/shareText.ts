@@ -4,7 +4,7 @@ import { formatGrouped } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { describeFrequency } from '@/src/theory/pitch/names';
 import { noteAt, type Notation } from '@/src/theory/pitch/spelledNote';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 import {
   describePartial,
   FUNDAMENTAL_REMARKS,
@@ -27,7 +27,7 @@ function findings(moment: Moment, notation: Notation): string[] {
 
 export function spectrogramText(analysis: Analysis, moment: Moment, notation: Notation): string {
   return [
-    `Spectrogram of “${analysis.name}” at ${formatTimecode(moment.timeMs)}`,
+    `Spectrogram of “${analysis.name}” at ${formatTime(moment.timeMs)}`,
     ...findings(moment, notation),
     '',
     `${summarizeAnalysis(analysis)} · FFT ${formatGrouped(analysis.fftSize)}, Hann window`,

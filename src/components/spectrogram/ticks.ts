@@ -5,7 +5,7 @@ import { NATURALS } from '@/src/theory/pitch/namedIntervals';
 import { pitchName } from '@/src/theory/pitch/names';
 import { pitchClass } from '@/src/theory/pitch/spelledPitch';
 import { inRange, integersFrom, type Range } from '@/src/theory/range';
-import { formatClock } from '@/src/theory/time/timecode';
+import { formatClock } from '@/src/theory/time/clock';
 
 interface TimeTick {
   timeMs: number;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, typography } from '@/src/theme';
+import { sizes, typography } from '@/src/theme';
 import { BOX_LABELS, isBoxRefused, type RowBox, type RowForm } from '@/src/theory/parse/rowForm';
+import { Labeled } from '../editor/FormRow';
 import { SheetBox } from '../editor/SheetBox';
 import { Text } from '../ui/Text';
 
@@ -10,28 +11,6 @@ export interface FormProps {
   onChange(change: Partial<RowForm>): void;
   /** The draft's `submit`. */
   onReturn(): boolean;
-}
-
-export function FormRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
-}
-
-interface LabeledProps {
-  label: string;
-  /** Its share of a `FormRow`. */
-  flex?: number;
-  children: ReactNode;
-}
-
-export function Labeled({ label, flex = 1, children }: LabeledProps): ReactNode {
-  return (
-    <View style={[styles.labeled, { flex }]}>
-      <Text variant="label" aria-hidden fit>
-        {label}
-      </Text>
-      {children}
-    </View>
-  );
 }
 
 interface BoxProps extends FormProps {
@@ -73,8 +52,6 @@ export function FormSign({ children }: { children: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  labeled: { gap: spacing.xs },
   box: { height: sizes.button },
   sign: { justifyContent: 'center' },
 });

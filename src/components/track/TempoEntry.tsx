@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import type { Option } from '@/src/data/fields/field';
 import type { RowForm } from '@/src/theory/parse/rowForm';
 import type { NoteValue } from '@/src/theory/time/noteValue';
+import { FormRow, Labeled } from '../editor/FormRow';
 import { Segments } from '../ui/Segments';
-import { FormRow, FormSign, Labeled, LabeledBox, type FormProps } from './FormParts';
+import { FormSign, LabeledBox, type FormProps } from './FormParts';
 import { NoteButton, NoteChoices } from './NotePicker';
 
 const OWN_TEMPOS: Option<RowForm['tempoKind']>[] = [

@@ -3,7 +3,7 @@ import { parseTime, type TimeRule } from '@/src/theory/parse/time';
 import { solveTempo, STANDARD_NOTES, timeNote } from '@/src/theory/time/duration';
 import { noteBeats, noteName, noteText, type NoteValue } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
-import { formatTimecode } from '@/src/theory/time/timecode';
+import { formatTime } from '@/src/theory/time/clock';
 import { DAY_MS, HOUR_MS } from '@/src/theory/time/units';
 import { choiceField } from '../fields/choiceField';
 import type { TypedField } from '../fields/field';
@@ -66,8 +66,8 @@ export const durationInputs = moduleInputs(
       unit: 's',
       hint: 'Such as 1:12.5, 72.5 s or 1:02:03.250.',
       presets: ['0:00', '0:30', '1:00', '1:00:00'],
-      toText: formatTimecode,
-      format: formatTimecode,
+      toText: formatTime,
+      format: formatTime,
     },
     duration: {
       ...timeField('Duration', 500, 10, { bareUnit: 'ms', min: 1, max: HOUR_MS }),

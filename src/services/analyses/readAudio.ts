@@ -4,7 +4,7 @@ import { halveRate } from '@/src/dsp/files/halveRate';
 import type { AudioFormat } from '@/src/dsp/files/headers/format';
 import { fromPcmFile } from '@/src/dsp/files/pcmFile';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
-import { formatClock } from '@/src/theory/time/timecode';
+import { formatClock } from '@/src/theory/time/clock';
 import type { AudioFiles } from './audioFiles';
 
 export const UNREADABLE = `Can't read this audio file. Try a ${IMPORT_FORMATS} file.`;

@@ -16,6 +16,7 @@ const OTHER_SPELLINGS: Record<string, string[] | undefined> = {
   '¢': ['cents', 'cent', 'ct', 'c'],
   hz: ['hertz'],
   bars: ['bar'],
+  frames: ['frame', 'fr', 'f'],
 };
 
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?$/;

@@ -1,5 +1,5 @@
 import { inRange, type Range } from '../range';
-import { formatTimecode } from '../time/timecode';
+import { formatTime } from '../time/clock';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
 import { parseNumber } from './number';
 import { accept, refuse, type Parsed } from './parsed';
@@ -41,7 +41,7 @@ export function parseTime(text: string, rule: TimeRule): Parsed<number> {
   const ms = Number(time.value.toFixed(6));
   return inRange(ms, rule)
     ? accept(ms)
-    : refuse(`Out of range. Use ${formatTimecode(rule.min)} to ${formatTimecode(rule.max)}.`);
+    : refuse(`Out of range. Use ${formatTime(rule.min)} to ${formatTime(rule.max)}.`);
 }
 
 function readClock(typed: string): Parsed<number> {

@@ -12,7 +12,7 @@ import {
 import { UNIT_LETTERS } from '../time/track/text';
 import { parseMeter, type MeterLimits } from './meter';
 import { parseNumber } from './number';
-import { accept, refuse, type Parsed } from './parsed';
+import { accept, acceptedValue, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
 
 export const TRACK_METER_LIMITS: MeterLimits = {
@@ -55,6 +55,12 @@ export function parseMark(text: string): Parsed<string> {
   return mark.length > MAX_MARK_LENGTH
     ? refuse(`A mark has up to ${MAX_MARK_LENGTH} characters.`)
     : accept(mark);
+}
+
+/** Any text as a mark: cut short, and with round brackets. Blank text gives none. */
+export function fittedMark(text: string): string | undefined {
+  const unbracketed = text.replace(/\[/g, '(').replace(/]/g, ')').trim();
+  return acceptedValue(parseMark(unbracketed.slice(0, MAX_MARK_LENGTH))) || undefined;
 }
 
 export function parseTrackMeter(text: string): Parsed<Meter> {

@@ -1,7 +1,7 @@
 import type { Fraction } from 'fraction.js';
 import { exactFraction } from '../exact';
 import { noteBeats, type NoteValue } from './noteValue';
-import { formatTimecode } from './timecode';
+import { formatTime } from './clock';
 import { MINUTE_MS } from './units';
 
 export const STANDARD_DIVISIONS = [1, 2, 4, 8, 16, 32, 64];
@@ -29,7 +29,7 @@ export function timeNote(note: NoteValue, bpm: number, offsetMs: number): TimedN
   return {
     note,
     ms: ms.valueOf(),
-    timecode: formatTimecode(ms.add(exactFraction(offsetMs)).valueOf()),
+    timecode: formatTime(ms.add(exactFraction(offsetMs)).valueOf()),
   };
 }
 

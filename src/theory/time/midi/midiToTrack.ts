@@ -1,11 +1,11 @@
 import { checkClickTrack } from '../../parse/clickTrack';
-import { acceptedValue, refuse, type Parsed } from '../../parse/parsed';
-import { parseMark } from '../../parse/trackWords';
+import { refuse, type Parsed } from '../../parse/parsed';
+import { fittedMark } from '../../parse/trackWords';
 import { BPM_RANGE, inRange } from '../../range';
 import { sum } from '../../sum';
 import { pulseCount, usualBeatUnit } from '../meter';
 import { BEAT_UNITS, sameNote, type NoteValue } from '../noteValue';
-import { MAX_MARK_LENGTH, mergeRows, type ClickTrack } from '../track/clickTrack';
+import { mergeRows, type ClickTrack } from '../track/clickTrack';
 import { inQuarters, quartersIn } from '../track/timing';
 import { midiTimeline, type MidiTimeline } from './midiTimeline';
 import { readMidiFile } from './readMidiFile';
@@ -93,8 +93,7 @@ function simplestTempo(quarters: number, seconds: number, usualUnit: NoteValue):
 
 /** Each track of a score may repeat a marker. */
 function markOf({ markers }: ScoreBar): string | undefined {
-  const text = [...new Set(markers)].join(' ').replace(/\[/g, '(').replace(/]/g, ')').trim();
-  return acceptedValue(parseMark(text.slice(0, MAX_MARK_LENGTH))) || undefined;
+  return fittedMark([...new Set(markers)].join(' '));
 }
 
 /** A MIDI file's tempos, meters and markers. Each barline is within a millisecond of the file's. */

@@ -38,11 +38,15 @@ interface MidiBar {
   mark?: string;
 }
 
-/** A Standard MIDI File with one track of tempos, meters and marks, and one of clicks. */
-export function runToMidi(title: string, run: TrackRun): Uint8Array<ArrayBuffer> {
+/** A Standard MIDI File with one track of tempos, meters, marks and any `extras`, and one of clicks. */
+export function runToMidi(
+  title: string,
+  run: TrackRun,
+  extras: EventAtTick[] = [],
+): Uint8Array<ArrayBuffer> {
   const bars = midiBars(run);
   return writeMidiFile([
-    [encodePassage(conductorEvents(title, bars))],
+    [encodePassage(conductorEvents(title, bars, extras))],
     [
       encodePassage([{ type: 'trackName', tick: 0, text: 'Click' }]),
       ...encodeClicks(bars),
@@ -104,8 +108,11 @@ function ticksIn({ pulsesSeconds, denominator }: MidiBar): number {
   return (pulsesSeconds.length * TICKS_PER_WHOLE_NOTE) / denominator;
 }
 
-function conductorEvents(title: string, bars: MidiBar[]): EventAtTick[] {
-  const events: EventAtTick[] = [{ type: 'trackName', tick: 0, text: toMidiText(title) }];
+function conductorEvents(title: string, bars: MidiBar[], extras: EventAtTick[]): EventAtTick[] {
+  const events: EventAtTick[] = [
+    { type: 'trackName', tick: 0, text: toMidiText(title) },
+    ...extras,
+  ];
   let tick = 0;
   bars.forEach((bar, index) => {
     const previous: MidiBar | undefined = bars[index - 1];
