@@ -49,13 +49,16 @@ export default function TextSheet(): ReactNode {
           submitBehavior="newline"
           returnKeyType="default"
           value={text}
+          // A tap places the caret: with all selected, one key would replace the piece.
+          selection={undefined}
           refused={!typed.ok}
           onChangeText={(next) => {
             setText(next);
             draft.type(next);
           }}
           onReturn={() => false}
-          style={[typography.number, styles.box]}
+          // Not the mono font, which draws the .= of q.=60 as one sign.
+          style={[typography.title, styles.box]}
         />
       </Inset>
       <WordGuide />

@@ -15,8 +15,7 @@ import { TempoMark } from './TempoMark';
 import { briefBpm } from './words';
 
 const DIGIT_WIDTH = MIN_FONT_SIZE * MONO_ADVANCE;
-/** Of a tempo's note and its equals sign. */
-const UNIT_WIDTH = 30;
+const TEMPO_WIDTH = 56;
 const FERMATA_WIDTH = 14;
 const MARK = { size: 20, letterWidth: 8, widest: 96 };
 const NARROWEST_LOOP = { detailed: 112, plain: 48 };
@@ -33,36 +32,41 @@ interface Props {
   scale: GraphScale;
 }
 
-/** Each tempo that lasts long enough for its label, and each hold that has room for a fermata. */
-export function TempoLabels({ track: { rows, bars, durationSeconds }, scale }: Props): ReactNode {
-  const { pointsPerSecond, pointsPerBpm } = scale;
-  const changes = bars.filter(
+/** The bars of each ramp, and from each other change of tempo up to the next. */
+function tempoSpans({ rows, bars }: TimedTrack): { first: TimedBar; last: TimedBar }[] {
+  const firsts = bars.filter(
     (bar, index) => bar.rowIndex !== bars[index - 1]?.rowIndex && rows[bar.rowIndex].tempo,
   );
-  const steady = changes.filter((bar, index) => {
-    const room =
-      ((changes[index + 1]?.startSeconds ?? durationSeconds) - bar.startSeconds) * pointsPerSecond;
-    return bar.bpm === bar.endBpm && room >= UNIT_WIDTH + briefBpm(bar.bpm).length * DIGIT_WIDTH;
+  return firsts.map((first, index) => {
+    const { tempo, barCount } = rows[first.rowIndex];
+    const nextNumber = tempo?.kind === 'ramp' ? first.number + barCount : firsts[index + 1]?.number;
+    return { first, last: bars[(nextNumber ?? bars.length + 1) - 2] };
   });
-  const held = bars.filter((bar) => bar.holdSeconds * pointsPerSecond >= FERMATA_WIDTH);
+}
+
+/** Each steady tempo, each ramp's end and each hold, where it lasts long enough for a label. */
+export function TempoLabels({ track, scale }: Props): ReactNode {
+  const { width, pointsPerSecond, pointsPerBpm } = scale;
+  const held = track.bars.filter((bar) => bar.holdSeconds * pointsPerSecond >= FERMATA_WIDTH);
   const above = (bar: TimedBar): number =>
-    inQuarters(bar.bpm, bar.unit) * pointsPerBpm + spacing.sm;
+    inQuarters(bar.endBpm, bar.unit) * pointsPerBpm + spacing.sm;
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {steady.map((bar) => (
-        <View
-          key={bar.number}
-          style={[
-            styles.label,
-            { left: bar.startSeconds * pointsPerSecond + spacing.xs, bottom: above(bar) },
-          ]}
-        >
-          <TempoMark unit={bar.unit} fontSize={MIN_FONT_SIZE} color={colors.text}>
-            {briefBpm(bar.bpm)}
-          </TempoMark>
-        </View>
-      ))}
+      {tempoSpans(track).map(({ first, last }) => {
+        const left = first.startSeconds * pointsPerSecond + spacing.xs;
+        const right =
+          width - (last.startSeconds + last.lengthSeconds) * pointsPerSecond + spacing.xs;
+        if (width - left - right < TEMPO_WIDTH) return null;
+        const side = first.bpm === last.endBpm ? { left } : { right };
+        return (
+          <View key={first.number} style={[styles.label, side, { bottom: above(last) }]}>
+            <TempoMark unit={last.unit} fontSize={MIN_FONT_SIZE} color={colors.text}>
+              {briefBpm(last.endBpm)}
+            </TempoMark>
+          </View>
+        );
+      })}
       {held.map((bar) => {
         const left = (bar.startSeconds - bar.holdSeconds / 2) * pointsPerSecond - FERMATA_WIDTH / 2;
         return (

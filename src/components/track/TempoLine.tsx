@@ -7,6 +7,7 @@ import { formatBpm } from '@/src/theory/time/tempo';
 import type { TempoChange } from '@/src/theory/time/track/clickTrack';
 import type { TimedBar } from '@/src/theory/time/track/timing';
 import { Text } from '../ui/Text';
+import { MarkBox } from './MarkBox';
 import { TempoMark } from './TempoMark';
 import { briefBpm, sentence } from './words';
 
@@ -19,11 +20,12 @@ interface Props {
   /** That of the bar's row. */
   tempo: TempoChange | undefined;
   speedPercent: number;
+  mark: string | undefined;
   scale: number;
 }
 
 /** The tempo that is heard at the start of the bar, and how it comes about. */
-export function TempoLine({ bar, tempo, speedPercent, scale }: Props): ReactNode {
+export function TempoLine({ bar, tempo, speedPercent, mark, scale }: Props): ReactNode {
   const ramp = tempo?.kind === 'ramp' && tempo.bpm !== tempo.endBpm ? tempo : undefined;
   const format = ramp ? briefBpm : formatBpm;
   const heard = (bpm: number): string => format((bpm * speedPercent) / 100);
@@ -39,6 +41,7 @@ export function TempoLine({ bar, tempo, speedPercent, scale }: Props): ReactNode
       accessibilityLabel={sentence(
         `${heard(bar.bpm)} ${noteName(bar.unit)} notes per minute`,
         note,
+        mark,
       )}
       style={styles.line}
     >
@@ -55,6 +58,11 @@ export function TempoLine({ bar, tempo, speedPercent, scale }: Props): ReactNode
       >
         {note}
       </Text>
+      {mark && (
+        <View style={styles.mark}>
+          <MarkBox mark={mark} size={1.7 * fontSize} color={colors.accent} />
+        </View>
+      )}
     </View>
   );
 }
@@ -62,4 +70,5 @@ export function TempoLine({ bar, tempo, speedPercent, scale }: Props): ReactNode
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 32 },
   note: { flex: 1 },
+  mark: { maxWidth: '36%' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTrackTime } from '@/src/data/trackSetup';
 import { colors, sizes, spacing, typography } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
-import { formatMeter } from '@/src/theory/time/meter';
+import { formatMeter, formatSignature } from '@/src/theory/time/meter';
 import { sameNote } from '@/src/theory/time/noteValue';
 import type { TempoChange, TrackRow } from '@/src/theory/time/track/clickTrack';
 import { meterWord } from '@/src/theory/time/track/text';
@@ -21,7 +21,9 @@ import { briefBpm, nameBars, sentence, speakTempo } from './words';
 export const LINE_HEIGHT = sizes.touchTarget + 1;
 
 const FONT_SIZE = typography.caption.fontSize;
-const NOTE_SIZE = 1.3 * FONT_SIZE;
+const NOTE_SIZE = 20;
+/** In characters. A longer one is shown without its groups. */
+const LONGEST_METER = 9;
 
 export function ColumnHeadings(): ReactNode {
   return (
@@ -65,6 +67,7 @@ export const RowLine = memo(function RowLine({
   const { mark, meter, barCount, tempo } = row;
   const name = nameBars(bar.number, barCount);
   const time = formatTrackTime(bar.startSeconds);
+  const spelled = meterWord(meter);
   const ink = current ? colors.accent : colors.text;
 
   return (
@@ -93,13 +96,13 @@ export const RowLine = memo(function RowLine({
           {mark && <MarkBox mark={mark} size={18} color={ink} />}
         </View>
         <Text variant="value" color={ink} fit style={[styles.meter, styles.figure]}>
-          {meterWord(meter)}
+          {spelled.length > LONGEST_METER ? formatSignature(meter) : spelled}
           <Text variant="smallNumber"> ×{barCount}</Text>
         </Text>
         <View style={[styles.cell, styles.wrapping, styles.tempo]}>
           {tempo && <TempoCell tempo={tempo} bar={bar} color={ink} />}
         </View>
-        <Text variant="smallNumber" fit style={styles.time}>
+        <Text variant="smallNumber" fit style={[styles.time, styles.figure]}>
           {time}
         </Text>
       </Row>
@@ -132,7 +135,7 @@ export function HoldLine({ bar, looped }: LineProps): ReactNode {
         >
           {seconds} s
         </Text>
-        <Text variant="smallNumber" fit style={styles.time}>
+        <Text variant="smallNumber" fit style={[styles.time, styles.figure]}>
           {time}
         </Text>
       </Row>
@@ -209,6 +212,6 @@ const styles = StyleSheet.create({
   bar: { flex: 5.5 },
   meter: { flex: 9 },
   tempo: { flex: 9.5 },
-  time: { width: 54, textAlign: 'right' },
+  time: { width: 56, textAlign: 'right' },
   loop: { position: 'absolute', top: 0, bottom: 0, width: 3, backgroundColor: colors.teal },
 });

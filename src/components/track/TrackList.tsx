@@ -1,11 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { describeLength } from '@/src/data/trackSetup';
 import { useTrack } from '@/src/hooks/track/useTrack';
@@ -53,13 +46,15 @@ export function TrackList({ currentRowIndex }: Props): ReactNode {
   const { track, values, loop, setRange } = useTrack();
   const lines = linesOf(track);
   const list = useRef<FlatList<Line>>(null);
-  const [firstTopLine] = useState(() => topLineFor(lines, currentRowIndex));
   // A row that was tapped is in view already, and must not move from under the finger.
   const tappedRowIndex = useRef<number | null>(currentRowIndex);
 
+  function scrollToRow(rowIndex: number, animated: boolean): void {
+    list.current?.scrollToIndex({ index: topLineFor(lines, rowIndex), animated });
+  }
+
   const follow = useEffectEvent((rowIndex: number) => {
-    if (rowIndex !== tappedRowIndex.current)
-      list.current?.scrollToIndex({ index: topLineFor(lines, rowIndex) });
+    if (rowIndex !== tappedRowIndex.current) scrollToRow(rowIndex, true);
     tappedRowIndex.current = null;
   });
   useEffect(() => follow(currentRowIndex), [currentRowIndex]);
@@ -101,7 +96,7 @@ export function TrackList({ currentRowIndex }: Props): ReactNode {
         data={lines}
         renderItem={({ item }) => renderLine(item)}
         getItemLayout={(_, index) => ({ index, length: LINE_HEIGHT, offset: index * LINE_HEIGHT })}
-        initialScrollIndex={firstTopLine}
+        onLayout={() => scrollToRow(currentRowIndex, false)}
         initialNumToRender={14}
         windowSize={3}
         ListFooterComponent={

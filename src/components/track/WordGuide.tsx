@@ -20,7 +20,7 @@ export function WordGuide(): ReactNode {
     <Inset>
       {Object.entries(WORDS).map(([word, meaning]) => (
         <View key={word} accessible style={styles.line}>
-          <Text variant="number" style={styles.word}>
+          <Text variant="strong" style={styles.word}>
             {word}
           </Text>
           <Text variant="caption" style={styles.meaning}>

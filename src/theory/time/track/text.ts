@@ -6,6 +6,7 @@ import type { ClickTrack, TempoChange, TrackRow } from './clickTrack';
 
 /** From the whole note down to the 32nd. */
 export const UNIT_LETTERS = 'whqest';
+const MOST_GROUPS_SPELLED = 3;
 
 /** @example 'q.', 's5' */
 function unitWord({ division, dotted, tuplet }: NoteValue): string {
@@ -27,12 +28,13 @@ export function tempoWord(tempo: TempoChange): string {
   return `${unitWord(tempo.unit)}=${bpmWord(tempo.bpm)}${end}`;
 }
 
-/** Groups that go without saying are left out. @example '6/8', '2+2+3/8' */
+/** The usual groups are left out if they are equal or many. @example '6/8', '13/16', '2+2+3/8' */
 export function meterWord(meter: Meter): string {
   const { meterGroups, denominator } = meter;
   const pulses = pulseCount(meterGroups);
   const areEqual = meterGroups.length > 1 && meterGroups.every((size) => size === meterGroups[0]);
-  const areObvious = areEqual && sameMeter(meter, usualMeter(pulses, denominator));
+  const areMany = meterGroups.length > MOST_GROUPS_SPELLED;
+  const areObvious = (areEqual || areMany) && sameMeter(meter, usualMeter(pulses, denominator));
   return `${areObvious ? pulses : formatGroups(meterGroups)}/${denominator}`;
 }
 
