@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useColumnsInView } from '@/src/hooks/useColumnsInView';
+import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
 import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
@@ -14,6 +13,7 @@ import { fitStaff, type Notehead, type StaffGeometry } from './staffGeometry';
 import { CLEF_SPACES, ClosingBarline, OpeningDoubleBarline, StaffLines } from './StaffLines';
 import { StaffMarks } from './StaffMarks';
 
+const SCREENS_DRAWN = 3;
 const TAG_HEIGHT = 20;
 const MIN_CHORD_WIDTH = 72;
 /** Past this share of the panel's width, a chord makes the staff smaller. */
@@ -50,7 +50,7 @@ interface Props {
 export function GrandStaff(props: Props): ReactNode {
   const { notes, height, space, chordName } = props;
   const { head = 'black', minColumnWidth = sizes.touchTarget } = props;
-  const { panelWidth } = useLayout();
+  const { panelWidth, stageWidth } = useLayout();
   const places = placeInRow(notes.map(({ pitch }) => pitch));
   const chord = layOutChord(props.chord ?? []);
   const chordSpaces = chord.width + CHORD_MARGINS;
@@ -60,32 +60,32 @@ export function GrandStaff(props: Props): ReactNode {
   const widestNote = Math.max(0, ...places.map((place) => layOutNote(place, head).width));
   const columnWidth = Math.max(minColumnWidth, Math.ceil(widestNote * staff.space));
   const chordWidth = Math.max(MIN_CHORD_WIDTH, chordSpaces * staff.space);
-  const { indexes, padding, scrollProps } = useColumnsInView(notes.length, columnWidth);
 
   return (
     <View style={[styles.staff, { minHeight: height }]}>
       <StaffLines {...staff} />
-      <ScrollView
-        {...scrollProps}
+      <FlatList
         horizontal
         alwaysBounceHorizontal={false}
-        style={[styles.scroller, { marginLeft: staff.space * CLEF_SPACES }]}
-        contentContainerStyle={[styles.columns, padding]}
-      >
-        {indexes.map((index) => (
+        data={notes}
+        renderItem={({ item, index }) => (
           <Column
-            key={index}
-            {...notes[index]}
+            {...item}
             {...places[index]}
             {...staff}
             head={head}
             width={columnWidth}
             height={height}
           />
-        ))}
-        {/* It scrolls with the notes, so a staff that is open at the right has more to show. */}
-        <ClosingBarline {...staff} />
-      </ScrollView>
+        )}
+        CellRendererComponent={GrowingCell}
+        initialNumToRender={Math.ceil(stageWidth / columnWidth)}
+        windowSize={SCREENS_DRAWN}
+        // It scrolls with the notes, so a staff that is open at the right has more to show.
+        ListFooterComponent={<ClosingBarline {...staff} />}
+        style={[styles.scroller, { marginLeft: staff.space * CLEF_SPACES }]}
+        contentContainerStyle={styles.columns}
+      />
       {chord.heads.length > 0 && (
         <View style={[styles.chord, { width: chordWidth }]}>
           <OpeningDoubleBarline {...staff} />
@@ -105,6 +105,15 @@ export function GrandStaff(props: Props): ReactNode {
           )}
         </View>
       )}
+    </View>
+  );
+}
+
+/** A few notes spread out over the whole staff. */
+function GrowingCell({ style, onLayout, children }: CellRendererProps<StaffNote>): ReactNode {
+  return (
+    <View style={[style, styles.growing]} onLayout={onLayout}>
+      {children}
     </View>
   );
 }
@@ -147,6 +156,7 @@ const Column = memo(function Column(props: ColumnProps): ReactNode {
 
 const styles = StyleSheet.create({
   staff: { flexDirection: 'row', overflow: 'hidden' },
+  growing: { flexGrow: 1 },
   scroller: { flex: 1 },
   chord: { alignItems: 'center', gap: 3 },
   chordName: { textAlign: 'center', paddingLeft: spacing.xs },
