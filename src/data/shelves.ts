@@ -15,7 +15,7 @@ export interface SavedItem {
 }
 
 /** What a module keeps under names: the Spectrogram its analyses, and every other its inputs. */
-export interface Shelf<Item extends SavedItem = SavedItem> {
+interface Shelf<Item extends SavedItem = SavedItem> {
   slot: Slot<Item[]>;
   title: string;
   emptyHint: string;

@@ -82,6 +82,14 @@ describe('presets', () => {
     expect(button('Start')).toHaveAccessibilityValue({ text: '60' });
   });
 
+  it('starts over when one is loaded in play', async () => {
+    const { metronome } = await launchWith([DANCE]);
+    await press('Play');
+    const restart = jest.spyOn(metronome, 'restart');
+    await press(/^Dance/);
+    expect(restart).toHaveBeenCalledTimes(1);
+  });
+
   it('marks a preset until the setup differs from it', async () => {
     await launchWith([DANCE]);
     await press(/^Dance/);

@@ -1,5 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { button, choose, edit, followLink, press, pressReturn, textBox, type } from '../actions';
+import {
+  button,
+  choose,
+  edit,
+  followLink,
+  press,
+  pressInBar,
+  pressReturn,
+  textBox,
+  type,
+} from '../actions';
 import { launch } from '../launch';
 
 const B_FLAT_SERIES = '/harmonic-series?fundamental=Bb1';
@@ -56,7 +66,7 @@ describe('accidentals', () => {
   it('are named in words in shared text', async () => {
     const { sharing } = await launch('/harmonic-series');
     await choose('Accidentals', /^Quarter tones/);
-    await press('Share as text');
+    await pressInBar('Share as text');
 
     expect(sharing.sharedText).toContain(
       '11: 453.24 Hz, A♯4 −48.7¢, written A quarter-sharp 4 +1.3',
