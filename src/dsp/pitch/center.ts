@@ -69,7 +69,7 @@ export function createCenterFinder(): (reading: PitchReading | null) => Centered
       return null;
     }
     const cents = ratioToCents(reading.hz);
-    if (Math.abs(cents - (recent.at(-1) ?? cents)) > LEAP_CENTS) {
+    if (recent.length > 0 && Math.abs(cents - recent[recent.length - 1]) > LEAP_CENTS) {
       // This frame holds some of both notes, so the new average starts with the next.
       recent = [];
       return { ...reading, centerHz: reading.hz };

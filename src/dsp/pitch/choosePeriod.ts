@@ -50,7 +50,8 @@ function sounds(period: Period, harmonic: number, measure: PartialMeter): boolea
 function isPhantom(period: Period, higher: Period[], measure: PartialMeter): boolean {
   let spacing = 0;
   for (let harmonic = 1; harmonic <= HARMONICS_SEARCHED && spacing !== 1; harmonic += 1) {
-    if (sounds(period, harmonic, measure)) spacing = gcd(harmonic, spacing);
+    const closer = gcd(harmonic, spacing);
+    if (closer !== spacing && sounds(period, harmonic, measure)) spacing = closer;
   }
   if (spacing > 0) return spacing > 1;
   // With no steady harmonic, either the true note lies above them all or this one has a vibrato.
