@@ -4,8 +4,8 @@ import { amplitudeOf, peakBins, peakNear, type Peak, type Spectrum } from './pea
 export const LOBE_BINS = 2;
 /** Just beyond them it leaves at most −31 dB. This is −25, so that a fading string passes too. */
 const MAX_SPILL = 0.056;
-/** Vibrato and repeated notes put sidebands up to this far from a partial. */
-const SIDEBAND_HZ = 8.5;
+/** Vibrato, tremolo and repeated notes have steady sidebands, which lie closer than this. */
+const MIN_SPACING_HZ = 15;
 
 /** A bound on what a steady sine leaks into a bin outside its lobe. */
 function leakInto(bin: number, tone: Peak, binHz: number): number {
@@ -13,37 +13,41 @@ function leakInto(bin: number, tone: Peak, binHz: number): number {
   return amplitudeOf(tone) / (Math.PI * away * (away ** 2 - 1));
 }
 
-/** What is left of a bin's magnitude when that of the `neighbors` is taken off. */
+/** A bin's magnitude, less what the `neighbors` leak into it. */
 function spillAt(bin: number, { powers, binHz }: Spectrum, neighbors: Peak[]): number {
   let spill = Math.sqrt(powers[bin]);
   for (const tone of neighbors) spill -= leakInto(bin, tone, binHz);
   return spill;
 }
 
-/** A tone that starts, stops or wavers within the window spills into the bins around its own. */
-function isSteady(bin: number, spectrum: Spectrum, neighbors: Peak[]): boolean {
+/** A tone that starts, stops or wavers within the window spills into the bins beside its lobe. */
+function steadyToneAt(bin: number, spectrum: Spectrum, neighbors: Peak[]): Peak | null {
   const maxSpill = MAX_SPILL * Math.sqrt(spectrum.powers[bin]);
-  const reach = Math.max(LOBE_BINS + 1, Math.round(SIDEBAND_HZ / spectrum.binHz));
-  for (let away = LOBE_BINS + 1; away <= reach; away += 1) {
-    if (spillAt(bin - away, spectrum, neighbors) > maxSpill) return false;
-    if (spillAt(bin + away, spectrum, neighbors) > maxSpill) return false;
-  }
-  return true;
+  const isSteady =
+    spillAt(bin - LOBE_BINS - 1, spectrum, neighbors) <= maxSpill &&
+    spillAt(bin + LOBE_BINS + 1, spectrum, neighbors) <= maxSpill;
+  return isSteady ? peakNear(bin, spectrum) : null;
 }
 
-/** The peaks over `floorDb` that sound evenly all through the window, in no order. */
+function withoutSidebands(tones: Peak[]): Peak[] {
+  return tones.filter(({ hz }, index) => {
+    const belowHz = tones[index - 1]?.hz ?? -Infinity;
+    const aboveHz = tones[index + 1]?.hz ?? Infinity;
+    return hz - belowHz >= MIN_SPACING_HZ && aboveHz - hz >= MIN_SPACING_HZ;
+  });
+}
+
+/** The peaks over `floorDb` that sound evenly all through the window, lowest first. */
 export function steadyTones(spectrum: Spectrum, floorDb: number): Peak[] {
   const bins = peakBins(spectrum, floorDb);
-  const tones = bins.map((bin) => (isSteady(bin, spectrum, []) ? peakNear(bin, spectrum) : null));
+  const clear = bins.map((bin) => steadyToneAt(bin, spectrum, []));
 
   // A quiet tone is tried again without what a loud, steady neighbor leaks around it.
-  const besideOthers = bins.filter((bin, index) => {
-    if (tones[index] || !(tones[index - 1] || tones[index + 1])) return false;
-    const neighbors = [tones[index - 1], tones[index + 1]].flatMap((tone) => tone ?? []);
-    return isSteady(bin, spectrum, neighbors);
+  const retried = clear.map((tone, index) => {
+    const below = clear[index - 1];
+    const above = clear[index + 1];
+    if (tone || !(below || above)) return tone;
+    return steadyToneAt(bins[index], spectrum, [below ?? [], above ?? []].flat());
   });
-  return [
-    ...tones.filter((tone) => tone !== null),
-    ...besideOthers.map((bin) => peakNear(bin, spectrum)),
-  ];
+  return withoutSidebands(retried.filter((tone) => tone !== null));
 }

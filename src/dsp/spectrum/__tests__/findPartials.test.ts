@@ -121,6 +121,12 @@ describe('a moving sound gains no false rows', () => {
     expect(peaksIn(voice)).toHaveLength(8);
   });
 
+  it('from the sidebands of a tremolo, at 14 strokes a second', () => {
+    const swell = (frame) => 1 + 0.5 * Math.sin((2 * Math.PI * 14 * frame) / 44_100);
+    const steady = sine(440, 0.5, { ...SPAN, length: 22_050 });
+    expect(peaksIn(steady.map((sample, frame) => sample * swell(frame)))).toHaveLength(1);
+  });
+
   it.each([
     ['a scale', [220, 247, 277, 294, 330]],
     ['a trill', [277, 294, 277, 294, 277]],
