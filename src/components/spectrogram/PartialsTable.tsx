@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PARTIALS_RANGE_DB } from '@/src/dsp/spectrum/findPartials';
 import type { PartialPeak } from '@/src/dsp/spectrum/moment';
+import { strongestDb } from '@/src/dsp/spectrum/peaks';
 import { useNotation } from '@/src/hooks/useNotation';
 import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
@@ -13,7 +15,8 @@ import { describePartial } from './analysisText';
 import { Gauge } from '../ui/Gauge';
 
 export const STRAY_MARK = '×';
-const EMPTY_GAUGE_DB = -120;
+/** A gauge is full for the strongest peak, and not quite empty for the weakest that is listed. */
+const GAUGE_RANGE_DB = PARTIALS_RANGE_DB + 5;
 
 export function partialColor({ isStray }: PartialPeak): string {
   return isStray ? colors.textDimmed : colors.teal;
@@ -38,18 +41,21 @@ const SEMITONE_COLUMNS: PeakColumn[] = [
   { title: 'Pitch', width: 36, cell: ({ pitchName }) => pitchName, color: partialColor },
   {
     title: 'Cents',
-    width: 39,
+    width: 46,
     align: 'right',
     cell: ({ cents }) => formatSigned(cents, 0),
     color: () => colors.textSecondary,
   },
-  {
+];
+
+function levelColumn(fullDb: number): PeakColumn {
+  return {
     title: 'Level dB',
     align: 'right',
     cell: ({ magnitudeDb, isStray }) => (
       <>
         <Gauge
-          share={1 - magnitudeDb / EMPTY_GAUGE_DB}
+          share={1 - (fullDb - magnitudeDb) / GAUGE_RANGE_DB}
           color={isStray ? colors.line : colors.accent}
         />
         <Text variant="smallNumber" style={styles.level}>
@@ -57,8 +63,8 @@ const SEMITONE_COLUMNS: PeakColumn[] = [
         </Text>
       </>
     ),
-  },
-];
+  };
+}
 
 const MICROTONE_COLUMNS: PeakColumn[] = [
   ...LEADING_COLUMNS,
@@ -87,9 +93,13 @@ interface Props {
 
 export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactNode {
   const { accidentals } = useNotation();
+  const columns =
+    accidentals === 'semitone'
+      ? [...SEMITONE_COLUMNS, levelColumn(strongestDb(partials))]
+      : MICROTONE_COLUMNS;
   return (
     <Table
-      columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
+      columns={columns}
       items={partials}
       describe={describePartial}
       isSelected={({ hz }) => selectedHz.includes(hz)}
@@ -100,5 +110,5 @@ export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  level: { minWidth: 36, textAlign: 'right' },
+  level: { minWidth: 42, textAlign: 'right' },
 });

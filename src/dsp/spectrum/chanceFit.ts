@@ -2,7 +2,7 @@ import { gcd } from '@/src/theory/exact';
 import { centsToRatio } from '@/src/theory/pitch/frequency';
 import { FIT_CENTS, type MeasuredFundamental } from '@/src/theory/pitch/impliedFundamental';
 import { sum } from '@/src/theory/sum';
-import type { Peak } from './peaks';
+import { strongestDb, type Peak } from './peaks';
 
 /** The tolerance from edge to edge, as a share of a harmonic's frequency: about 1/87. */
 const FIT_WIDTH = centsToRatio(FIT_CENTS) - centsToRatio(-FIT_CENTS);
@@ -21,7 +21,7 @@ function shareByChance(peaks: Peak[], fundamentalHz: number): number {
 
 /** The numbers of the peaks that are too loud to lie on the series by accident. */
 export function loudHarmonics(harmonics: (number | null)[], peaks: Peak[]): number[] {
-  const floorDb = Math.max(...peaks.map((peak) => peak.magnitudeDb)) - TELLING_RANGE_DB;
+  const floorDb = strongestDb(peaks) - TELLING_RANGE_DB;
   return harmonics
     .filter((_, index) => peaks[index].magnitudeDb >= floorDb)
     .filter((harmonic) => harmonic !== null);

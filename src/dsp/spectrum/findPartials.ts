@@ -2,7 +2,15 @@ import { FFT_SIZE } from '@/src/data/analysisWindow';
 import { isAudible } from '@/src/theory/pitch/frequency';
 import { clamp } from '@/src/theory/range';
 import type { AudioReader } from '../files/audioReader';
-import { peakBins, peakNear, strongest, totalPower, type Peak, type Spectrum } from './peaks';
+import {
+  peakBins,
+  peakNear,
+  strongest,
+  strongestDb,
+  totalPower,
+  type Peak,
+  type Spectrum,
+} from './peaks';
 import { powerSpectrum } from './spectrum';
 import { LOBE_BINS, steadyTones } from './steadyTones';
 
@@ -16,7 +24,7 @@ const MIN_WINDOW_LENGTH = 64;
 const WITHIN_PEAK_DB = 8;
 /** It parts tones 16 Hz apart. A longer one would also part a vibrato into its sidebands. */
 const LONG_WINDOW_SECONDS = 1 / 3;
-/** Of a peak's power. Tones that beat can double their summed power for a moment. */
+/** Steady tones account for a peak if they hold this much of its power, which a beat can double. */
 const MIN_STEADY_SHARE = 0.4;
 
 /**
@@ -38,7 +46,7 @@ function spectrumAt(audio: AudioReader, timeMs: number, maxLength: number): Spec
 
 function worthListing(peaks: Peak[]): Peak[] {
   const audible = peaks.filter(({ hz }) => isAudible(hz));
-  const floorDb = Math.max(...audible.map((peak) => peak.magnitudeDb)) - PARTIALS_RANGE_DB;
+  const floorDb = strongestDb(audible) - PARTIALS_RANGE_DB;
   const loudEnough = audible.filter((peak) => peak.magnitudeDb >= floorDb);
   return strongest(loudEnough, MAX_PARTIALS);
 }

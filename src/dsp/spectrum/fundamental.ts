@@ -20,9 +20,9 @@ export interface Fundamental {
 const MIN_SHARE_OF_POWER = 0.9;
 /** What lies over two octaves under the note is not counted: a piano's thump, or a room's rumble. */
 const RUMBLE_RATIO = 1 / 4;
-/** No multiples of 2 or 3. A chord has two of them at most, as a tritone has 5 and 7. */
-const UNSHARED_HARMONICS = [1, 5, 7, 11, 13];
-const MAX_UNSHARED_IN_CHORD = 2;
+/** These are multiples of neither 2 nor 3. A chord has two at most, as a tritone has 5 and 7. */
+const RARE_IN_CHORDS = [1, 5, 7, 11, 13];
+const MAX_RARE_IN_CHORD = 2;
 
 /**
  * A chord also fits a series: that of a lower note which no one plays. It lacks that note's first
@@ -30,8 +30,8 @@ const MAX_UNSHARED_IN_CHORD = 2;
  * its first partial too, but it fills the places between.
  */
 function isOneNote(harmonics: (number | null)[], peaks: Peak[]): boolean {
-  const unshared = UNSHARED_HARMONICS.filter((harmonic) => harmonics.includes(harmonic));
-  return loudHarmonics(harmonics, peaks).includes(1) || unshared.length > MAX_UNSHARED_IN_CHORD;
+  const rare = RARE_IN_CHORDS.filter((harmonic) => harmonics.includes(harmonic));
+  return loudHarmonics(harmonics, peaks).includes(1) || rare.length > MAX_RARE_IN_CHORD;
 }
 
 function playedNote(peaks: Peak[], heardHz: number): Fundamental | null {

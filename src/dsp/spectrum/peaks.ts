@@ -19,8 +19,13 @@ export function totalPower(peaks: Peak[]): number {
   return sum(peaks.map((peak) => amplitudeOf(peak) ** 2));
 }
 
+export function strongestDb(peaks: Peak[]): number {
+  return Math.max(...peaks.map((peak) => peak.magnitudeDb));
+}
+
 /** The `count` loudest, in the order that they were given. */
 export function strongest<P extends Peak>(peaks: P[], count: number): P[] {
+  if (peaks.length <= count) return peaks;
   const chosen = new Set([...peaks].sort((a, b) => b.magnitudeDb - a.magnitudeDb).slice(0, count));
   return peaks.filter((peak) => chosen.has(peak));
 }

@@ -15,7 +15,7 @@ const HOP_PEAKS_FILE = 'peaks.f32';
 const OVERVIEW_FILE = 'overview.f32';
 
 const OVERVIEW_LENGTH = 1024;
-/** Of all channels together. About a screen frame's worth of work. */
+/** About a screen frame's worth of work, which the channels share. */
 const CHUNK_HOPS = 128;
 
 export interface AnalysisAudio extends PictureSource {

@@ -7,7 +7,7 @@ import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import { formatClock } from '@/src/theory/time/clock';
 import type { AudioFiles } from './audioFiles';
 
-export const UNREADABLE = `Can't read this audio file. Try a ${IMPORT_FORMATS} file.`;
+export const UNREADABLE = `Can't read this audio file. It is damaged, or not a ${IMPORT_FORMATS} file.`;
 
 export interface ImportedAudio {
   samples: AudioReader;

@@ -19,8 +19,8 @@ import {
 import type { TakeStatus } from './tapeDeck';
 
 export const RECORDING = 'spectrogram/recording';
-/** The longest take, and the two copies that its import makes. */
-const ROOM_TO_RECORD_BYTES = 180e6;
+/** The longest take, and the copy that its import makes. */
+const ROOM_TO_RECORD_BYTES = 120e6;
 const TAKE_KEPT = 'The recording is kept, and is added when Sesqui next starts.';
 
 export function takePath(id: string): string {

@@ -32,6 +32,6 @@ export function oggFormat(file: Bytes): AudioFormat | null {
     extension: 'ogg',
     sampleRate,
     channelCount: fields.getUint8(isOpus ? 9 : 11),
-    seconds: frameCountOf(file) / sampleRate,
+    seconds: isOpus ? undefined : frameCountOf(file) / sampleRate,
   };
 }
