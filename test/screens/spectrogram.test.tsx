@@ -174,6 +174,8 @@ describe('the partials', () => {
       '',
       '00:03.000 · 22.05 kHz · up to 11 kHz · FFT 4,096, Hann window',
       'A4 = 440 Hz. A full-scale sine is 0 dB.',
+      '',
+      expect.stringMatching(/^sesqui:\/\/spectrogram\?.*cursorMs=1500/),
     ]);
   });
 });
