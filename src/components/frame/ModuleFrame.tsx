@@ -78,7 +78,7 @@ export function ModuleFrame(props: Props): ReactNode {
         {!wide && viewSwitch}
         <Pane
           style={[isPinned && styles.pinned, wide && results === undefined && styles.stage]}
-          contentContainerStyle={wide && [styles.growing, { paddingBottom: bottom }]}
+          contentStyle={wide && [styles.growing, { paddingBottom: bottom }]}
         >
           <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>
             {stage}

@@ -1,25 +1,28 @@
-import { useState, type ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
-import { ViewportContext } from '@/src/context/viewport';
-import { createEmitter } from '@/src/services/emitter';
+import type { ReactNode } from 'react';
+import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
 
-type Props = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'>;
+interface Props {
+  style?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
 
-/** A scrolling part of a module's screen. It tells its tables when to look at what is in view. */
-export function Pane(props: Props): ReactNode {
-  const [moved] = useState(() => createEmitter<unknown>());
+/**
+ * A scrolling part of a module's screen. It is a list with no rows of its own, because a long table
+ * learns which of its rows are in view only from a list around it.
+ */
+export function Pane({ style, contentStyle, children }: Props): ReactNode {
   return (
-    <ViewportContext value={moved.subscribe}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={32}
-        onScroll={moved.emit}
-        onLayout={moved.emit}
-        onContentSizeChange={moved.emit}
-        {...props}
-      />
-    </ViewportContext>
+    <FlatList
+      data={null}
+      renderItem={null}
+      ListFooterComponent={<>{children}</>}
+      ListFooterComponentStyle={contentStyle}
+      contentContainerStyle={{ flexGrow: 1 }}
+      alwaysBounceVertical={false}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      style={style}
+    />
   );
 }

@@ -72,9 +72,6 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     fontFamily: fonts.mono,
     color: colors.text,
-    // The cursor already shows the focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   // Its line is always there, so that the keys stay put when a message comes and goes.
   message: { minHeight: 20, marginTop: -6, pointerEvents: 'none' },

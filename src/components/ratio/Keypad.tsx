@@ -4,7 +4,6 @@ import { TWELVE_FIFTHS } from '@/src/data/modules/ratio';
 import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
 import { deleteBackward, entryBetween, typeRatio, typeSign } from '@/src/theory/parse/keypad';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -53,7 +52,7 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
   const tick = useHapticTick();
   const { stageWidth } = useLayout();
 
-  const press = useStableHandler((key: string) => {
+  function press(key: string): void {
     tick();
     if (key === '=') entry.submit();
     else if (key === 'AC') entry.edit(entryBetween(''));
@@ -61,7 +60,8 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
     else if (key === '⌫') entry.edit(deleteBackward(entry));
     else if (COMMON_RATIOS.includes(key)) entry.edit(typeRatio(entry, key));
     else entry.edit(typeSign(entry, key));
-  });
+  }
+
   const chips = stageWidth < ALL_CHIPS_FROM ? COMMON_RATIOS.slice(0, -1) : COMMON_RATIOS;
 
   return (

@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, type TextVariant } from '@/src/theme';
-import { chunks } from './chunks';
 import { Icon } from './Icon';
 import { Row } from './Row';
-import { RowGroup } from './RowGroup';
 import { Text } from './Text';
 
-const ROWS_PER_GROUP = 6;
+/** Of a table with more rows than this, only those near the window are drawn. */
+const SHORT_TABLE_ROWS = 16;
 
 export interface Column<T> {
   title: string;
@@ -50,7 +49,7 @@ interface Props<T> {
 
 export function Table<T>(props: Props<T>): ReactNode {
   const { columns, items, describe, onPress, isSelected, isDimmed, accessory, hideHeader } = props;
-  const rows = items.map((item, index) => (
+  const renderRow = (item: T, index: number): ReactElement => (
     <TableRow
       key={index}
       columns={columns}
@@ -61,13 +60,20 @@ export function Table<T>(props: Props<T>): ReactNode {
       dimmed={isDimmed?.(item)}
       accessory={accessory}
     />
-  ));
+  );
   return (
     <View>
       {!hideHeader && <Header columns={columns} beforeAccessory={accessory !== undefined} />}
-      {chunks(rows, ROWS_PER_GROUP).map((group, index) => (
-        <RowGroup key={index}>{group}</RowGroup>
-      ))}
+      {items.length <= SHORT_TABLE_ROWS ? (
+        items.map(renderRow)
+      ) : (
+        <FlatList
+          data={items}
+          renderItem={({ item, index }) => renderRow(item, index)}
+          keyExtractor={(_, index) => String(index)}
+          windowSize={2}
+        />
+      )}
     </View>
   );
 }

@@ -8,7 +8,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { DoubleTapsContext } from '@/src/context/doubleTaps';
-import { useStableHandler } from '@/src/hooks/useStableHandler';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -19,9 +18,11 @@ interface Props extends Omit<PressableProps, 'style'> {
 /** A button unless given another role. It dims while pressed, and more when disabled. */
 export function Touchable({ style, disabled, once, onPress, ...rest }: Props): ReactNode {
   const isSecondTap = use(DoubleTapsContext);
-  const press = useStableHandler((tap: GestureResponderEvent) => {
+
+  function press(tap: GestureResponderEvent): void {
     if (!isSecondTap({ action: once, place: tap?.nativeEvent })) onPress?.(tap);
-  });
+  }
+
   return (
     <Pressable
       accessibilityRole="button"

@@ -3,7 +3,6 @@ import { harmonicSeries, type SeriesPartial } from '@/src/theory/pitch/harmonicS
 import { useHapticTick } from '../useHapticTick';
 import { useInputs } from '../useInputs';
 import { useNotation } from '../useNotation';
-import { useStableHandler } from '../useStableHandler';
 
 interface HarmonicSeries {
   series: SeriesPartial[];
@@ -11,17 +10,19 @@ interface HarmonicSeries {
 }
 
 export function useHarmonicSeries(): HarmonicSeries {
-  const [{ fundamental, mode, partials, selected }, change] = useInputs(harmonicSeriesInputs);
+  const [{ fundamental, mode, partials }, change] = useInputs(harmonicSeriesInputs);
   const notation = useNotation();
   const tick = useHapticTick();
   const series = harmonicSeries(fundamental, mode, partials, notation);
 
-  const toggle = useStableHandler((number: number) => {
+  function toggle(number: number): void {
     tick();
-    const listed = selected.filter((each) => each <= partials);
-    const others = listed.filter((each) => each !== number);
-    change({ selected: listed.includes(number) ? others : [...new Set(others), number] });
-  });
+    change((current) => {
+      const listed = current.selected.filter((each) => each <= current.partials);
+      const others = listed.filter((each) => each !== number);
+      return { selected: listed.includes(number) ? others : [...new Set(others), number] };
+    });
+  }
 
   return { series, toggle };
 }
