@@ -1,4 +1,4 @@
-import { bytesOf } from '@/src/dsp/files/bytes';
+import { bytesOf } from './bytesOf';
 import type { AudioFiles } from '@/src/services/analyses/audioFiles';
 
 export type Contents = Map<string, Uint8Array<ArrayBuffer>>;

@@ -5,13 +5,6 @@ export interface Bytes {
   read(offset: number, length: number): Uint8Array<ArrayBuffer>;
 }
 
-export function bytesOf(content: Uint8Array): Bytes {
-  return {
-    size: content.length,
-    read: (offset, length) => new Uint8Array(content.subarray(offset, offset + length)),
-  };
-}
-
 export function textAt(file: Bytes, offset: number, length: number): string {
   return String.fromCharCode(...file.read(offset, length));
 }

@@ -14,7 +14,7 @@ import {
   wavBytes,
 } from '@/test/audioBytes';
 import { audioFormat } from '../audioFormat';
-import { bytesOf } from '../bytes';
+import { bytesOf } from '@/dev/bytesOf';
 import { fromPcmFile } from '../pcmFile';
 
 /** A reader that went round in circles would hang the tests, so this file throws instead. */

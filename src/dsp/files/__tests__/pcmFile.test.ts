@@ -8,7 +8,7 @@ import {
   wavStart,
 } from '@/test/audioBytes';
 import { fromChannels } from '../audioReader';
-import { bytesOf } from '../bytes';
+import { bytesOf } from '@/dev/bytesOf';
 import { fromPcmFile } from '../pcmFile';
 import { wavFile } from '../writeWav';
 
