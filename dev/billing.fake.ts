@@ -1,25 +1,25 @@
-import type { Billing, Ownership, StoreOutcome } from '@/src/services/billing/billing';
+import type { Billing, Ownership, BillingOutcome } from '@/src/services/billing/billing';
 import { createEmitter } from '@/src/services/emitter';
 
-export const STORE_MODES = ['ok', 'slow', 'offline', 'refuse', 'cancel', 'pending'] as const;
+export const BILLING_MODES = ['ok', 'slow', 'offline', 'refuse', 'cancel', 'pending'] as const;
 
-interface StoreState {
+interface BillingState {
   /** Whether the buyer's account owns the unlock. */
   unlocked: boolean;
   wasRefunded: boolean;
   price: string;
-  mode: (typeof STORE_MODES)[number];
-  /** How long a slow store takes to answer. At first, longer than the app waits. */
+  mode: (typeof BILLING_MODES)[number];
+  /** How long a slow App Store takes to answer. At first, longer than the app waits. */
   delayMs: number;
 }
 
-export interface FakeBilling extends Billing, StoreState {
+export interface FakeBilling extends Billing, BillingState {
   /** A pending purchase is approved, or one is made on another device. */
   approve(): void;
   refund(): void;
 }
 
-export function createFakeBilling(state: Partial<StoreState> = {}): FakeBilling {
+export function createFakeBilling(state: Partial<BillingState> = {}): FakeBilling {
   const changed = createEmitter<Ownership>();
 
   function ownership(): Ownership {
@@ -33,13 +33,13 @@ export function createFakeBilling(state: Partial<StoreState> = {}): FakeBilling 
     return reply();
   }
 
-  function restore(): StoreOutcome {
+  function restore(): BillingOutcome {
     if (billing.mode === 'refuse') return 'refused';
     if (billing.mode === 'cancel') return 'canceled';
     return billing.unlocked ? 'unlocked' : 'nothingToRestore';
   }
 
-  function purchase(): StoreOutcome {
+  function purchase(): BillingOutcome {
     if (billing.mode === 'refuse') return 'refused';
     if (billing.mode === 'cancel') return 'canceled';
     if (billing.mode === 'pending') return 'pending';

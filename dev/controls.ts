@@ -3,7 +3,7 @@ import { encodeRecord, TRIAL_DAYS, type EntitlementRecord } from '@/src/data/ent
 import type { Access } from '@/src/services/access/access';
 import type { Keychain } from '@/src/services/access/keychain';
 import { DAY_MS } from '@/src/theory/time/units';
-import { STORE_MODES, type FakeBilling } from './billing.fake';
+import { BILLING_MODES, type FakeBilling } from './billing.fake';
 
 /** The global `sesqui` in the JavaScript console. Each control takes effect at once. */
 interface Controls {
@@ -44,7 +44,7 @@ export function addControls(access: Access, billing: FakeBilling, keychain: Keyc
 /** The same controls, in the menu that a shake of the device opens. */
 export function addDevMenu({ billing, ageTrial, resetAccess }: Controls): void {
   registerDevMenuItems([
-    ...STORE_MODES.map((mode) => ({
+    ...BILLING_MODES.map((mode) => ({
       name: `Store mode: ${mode}`,
       callback: () => Object.assign(billing, { mode }),
     })),

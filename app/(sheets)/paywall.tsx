@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { PaidModules } from '@/src/components/paywall/PaidModules';
 import { PaywallActions } from '@/src/components/paywall/PaywallActions';
 import { PaywallFrame } from '@/src/components/paywall/PaywallFrame';
-import { Terms } from '@/src/components/paywall/Terms';
+import { Offer } from '@/src/components/paywall/Offer';
 import { canOpen } from '@/src/data/entitlement';
 import type { LinkParams } from '@/src/data/link';
 import { findModule } from '@/src/data/modules';
@@ -39,7 +39,7 @@ export default function PaywallSheet(): ReactNode {
   return (
     <PaywallFrame onClose={close}>
       <PaidModules requested={requested} />
-      <Terms entitlement={entitlement} />
+      <Offer entitlement={entitlement} />
       <PaywallActions offersTrial={status === 'free'} />
     </PaywallFrame>
   );

@@ -1,15 +1,12 @@
+import type { Fraction } from 'fraction.js';
 import { firstIndexWhere } from '@/src/theory/bisect';
-import {
-  compareExact,
-  steadyClock,
-  type CycleClock,
-  type Exact,
-} from '@/src/theory/time/cycleClock';
+import type { SmallFraction } from '@/src/theory/exact';
+import { steadyClock, type CycleClock } from '@/src/theory/time/cycleClock';
 import type { Click, ClickSequence } from './clickSequence';
 
 export interface Attack extends Omit<Click, 'frame'> {
   /** The fraction of the cycle that comes before it: from 0 up to, but not including, 1. */
-  position: Exact;
+  position: SmallFraction;
 }
 
 /**
@@ -38,7 +35,8 @@ export function cyclicSequence(
 }
 
 /** Repeats the attacks, given in any order, without end. A place counts cycles. */
-export function loopSequence(attacks: Attack[], cycleSeconds: Exact): ClickSequence {
-  const ordered = [...attacks].sort((a, b) => compareExact(a.position, b.position));
+export function loopSequence(attacks: Attack[], cycleSeconds: Fraction): ClickSequence {
+  const shareOf = ({ position }: Attack): number => position.numerator / position.denominator;
+  const ordered = [...attacks].sort((a, b) => shareOf(a) - shareOf(b));
   return cyclicSequence(steadyClock(cycleSeconds), ordered);
 }

@@ -5,9 +5,10 @@ import { cyclicSequence, type Attack } from './loopSequence';
 
 function slotAttacks(slots: BarSlot[], soundSetId: MetronomeSetup['soundSetId']): Attack[] {
   if (soundSetId === 'silent') return [];
-  const d = BigInt(slots.length);
   return slots.flatMap((role, index) =>
-    role === 'mute' ? [] : [{ position: { n: BigInt(index), d }, soundSetId, role }],
+    role === 'mute'
+      ? []
+      : [{ position: { numerator: index, denominator: slots.length }, soundSetId, role }],
   );
 }
 

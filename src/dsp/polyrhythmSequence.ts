@@ -8,7 +8,7 @@ import { loopSequence, type Attack } from './loopSequence';
 
 function attacksOf({ pulses, timbreId }: Stream): Attack[] {
   return integersFrom(0, pulses - 1).map((pulse) => ({
-    position: { n: BigInt(pulse), d: BigInt(pulses) },
+    position: { numerator: pulse, denominator: pulses },
     soundSetId: timbreId,
     role: pulse === 0 ? 'medium' : 'off',
   }));

@@ -8,7 +8,11 @@ import { loopSequence, type Attack } from './loopSequence';
 /** Far past where a rhythm turns into a buzz, and still light work for the mixer. */
 const MAX_NOTES_PER_SECOND = 200;
 
-const REFERENCE_CLICK: Attack = { position: { n: 0n, d: 1n }, soundSetId: 'hi-hat', role: 'off' };
+const REFERENCE_CLICK: Attack = {
+  position: { numerator: 0, denominator: 1 },
+  soundSetId: 'hi-hat',
+  role: 'off',
+};
 
 /** Both together, counted in the places of `main`. `layer` must be endless. */
 function layered(main: ClickSequence, layer: ClickSequence): ClickSequence {
@@ -40,7 +44,7 @@ export function rhythmSequence(setup: RhythmSetup, referenceClick: boolean): Par
 
   const beatSeconds = new Fraction(60).div(exactFraction(setup.bpm));
   const attacks = soundingNotes(timed).map(({ position, number }): Attack => ({
-    position: { n: BigInt(position.numerator), d: BigInt(position.denominator) },
+    position,
     soundSetId: 'wood',
     role: number === 1 ? 'strong' : 'medium',
   }));

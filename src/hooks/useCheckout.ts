@@ -1,17 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/src/context/services';
 import { awaitsApproval } from '@/src/data/entitlement';
-import type { StoreOutcome } from '@/src/services/billing/billing';
+import type { BillingOutcome } from '@/src/services/billing/billing';
 import { showConfirmation } from '@/src/services/toasts';
 import { withDeadline } from '@/src/services/withDeadline';
 import { useEntitlement } from './useEntitlement';
 
-const STORE_TIMEOUT_MS = 15_000;
+const BILLING_TIMEOUT_MS = 15_000;
 
-export type CheckoutState = StoreOutcome | 'idle' | 'waiting' | 'unavailable';
+export type CheckoutState = BillingOutcome | 'idle' | 'waiting' | 'unavailable';
 
 interface Checkout {
-  /** With the price, once the store has given it. */
+  /** With the price, once the App Store has given it. */
   buyLabel: string;
   /** How asking for the price went. */
   priceState: CheckoutState;
@@ -21,7 +21,7 @@ interface Checkout {
   restore(): void;
 }
 
-/** The store, as a screen deals with it. An answer that comes after the timeout still counts. */
+/** The App Store, as a screen deals with it. An answer that comes after the timeout still counts. */
 export function useCheckout(): Checkout {
   const { access } = useServices();
   const entitlement = useEntitlement();
@@ -39,7 +39,9 @@ export function useCheckout(): Checkout {
 
   // Access is checked whenever the app comes to the front, and the price is asked for again with it.
   useEffect(() => {
-    withDeadline(access.price().then(setPrice), STORE_TIMEOUT_MS).catch(() => setPriceFailed(true));
+    withDeadline(access.price().then(setPrice), BILLING_TIMEOUT_MS).catch(() =>
+      setPriceFailed(true),
+    );
   }, [access, entitlement]);
 
   /** An owner has nothing to be warned of, and the entitlement itself tells of an approval. */
@@ -47,14 +49,14 @@ export function useCheckout(): Checkout {
     setRequestState(access.entitlement().fullUnlock || state === 'pending' ? 'idle' : state);
   }
 
-  async function request(ask: () => Promise<StoreOutcome>): Promise<void> {
+  async function request(ask: () => Promise<BillingOutcome>): Promise<void> {
     if (isWaiting.current) return;
     isWaiting.current = true;
     setRequestState('waiting');
     if (!price) access.price().then(setPrice, () => setPriceFailed(true));
 
     const answer = ask().catch((): CheckoutState => 'unavailable');
-    await withDeadline(answer, STORE_TIMEOUT_MS).catch(() => show('unavailable'));
+    await withDeadline(answer, BILLING_TIMEOUT_MS).catch(() => show('unavailable'));
     isWaiting.current = false;
 
     const outcome = await answer;

@@ -1,7 +1,7 @@
 import { Fraction } from 'fraction.js';
 
 /** A fraction in ordinary integers: exact below 2^53, and far cheaper than `Fraction` in a loop. */
-export interface Terms {
+export interface SmallFraction {
   numerator: number;
   denominator: number;
 }
@@ -11,7 +11,7 @@ export function gcd(a: number, b: number): number {
 }
 
 /** @example lowestTerms(6, 4) // { numerator: 3, denominator: 2 } */
-export function lowestTerms(numerator: number, denominator: number): Terms {
+export function lowestTerms(numerator: number, denominator: number): SmallFraction {
   const divisor = gcd(numerator, denominator);
   return { numerator: numerator / divisor, denominator: denominator / divisor };
 }
@@ -20,18 +20,18 @@ export function lowestTerms(numerator: number, denominator: number): Terms {
  * The fraction that a non-negative double stands for: the first continued-fraction convergent that
  * rounds to it. Tempos are stored as plain numbers, and this gets 560/3 or 72.1 back exactly.
  *
- * @example exactTerms(560 / 3) // { numerator: 560, denominator: 3 }
+ * @example exactSmallFraction(560 / 3) // { numerator: 560, denominator: 3 }
  */
-export function exactTerms(value: number): Terms {
-  let previous: Terms = { numerator: 0, denominator: 1 };
-  let current: Terms = { numerator: 1, denominator: 0 };
+export function exactSmallFraction(value: number): SmallFraction {
+  let previous: SmallFraction = { numerator: 0, denominator: 1 };
+  let current: SmallFraction = { numerator: 1, denominator: 0 };
   let dividend = value;
   let divisor = 1;
   while (divisor > 0 && current.numerator / current.denominator !== value) {
     // The remainder of two doubles is exact, so this is Euclid's algorithm without rounding.
     const remainder = dividend % divisor;
     const quotient = Math.round((dividend - remainder) / divisor);
-    const next: Terms = {
+    const next: SmallFraction = {
       numerator: quotient * current.numerator + previous.numerator,
       denominator: quotient * current.denominator + previous.denominator,
     };
@@ -43,7 +43,7 @@ export function exactTerms(value: number): Terms {
 
 /** Use this, not `new Fraction(value)`, which approximates a double by a slow search. */
 export function exactFraction(value: number): Fraction {
-  const { numerator, denominator } = exactTerms(value);
+  const { numerator, denominator } = exactSmallFraction(value);
   return new Fraction(BigInt(numerator), BigInt(denominator));
 }
 

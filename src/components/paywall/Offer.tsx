@@ -51,7 +51,7 @@ interface Props {
 }
 
 /** What the trial means, said before it starts and after. */
-export function Terms({ entitlement }: Props): ReactNode {
+export function Offer({ entitlement }: Props): ReactNode {
   const terms = [...(entitlement.wasRefunded ? [REFUND] : []), ...trialTerms(entitlement)];
   return (
     <View style={styles.terms}>

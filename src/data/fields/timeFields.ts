@@ -1,4 +1,4 @@
-import { exactTerms } from '@/src/theory/exact';
+import { exactSmallFraction } from '@/src/theory/exact';
 import { capitalize, formatDecimal } from '@/src/theory/format';
 import { accept, refuse } from '@/src/theory/parse/parsed';
 import { parseTempoMark } from '@/src/theory/parse/tempo';
@@ -23,7 +23,7 @@ export function tempoField(label: string, initial: number): TypedField<number> {
       return countsQuarters ? accept(mark.value.bpm) : refuse('This tempo counts quarter notes.');
     },
     toLink(bpm) {
-      const { numerator, denominator } = exactTerms(bpm);
+      const { numerator, denominator } = exactSmallFraction(bpm);
       const isShortDecimal = 1_000_000 % denominator === 0;
       return isShortDecimal ? String(bpm) : `${numerator}/${denominator}`;
     },

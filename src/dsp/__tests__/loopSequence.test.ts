@@ -2,7 +2,11 @@ import { Fraction } from 'fraction.js';
 import { clicksBetween } from '../clickSequence';
 import { loopSequence } from '../loopSequence';
 
-const attack = (n, d) => ({ position: new Fraction(n, d), soundSetId: 'wood', role: 'off' });
+const attack = (numerator, denominator) => ({
+  position: { numerator, denominator },
+  soundSetId: 'wood',
+  role: 'off',
+});
 
 describe('loopSequence', () => {
   it('interleaves streams that are given one after the other', () => {

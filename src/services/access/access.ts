@@ -8,26 +8,26 @@ import {
   type EntitlementRecord,
 } from '@/src/data/entitlement';
 import { HOUR_MS } from '@/src/theory/time/units';
-import type { Billing, Ownership, StoreOutcome } from '../billing/billing';
+import type { Billing, Ownership, BillingOutcome } from '../billing/billing';
 import { createEmitter } from '../emitter';
 import { withDeadline } from '../withDeadline';
 import type { Keychain } from './keychain';
 
-/** The entitlement, kept in step with the keychain, the clock and the store. */
+/** The entitlement, kept in step with the keychain, the clock and the App Store. */
 export interface Access {
-  /** Reads the record, and from then on listens to the store. */
+  /** Reads the record, and from then on listens to the App Store. */
   load(): Promise<void>;
-  /** Looks at the clock and asks the store again. */
+  /** Looks at the clock and asks the App Store again. */
   refresh(): Promise<void>;
   entitlement(): Entitlement;
   /** Returns its unsubscribe. */
   subscribe(listener: () => void): () => void;
   /** False if the keychain can't record it, since it could then be started again. */
   startTrial(): boolean;
-  /** Each of these three rejects when the store can't be reached. */
+  /** Each of these three rejects when the App Store can't be reached. */
   price(): Promise<string>;
-  buy(): Promise<StoreOutcome>;
-  restore(): Promise<StoreOutcome>;
+  buy(): Promise<BillingOutcome>;
+  restore(): Promise<BillingOutcome>;
 }
 
 const LAUNCH_WAIT_MS = 2000;
@@ -36,7 +36,7 @@ export function createAccess(billing: Billing, keychain: Keychain): Access {
   const changed = createEmitter();
   let current = entitlementAt(freshRecord(Date.now()), Date.now());
   let hasReadRecord = false;
-  /** What the store has reported and the keychain does not hold yet. It outranks the record. */
+  /** What the App Store has reported and the keychain does not hold yet. It outranks the record. */
   let unsaved: Partial<EntitlementRecord> = {};
   let nextCheck: ReturnType<typeof setTimeout> | undefined;
 
@@ -90,7 +90,7 @@ export function createAccess(billing: Billing, keychain: Keychain): Access {
     }
   }
 
-  function takeOutcome(outcome: StoreOutcome): StoreOutcome {
+  function takeOutcome(outcome: BillingOutcome): BillingOutcome {
     if (outcome === 'unlocked') takeOwnership('owned');
     if (outcome === 'pending') {
       takeReport({ approvalAskedAt: entitlementAt(current, Date.now()).lastVerifiedAt });

@@ -1,10 +1,10 @@
 import { StoreKit, type StoreKitResult } from '@/modules/store-kit';
-import type { Billing, Ownership, StoreOutcome } from './billing';
+import type { Billing, Ownership, BillingOutcome } from './billing';
 
 /** The non-consumable product in App Store Connect. */
 const PRODUCT_ID = 'app.sesqui.unlock';
 
-function outcomeOf(result: StoreKitResult): StoreOutcome {
+function outcomeOf(result: StoreKitResult): BillingOutcome {
   switch (result) {
     case 'success':
       return 'unlocked';

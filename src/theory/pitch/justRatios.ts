@@ -1,5 +1,5 @@
 import type { Fraction } from 'fraction.js';
-import { gcd, type Terms } from '../exact';
+import { gcd, type SmallFraction } from '../exact';
 import { centsToRatio, ratioToCents } from './frequency';
 import { coprimeRatio } from './ratio';
 
@@ -9,7 +9,7 @@ export interface Candidate {
   errorCents: number;
 }
 
-interface Match extends Terms {
+interface Match extends SmallFraction {
   errorCents: number;
 }
 
@@ -53,7 +53,7 @@ function smoothNumbers(primeLimit: number): number[] {
   return terms;
 }
 
-function complexity({ numerator, denominator }: Terms): number {
+function complexity({ numerator, denominator }: SmallFraction): number {
   return numerator * denominator;
 }
 
@@ -65,7 +65,7 @@ const byComplexity: Order = (a, b) => complexity(a) - complexity(b);
 const higherFirst: Order = (a, b) => b.errorCents - a.errorCents;
 
 /** The list with these terms in their place, if they earn one. */
-function withMatch(list: Match[], terms: Terms, cents: number, order: Order): Match[] {
+function withMatch(list: Match[], terms: SmallFraction, cents: number, order: Order): Match[] {
   const errorCents = ratioToCents(terms.numerator / terms.denominator) - cents;
   return [...list, { ...terms, errorCents }].sort(order).slice(0, LIST_LENGTH);
 }

@@ -1,39 +1,26 @@
 import type { Fraction } from 'fraction.js';
 import { firstIndexWhere } from '../bisect';
-import { roundedQuotient, roundHalfUp } from '../exact';
-
-/** A non-negative `Fraction`, or only its terms, which need not be reduced. */
-export type Exact = Pick<Fraction, 'n' | 'd'>;
+import { roundedQuotient, roundHalfUp, type SmallFraction } from '../exact';
 
 /** Times a run of cycles, such as bars. A place counts cycles: 2.5 is halfway through cycle 2. */
 export interface CycleClock {
   placeAt(seconds: number): number;
   secondsAt(place: number): number;
-  frameAt(cycle: number, position: Exact, sampleRate: number): number;
-}
-
-function toNumber({ n, d }: Exact): number {
-  return Number(n) / Number(d);
-}
-
-export function compareExact(a: Exact, b: Exact): number {
-  return Number(a.n * b.d - b.n * a.d);
-}
-
-/** Rounded once, half up. @example exactFrame(new Fraction(1, 8), 44100) // 5513 */
-function exactFrame(seconds: Exact, sampleRate: number): number {
-  return Number(roundedQuotient(seconds.n * BigInt(Math.round(sampleRate)), seconds.d));
+  /** Rounded once, half up. */
+  frameAt(cycle: number, position: SmallFraction, sampleRate: number): number;
 }
 
 /** Equal cycles, of which `firstCycle` starts at 0 s. */
-export function steadyClock(cycleSeconds: Exact, firstCycle = 0): CycleClock {
-  const lengthSeconds = toNumber(cycleSeconds);
+export function steadyClock(cycleSeconds: Fraction, firstCycle = 0): CycleClock {
+  const lengthSeconds = cycleSeconds.valueOf();
   return {
     placeAt: (seconds) => firstCycle + seconds / lengthSeconds,
     secondsAt: (place) => (place - firstCycle) * lengthSeconds,
-    frameAt(cycle, { n, d }, sampleRate) {
-      const parts = BigInt(cycle - firstCycle) * d + n;
-      return exactFrame({ n: parts * cycleSeconds.n, d: d * cycleSeconds.d }, sampleRate);
+    frameAt(cycle, position, sampleRate) {
+      const partsPerCycle = BigInt(position.denominator);
+      const parts = BigInt(cycle - firstCycle) * partsPerCycle + BigInt(position.numerator);
+      const rate = BigInt(Math.round(sampleRate));
+      return Number(roundedQuotient(parts * cycleSeconds.n * rate, partsPerCycle * cycleSeconds.d));
     },
   };
 }
@@ -62,6 +49,6 @@ export function changingClock(lengthsSeconds: number[], firstCycle: number): Cyc
       return firstCycle + index + (seconds - startsSeconds[index]) / lengthsSeconds[index];
     },
     frameAt: (cycle, position, sampleRate) =>
-      roundHalfUp(secondsAt(cycle + toNumber(position)) * sampleRate),
+      roundHalfUp(secondsAt(cycle + position.numerator / position.denominator) * sampleRate),
   };
 }

@@ -1,5 +1,5 @@
 import { Fraction } from 'fraction.js';
-import type { Terms } from '../exact';
+import type { SmallFraction } from '../exact';
 
 export interface NoteValue {
   /** How many fill a whole note: 4 for a quarter. */
@@ -42,7 +42,7 @@ function usualTupletSpan(tuplet: number): number {
 }
 
 /** The length in quarter-note beats, not reduced. */
-export function noteTerms({ division, dotted, tuplet }: NoteValue): Terms {
+export function smallNoteBeats({ division, dotted, tuplet }: NoteValue): SmallFraction {
   return {
     numerator: 4 * (dotted ? 3 : 1) * (tuplet ? usualTupletSpan(tuplet) : 1),
     denominator: division * (dotted ? 2 : 1) * (tuplet ?? 1),
@@ -51,7 +51,7 @@ export function noteTerms({ division, dotted, tuplet }: NoteValue): Terms {
 
 /** The length in quarter-note beats. @example noteBeats({ division: 4, tuplet: 3 }) // 2/3 */
 export function noteBeats(note: NoteValue): Fraction {
-  const { numerator, denominator } = noteTerms(note);
+  const { numerator, denominator } = smallNoteBeats(note);
   return new Fraction(numerator, denominator);
 }
 

@@ -2,7 +2,7 @@ import type { Fraction } from 'fraction.js';
 import { exactFraction } from '../exact';
 import { formatDecimal } from '../format';
 import { integersFrom } from '../range';
-import { noteBeats, noteTerms, noteText, type NoteValue } from './noteValue';
+import { noteBeats, smallNoteBeats, noteText, type NoteValue } from './noteValue';
 import { formatBpm, formatFineBpm, tempoEquation } from './tempo';
 
 /**
@@ -18,7 +18,7 @@ export interface Pivot {
 const COUNT_WORDS: Record<number, string> = { 1: '', 2: 'two ', 4: 'four ' };
 
 function lengthInBeats(note: NoteValue): number {
-  const { numerator, denominator } = noteTerms(note);
+  const { numerator, denominator } = smallNoteBeats(note);
   return numerator / denominator;
 }
 

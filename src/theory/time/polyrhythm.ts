@@ -1,4 +1,4 @@
-import { lowestTerms, type Terms } from '../exact';
+import { lowestTerms, type SmallFraction } from '../exact';
 import { formatCount, formatDecimal } from '../format';
 import { MINUTE_MS } from './units';
 
@@ -7,7 +7,7 @@ export interface AttackPoint {
   /** From 1. */
   number: number;
   /** The fraction of the cycle that comes before it, reduced. */
-  position: Terms;
+  position: SmallFraction;
   /** The same from 0 to 1. */
   phase: number;
   streamIndexes: number[];
@@ -58,7 +58,7 @@ export function isHeard(stream: Switches, streams: Switches[]): boolean {
 }
 
 /** @example '2/5', '0' */
-export function formatPosition({ numerator, denominator }: Terms): string {
+export function formatPosition({ numerator, denominator }: SmallFraction): string {
   return numerator === 0 ? '0' : `${numerator}/${denominator}`;
 }
 

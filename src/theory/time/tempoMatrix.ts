@@ -1,6 +1,6 @@
-import { exactTerms, type Terms } from '../exact';
+import { exactSmallFraction, type SmallFraction } from '../exact';
 import { BPM_RANGE, inRange } from '../range';
-import { BEAT_UNITS, noteTerms, sameNote, type NoteValue } from './noteValue';
+import { BEAT_UNITS, smallNoteBeats, sameNote, type NoteValue } from './noteValue';
 import { pivotNotes, type Pivot } from './pivot';
 import { toleranceRange } from './tempo';
 
@@ -25,9 +25,9 @@ export interface MatrixCell extends Pivot {
  * doubles, so a cell on the very edge of the tolerance is judged as exact fractions would judge it.
  */
 export function tempoMatrix({ bpm, tolerance, maxTuplet, targetBpm }: MatrixQuery): MatrixCell[][] {
-  const start = exactTerms(bpm);
+  const start = exactSmallFraction(bpm);
   const target = targetBpm === null ? null : toleranceRange(targetBpm, tolerance);
-  const notes = pivotNotes(maxTuplet).map((note) => ({ note, ...noteTerms(note) }));
+  const notes = pivotNotes(maxTuplet).map((note) => ({ note, ...smallNoteBeats(note) }));
 
   return notes.map((row) =>
     notes.map((column) => {
@@ -46,7 +46,7 @@ export function tempoMatrix({ bpm, tolerance, maxTuplet, targetBpm }: MatrixQuer
   );
 }
 
-function distanceToInteger({ numerator, denominator }: Terms): number {
+function distanceToInteger({ numerator, denominator }: SmallFraction): number {
   const remainder = numerator % denominator;
   return Math.min(remainder, denominator - remainder) / denominator;
 }

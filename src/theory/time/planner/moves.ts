@@ -1,4 +1,4 @@
-import { noteTerms, type NoteValue } from '../noteValue';
+import { smallNoteBeats, type NoteValue } from '../noteValue';
 import { pivotNotes, type Pivot } from '../pivot';
 import { riseOf } from './rise';
 
@@ -23,7 +23,7 @@ function noteCost({ division, dotted, tuplet }: NoteValue): number {
 export function movesByRise(maxTuplet: number): Map<number, Move> {
   const shortestFirst = pivotNotes(maxTuplet)
     .reverse()
-    .map((note) => ({ note, cost: noteCost(note), logLength: riseOf(noteTerms(note)) }));
+    .map((note) => ({ note, cost: noteCost(note), logLength: riseOf(smallNoteBeats(note)) }));
   const moves = new Map<number, Move>();
 
   for (const row of shortestFirst) {

@@ -1,4 +1,4 @@
-import type { Terms } from '../../exact';
+import type { SmallFraction } from '../../exact';
 import { BPM_RANGE, type Range } from '../../range';
 
 /** Every prime that a pivot's ratio can hold. */
@@ -15,7 +15,7 @@ function log2ByPrimes(integer: number): number {
 }
 
 /** A ratio counted in doublings: 2/1 rises by 1, 3/2 by 0.585, and 1/2 by −1. */
-export function riseOf({ numerator, denominator }: Terms): number {
+export function riseOf({ numerator, denominator }: SmallFraction): number {
   return log2ByPrimes(numerator) - log2ByPrimes(denominator);
 }
 

@@ -1,5 +1,5 @@
 import { Fraction } from 'fraction.js';
-import type { Terms } from '../../exact';
+import type { SmallFraction } from '../../exact';
 import { BEAT_UNITS, type BeatUnit } from '../noteValue';
 import { MINUTE_MS } from '../units';
 import type { Located } from './edits';
@@ -14,7 +14,7 @@ export interface RhythmSetup {
 /** Beats count the beat unit. */
 interface Timed<T extends Item> extends Located<T> {
   /** The fraction of the rhythm that comes before it, not reduced. */
-  position: Terms;
+  position: SmallFraction;
   beats: Fraction;
   startMs: number;
   durationMs: number;

@@ -3,7 +3,7 @@ import { firstIndexWhere } from '../../bisect';
 import { exactFraction } from '../../exact';
 import { runningTotals } from '../../sum';
 import { pulseCount, usualBeatUnit, type Meter } from '../meter';
-import { BEAT_UNITS, noteBeats, noteTerms, type NoteValue } from '../noteValue';
+import { BEAT_UNITS, noteBeats, smallNoteBeats, type NoteValue } from '../noteValue';
 import { pivotRatio } from '../pivot';
 import type { ClickTrack, TrackRow } from './clickTrack';
 
@@ -46,7 +46,7 @@ const LARGEST_EXACT_DENOMINATOR = BigInt(1e30);
 
 /** @example inQuarters(60, { division: 4, dotted: true }) // 90 */
 export function inQuarters(bpm: number, unit: NoteValue): number {
-  const { numerator, denominator } = noteTerms(unit);
+  const { numerator, denominator } = smallNoteBeats(unit);
   return (bpm * numerator) / denominator;
 }
 
