@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EXAMPLE, IMPORT_FORMATS, MAX_IMPORT_MINUTES, type Analysis } from '@/src/data/analyses';
 import { spectrogramGuide, spectrogramInputs } from '@/src/data/modules/spectrogram';
+import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { useSavedActions } from '@/src/hooks/useSavedActions';
 import { useStored } from '@/src/hooks/useStored';
 import { colors } from '@/src/theme';
@@ -16,6 +16,7 @@ interface Props {
 
 export function EmptyStage({ missing }: Props): ReactNode {
   const { remove } = useSavedActions('spectrogram');
+  const openModule = useOpenModule();
   const { analysis: openId } = useStored(spectrogramInputs);
   const isElsewhere = openId !== null && openId !== EXAMPLE.id;
   return missing ? (
@@ -41,7 +42,7 @@ export function EmptyStage({ missing }: Props): ReactNode {
         label="Open the example"
         icon="musical-notes-outline"
         look="plain"
-        onPress={() => router.setParams(spectrogramGuide.example.params)}
+        onPress={() => openModule('spectrogram', spectrogramGuide.example.params)}
       />
     </StageMessage>
   );
