@@ -4,7 +4,7 @@ import { createPitchListener, type Heard } from '@/src/services/audio/pitchListe
 import type { TunerReading } from '@/src/theory/pitch/tunerReading';
 import { mix, rms } from './signals';
 
-const CHROMATIC = tunerSetup(tunerInputs.initial, 'sharps');
+export const CHROMATIC = tunerSetup(tunerInputs.initial, 'sharps');
 const ATTACK_SECONDS = 0.5;
 const SETTLED_CENTS = 5;
 

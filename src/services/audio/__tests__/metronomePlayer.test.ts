@@ -2,6 +2,7 @@ import { metronomeInputs } from '@/src/data/modules/metronome';
 import { SOUND_SETS } from '@/src/data/soundSets';
 import { onsetsIn, peakOf } from '@/src/dsp/__tests__/clickSupport';
 import { steadyPlaythrough } from '@/src/dsp/steadyPlaythrough';
+import { CHROMATIC } from '@/test/listening';
 import { createFakeStorage } from '@/test/storage.fake';
 import { changeInputs, retraceInputs } from '../../storage/changeInputs';
 import { createStore } from '../../storage/store';
@@ -59,9 +60,9 @@ describe('while the Tuner listens', () => {
   /** The pitches read from two seconds of the speaker, with `played` added to each frame. */
   async function pitchesRead(sound, played = () => 0) {
     const { engine, microphone, lastTwoSeconds } = await playing({ sound });
-    const listener = createPitchListener(engine);
+    const listener = createPitchListener(engine, CHROMATIC);
     const pitches = [];
-    listener.subscribe(({ live, hz }) => live && pitches.push(hz));
+    listener.subscribe(({ live, reading }) => live && pitches.push(reading.hz));
     engine.startMic(listener.hear);
     await pass(4);
     microphone.hear(
