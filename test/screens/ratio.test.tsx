@@ -24,7 +24,7 @@ describe.each(['ipad', 'iphone'])('on an %s', (device) => {
     await press('Twelve fifths');
 
     expect(
-      screen.getByRole('image', { name: /^Spiral .* B♯: \+23.46¢ past 7 octaves/ }),
+      screen.getByRole('image', { name: /^Spiral through A, E, .* G♯♯: \+23.46¢ past 7 octaves/ }),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Prime factors: 2⁻¹⁹·3¹²')).toBeOnTheScreen();
   });
@@ -151,6 +151,7 @@ describe('the result', () => {
       '(3/2)^2 = 9/4 (2.25, 1403.91¢, just major ninth)',
       'Prime factors: 2⁻²·3²',
       'Octave-reduced: 9/8 (1.125, 203.91¢, just major second)',
+      'From A3: B4 +3.9, 495 Hz',
       '',
       expect.stringContaining('sesqui://ratio?'),
     ]);

@@ -215,3 +215,22 @@ describe('the file', () => {
     expect(button('Play')).toBeOnTheScreen();
   });
 });
+
+describe('selected partials', () => {
+  it('are drawn as one chord', async () => {
+    await readPhrase();
+    await press(/^330 Hz, .* dB/);
+    await press(/^990 Hz, .* dB/);
+
+    expect(screen.getByRole('image', { name: 'Chord: E4 +2, B5 +4' })).toBeOnTheScreen();
+  });
+
+  it('can be played as written', async () => {
+    const { audio } = await readPhrase();
+    await press(/^330 Hz, .* dB/);
+    await press('As written', 'radio');
+    await press('Play selected');
+
+    expect(audio.tonesHz()).toEqual(near(329.628));
+  });
+});

@@ -20,7 +20,7 @@ export default function HarmonicSeriesScreen(): ReactNode {
   const [{ mode, family, selected, playback }, change] = useInputs(harmonicSeriesInputs);
   const { series, toggle } = useHarmonicSeries();
   const reference = usePitchReference();
-  const { wide, compact } = useLayout();
+  const { wide, compact, cramped } = useLayout();
   const selection = series.filter(({ number }) => selected.includes(number));
   const audible = selection.filter(({ hz }) => isAudible(hz));
   const sound = useChordSound('harmonic-series/selected', audible, playback);
@@ -30,7 +30,7 @@ export default function HarmonicSeriesScreen(): ReactNode {
       moduleId="harmonic-series"
       shareText={() => harmonicSeriesText(series, selection, mode, reference)}
       stage={<SeriesStaff series={series} chord={audible} />}
-      pinStage={compact}
+      pinStage={compact && !cramped}
       controls={<SeriesControls />}
       results={
         <>

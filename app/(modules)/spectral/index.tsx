@@ -21,7 +21,7 @@ export default function SpectralScreen(): ReactNode {
   const { wide, compact } = useLayout();
   const spectrum = spellSpectrum(inputs.tones, notation);
   const chord = chordOf(spectrum, inputs.chord);
-  const { tones, fundamentals, pitches } = spectrum;
+  const { tones, fundamentals } = spectrum;
 
   return (
     <ModuleFrame
@@ -34,7 +34,9 @@ export default function SpectralScreen(): ReactNode {
           <Fundamentals fundamentals={fundamentals} />
         </>
       }
-      results={compact ? <SpectrumTable pitches={pitches} /> : <CombinationTables tones={tones} />}
+      results={
+        compact ? <SpectrumTable spectrum={spectrum} /> : <CombinationTables tones={tones} />
+      }
       details={<SpectralChord chord={chord} />}
       actions={<ChordButtons spectrum={spectrum} />}
     />

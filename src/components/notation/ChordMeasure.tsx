@@ -34,5 +34,5 @@ export function ChordMeasure({ chord, staff, width, height }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  measure: { alignItems: 'center' },
+  measure: { alignItems: 'center', overflow: 'hidden' },
 });

@@ -50,7 +50,7 @@ export function ChordStaff({ notes }: Props): ReactNode {
   const staffWidth = width - labelsWidth;
   const height = Math.max(MIN_HEIGHT, labeled.length * LABEL_HEIGHT + spacing.sm);
   const widestSpace = staffWidth / (CLEF_SPACES + chord.width + CHORD_MARGINS);
-  const staff = fitStaff(chord.places, height, Math.min(MAX_SPACE, widestSpace));
+  const staff = fitStaff([chord], height, Math.min(MAX_SPACE, widestSpace));
   const noteYs = labeled.map(({ step }) => yOf(staff, step));
   const labelYs = spreadLabels(noteYs, LABEL_HEIGHT, height);
 

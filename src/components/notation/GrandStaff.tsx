@@ -8,16 +8,13 @@ import { placeInRow, type StaffPlace } from '@/src/theory/pitch/staff';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { layOutChord, layOutNote } from './chordLayout';
-import { CHORD_MARGINS, ChordMeasure } from './ChordMeasure';
+import { ClosingChord, spaceThatFits } from './ClosingChord';
 import { fitStaff, type Notehead, type StaffGeometry } from './staffGeometry';
-import { CLEF_SPACES, ClosingBarline, OpeningDoubleBarline, StaffLines } from './StaffLines';
+import { CLEF_SPACES, ClosingBarline, StaffLines } from './StaffLines';
 import { StaffMarks } from './StaffMarks';
 
 const SCREENS_DRAWN = 3;
 const TAG_HEIGHT = 20;
-const MIN_CHORD_WIDTH = 72;
-/** Past this share of the panel's width, a chord makes the staff smaller. */
-const MAX_CHORD_SHARE = 0.5;
 
 export interface StaffNote {
   pitch: SpelledPitch;
@@ -41,7 +38,7 @@ interface Props {
   space: number;
   head?: Notehead;
   minColumnWidth?: number;
-  /** Stays whole and in view at the end of the staff. */
+  /** Stays in view at the end of the staff. */
   chord?: SpelledNote[];
   chordName?: string;
 }
@@ -52,14 +49,13 @@ export function GrandStaff(props: Props): ReactNode {
   const { head = 'black', minColumnWidth = sizes.touchTarget } = props;
   const { panelWidth, stageWidth } = useLayout();
   const places = placeInRow(notes.map(({ pitch }) => pitch));
+  const row = places.map((place) => layOutNote(place, head));
   const chord = layOutChord(props.chord ?? []);
-  const chordSpaces = chord.width + CHORD_MARGINS;
-  const maxSpace = Math.min(space, (MAX_CHORD_SHARE * panelWidth) / chordSpaces);
   const headroom = notes.some((note) => note.tag !== undefined) ? TAG_HEIGHT : 0;
-  const staff = fitStaff([...places, ...chord.places], height, maxSpace, headroom);
-  const widestNote = Math.max(0, ...places.map((place) => layOutNote(place, head).width));
+  const maxSpace = Math.min(space, spaceThatFits(chord, panelWidth));
+  const staff = fitStaff([...row, chord], height, maxSpace, headroom);
+  const widestNote = Math.max(0, ...row.map(({ width }) => width));
   const columnWidth = Math.max(minColumnWidth, Math.ceil(widestNote * staff.space));
-  const chordWidth = Math.max(MIN_CHORD_WIDTH, chordSpaces * staff.space);
 
   return (
     <View style={[styles.staff, { minHeight: height }]}>
@@ -87,23 +83,7 @@ export function GrandStaff(props: Props): ReactNode {
         contentContainerStyle={styles.columns}
       />
       {chord.heads.length > 0 && (
-        <View style={[styles.chord, { width: chordWidth }]}>
-          <OpeningDoubleBarline {...staff} />
-          <ChordMeasure chord={chord} staff={staff} width={chordWidth} height={height} />
-          <Text variant="label" color={colors.accent} aria-hidden>
-            Chord
-          </Text>
-          {chordName !== undefined && (
-            <Text
-              variant="smallNumber"
-              color={colors.text}
-              numberOfLines={2}
-              style={styles.chordName}
-            >
-              {chordName}
-            </Text>
-          )}
-        </View>
+        <ClosingChord chord={chord} name={chordName} staff={staff} height={height} />
       )}
     </View>
   );
@@ -158,8 +138,6 @@ const styles = StyleSheet.create({
   staff: { flexDirection: 'row', overflow: 'hidden' },
   growing: { flexGrow: 1 },
   scroller: { flex: 1 },
-  chord: { alignItems: 'center', gap: 3 },
-  chordName: { textAlign: 'center', paddingLeft: spacing.xs },
   // A glyph's box is wider than its ink, and must not add to what scrolls.
   columns: { flexGrow: 1, overflow: 'hidden' },
   column: {

@@ -10,12 +10,14 @@ interface Props {
   pitch: SpelledPitch;
   color?: string;
   centsColor?: string;
+  /** With the cents under the name, for a narrow column. */
+  stacked?: boolean;
 }
 
 /** For a table: a pitch, with its cents in small figures. */
-export function PitchLabel({ pitch, color, centsColor = color }: Props): ReactNode {
+export function PitchLabel({ pitch, color, centsColor = color, stacked }: Props): ReactNode {
   return (
-    <View style={styles.label}>
+    <View style={!stacked && styles.label}>
       <PitchName pitch={pitch} variant="number" color={color} />
       <Text variant="smallNumber" color={centsColor}>
         {formatSigned(pitch.cents, 1)}

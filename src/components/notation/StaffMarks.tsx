@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/src/theme';
-import type { StaffPlace } from '@/src/theory/pitch/staff';
 import type { Marks } from './chordLayout';
 import { MusicGlyph } from './MusicGlyph';
 import { SignGlyphs } from './SignGlyphs';
@@ -17,15 +16,6 @@ import {
 
 const OTTAVA_SPACES_PER_EM = 2.8;
 
-/** The highest note if it is written lower than it sounds, and the lowest if higher. */
-function underOttava(places: StaffPlace[]): StaffPlace[] {
-  const ascending = [...places].sort((a, b) => a.step - b.step);
-  return [
-    ...ascending.filter(({ ottava }) => ottava < 0).slice(0, 1),
-    ...ascending.filter(({ ottava }) => ottava > 0).slice(-1),
-  ];
-}
-
 interface Props {
   marks: Marks;
   staff: StaffGeometry;
@@ -37,6 +27,9 @@ interface Props {
 export function StaffMarks({ marks, staff, head, color }: Props): ReactNode {
   const { space } = staff;
   const ledgerWidth = (HEAD_WIDTHS[head] + 2 * LEDGER_OVERHANG) * space;
+  const ottavas = new Set(
+    marks.places.map(({ ottava }) => ottava).filter((ottava) => ottava !== 0),
+  );
   return (
     <View style={{ width: marks.width * space }}>
       {marks.ledgers.map(({ step, x }, index) => (
@@ -72,12 +65,12 @@ export function StaffMarks({ marks, staff, head, color }: Props): ReactNode {
           color={color}
         />
       ))}
-      {underOttava(marks.places).map((place) => (
+      {[...ottavas].map((ottava) => (
         <MusicGlyph
-          key={place.ottava}
-          glyph={OTTAVA_GLYPHS[place.ottava]}
+          key={ottava}
+          glyph={OTTAVA_GLYPHS[ottava]}
           left={(marks.heads[0].x - LEDGER_OVERHANG) * space}
-          baseline={ottavaY(staff, place)}
+          baseline={ottavaY(staff, marks, ottava)}
           fontSize={space * OTTAVA_SPACES_PER_EM}
           color={color}
         />

@@ -1,5 +1,6 @@
-import { STAFF_STEPS, type StaffPlace } from '@/src/theory/pitch/staff';
-import { signsOf } from './signs';
+import { STAFF_STEPS } from '@/src/theory/pitch/staff';
+import type { Range } from '@/src/theory/range';
+import type { Marks } from './chordLayout';
 
 /** All in staff spaces. */
 export const HEAD_WIDTHS = { black: 1.18, whole: 1.69 };
@@ -26,32 +27,39 @@ export function yOf({ space, middleCY }: StaffGeometry, step: number): number {
   return middleCY - spacesAboveMiddleC(step) * space;
 }
 
-/** How many spaces a note and its signs take up, above and below its step. */
-function reachOf({ pitch }: StaffPlace): { above: number; below: number } {
-  const { above, below } = signsOf(pitch);
-  return { above: Math.max(1, above) + MARGIN, below: Math.max(1, below) + MARGIN };
+/** How far a note or a chord reaches, without its ottava signs, in spaces above middle C. */
+function reachOf({ heads, signs }: Marks): Range {
+  const reach = { min: Infinity, max: -Infinity };
+  function include(step: number, below: number, above: number): void {
+    reach.min = Math.min(reach.min, spacesAboveMiddleC(step) - below - MARGIN);
+    reach.max = Math.max(reach.max, spacesAboveMiddleC(step) + above + MARGIN);
+  }
+  for (const { step } of heads) include(step, 1, 1);
+  for (const { step, signs: size } of signs) include(step, size.below, size.above);
+  return reach;
 }
 
-/** The baseline of a note's ottava sign. */
-export function ottavaY(staff: StaffGeometry, place: StaffPlace): number {
-  const { above, below } = reachOf(place);
-  return yOf(staff, place.step) + staff.space * (place.ottava > 0 ? -above : below + OTTAVA_HEIGHT);
+/** The baseline of an ottava sign, over or under all of its note or chord. */
+export function ottavaY({ space, middleCY }: StaffGeometry, marks: Marks, ottava: number): number {
+  const { min, max } = reachOf(marks);
+  return middleCY - space * (ottava > 0 ? max : min - OTTAVA_HEIGHT);
 }
 
 /** The largest grand staff, up to `maxSpace`, that holds these notes within `height`, below `headroom`. */
 export function fitStaff(
-  places: StaffPlace[],
+  notes: Marks[],
   height: number,
   maxSpace: number,
   headroom = 0,
 ): StaffGeometry {
   let top = spacesAboveMiddleC(STAFF_STEPS.max) + ROOM_FOR_CLEF;
   let bottom = spacesAboveMiddleC(STAFF_STEPS.min) - ROOM_FOR_CLEF;
-  for (const place of places) {
-    const { above, below } = reachOf(place);
-    const level = spacesAboveMiddleC(place.step);
-    top = Math.max(top, level + above + (place.ottava > 0 ? OTTAVA_HEIGHT + MARGIN : 0));
-    bottom = Math.min(bottom, level - below - (place.ottava < 0 ? OTTAVA_HEIGHT + MARGIN : 0));
+  for (const marks of notes) {
+    const { min, max } = reachOf(marks);
+    const over = marks.places.some(({ ottava }) => ottava > 0) ? OTTAVA_HEIGHT + MARGIN : 0;
+    const under = marks.places.some(({ ottava }) => ottava < 0) ? OTTAVA_HEIGHT + MARGIN : 0;
+    top = Math.max(top, max + over);
+    bottom = Math.min(bottom, min - under);
   }
   const space = Math.min(maxSpace, (height - headroom) / (top - bottom));
   return { space, middleCY: (height + headroom + (top + bottom) * space) / 2 };

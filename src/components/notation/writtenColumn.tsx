@@ -8,3 +8,9 @@ export const WRITTEN_COLUMN: Column<SpelledNote> = {
   title: 'Written',
   cell: ({ hz, written }) => isAudible(hz) && <PitchLabel pitch={written} />,
 };
+
+export const NARROW_WRITTEN_COLUMN: Column<SpelledNote> = {
+  title: 'Written',
+  width: 58,
+  cell: ({ hz, written }) => isAudible(hz) && <PitchLabel pitch={written} stacked />,
+};

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, spacing } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
+import { isAudible } from '@/src/theory/pitch/frequency';
 import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import { formatRatioDecimal } from '@/src/theory/pitch/ratioText';
 import { clamp } from '@/src/theory/range';
+import { PitchLabel } from '../notation/PitchLabel';
 import { FittedNumber } from '../ui/FittedNumber';
 import { Stat, StatRow } from '../ui/Stat';
 import { Text } from '../ui/Text';
@@ -33,6 +35,11 @@ export function RatioStage({ result }: Props): ReactNode {
         <View style={styles.side}>
           <SideStat label="Decimal" value={decimal} width={room * 0.4} />
           <SideStat label="Cents" value={cents} width={room * 0.4} color={colors.teal} />
+          {isAudible(result.note.hz) && (
+            <View aria-hidden>
+              <PitchLabel pitch={result.note.written} color={colors.accent} />
+            </View>
+          )}
         </View>
       </View>
     );
@@ -83,6 +90,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.lg,
   },
-  side: { gap: spacing.md },
+  side: { alignItems: 'flex-end', gap: spacing.xs },
   sideStat: { alignItems: 'flex-end' },
 });

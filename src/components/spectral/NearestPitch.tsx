@@ -8,9 +8,21 @@ import { Text } from '../ui/Text';
 
 interface Props {
   tone: SpelledNote;
+  stacked?: boolean;
 }
 
-export function NearestPitch({ tone: { hz, nearest } }: Props): ReactNode {
-  if (isBeat(hz)) return <Text variant="caption">A beat</Text>;
-  return <PitchLabel pitch={nearest} color={isAudible(hz) ? undefined : colors.textDimmed} />;
+export function NearestPitch({ tone: { hz, nearest }, stacked }: Props): ReactNode {
+  if (isBeat(hz))
+    return (
+      <Text variant="caption" fit>
+        A beat
+      </Text>
+    );
+  return (
+    <PitchLabel
+      pitch={nearest}
+      stacked={stacked}
+      color={isAudible(hz) ? undefined : colors.textDimmed}
+    />
+  );
 }

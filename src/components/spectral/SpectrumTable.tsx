@@ -5,7 +5,8 @@ import { colors } from '@/src/theme';
 import type { CombinationKind, SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import type { Spelled } from '@/src/theory/pitch/spelledNote';
-import { WRITTEN_COLUMN } from '../notation/writtenColumn';
+import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
+import { NARROW_WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
 import type { Column } from '../ui/Table';
@@ -29,10 +30,6 @@ const HZ: PitchColumn = {
   cell: ({ hz }) => formatHz(hz),
   color: ({ reinforced }) => (reinforced ? colors.teal : undefined),
 };
-const PITCH: PitchColumn = {
-  title: 'Pitch',
-  cell: (pitch) => <NearestPitch tone={pitch} />,
-};
 const SOURCES: PitchColumn = {
   title: 'From',
   cell: (pitch) => (
@@ -48,30 +45,34 @@ const SOURCES: PitchColumn = {
     </WithReinforcedBadge>
   ),
 };
-const SEMITONE_COLUMNS: PitchColumn[] = [HZ, { ...PITCH, width: 68 }, SOURCES];
-const MICROTONE_COLUMNS: PitchColumn[] = [
+const SEMITONE_COLUMNS: PitchColumn[] = [
   HZ,
-  { ...PITCH, width: 42 },
-  { ...WRITTEN_COLUMN, width: 60 },
+  { title: 'Pitch', width: 68, cell: (pitch) => <NearestPitch tone={pitch} /> },
+  SOURCES,
+];
+const MICROTONE_COLUMNS: PitchColumn[] = [
+  { ...HZ, width: 60 },
+  { title: 'Pitch', width: 40, cell: (pitch) => <NearestPitch tone={pitch} stacked /> },
+  NARROW_WRITTEN_COLUMN,
   SOURCES,
 ];
 
 interface Props {
-  pitches: Spelled<SpectrumPitch>[];
+  spectrum: SpelledSpectrum;
 }
 
 /** The combination tones on a phone: a row for each pitch, from the lowest up. */
-export function SpectrumTable({ pitches }: Props): ReactNode {
+export function SpectrumTable({ spectrum: { pitches, noteheads } }: Props): ReactNode {
   const { accidentals } = useNotation();
-  const reinforcedCount = pitches.filter((pitch) => pitch.reinforced).length;
+  const reinforcedCount = noteheads.filter((pitch) => pitch.reinforced).length;
   return (
     <>
       <SectionBar title="Combination tones" note={`${reinforcedCount} reinforced`} />
-      <ToneTable
+      <ToneTable<Spelled<SpectrumPitch>>
         columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
         items={pitches.filter((pitch) => pitch.tones.length > 0)}
         describe={describePitch}
-        nameOf={(pitch) => sourcesOf(pitch)}
+        nameOf={sourcesOf}
       />
       <Hint>{TABLE_FOOTNOTE}</Hint>
     </>

@@ -8,7 +8,7 @@ import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
 import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { PitchLabel } from '../notation/PitchLabel';
-import { WRITTEN_COLUMN } from '../notation/writtenColumn';
+import { NARROW_WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { describePartial } from './analysisText';
@@ -70,12 +70,12 @@ const MICROTONE_COLUMNS: PeakColumn[] = [
   ...LEADING_COLUMNS,
   {
     title: 'Pitch',
-    cell: (partial) => <PitchLabel pitch={partial.nearest} color={partialColor(partial)} />,
+    width: 40,
+    cell: (partial) => <PitchLabel pitch={partial.nearest} color={partialColor(partial)} stacked />,
   },
-  { ...WRITTEN_COLUMN, flex: 1.15 },
+  NARROW_WRITTEN_COLUMN,
   {
     title: 'dB',
-    width: 34,
     align: 'right',
     cell: ({ magnitudeDb }) => (
       <Text variant="smallNumber" fit>

@@ -30,6 +30,7 @@ export const frequencyPitchGuide: Guide = {
   formula: 'MIDI = 69 + 12 × log₂(Hz ÷ A4)',
   tips: [
     'Middle C is C4. Type a sharp as # and a flat as b, and add cents if you like: D4 -31.',
+    'A typed pitch keeps its spelling. The button over the staff chooses microtonal accidentals.',
     'When you change A4, a typed frequency stays put and a typed pitch moves with it.',
   ],
   example: {

@@ -87,7 +87,8 @@ export const harmonicSeriesGuide: Guide = {
     'Which pitches are a fundamental’s partials, and how far is each from equal temperament?',
   formula: 'harmonic n = fundamental × n\nsubharmonic n = fundamental ÷ n',
   tips: [
-    'Tap a note on the staff to hear it. Tap rows to select a chord.',
+    'Tap a note on the staff to hear it. Tap rows to select a chord, and play it exact or as written.',
+    'The button over the staff writes the notes in quarter, sixth or eighth tones, or exactly, in Helmholtz–Ellis signs. Type the fundamental as Bb1 or A#1, and its partials are spelled to match.',
     '“Open in…” takes two to six selected partials to Spectral, and a single one to Frequency & Pitch.',
     'Partials outside 20 to 20,000 Hz stay in the table, dimmed, and do not sound.',
   ],

@@ -66,6 +66,7 @@ export const intervalGuide: Guide = {
   tips: [
     'A name is tempered unless it says otherwise: “major third” and M3 are 400 cents, and “just major third” is 5/4.',
     'Closest has the smallest errors. Simplest has the smallest numbers within 20 cents, which the ear can tune. Tap a ratio to select it.',
+    'With a root, the note that each leads to is spelled by its interval: 6/5 over C is E♭. Settings has microtonal accidentals.',
     'In the ratio p/q, partial p of the root meets partial q of the other note. Tempering pulls them apart, and they beat.',
   ],
   example: {

@@ -44,8 +44,9 @@ export const spectralGuide: Guide = {
   answers: 'Which tones arise when these sound together, and which bass note do they imply?',
   formula: 'sum = a + b\ndifference (Tartini) = b − a\nsecond order = 2a − b, 2b − a',
   tips: [
-    'A combination tone is reinforced when another one, or an input, lies within 10 cents of it.',
+    'A combination tone is reinforced when another one, or an input, lies within 10 cents of it, and they then share a notehead. Under 20 Hz it is a beat, not a pitch.',
     'The implied fundamental is the highest note from 20 Hz up with a partial within 10 cents of every input.',
+    'The staff ends with the inputs as a chord. Under Chord, choose All tones to add what they give rise to.',
     'Tap a note on the staff to hear it. Tap a row to open its frequency in another module.',
   ],
   example: {

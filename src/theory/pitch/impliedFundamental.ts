@@ -158,6 +158,7 @@ export function fundamentalFromPeaks(peaks: Peak[]): MeasuredFundamental | null 
 
   let hz = bestFitHz(peaksHz, firstHarmonics);
   for (let refit = 0; refit < REFITS; refit += 1) hz = bestFitHz(peaksHz, harmonicsOf(hz));
+  hz = Math.max(HZ_RANGE.min, hz);
 
   const harmonics = harmonicsOf(hz);
   const leftOut = harmonics.flatMap((harmonic, index) => (harmonic === null ? [index] : []));

@@ -84,5 +84,5 @@ export function describeNote(note: SpelledNote): string {
 
 /** @example 'G♭4 −60.4, 357.31 Hz' */
 export function describeWritten({ hz, written }: SpelledNote): string {
-  return `${nameAndCents(written, 1)}, ${formatHz(hz)} Hz`;
+  return `${isAudible(hz) ? nameAndCents(written, 1) : 'beyond hearing'}, ${formatHz(hz)} Hz`;
 }

@@ -67,9 +67,16 @@ export function spellPitch(pitch: Pitch, spelling: Spelling): SpelledPitch {
   return spellOnStep(octaves * STEPS_PER_OCTAVE + NATURALS.indexOf(pitchClass(whiteKey)), pitch);
 }
 
-export function spellFrequency(frequency: Frequency, reference: PitchReference): SpelledPitch {
-  const pitch = typeof frequency === 'number' ? nearestPitch(frequency, reference.a4Hz) : frequency;
-  return spellPitch(pitch, reference.spelling);
+/** The pitch as it was typed, or else the nearest. */
+export function spellFrequency(
+  frequency: Frequency,
+  { a4Hz, spelling }: PitchReference,
+): SpelledPitch {
+  if (typeof frequency === 'number') return spellPitch(nearestPitch(frequency, a4Hz), spelling);
+  return spellPitch(
+    frequency.alteration === undefined ? nearestKey(frequency) : frequency,
+    spelling,
+  );
 }
 
 /** A pitch with no microtone keeps its spelling, unless another key is nearer or no sign can write it. */

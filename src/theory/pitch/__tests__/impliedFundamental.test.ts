@@ -109,6 +109,10 @@ describe('fundamentalFromPeaks', () => {
     expect(fundamentalFromPeaks(toPeaks([...partials, ...strays]))?.hz).toBe(400);
   });
 
+  it('holds a fit that falls just short of hearing at 20 Hz', () => {
+    expect(fundamentalFromPeaks(toPeaks([39.9, 59.9].map((hz) => [hz, -6])))?.hz).toBe(20);
+  });
+
   it('finds none in silence', () => {
     expect(fundamentalFromPeaks([])).toBeNull();
   });

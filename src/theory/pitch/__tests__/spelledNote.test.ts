@@ -48,6 +48,11 @@ describe('in semitones', () => {
     expect(nameAndCents(above(root, interval).written, 1)).toBe(name);
   });
 
+  it('names a pitch that was stored with no spelling by its nearest key', () => {
+    const { written } = noteAt({ midi: 69, cents: 60 }, notation('semitone', 'flats'));
+    expect(nameAndCents(written)).toBe('B♭4 −40');
+  });
+
   it('takes the nearest key where the interval would need a triple sharp', () => {
     expect(nameAndCents(above('C4', '(3/2)^24 ÷ 2^14').written)).toBe('C4 +47');
   });
