@@ -9,7 +9,7 @@ import { isAudible } from '@/src/theory/pitch/frequency';
 import { isInFamily, type SeriesPartial } from '@/src/theory/pitch/harmonicSeries';
 import { spelledName } from '@/src/theory/pitch/names';
 import { PitchLabel } from '../notation/PitchLabel';
-import { WRITTEN_COLUMN } from '../notation/writtenColumn';
+import { NARROW_WRITTEN_COLUMN, WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { SideBySide } from '../ui/SideBySide';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { CentsBar } from './CentsBar';
@@ -60,20 +60,25 @@ const SEMITONE_COLUMNS: Column<PartialRow>[] = [
   },
 ];
 
-const MICROTONE_COLUMNS: Column<PartialRow>[] = [
-  ...LEADING_COLUMNS,
-  {
+function nearestColumn(stacked: boolean): Column<PartialRow> {
+  return {
     title: 'Nearest',
-    cell: ({ hz, nearest }) => (
-      <PitchLabel
-        pitch={nearest}
-        color={isAudible(hz) ? colors.textSecondary : colors.textDimmed}
-        centsColor={isAudible(hz) ? centsColor(nearest.cents) : undefined}
-      />
-    ),
-  },
-  WRITTEN_COLUMN,
-];
+    cell: ({ hz, nearest }) =>
+      isAudible(hz) ? (
+        <PitchLabel
+          pitch={nearest}
+          stacked={stacked}
+          color={colors.textSecondary}
+          centsColor={centsColor(nearest.cents)}
+        />
+      ) : (
+        <PitchLabel pitch={nearest} stacked={stacked} color={colors.textDimmed} />
+      ),
+  };
+}
+
+const MICROTONE_COLUMNS = [...LEADING_COLUMNS, nearestColumn(false), WRITTEN_COLUMN];
+const CRAMPED_MICROTONE_COLUMNS = [...LEADING_COLUMNS, nearestColumn(true), NARROW_WRITTEN_COLUMN];
 
 function describeRow(row: PartialRow): string {
   return capitalize(describePartial(row, row.highlighted));
@@ -95,16 +100,17 @@ interface Props {
 }
 
 export function PartialsTable({ series, selected, onToggle }: Props): ReactNode {
-  const { compact } = useLayout();
+  const { compact, cramped } = useLayout();
   const { accidentals } = useNotation();
   const rows = usePartialRows(series);
+  const microtoneColumns = cramped ? CRAMPED_MICROTONE_COLUMNS : MICROTONE_COLUMNS;
   const half = Math.ceil(rows.length / 2);
   const toggleRow = ({ number }: PartialRow): void => onToggle(number);
 
   function renderTable(items: PartialRow[]): ReactNode {
     return (
-      <Table
-        columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
+      <Table<PartialRow>
+        columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : microtoneColumns}
         items={items}
         describe={describeRow}
         isSelected={({ number }) => selected.includes(number)}

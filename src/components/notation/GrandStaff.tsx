@@ -56,9 +56,11 @@ export function GrandStaff(props: Props): ReactNode {
   const staff = fitStaff([...row, chord], height, maxSpace, headroom);
   const widestNote = Math.max(0, ...row.map(({ width }) => width));
   const columnWidth = Math.max(minColumnWidth, Math.ceil(widestNote * staff.space));
+  // The chord's label has its room from the start, so that selecting a note moves nothing.
+  const minHeight = height + (props.chord ? TAG_HEIGHT : 0);
 
   return (
-    <View style={[styles.staff, { minHeight: height }]}>
+    <View style={[styles.staff, { minHeight }]}>
       <StaffLines {...staff} />
       <FlatList
         horizontal

@@ -1,4 +1,3 @@
-import { spelledName } from '@/src/theory/pitch/names';
 import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { ledgerSteps, placeInChord, type StaffPlace } from '@/src/theory/pitch/staff';
 import { signsOf, type Signs } from './signs';
@@ -21,6 +20,12 @@ export interface Marks {
   width: number;
 }
 
+interface ChordNote {
+  step: number;
+  signs: Signs;
+  showsSign: boolean;
+}
+
 interface Box {
   left: number;
   right: number;
@@ -38,20 +43,27 @@ const GAP_BETWEEN_STACKS = 0.7;
  * A stack has one note on each line or space, so A♭ with A takes two of them, side by side. Notes
  * that are written alike share a notehead.
  */
-function intoStacks(places: StaffPlace[]): StaffPlace[][] {
-  const distinct = new Map(places.map((place) => [spelledName(place.pitch), place]));
-  const ascending = [...distinct.values()].sort((a, b) => a.step - b.step);
-  const stacks: StaffPlace[][] = [];
-  for (const place of ascending) {
-    const stack = stacks.find((each) => each[each.length - 1].step < place.step);
-    if (stack) stack.push(place);
-    else stacks.push([place]);
+function intoStacks(places: StaffPlace[]): ChordNote[][] {
+  const distinct = new Map<string, ChordNote>();
+  for (const { pitch, step, showsSign } of places) {
+    const signs = signsOf(pitch);
+    distinct.set(signs.glyphs.map(({ glyph }) => glyph).join('') + step, {
+      step,
+      signs,
+      showsSign,
+    });
+  }
+  const stacks: ChordNote[][] = [];
+  for (const note of [...distinct.values()].sort((a, b) => a.step - b.step)) {
+    const stack = stacks.find((each) => each[each.length - 1].step < note.step);
+    if (stack) stack.push(note);
+    else stacks.push([note]);
   }
   return stacks;
 }
 
 /** The upper note of a second steps aside, to the right. */
-function placeHeads(stack: StaffPlace[]): Mark[] {
+function placeHeads(stack: ChordNote[]): Mark[] {
   const heads: Mark[] = [];
   for (const { step } of stack) {
     const below: Mark | undefined = heads[heads.length - 1];
@@ -72,30 +84,28 @@ function placeLedgers(heads: Mark[]): Mark[] {
 }
 
 /** The order in which an engraver sets accidentals: the highest, the lowest, and so on inward. */
-function outsideIn(ascending: StaffPlace[]): StaffPlace[] {
+function outsideIn(ascending: ChordNote[]): ChordNote[] {
   const last = ascending.length - 1;
   return ascending.map((_, turn) => ascending[turn % 2 === 0 ? last - turn / 2 : (turn - 1) / 2]);
 }
 
 /** Each note's signs go as near to the noteheads as what is already there allows. */
-function placeSigns(stack: StaffPlace[]): Marks['signs'] {
+function placeSigns(stack: ChordNote[]): Marks['signs'] {
+  // From right to left.
   const taken: Box[] = [];
   const signed = stack.filter(({ showsSign }) => showsSign);
   const staves = [signed.filter(({ step }) => step >= 0), signed.filter(({ step }) => step < 0)];
 
-  return staves.flatMap(outsideIn).map(({ pitch, step }) => {
-    const signs = signsOf(pitch);
+  return staves.flatMap(outsideIn).map(({ step, signs }) => {
     const bottom = spacesAboveMiddleC(step) - signs.below;
     const top = spacesAboveMiddleC(step) + signs.above + GAP_ABOVE_SIGN;
-    const inTheWay = taken
-      .filter((box) => box.bottom < top && box.top > bottom)
-      .sort((a, b) => b.right - a.right);
     let right = -GAP_BEFORE_HEAD;
-    for (const box of inTheWay) {
+    for (const box of taken) {
       if (box.right + GAP_BESIDE_SIGN <= right - signs.width) break;
-      right = Math.min(right, box.left - GAP_BESIDE_SIGN);
+      if (box.bottom < top && box.top > bottom) right = Math.min(right, box.left - GAP_BESIDE_SIGN);
     }
-    taken.push({ left: right - signs.width, right, bottom, top });
+    const nearer = taken.filter((box) => box.right > right).length;
+    taken.splice(nearer, 0, { left: right - signs.width, right, bottom, top });
     return { step, x: right - signs.width, signs };
   });
 }

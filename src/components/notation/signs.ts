@@ -72,11 +72,10 @@ function syntonicGlyph(alteration: number, count: number): Glyph {
 }
 
 function commaGlyphs({ prime, count }: Comma): Glyph[] {
-  if (count === 0) return [];
-  const taken = prime === 7 && Math.abs(count) >= 2 ? 2 : 1;
-  const { down, up } = taken === 2 ? TWO_SEPTIMAL : COMMAS[prime];
-  const rest = commaGlyphs({ prime, count: count - Math.sign(count) * taken });
-  return [...rest, count < 0 ? down : up];
+  const way = count < 0 ? 'down' : 'up';
+  const isPaired = prime === 7 && Math.abs(count) >= 2;
+  const singles = new Array<Glyph>(Math.abs(count) - (isPaired ? 2 : 0)).fill(COMMAS[prime][way]);
+  return isPaired ? [...singles, TWO_SEPTIMAL[way]] : singles;
 }
 
 function glyphsOf(pitch: SpelledPitch): Glyph[] {

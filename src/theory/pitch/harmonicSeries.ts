@@ -1,5 +1,5 @@
 import { integersFrom } from '../range';
-import { factorize, primePowers, raise } from './factors';
+import { factorize, primePowers } from './factors';
 import { frequencyToHz, ratioToCents, type Frequency } from './frequency';
 import { noteFrom, type Notation, type SpelledNote } from './spelledNote';
 
@@ -29,7 +29,10 @@ export function seriesPartial(
 ): SeriesPartial {
   const direction = mode === 'harmonic' ? 1 : -1;
   const cents = direction * ratioToCents(number);
-  const factors = primePowers(raise(factorize(BigInt(number)), direction));
+  const factors = primePowers(factorize(BigInt(number)))?.map(({ prime, power }) => ({
+    prime,
+    power: direction * power,
+  }));
   const { nearest, written } = noteFrom(fundamental, { cents, factors }, notation);
   const fundamentalHz = frequencyToHz(fundamental, notation.a4Hz);
   const hz = mode === 'harmonic' ? fundamentalHz * number : fundamentalHz / number;
