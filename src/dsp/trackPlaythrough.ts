@@ -4,7 +4,7 @@ import { playedBar, trackRun, type RunBar, type RunPlan } from '@/src/theory/tim
 import type { Playthrough } from './playthrough';
 import { trackSequence } from './trackSequence';
 
-export interface TrackPlaythrough extends Playthrough {
+interface TrackPlaythrough extends Playthrough {
   barAt(place: number): RunBar;
 }
 

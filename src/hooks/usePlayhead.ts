@@ -45,11 +45,16 @@ export function usePlayhead(soundId: string): SharedValue<number | null> {
     function read(): void {
       const position = audio.soundingIds().includes(soundId) ? audio.clickPosition() : null;
       reading.set(position && { ...position, takenAtMs: Date.now() });
+      if (!position) place.set(null);
+      clearTimeout(timer);
       timer = setTimeout(read, msToNextReading(position));
     }
     read();
+    // A restart stops and starts in one go, so `playing` never shows it.
+    const unsubscribe = audio.subscribe(read);
     setActive(true);
     return () => {
+      unsubscribe();
       clearTimeout(timer);
       setActive(false);
       reading.set(null);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { button, choose, edit, followLink, press, settle } from '../actions';
 import { launch } from '../launch';
@@ -91,6 +91,14 @@ describe('playing', () => {
     await press('Play');
     await press(/^Bar 3,/);
     expect(clickSeconds(audio, 60)).toEqual([0, 0.5, 1, 2.5]);
+  });
+
+  it('shows the tapped row’s bar at once, however far it had played', async () => {
+    await launchTrack('q=120 1/4x8 [B] 4/4x8');
+    await press('Play');
+    await settle(1600);
+    fireEvent.press(button(/^Bars 9–16,/));
+    expect(screen.getByLabelText('Bar 9, mark B, 4/4')).toBeOnTheScreen();
   });
 
   it('loops a range at half speed', async () => {

@@ -33,7 +33,7 @@ export function tempoCurves(bars: TimedBar[]): CurvePoint[][] {
   return curves;
 }
 
-export interface Label {
+interface Label {
   left: number;
   width: number;
 }

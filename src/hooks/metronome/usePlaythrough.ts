@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '@/src/context/services';
@@ -32,9 +32,18 @@ export function usePlaythrough(): Progress {
       const bars = playhead.get();
       return bars === null ? null : Math.floor(bars);
     },
-    (current, previous) => {
-      if (current !== previous) scheduleOnRN(setBar, current);
+    (current) => {
+      if (current !== bar) scheduleOnRN(setBar, current);
     },
+  );
+
+  // After a restart, the bar that was reached must not be looked up in the new playthrough.
+  useEffect(
+    () =>
+      metronome.subscribe(() => {
+        if (!metronome.playing()) setBar(null);
+      }),
+    [metronome],
   );
 
   if (!playthrough || bar === null) return { playthrough, playhead, bar: null, readout: null };
