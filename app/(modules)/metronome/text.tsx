@@ -58,7 +58,7 @@ export default function TextSheet(): ReactNode {
           }}
           onReturn={() => false}
           // Not the mono font, which draws the .= of q.=60 as one sign.
-          style={[typography.title, styles.box]}
+          style={[typography.body, styles.box]}
         />
       </Inset>
       <WordGuide />

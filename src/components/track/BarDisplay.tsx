@@ -12,7 +12,7 @@ import { sentence } from './words';
 /** In points at a scale of 1. */
 const MARK = { width: 96, size: 72, smallestSize: 20 };
 const NUMBER = { width: 250, height: 170, fontSize: 196 };
-const NEXT = { width: 196, padding: 14, numberWidth: 88, height: 104, fontSize: 56 };
+const NEXT = { width: 196, padding: 14, numberWidth: 76, height: 104, fontSize: 56 };
 
 interface Props {
   progress: TrackProgress;
