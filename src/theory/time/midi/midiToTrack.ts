@@ -1,7 +1,7 @@
 import { checkClickTrack } from '../../parse/clickTrack';
 import { refuse, type Parsed } from '../../parse/parsed';
 import { fittedMark } from '../../parse/trackWords';
-import { BPM_RANGE, inRange } from '../../range';
+import { BPM_RANGE, inRange, integersFrom } from '../../range';
 import { sum } from '../../sum';
 import { pulseCount, usualBeatUnit } from '../meter';
 import { BEAT_UNITS, sameNote, type NoteValue } from '../noteValue';
@@ -75,20 +75,31 @@ function secondsOf(quarters: number, { unit, bpm }: Tempo): number {
   return (60 * quarters) / inQuarters(bpm, unit);
 }
 
-/** The tempo with the fewest decimals that takes the time closely enough. MIDI's 90 is 89.99996. */
-function simplestTempo(quarters: number, seconds: number, usualUnit: NoteValue): Tempo | null {
-  const bpmIn = (unit: NoteValue, decimals: number): number =>
-    Number(((60 * quarters) / inQuarters(seconds, unit)).toFixed(decimals));
-  const plainUnit = PLAIN_UNITS.find((unit) => inRange(bpmIn(unit, MAX_TEMPO_DECIMALS), BPM_RANGE));
+/** The tempos that take about that long, from the roundest to the most exact. */
+function candidateTempos(quarters: number, seconds: number, usualUnit: NoteValue): Tempo[] {
+  const bpmIn = (unit: NoteValue): number => (60 * quarters) / inQuarters(seconds, unit);
+  const plainUnit = PLAIN_UNITS.find((unit) => inRange(bpmIn(unit), BPM_RANGE)) ?? usualUnit;
+  return integersFrom(0, MAX_TEMPO_DECIMALS)
+    .flatMap((decimals) =>
+      [usualUnit, plainUnit].map((unit) => ({
+        unit,
+        bpm: Math.round(bpmIn(unit) * 10 ** decimals) / 10 ** decimals,
+      })),
+    )
+    .filter(({ bpm }) => inRange(bpm, BPM_RANGE));
+}
 
-  for (let decimals = 0; plainUnit && decimals <= MAX_TEMPO_DECIMALS; decimals += 1) {
-    for (const unit of [usualUnit, plainUnit]) {
-      const tempo = { unit, bpm: bpmIn(unit, decimals) };
-      const error = Math.abs(secondsOf(quarters, tempo) - seconds);
-      if (inRange(tempo.bpm, BPM_RANGE) && error <= MAX_BARLINE_ERROR_SECONDS) return tempo;
-    }
-  }
-  return null;
+/**
+ * The roundest tempo that fills `seconds`. MIDI's 90 is 89.99996, so the tempo that the score must
+ * have had may run up nearly a millisecond of error. Any other must bring the error back down.
+ */
+function fitTempo(passage: Passage, quarters: number, seconds: number): Tempo | undefined {
+  const usualUnit = BEAT_UNITS[usualBeatUnit(passage.bars[0].meter)];
+  return candidateTempos(quarters, seconds, usualUnit).find((tempo) => {
+    const isAsWritten = Math.abs(1e6 * secondsOf(1, tempo) - passage.quarterMicroseconds) < 3;
+    const error = Math.abs(secondsOf(quarters, tempo) - seconds);
+    return error <= (isAsWritten ? MAX_BARLINE_ERROR_SECONDS : MAX_BARLINE_ERROR_SECONDS / 10);
+  });
 }
 
 /** Each track of a score may repeat a marker. */
@@ -113,9 +124,8 @@ export function midiToTrack(bytes: Uint8Array): Parsed<ClickTrack> {
     const gapSeconds = passage.startSeconds - (passages[index - 1]?.endSeconds ?? 0);
     const holdSeconds = Number(gapSeconds.toFixed(4));
     const quarters = sum(passage.bars.map(({ meter }) => quartersIn(meter)));
-    const usualUnit = BEAT_UNITS[usualBeatUnit(passage.bars[0].meter)];
     const seconds = passage.endSeconds - reachedSeconds - holdSeconds;
-    const tempo = simplestTempo(quarters, seconds, usualUnit);
+    const tempo = fitTempo(passage, quarters, seconds);
     if (!tempo)
       return refuse(`The tempo of bar ${rows.length + 1} is beyond what a track can hold.`);
 

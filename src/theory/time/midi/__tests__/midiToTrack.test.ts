@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { marker, meter, midiOf, tempo } from '@/test/midi';
 import { runOf, trackOf } from '@/test/tracks';
+import { integersFrom } from '../../../range';
 import { clickTrackText } from '../../track/text';
 import { timeClickTrack } from '../../track/timing';
 import { midiToTrack } from '../midiToTrack';
@@ -58,6 +59,14 @@ describe('a score', () => {
     ['a marker at the very end', [marker(4, 'Fine')], 4, 'q=120 4/4\n[Fine] 4/4'],
   ])('may have %s', (_, events, quarters, text) => {
     expect(imported(midiOf(events, quarters))).toBe(text);
+  });
+
+  it('keeps its written tempo after any bar that had to be averaged', () => {
+    const lastWords = integersFrom(60, 126).map((bpm) => {
+      const events = [tempo(0, 120), tempo(2, bpm), tempo(4, 127)];
+      return imported(midiOf(events, 804)).split(' ').at(-2);
+    });
+    expect(new Set(lastWords)).toEqual(new Set(['q=127']));
   });
 
   it('may be timed in SMPTE frames', () => {
