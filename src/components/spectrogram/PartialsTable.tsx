@@ -41,7 +41,7 @@ const SEMITONE_COLUMNS: PeakColumn[] = [
   { title: 'Pitch', width: 36, cell: ({ pitchName }) => pitchName, color: partialColor },
   {
     title: 'Cents',
-    width: 46,
+    width: 48,
     align: 'right',
     cell: ({ cents }) => formatSigned(cents, 0),
     color: () => colors.textSecondary,
