@@ -8,6 +8,8 @@ interface Tap {
   action?: string;
   /** A key press has no place. */
   place?: { pageX: number; pageY: number };
+  /** When it happened. Its handler runs later if the first tap has kept the app busy. */
+  atMs?: number;
 }
 
 function isNear(a: Tap['place'], b: Tap['place']): boolean {
@@ -20,11 +22,12 @@ function isNear(a: Tap['place'], b: Tap['place']): boolean {
  */
 export function watchDoubleTaps(): (tap: Tap) => boolean {
   let first: Tap = {};
-  let firstMs = 0;
+  let firstMs = -Infinity;
   return (tap) => {
-    const isQuick = Math.abs(Date.now() - firstMs) < DOUBLE_TAP_MS;
+    const { atMs = Date.now() } = tap;
+    const isQuick = Math.abs(atMs - firstMs) < DOUBLE_TAP_MS;
     if (isQuick && (tap.action === first.action || isNear(tap.place, first.place))) return true;
-    if (tap.action !== undefined) [first, firstMs] = [tap, Date.now()];
+    if (tap.action !== undefined) [first, firstMs] = [tap, atMs];
     return false;
   };
 }

@@ -22,3 +22,10 @@ it('lets a key with no such action be tapped as fast as can be', () => {
   isSecondTap({ place: here });
   expect(isSecondTap({ place: here })).toBe(false);
 });
+
+it('goes by when the taps happened, however late the second is handled', () => {
+  const isSecondTap = watchDoubleTaps();
+  isSecondTap({ action: 'stop', atMs: 5000 });
+  jest.advanceTimersByTime(1000);
+  expect(isSecondTap({ action: 'stop', atMs: 5250 })).toBe(true);
+});
