@@ -34,7 +34,7 @@ export interface Stack {
   steps: number;
 }
 
-export interface Calculation {
+interface Calculation {
   ratio: Fraction;
   /** Null where a number was too large to factor. */
   primeFactors: PrimePower[] | null;

@@ -25,7 +25,7 @@ export interface SpectrumPitch {
 }
 
 /** A chord, and all that it gives rise to. */
-export interface Spectrum {
+interface Spectrum {
   inputsHz: number[];
   tones: CombinationTone[];
   fundamentals: ImpliedFundamental[];

@@ -10,6 +10,7 @@ import { seriesPartial } from './harmonicSeries';
 import type { ImpliedFundamental } from './impliedFundamental';
 import type { Spelling } from './names';
 import { noteAt, type Notation, type Spelled, type SpelledNote } from './spelledNote';
+import type { SpelledPitch } from './spelledPitch';
 
 export interface SpelledSpectrum {
   inputs: SpelledNote[];
@@ -21,6 +22,8 @@ export interface SpelledSpectrum {
 
 /** A pitch typed to a tenth of a cent lies this close to the ratio that it stands for. */
 const JUST_CENTS = 0.1;
+/** A difference tone magnifies that error. */
+const JUST_TONE_CENTS = 2;
 
 /** What arises from B♭, D and F is named with flats. */
 function spellingOf(inputs: Frequency[], usual: Spelling): Spelling {
@@ -37,24 +40,29 @@ function isJustOver({ hz, harmonics }: ImpliedFundamental, inputsHz: number[]): 
   );
 }
 
+/** Null for a tone that is not a partial of the root. */
+function writeAsPartial(hz: number, rootHz: number, notation: Notation): SpelledPitch | null {
+  const number = Math.round(hz / rootHz);
+  const errorCents = centsBetween(number * rootHz, hz);
+  if (Math.abs(errorCents) > JUST_TONE_CENTS) return null;
+  const { written } = seriesPartial(rootHz, 'harmonic', number, notation);
+  return { ...written, cents: written.cents + errorCents };
+}
+
 /** In Helmholtz–Ellis, a just chord and its tones are written as partials of its fundamental. */
 export function spellSpectrum(frequencies: Frequency[], notation: Notation): SpelledSpectrum {
   const inputsHz = frequencies.map((frequency) => frequencyToHz(frequency, notation.a4Hz));
   const { tones, fundamentals, pitches, noteheads } = spectrumOf(inputsHz);
   const derived = { ...notation, spelling: spellingOf(frequencies, notation.spelling) };
+  const root: ImpliedFundamental | undefined = fundamentals[0];
   const justRoot =
-    notation.accidentals === 'just'
-      ? fundamentals.find((each) => isJustOver(each, inputsHz))
-      : undefined;
+    notation.accidentals === 'just' && root && isJustOver(root, inputsHz) ? root : null;
 
   function spell<T extends { hz: number }>(item: T): Spelled<T> {
     const input = inputsHz.indexOf(item.hz);
     const note = input < 0 ? noteAt(item.hz, derived) : noteAt(frequencies[input], notation);
-    const partial =
-      justRoot && item.hz > 0.75 * justRoot.hz
-        ? seriesPartial(justRoot.hz, 'harmonic', Math.round(item.hz / justRoot.hz), derived)
-        : null;
-    return { ...item, nearest: note.nearest, written: (partial ?? note).written };
+    const asPartial = justRoot && writeAsPartial(item.hz, justRoot.hz, derived);
+    return { ...item, nearest: note.nearest, written: asPartial ?? note.written };
   }
 
   return {

@@ -25,3 +25,8 @@ it('gives a measured chord semitones and cents in Helmholtz–Ellis', () => {
   const { inputs } = spellSpectrum([440, 551], notation('just'));
   expect(nameAndCents(inputs[1].written)).toBe('C♯5 −11');
 });
+
+it('keeps the true cents of a tone that lies just off its partial', () => {
+  const [difference] = spellSpectrum([440, 550.03], notation('just')).tones;
+  expect(difference.written.cents).toBeCloseTo(1200 * Math.log2(110.03 / 110), 6);
+});
