@@ -18,6 +18,8 @@ export interface SpelledSpectrum {
   fundamentals: Spelled<ImpliedFundamental>[];
   pitches: Spelled<SpectrumPitch>[];
   noteheads: Spelled<SpectrumPitch>[];
+  /** The fundamental that any Helmholtz–Ellis signs count from. */
+  justRootHz: number | undefined;
 }
 
 /** A pitch typed to a tenth of a cent lies this close to the ratio that it stands for. */
@@ -71,6 +73,7 @@ export function spellSpectrum(frequencies: Frequency[], notation: Notation): Spe
     fundamentals: fundamentals.map(spell),
     pitches: pitches.map(spell),
     noteheads: noteheads.map(spell),
+    justRootHz: justRoot?.hz,
   };
 }
 

@@ -28,14 +28,19 @@ export function tempoWord(tempo: TempoChange): string {
   return `${unitWord(tempo.unit)}=${bpmWord(tempo.bpm)}${end}`;
 }
 
-/** The usual groups are left out if they are equal or many. @example '6/8', '13/16', '2+2+3/8' */
-export function meterWord(meter: Meter): string {
+/** The usual groups are left out if they are equal or many. @example '6', '13', '2+2+3' */
+export function upperNumbers(meter: Meter): string {
   const { meterGroups, denominator } = meter;
   const pulses = pulseCount(meterGroups);
   const areEqual = meterGroups.length > 1 && meterGroups.every((size) => size === meterGroups[0]);
   const areMany = meterGroups.length > MOST_GROUPS_SPELLED;
   const areObvious = (areEqual || areMany) && sameMeter(meter, usualMeter(pulses, denominator));
-  return `${areObvious ? pulses : formatGroups(meterGroups)}/${denominator}`;
+  return areObvious ? String(pulses) : formatGroups(meterGroups);
+}
+
+/** @example '6/8', '2+2+3/8' */
+export function meterWord(meter: Meter): string {
+  return `${upperNumbers(meter)}/${meter.denominator}`;
 }
 
 /** @example '6/8x16' */

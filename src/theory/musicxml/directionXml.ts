@@ -1,0 +1,54 @@
+import { formatDecimal } from '../format';
+import { noteName, noteText, type NoteValue } from '../time/noteValue';
+import { describeMarking, type Pivot } from '../time/pivot';
+import { formatBpm } from '../time/tempo';
+import type { Direction, MetronomeMark } from './score';
+import { element, type XmlNode } from './xml';
+
+const PLAYBACK_DECIMALS = 6;
+/** MuseScore prints a mark of its own for a tempo that has no text at all. */
+const BLANK_WORDS = element('words', '\u00A0');
+
+/** @example '♩ = 90' */
+export function metronomeText({ unit, bpm }: MetronomeMark): string {
+  return `${noteText(unit)} = ${formatBpm(bpm)}`;
+}
+
+function beatUnitXml({ division, dotted }: NoteValue): XmlNode[] {
+  const unit = element('beat-unit', noteName({ division }));
+  return dotted ? [unit, element('beat-unit-dot')] : [unit];
+}
+
+/** Notation programs drop a tuplet from a metronome mark, so here and below it goes in words. */
+function metronomeXml(mark: MetronomeMark): XmlNode {
+  return mark.unit.tuplet
+    ? element('words', metronomeText(mark))
+    : element('metronome', [...beatUnitXml(mark.unit), element('per-minute', formatBpm(mark.bpm))]);
+}
+
+function equationXml(pivot: Pivot): XmlNode {
+  return pivot.column.tuplet || pivot.row.tuplet
+    ? element('words', describeMarking(pivot))
+    : element('metronome', [...beatUnitXml(pivot.column), ...beatUnitXml(pivot.row)]);
+}
+
+function printedXml(direction: Direction): XmlNode {
+  switch (direction.kind) {
+    case 'rehearsal':
+    case 'words':
+      return element(direction.kind, direction.text);
+    case 'equation':
+      return equationXml(direction.pivot);
+    case 'tempo':
+      return direction.mark ? metronomeXml(direction.mark) : BLANK_WORDS;
+  }
+}
+
+export function directionXml(direction: Direction): XmlNode {
+  const sound =
+    direction.kind === 'tempo' &&
+    element('sound', [], { tempo: formatDecimal(direction.quartersPerMinute, PLAYBACK_DECIMALS) });
+  return element('direction', [element('direction-type', [printedXml(direction)]), sound], {
+    placement: 'above',
+  });
+}
