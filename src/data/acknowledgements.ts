@@ -46,6 +46,10 @@ export const LICENSES: License[] = [
       { name: 'React Native Slider', notice: '© React Native Community' },
       { name: 'React Native Toast Message', notice: '© 2019 Calin Tamas' },
       { name: 'Vector Icons and Ionicons', notice: '© 2015 Joel Arvidsson; © Ionic' },
+      {
+        name: 'fast-xml-builder, path-expression-matcher and xml-naming',
+        notice: '© 2024–2026 Natural Intelligence',
+      },
       { name: 'fft.js', notice: '© 2017 Fedor Indutny' },
       { name: 'Fraction.js', notice: '© 2025 Robert Eisele' },
       { name: 'midi-file', notice: '© 2016 Carter Thaxton' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { OpenTonesButton } from '@/src/components/frame/OpenTonesButton';
 import { PartialsTable } from '@/src/components/harmonic-series/PartialsTable';
 import { PartialsBar, Selection } from '@/src/components/harmonic-series/Selection';
@@ -13,13 +14,14 @@ import { useHarmonicSeries } from '@/src/hooks/harmonic-series/useHarmonicSeries
 import { useChordSound } from '@/src/hooks/useChordSound';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
-import { usePitchReference } from '@/src/hooks/usePitchReference';
+import { useNotation } from '@/src/hooks/useNotation';
+import { seriesScore } from '@/src/theory/musicxml/seriesScore';
 import { isAudible } from '@/src/theory/pitch/frequency';
 
 export default function HarmonicSeriesScreen(): ReactNode {
   const [{ mode, family, selected, playback }, change] = useInputs(harmonicSeriesInputs);
   const { series, toggle } = useHarmonicSeries();
-  const reference = usePitchReference();
+  const notation = useNotation();
   const { wide, compact, cramped } = useLayout();
   const selection = series.filter(({ number }) => selected.includes(number));
   const audible = selection.filter(({ hz }) => isAudible(hz));
@@ -28,7 +30,8 @@ export default function HarmonicSeriesScreen(): ReactNode {
   return (
     <ModuleFrame
       moduleId="harmonic-series"
-      shareText={() => harmonicSeriesText(series, selection, mode, reference)}
+      shareText={() => harmonicSeriesText(series, selection, mode, notation)}
+      shareFiles={[musicXmlShare(() => seriesScore(series, selection, mode, notation))]}
       stage={<SeriesStaff series={series} chord={audible} />}
       pinStage={compact && !cramped}
       controls={<SeriesControls />}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { OpenTempoButton } from '@/src/components/frame/OpenTempoButton';
-import { pathMidiFile } from '@/src/components/planner/midiFile';
+import { pathMidiFile, pathScore } from '@/src/components/planner/pathFiles';
 import { PathList } from '@/src/components/planner/PathList';
 import { PathStage } from '@/src/components/planner/PathStage';
 import { PlannerParameters } from '@/src/components/planner/PlannerParameters';
@@ -26,7 +27,14 @@ export default function PlannerScreen(): ReactNode {
     <ModuleFrame
       moduleId="planner"
       shareText={selected && (() => plannerText(plan, selected))}
-      shareFiles={selected ? [{ format: 'MIDI', make: () => pathMidiFile(query, selected) }] : []}
+      shareFiles={
+        selected
+          ? [
+              { format: 'MIDI', make: () => pathMidiFile(query, selected) },
+              musicXmlShare(() => pathScore(query, selected)),
+            ]
+          : []
+      }
       stage={<PathStage query={query} path={selected} moment={sound.moment} />}
       pinStage={compact}
       controls={<PlannerParameters />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { Coincidences } from '@/src/components/polyrhythm/Coincidences';
 import { CompositeStrip } from '@/src/components/polyrhythm/CompositeStrip';
 import { CycleStage } from '@/src/components/polyrhythm/CycleStage';
@@ -15,6 +16,7 @@ import { usePlayhead } from '@/src/hooks/usePlayhead';
 import { useLiveSound } from '@/src/hooks/useSound';
 import { useStored } from '@/src/hooks/useStored';
 import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
+import { polyrhythmScore } from '@/src/theory/musicxml/polyrhythmScore';
 import { compositePattern } from '@/src/theory/time/polyrhythm';
 
 const CYCLE = 'polyrhythm/cycle';
@@ -32,6 +34,7 @@ export default function PolyrhythmScreen(): ReactNode {
     <ModuleFrame
       moduleId="polyrhythm"
       shareText={() => polyrhythmText(baseBpm, streams)}
+      shareFiles={[musicXmlShare(() => polyrhythmScore(baseBpm, pulsesOf(streams)))]}
       stage={
         <>
           <CycleStage streams={streams} composite={composite} view={view} playhead={playhead} />

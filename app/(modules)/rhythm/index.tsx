@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FieldCell } from '@/src/components/editor/FieldCell';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { Groupings } from '@/src/components/rhythm/Groupings';
 import { NoteTable } from '@/src/components/rhythm/NoteTable';
 import { RhythmStage } from '@/src/components/rhythm/RhythmStage';
@@ -18,6 +19,7 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { useRhythm } from '@/src/hooks/rhythm/useRhythm';
 import { useRhythmLoop } from '@/src/hooks/rhythm/useRhythmLoop';
 import { useSharing } from '@/src/hooks/useSharing';
+import { rhythmScore } from '@/src/theory/musicxml/rhythmScore';
 
 export default function RhythmScreen(): ReactNode {
   const editing = useRhythm();
@@ -31,6 +33,7 @@ export default function RhythmScreen(): ReactNode {
     <ModuleFrame
       moduleId="rhythm"
       shareText={() => rhythmText(timed)}
+      shareFiles={[musicXmlShare(() => rhythmScore(timed))]}
       stage={
         <RhythmStage
           timed={timed}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { ChordButtons } from '@/src/components/spectral/ChordButtons';
 import { CombinationTables } from '@/src/components/spectral/CombinationTables';
 import { Fundamentals } from '@/src/components/spectral/Fundamentals';
@@ -13,6 +14,7 @@ import { spectralInputs } from '@/src/data/modules/spectral';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useNotation } from '@/src/hooks/useNotation';
 import { useStored } from '@/src/hooks/useStored';
+import { spectrumScore } from '@/src/theory/musicxml/spectrumScore';
 import { chordOf, spellSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 
 export default function SpectralScreen(): ReactNode {
@@ -27,6 +29,7 @@ export default function SpectralScreen(): ReactNode {
     <ModuleFrame
       moduleId="spectral"
       shareText={() => spectralText(spectrum, notation)}
+      shareFiles={[musicXmlShare(() => spectrumScore(spectrum, chord, notation))]}
       stage={<SpectralStage spectrum={spectrum} chord={chord} />}
       controls={
         <>

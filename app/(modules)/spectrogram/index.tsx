@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
+import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { StayAwake } from '@/src/components/frame/StayAwake';
 import { MicNotice } from '@/src/components/microphone/MicNotice';
 import { SavedSection } from '@/src/components/saved/SavedSection';
@@ -7,6 +8,7 @@ import { AnalysisPanel } from '@/src/components/spectrogram/AnalysisPanel';
 import { AnalysisStage } from '@/src/components/spectrogram/AnalysisStage';
 import { EmptyStage } from '@/src/components/spectrogram/EmptyStage';
 import { IntakeStage } from '@/src/components/spectrogram/IntakeStage';
+import { momentScore } from '@/src/components/spectrogram/momentScore';
 import { spectrogramText } from '@/src/components/spectrogram/shareText';
 import { SpectrogramActions } from '@/src/components/spectrogram/SpectrogramActions';
 import { SpectrogramBar } from '@/src/components/spectrogram/SpectrogramBar';
@@ -52,6 +54,11 @@ export default function SpectrogramScreen(): ReactNode {
       <ModuleFrame
         moduleId="spectrogram"
         shareText={analysis && moment ? () => spectrogramText(analysis, moment, notation) : null}
+        shareFiles={
+          analysis && moment?.partials.length
+            ? [musicXmlShare(() => momentScore(analysis, moment, cursor.selectedHz, notation))]
+            : []
+        }
         stage={renderStage()}
         stageHeight={compact ? 330 : 560}
         notice={micDenied && <MicNotice meanwhile="You can still import a file." />}

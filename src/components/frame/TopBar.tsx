@@ -11,9 +11,12 @@ import type { SharedFile } from '@/src/services/sharing/sharing';
 import { sizes, spacing } from '@/src/theme';
 import { TopBarItems, type FileFormat } from './TopBarItems';
 
-/** A file that takes a while to write has a sheet of its own, in place of `make`. */
-type FileShare = { format: FileFormat } & (
-  { make(): SharedFile | Promise<SharedFile> } | { openSheet(): void }
+/**
+ * `make` gives null once it has told the user why there is no file. A file that takes a while to
+ * write has a sheet of its own instead.
+ */
+export type FileShare = { format: FileFormat } & (
+  { make(): SharedFile | null | Promise<SharedFile> } | { openSheet(): void }
 );
 
 export interface Shares {

@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
 import { Stat } from '../ui/Stat';
-import { pathMidiFile } from './midiFile';
+import { pathMidiFile } from './pathFiles';
 import { StepRow } from './StepRow';
 
 interface Props {

@@ -4,7 +4,9 @@ import { trackPlaythrough } from '@/src/dsp/trackPlaythrough';
 import { useMetronomeSound } from '@/src/hooks/metronome/usePlaythrough';
 import { useTrack } from '@/src/hooks/track/useTrack';
 import { useTrackProgress } from '@/src/hooks/track/useTrackProgress';
+import { trackScore } from '@/src/theory/musicxml/trackScore';
 import { ModuleFrame } from '../frame/ModuleFrame';
+import { musicXmlShare } from '../frame/musicXmlShare';
 import { StayAwake } from '../frame/StayAwake';
 import { ViewSwitch } from '../metronome/ViewSwitch';
 import { Button } from '../ui/Button';
@@ -28,6 +30,7 @@ export function TrackView(): ReactNode {
       shareFiles={[
         { format: 'WAV', openSheet: () => router.navigate('/metronome/wav') },
         { format: 'MIDI', make: () => trackMidiFile(values) },
+        musicXmlShare(() => trackScore('Click track', track)),
       ]}
       viewSwitch={<ViewSwitch />}
       stage={<TrackStage progress={progress} />}

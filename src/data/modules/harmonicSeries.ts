@@ -91,6 +91,7 @@ export const harmonicSeriesGuide: Guide = {
     'The button over the staff writes the notes in quarter, sixth or eighth tones, or exactly, in Helmholtz–Ellis signs. Type the fundamental as Bb1 or A#1, and its partials are spelled to match.',
     '“Open in…” takes two to six selected partials to Spectral, and a single one to Frequency & Pitch.',
     'Partials outside 20 to 20,000 Hz stay in the table, dimmed, and do not sound.',
+    '“Share as MusicXML” takes the chord and the series to a notation program, with the cents as text.',
   ],
   example: {
     text: 'Partials 7, 9, 11 and 13 of E1 are D4 −31, F♯4 +4, A♯4 −49 and C5 +41.',

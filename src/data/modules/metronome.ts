@@ -168,7 +168,7 @@ export const metronomeGuide: Guide = {
   tips: [
     'Drag the knob, tap the beat, or tap the number to type. Setting a tempo switches the ramp off.',
     'Tap a pulse to raise its accent: off, medium, strong, then mute. “Off” still clicks.',
-    'Track clicks through a whole piece. Add its rows, type them as Text, or import the score’s MIDI file. Tap a row to start from it.',
+    'Track clicks through a whole piece. Add its rows, type them as Text, or import the score’s MIDI file. Tap a row to start from it. “Share as MusicXML” makes it an empty score to write in.',
     'The click goes on when you leave, so you can tune or look something up over it.',
     '“Export MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
   ],

@@ -51,6 +51,7 @@ export const polyrhythmGuide: Guide = {
     'The first stream is the beat: a cycle lasts as many beats of the base tempo as it has pulses.',
     'M mutes a stream and S silences all but the soloed ones, without stopping the cycle. Silent streams stay in the picture, dimmed.',
     'Tap a stream to change its pulses or its timbre, or to remove it.',
+    '“Share as MusicXML” takes one cycle to a notation program, with a staff for each stream.',
   ],
   example: {
     text: '4:5:6 at 90 BPM has 12 attacks. All three meet on the first, and 4 meets 6 halfway.',

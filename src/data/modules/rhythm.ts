@@ -51,6 +51,7 @@ export const rhythmGuide: Guide = {
     'Select a note, then nest a tuplet in it, make it a rest or change its length. A longer note or tuplet takes over the notes after it.',
     'For a tuplet over several slots, make a note that long and nest it. For a whole bar of 4/4, set the outermost tuplet to 4:4 quarters.',
     `An equivalent grouping is the single tuplet whose note is just as long. A rhythm holds up to ${MAX_NOTES} notes, ${MAX_LEVELS} tuplets deep.`,
+    '“Share as MusicXML” takes the rhythm to a notation program, as one bar. MuseScore keeps its timing, but splits nested brackets.',
   ],
   example: {
     text: 'At ♩ = 72, an eighth of 3:2 inside 5:4 inside 3:2 lasts 148.1 ms, like a 16th of 45:32.',

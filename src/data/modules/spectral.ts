@@ -48,6 +48,7 @@ export const spectralGuide: Guide = {
     'The implied fundamental is the highest note from 20 Hz up with a partial within 10 cents of every input.',
     'The staff ends with the inputs as a chord. Under Chord, choose All tones to add what they give rise to.',
     'Tap a note on the staff to hear it. Tap a row to open its frequency in another module.',
+    '“Share as MusicXML” takes the chord and every tone to a notation program, with the cents as text.',
   ],
   example: {
     text: 'A tempered C major triad implies C2, but its thirds give difference tones 67 cents above and 82 below it.',

@@ -51,6 +51,7 @@ export const spectrogramGuide: Guide = {
     'Under one note, the fundamental is the note that you hear. A string’s partials run sharp, and are numbered as a stretched series. Under a chord, it is the highest pitch whose harmonics lie within 10 cents of most peaks, and often there is none.',
     'Steady partials are told apart down to 16 Hz, so tap a little after the attack. Attacks, fast notes and vibrato are read over a tenth of a second, where partials under 45 Hz apart blur.',
     'A compressed stereo file over 12 minutes long loses its top, down to 8 kHz at half an hour. For high partials, import a WAV or a shorter excerpt.',
+    '“Share as MusicXML” takes the partials at the cursor to a notation program, with the selected ones as a chord.',
   ],
   example: {
     text: 'A 220 Hz sawtooth has every harmonic: 220, 440, 660 Hz and on up. Together they imply A3.',

@@ -134,6 +134,6 @@ export function staffXml(notes: ScoreNote[], context: StaffContext): XmlNode[] {
   }
 
   return notes.flatMap(({ pitches }, index) =>
-    pitches ? pitches.map((place, order) => noteXml(index, place, order > 0)) : noteXml(index),
+    pitches ? pitches.map((place, order) => noteXml(index, place, order > 0)) : [noteXml(index)],
   );
 }

@@ -1,7 +1,7 @@
 import { lowestTerms } from '../exact';
 import { formatDecimal } from '../format';
 import { pulseCount, type Meter } from '../time/meter';
-import { DIVISIONS } from '../time/rhythm/tree';
+import { itemTicks, WRITTEN_VALUES } from '../time/rhythm/tree';
 import type { TempoChange } from '../time/track/clickTrack';
 import { quartersIn, type TimedBar, type TimedTrack } from '../time/track/timing';
 import { metronomeText } from './directionXml';
@@ -18,11 +18,11 @@ function tupletRests({ meterGroups, denominator }: Meter): ScoreNote[] {
   const { numerator: n, denominator: m } = lowestTerms(denominator, pulse);
   const inside = [{ n, m, division: pulse }];
   const rests: ScoreNote[] = [];
-  let pulsesLeft = pulseCount(meterGroups);
-  for (const division of DIVISIONS) {
-    while (pulsesLeft >= pulse / division) {
-      rests.push({ division, rest: true, inside });
-      pulsesLeft -= pulse / division;
+  let ticksLeft = pulseCount(meterGroups) * itemTicks({ division: pulse });
+  for (const value of WRITTEN_VALUES) {
+    while (ticksLeft >= itemTicks(value)) {
+      rests.push({ ...value, rest: true, inside });
+      ticksLeft -= itemTicks(value);
     }
   }
   return rests;
@@ -52,7 +52,8 @@ function tempoDirections(
   const opensRow = bar.rowIndex !== previous?.rowIndex;
   if (tempo?.kind === 'ramp' && isInRamp(bar)) return rampDirections(bar, tempo.endBpm, opensRow);
   if (!opensRow) return [];
-  if (tempo?.kind === 'modulation') return [{ kind: 'equation', pivot: tempo.pivot }, steadyTempo(bar)];
+  if (tempo?.kind === 'modulation')
+    return [{ kind: 'equation', pivot: tempo.pivot }, steadyTempo(bar)];
   return tempo || (previous && isInRamp(previous)) ? [steadyTempo(bar)] : [];
 }
 
@@ -62,7 +63,10 @@ export function trackScore(title: string, { rows, bars }: TimedTrack): Score {
     const { meter, mark, holdSeconds, rowIndex } = bar;
     const directions = tempoDirections(bar, bars[index - 1], rows[rowIndex].tempo);
     if (holdSeconds > 0) {
-      directions.push({ kind: 'words', text: `Hold ${formatDecimal(holdSeconds, 6)} s before this bar` });
+      directions.push({
+        kind: 'words',
+        text: `Hold ${formatDecimal(holdSeconds, 6)} s before this bar`,
+      });
     }
     if (mark) directions.push({ kind: 'rehearsal', text: mark });
     return { meter, directions, staves: [{ clef: 'treble', notes: tupletRests(meter) }] };

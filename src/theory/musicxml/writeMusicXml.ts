@@ -74,7 +74,7 @@ function changedClefsXml({ staves }: Measure, previous: Measure | undefined): Xm
     const before = previous?.staves[index];
     if (clef === before?.clef && ottava === before.ottava) return [];
     const shift = ottava ? [element('clef-octave-change', ottava)] : [];
-    return element('clef', [...CLEFS[clef], ...shift], { number: index + 1 });
+    return [element('clef', [...CLEFS[clef], ...shift], { number: index + 1 })];
   });
 }
 
@@ -100,7 +100,12 @@ function partXml({ measures, drumKey, hidesMeter }: Part, partIndex: number): Xm
   function stavesXml({ meter, staves }: Measure, index: number): XmlNode[] {
     return staves.flatMap(({ notes }, staffIndex) => {
       const staffNumber = staffIndex + 1;
-      const xml = staffXml(notes, { meter, divisions: divisions[index], staffNumber, instrumentId });
+      const xml = staffXml(notes, {
+        meter,
+        divisions: divisions[index],
+        staffNumber,
+        instrumentId,
+      });
       if (staffIndex === 0) return xml;
       const toBarline = element('duration', measureDuration(meter, divisions[index]));
       return [element('backup', [toBarline]), ...xml];

@@ -13,7 +13,6 @@ const builder = new XmlBuilder({
   ignoreAttributes: false,
   attributeNamePrefix: '',
   suppressEmptyNode: true,
-  format: true,
 });
 
 /** A child that is false or undefined is left out. */
@@ -27,5 +26,5 @@ export function element(
 }
 
 export function xmlText(root: XmlNode): string {
-  return builder.build([root]).trim().replace(FORBIDDEN_CHARACTERS, '');
+  return builder.build([root]).replace(FORBIDDEN_CHARACTERS, '');
 }

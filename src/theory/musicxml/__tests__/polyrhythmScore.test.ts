@@ -7,7 +7,11 @@ const fileOf = (pulses) => readMusicXml(writeMusicXml(polyrhythmScore(80, pulses
 const notesOf = (count, beats) => fileOf([beats, count]).parts[1].measures[0].notes;
 
 it('has a staff for each stream', () => {
-  expect(fileOf([4, 5, 1]).parts.map(({ name }) => name)).toEqual(['4 pulses', '5 pulses', '1 pulse']);
+  expect(fileOf([4, 5, 1]).parts.map(({ name }) => name)).toEqual([
+    '4 pulses',
+    '5 pulses',
+    '1 pulse',
+  ]);
 });
 
 it('takes its meter and tempo from the first stream', () => {

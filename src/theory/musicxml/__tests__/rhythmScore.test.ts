@@ -42,7 +42,13 @@ it('keeps the rests', () => {
 });
 
 it('keeps the written values', () => {
-  expect(each('value', '3:2/4,4.,16,32x2,4')).toEqual(['quarter.', '16th', '32nd', '32nd', 'quarter']);
+  expect(each('value', '3:2/4,4.,16,32x2,4')).toEqual([
+    'quarter.',
+    '16th',
+    '32nd',
+    '32nd',
+    'quarter',
+  ]);
 });
 
 it('times a note by the product of the tuplets around it', () => {
@@ -59,7 +65,11 @@ it('gives each tuplet a bracket with its own ratio, also where two open or close
 });
 
 it('writes a 4:4 as a plain bar', () => {
-  expect(each('brackets', '4:4/4,2,3:2/4,2,4')).toEqual([[], ['start 1 (3:2 quarter)'], ['stop 1']]);
+  expect(each('brackets', '4:4/4,2,3:2/4,2,4')).toEqual([
+    [],
+    ['start 1 (3:2 quarter)'],
+    ['stop 1'],
+  ]);
 });
 
 it('beams the notes of a tuplet, as far as a rest', () => {

@@ -19,7 +19,13 @@ it('leaves every bar empty', () => {
 });
 
 it('writes a meter where it changes, with any uneven groups', () => {
-  expect(each('meter', 'q=90 4/4x2 [B] 4/4 6/8 3+2+2/8')).toEqual(['4/4', '', '', '6/8', '3+2+2/8']);
+  expect(each('meter', 'q=90 4/4x2 [B] 4/4 6/8 3+2+2/8')).toEqual([
+    '4/4',
+    '',
+    '',
+    '6/8',
+    '3+2+2/8',
+  ]);
 });
 
 it('puts a rehearsal mark over the first bar of its row', () => {
@@ -35,7 +41,11 @@ it('drops the characters that XML cannot hold', () => {
 });
 
 it('marks each tempo in its own unit', () => {
-  expect(each('metronomes', 'q.=72.5 6/8x2 h=60 2/2')).toEqual([['quarter. = 72.5'], [], ['half = 60']]);
+  expect(each('metronomes', 'q.=72.5 6/8x2 h=60 2/2')).toEqual([
+    ['quarter. = 72.5'],
+    [],
+    ['half = 60'],
+  ]);
 });
 
 it('plays each bar for as long as the click does', () => {
@@ -43,7 +53,10 @@ it('plays each bar for as long as the click does', () => {
 });
 
 it('writes a modulation with the old value first, and then the new tempo', () => {
-  expect(each('metronomes', 'q=90 4/4 q.=q 4/4')[1]).toEqual(['quarter. = quarter', 'quarter = 60']);
+  expect(each('metronomes', 'q=90 4/4 q.=q 4/4')[1]).toEqual([
+    'quarter. = quarter',
+    'quarter = 60',
+  ]);
 });
 
 it('puts a tuplet in a tempo or an equation into words', () => {
