@@ -16,7 +16,7 @@ import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { showError } from '@/src/services/toasts';
 
 export default function OpenInSheet(): ReactNode {
-  const { from, kind, value, names, summary, track } =
+  const { from, kind, value, names, summary, track, meter } =
     useLocalSearchParams<Record<string, string>>();
   const entitlement = useEntitlement();
   const { store } = useServices();
@@ -46,7 +46,7 @@ export default function OpenInSheet(): ReactNode {
           key={`${taken} ${to}`}
           module={{ ...moduleById(to), ...wording }}
           locked={!canOpen(moduleById(to), entitlement)}
-          onPress={() => handOver(to, params(spelledFor(to, offered[taken])))}
+          onPress={() => handOver(to, params(spelledFor(to, offered[taken]), meter))}
         />
       ))}
     </Sheet>

@@ -8,12 +8,16 @@ interface Handover {
   to: ModuleId;
   /** In place of the module's own. */
   wording?: { title: string; blurb: string };
-  params(value: string): LinkParams;
+  params(value: string, meter?: string): LinkParams;
 }
 
 /** Where "Open in…" can take each kind of result. A tempo counts quarter notes. */
 export const HANDOVERS: Handover[] = [
-  { kind: 'tempo', to: 'metronome', params: (bpm) => ({ bpm, beatUnit: 'quarter' }) },
+  {
+    kind: 'tempo',
+    to: 'metronome',
+    params: (bpm, meter) => ({ bpm, beatUnit: 'quarter', ...(meter && { meter }) }),
+  },
   {
     kind: 'track',
     to: 'metronome',

@@ -5,14 +5,16 @@ import { offerUndo, showError } from '@/src/services/toasts';
 import type { Parsed } from '@/src/theory/parse/parsed';
 
 /** Commits values that came from elsewhere, such as a link or a file, and offers to undo that. */
-export function useReplaceInputs(): (inputs: Inputs, change: Parsed<Values>) => void {
+export function useReplaceInputs(
+  message = 'Inputs replaced',
+): (inputs: Inputs, change: Parsed<Values>) => void {
   const { store } = useServices();
   return (inputs, change) => {
     const before = store.get(inputs);
     const outcome = change.ok ? changeInputs(store, inputs, change.value) : change;
     if (!outcome.ok) showError(`Nothing was changed. ${outcome.message}`);
     else if (outcome.value.isUndoStep) {
-      offerUndo('Inputs replaced', () => undoBackTo(store, inputs, before));
+      offerUndo(message, () => undoBackTo(store, inputs, before));
     }
   };
 }

@@ -29,6 +29,7 @@ export const typography = StyleSheet.create({
     textTransform: 'uppercase',
     color: colors.label,
   },
+  display: { fontFamily: fonts.monoBold, fontSize: 56, color: colors.text },
   headline: { fontFamily: fonts.monoBold, fontSize: 40, color: colors.text },
   figure: { fontFamily: fonts.monoBold, fontSize: 22, color: colors.text },
   largeValue: { fontFamily: fonts.monoBold, fontSize: 20, color: colors.text },

@@ -9,6 +9,20 @@ it('times each note from the offset', async () => {
   expect(button('dotted quarter, 937.5 ms, ends at 01:13.438')).toBeOnTheScreen();
 });
 
+it('takes and shows timecode once there is a frame rate', async () => {
+  await launch('/duration');
+  await choose('Frame rate', '29.97 drop');
+  await edit('Offset', '01021000');
+  expect(button('quarter, 500 ms, ends at 01:02:10;15')).toBeOnTheScreen();
+});
+
+it('marks an offset that a new rate does not have', async () => {
+  await launch('/duration?frameRate=30&offset=01:02:10:27');
+  await choose('Frame rate', '24');
+  expect(button('Offset')).toHaveAccessibilityValue({ text: '01:02:10:27' });
+  expect(screen.getByRole('alert')).toHaveTextContent(/There is no frame 27 at 24/);
+});
+
 it('copies the length of the note that was tapped', async () => {
   const { sharing } = await launch('/duration');
   await press(/^triplet eighth/);

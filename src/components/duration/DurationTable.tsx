@@ -15,11 +15,13 @@ const COLUMN_TITLES = ['Plain', 'Dotted', 'Triplet'];
 
 interface Props {
   table: TimedNote[];
+  /** Its timecodes count frames. */
+  inFrames: boolean;
   selected: NoteValue;
   onSelect(note: NoteValue): void;
 }
 
-export function DurationTable({ table, selected, onSelect }: Props): ReactNode {
+export function DurationTable({ table, inFrames, selected, onSelect }: Props): ReactNode {
   const { compact } = useLayout();
   const longestMs = Math.max(...table.map(({ ms }) => ms));
   const firstColumn = { width: compact ? 24 : 96 };
@@ -56,7 +58,7 @@ export function DurationTable({ table, selected, onSelect }: Props): ReactNode {
             ))}
         </View>
       ))}
-      <Hint>Each timecode is the offset plus the duration.</Hint>
+      <Hint>{`Each timecode is the offset plus the duration${inFrames ? ', to the nearest frame' : ''}.`}</Hint>
     </>
   );
 }

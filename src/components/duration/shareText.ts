@@ -1,12 +1,12 @@
 import type { Fraction } from 'fraction.js';
-import type { ValuesOf } from '@/src/data/inputs';
-import { NOTES_BY_ID, type durationInputs } from '@/src/data/modules/duration';
+import { offsetMs } from '@/src/data/fields/timecodeFields';
+import { NOTES_BY_ID, rateOf, type DurationValues } from '@/src/data/modules/duration';
 import { columnsText } from '@/src/theory/columns';
 import { capitalize, formatDecimal, formatSigned } from '@/src/theory/format';
 import { byCloseness, solveTempo, type TimedNote } from '@/src/theory/time/duration';
 import { noteBeats, noteName } from '@/src/theory/time/noteValue';
 import { formatBpm, formatFineBpm } from '@/src/theory/time/tempo';
-import { formatTime } from '@/src/theory/time/clock';
+import { formatMoment, msToFrames, rateName, type RateId } from '@/src/theory/time/timecode';
 
 /** @example '60000 × 3/2 ÷ 900 = 100' */
 export function solverWorking(durationMs: number, beats: Fraction): string {
@@ -14,23 +14,27 @@ export function solverWorking(durationMs: number, beats: Fraction): string {
 }
 
 /** Beats are decimals, as a spreadsheet takes 1/3 for a date. */
-export function durationTableText(table: TimedNote[]): string {
+export function durationTableText(table: TimedNote[], rateId?: RateId): string {
   const rows = table.map(({ note, ms, timecode }) => [
     capitalize(noteName(note)),
     formatDecimal(noteBeats(note).valueOf(), 6),
     formatDecimal(ms, 3),
     timecode,
+    ...(rateId ? [formatDecimal(msToFrames(ms, rateId), 3)] : []),
   ]);
-  return columnsText([['Note value', 'Beats', 'ms', 'Timecode'], ...rows]);
+  const titles = ['Note value', 'Beats', 'ms', 'Timecode', ...(rateId ? ['Frames'] : [])];
+  return columnsText([titles, ...rows]);
 }
 
-export function durationText(inputs: ValuesOf<typeof durationInputs>, table: TimedNote[]): string {
+export function durationText(inputs: DurationValues, table: TimedNote[]): string {
   const { bpm, offset, duration, count } = inputs;
+  const rateId = rateOf(inputs);
+  const from = formatMoment(offsetMs(offset, rateId), rateId);
   const solved = NOTES_BY_ID[inputs.note];
   const [closest] = byCloseness(table, duration);
   return [
     'Duration',
-    `♩ = ${formatFineBpm(bpm)}, from ${formatTime(offset)}`,
+    `♩ = ${formatFineBpm(bpm)}, from ${from}${rateId ? ` at ${rateName(rateId)} fps` : ''}`,
     ...table.map(
       ({ note, ms, timecode }) =>
         `${capitalize(noteName(note))}: ${formatDecimal(ms, 2)} ms, ends at ${timecode}`,

@@ -20,6 +20,8 @@ interface Result {
   summary: string;
   /** The click track that leads to a tempo, which is offered too. */
   track?: string;
+  /** The meter that a tempo is in. */
+  meter?: string;
 }
 
 /** Opens the sheet that lists where a result can go. */

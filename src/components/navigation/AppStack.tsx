@@ -52,7 +52,11 @@ const LIST_SHEETS = [
   '(modules)/rhythm/editor',
 ];
 
-const LONG_FORMS = ['(modules)/metronome/row', '(modules)/metronome/text'];
+const LONG_FORMS = [
+  '(modules)/duration/list',
+  '(modules)/metronome/row',
+  '(modules)/metronome/text',
+];
 
 /** On a phone the result stays in view above the sheet. */
 function sheetHeights(routeName: string, compact: boolean): ScreenOptions['sheetAllowedDetents'] {

@@ -42,6 +42,8 @@ const typedText = oneof(
   listOf(stream, ':'),
   joined(oneof(count(32), listOf(count(5), '+')), constantFrom('/4', '/8', '/16')),
   constantFrom('[A, 5%] q=560/3 2+3/8x4 hold 2 3/4 e.=q 2/10', 'q=90..72.5 4/4x30', '3-9'),
+  constantFrom('01:00:10:04', '92.5-140', '131.73,-1', '01:02:14:12,Door opens, slowly!,01022305'),
+  constantFrom('[{"timecode":"01:02:14:12","name":"1,000 birds"}]'),
   constantFrom('none', 'on', 'off', '7/8 (7)', 'm3', 'just major third', 'ratio:3', '386 ¢'),
   constantFrom('(3/2)^4 ÷ 5', '3/2 * 5/4', '1:12.5', '3:2/4,r4.,4.', '7:4/8,8x5,3:2/8,4,r8'),
 );

@@ -1,7 +1,7 @@
 import type { Fraction } from 'fraction.js';
 import { exactFraction } from '../exact';
 import { noteBeats, type NoteValue } from './noteValue';
-import { formatTime } from './clock';
+import { formatMoment, type RateId } from './timecode';
 import { MINUTE_MS } from './units';
 
 export const STANDARD_DIVISIONS = [1, 2, 4, 8, 16, 32, 64];
@@ -24,17 +24,23 @@ function lengthMs(beats: Fraction, bpm: number): Fraction {
   return beats.mul(MINUTE_MS).div(exactFraction(bpm));
 }
 
-export function timeNote(note: NoteValue, bpm: number, offsetMs: number): TimedNote {
+/** With a frame rate it ends at the nearest frame, and without one at the nearest millisecond. */
+export function timeNote(
+  note: NoteValue,
+  bpm: number,
+  offsetMs: number,
+  rateId?: RateId,
+): TimedNote {
   const ms = lengthMs(noteBeats(note), bpm);
   return {
     note,
     ms: ms.valueOf(),
-    timecode: formatTime(ms.add(exactFraction(offsetMs)).valueOf()),
+    timecode: formatMoment(ms.add(exactFraction(offsetMs)).valueOf(), rateId),
   };
 }
 
-export function durationTable(bpm: number, offsetMs: number): TimedNote[] {
-  return STANDARD_NOTES.map((note) => timeNote(note, bpm, offsetMs));
+export function durationTable(bpm: number, offsetMs: number, rateId?: RateId): TimedNote[] {
+  return STANDARD_NOTES.map((note) => timeNote(note, bpm, offsetMs, rateId));
 }
 
 /** The quarter-note tempo at which `beats` quarter notes last `durationMs`. */

@@ -51,3 +51,13 @@ it.each([
   expect(noteName(closest.note)).toBe(name);
   expect(durationMs - closest.ms).toBeCloseTo(differenceMs, 3);
 });
+
+it.each([
+  ['24', 3_730_000, '01:02:10:12'],
+  ['25', 3_730_000, '01:02:10:13'],
+  ['23.976', 3_603_600, '01:00:00:12'],
+  // 00:00:59;15 is frame 1785, and 15 frames later two labels are skipped.
+  ['29.97-drop', 59_559.5, '00:01:00;02'],
+])('at %s ends half a second from %d ms on the nearest frame', (rateId, offsetMs, timecode) => {
+  expect(timeNote({ division: 4 }, 120, offsetMs, rateId).timecode).toBe(timecode);
+});

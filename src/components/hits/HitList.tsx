@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { cueOf, type CueValues } from '@/src/data/cueSetup';
+import { durationInputs } from '@/src/data/modules/duration';
+import { useLayout } from '@/src/hooks/useLayout';
+import { useStored } from '@/src/hooks/useStored';
+import { formatCount } from '@/src/theory/format';
+import { parseHitFrames } from '@/src/theory/parse/hit';
+import { hitTitle } from '@/src/theory/time/cue/cue';
+import type { CueFit } from '@/src/theory/time/cue/fit';
+import { formatTimecode } from '@/src/theory/time/timecode';
+import { MoreButton } from '../ui/RowButtons';
+import { SectionBar } from '../ui/SectionBar';
+import { Table } from '../ui/Table';
+import { fullColumns, NAME_COLUMNS, NARROW_COLUMNS, type ListedHit } from './listColumns';
+import { describePlace } from './words';
+
+const FULL_COLUMNS_FROM = 700;
+
+function listHits(values: CueValues, fit: CueFit | null): ListedHit[] {
+  const cue = cueOf(values);
+  return values.hits.map((hit, index) => {
+    const frames = cue && !fit ? parseHitFrames(hit.timecode, cue) : null;
+    return {
+      number: index + 1,
+      title: hitTitle(hit, index + 1),
+      timecode: cue ? formatTimecode(hit.timecode, cue.rateId) : hit.timecode,
+      problem: frames?.ok === false ? frames.message : null,
+      placed: fit?.hits[index],
+      toleranceFrames: values.tolerance,
+    };
+  });
+}
+
+function describe({ title, timecode, problem, placed, toleranceFrames }: ListedHit): string {
+  const place = placed && describePlace(placed, toleranceFrames);
+  return [title, timecode, problem, place].filter(Boolean).join(', ');
+}
+
+function edit({ number }: ListedHit): void {
+  router.navigate({ pathname: '/duration/hit', params: { index: number - 1 } });
+}
+
+export function HitList({ fit }: { fit: CueFit | null }): ReactNode {
+  const values = useStored(durationInputs);
+  const isFull = useLayout().stageWidth >= FULL_COLUMNS_FROM;
+  const rows = { items: listHits(values, fit), describe, onPress: edit };
+  const count = formatCount(values.hits.length, 'hit');
+
+  if (!isFull) {
+    return (
+      <>
+        <SectionBar title="Hits" note={fit ? 'frames early or late' : count} />
+        <Table {...rows} columns={fit ? NARROW_COLUMNS : NAME_COLUMNS} hideHeader />
+      </>
+    );
+  }
+  return (
+    <>
+      <SectionBar
+        title="Hits"
+        note={fit ? `${count} in ${formatCount(fit.barCount, 'bar')}` : count}
+      />
+      <Table
+        {...rows}
+        columns={fullColumns(values.tolerance)}
+        hideHeader={values.hits.length === 0}
+        accessory={(hit) => <MoreButton label={`Edit ${hit.title}`} onPress={() => edit(hit)} />}
+      />
+    </>
+  );
+}

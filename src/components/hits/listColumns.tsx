@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/src/theme';
+import { formatCount } from '@/src/theory/format';
+import type { PlacedHit } from '@/src/theory/time/cue/fit';
+import { Icon } from '../ui/Icon';
+import type { Column } from '../ui/Table';
+import { Text } from '../ui/Text';
+import { ErrorGauge } from './ErrorGauge';
+import { beatFigure, errorWords } from './words';
+
+const BADGE = 22;
+
+/** A line of the list of hits. */
+export interface ListedHit {
+  number: number;
+  title: string;
+  /** As it is shown at the frame rate. */
+  timecode: string;
+  /** Why its timecode is wrong. */
+  problem: string | null;
+  /** At the selected tempo, if there is one. */
+  placed: PlacedHit | undefined;
+  toleranceFrames: number;
+}
+
+function numberBadge({ number, problem, placed }: ListedHit): ReactNode {
+  if (problem) return <Icon name="alert-circle" size={BADGE} color={colors.error} />;
+  const missed = placed?.caught === false;
+  return (
+    <View style={[styles.badge, missed && styles.hollow]}>
+      <Text variant="smallNumber" color={missed ? colors.warning : colors.teal}>
+        {number}
+      </Text>
+    </View>
+  );
+}
+
+function name({ title, timecode, problem }: ListedHit, withTimecode: boolean): ReactNode {
+  return (
+    <View style={styles.name}>
+      <Text numberOfLines={2}>{title}</Text>
+      {withTimecode && (
+        <Text variant="smallNumber" color={problem ? colors.error : undefined} fit>
+          {timecode}
+        </Text>
+      )}
+      {problem !== null && (
+        <Text variant="footnote" color={colors.error}>
+          {problem}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function wordAndFigure(word: string, figure: string | number): ReactNode {
+  return (
+    <Text variant="caption" fit>
+      {word} <Text variant="smallValue">{figure}</Text>
+    </Text>
+  );
+}
+
+function framesOff({ placed, toleranceFrames }: ListedHit): ReactNode {
+  if (!placed) return null;
+  const { size, side } = errorWords(placed, toleranceFrames);
+  return (
+    <>
+      <Text variant="smallValue" color={placed.caught ? undefined : colors.warning} fit>
+        {size}
+      </Text>
+      <Text variant="caption" fit style={styles.side}>
+        {side}
+      </Text>
+    </>
+  );
+}
+
+const NUMBER: Column<ListedHit> = { title: '', width: BADGE + 2, cell: numberBadge };
+
+export function fullColumns(toleranceFrames: number): Column<ListedHit>[] {
+  return [
+    NUMBER,
+    { title: 'Hit', cell: (hit) => name(hit, false) },
+    {
+      title: 'Timecode',
+      width: 104,
+      cell: ({ timecode }) => timecode,
+      color: ({ problem }) => (problem ? colors.error : colors.textSecondary),
+    },
+    { title: 'Bar', width: 44, align: 'right', cell: ({ placed }) => placed && String(placed.bar) },
+    {
+      title: 'Beat',
+      width: 52,
+      align: 'right',
+      cell: ({ placed }) => placed && beatFigure(placed),
+    },
+    {
+      title: `±${formatCount(toleranceFrames, 'frame')}`,
+      width: 128,
+      align: 'right',
+      cell: ({ placed }) => placed && <ErrorGauge hit={placed} toleranceFrames={toleranceFrames} />,
+    },
+    { title: 'Frames off', width: 96, align: 'right', cell: framesOff },
+  ];
+}
+
+/** For a narrow list with no tempo, where a problem needs the whole line. */
+export const NAME_COLUMNS: Column<ListedHit>[] = [
+  NUMBER,
+  { title: 'Hit', cell: (hit) => name(hit, true) },
+];
+
+export const NARROW_COLUMNS: Column<ListedHit>[] = [
+  ...NAME_COLUMNS,
+  { title: 'Bar', width: 52, cell: ({ placed }) => placed && wordAndFigure('Bar', placed.bar) },
+  {
+    title: 'Beat',
+    width: 66,
+    cell: ({ placed }) => placed && wordAndFigure('beat', beatFigure(placed)),
+  },
+  { title: 'Frames off', width: 72, align: 'right', cell: framesOff },
+];
+
+const styles = StyleSheet.create({
+  badge: {
+    width: BADGE,
+    height: BADGE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: BADGE / 2,
+    backgroundColor: colors.tealTint,
+  },
+  hollow: { borderWidth: 1.5, borderColor: colors.warning, backgroundColor: colors.clear },
+  name: { flex: 1 },
+  side: { minWidth: 31 },
+});
