@@ -24,7 +24,7 @@ function pause() {
   jest.setSystemTime(Date.now() + 500);
 }
 
-async function tap(element) {
+export async function tap(element) {
   pause();
   await userEvent.press(element);
   await settle();

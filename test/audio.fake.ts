@@ -137,7 +137,7 @@ export function createFakeAudio(): FakeAudio {
       volume = nextVolume;
     },
     startMic(onSamples) {
-      if (sounding.get('tones')?.reclaim) stop();
+      end('loan');
       micListener = onSamples;
       if (micStatus !== 'on') setMicStatus(micAnswer);
     },
