@@ -149,7 +149,6 @@ describe('sound', () => {
 
     expect(audio.tonesHz()).toEqual(tonesHz);
   });
-
 });
 
 describe('Open in…', () => {
