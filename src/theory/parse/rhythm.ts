@@ -7,6 +7,7 @@ import {
   M_RANGE,
   MAX_NOTES,
   N_RANGE,
+  runsOf,
   slotTicks,
   totalTicks,
   type Item,
@@ -31,14 +32,9 @@ const HOW_TO_WRITE = 'Write each tuplet and then its notes, such as 3:2/4,4,5:4/
 export function writeRhythm(item: Item): string {
   if (!isTuplet(item)) return `${item.rest ? 'r' : ''}${item.division}${item.dotted ? '.' : ''}`;
 
-  const runs: { text: string; count: number }[] = [];
-  for (const child of item.items) {
-    const text = writeRhythm(child);
-    const last = runs.at(-1);
-    if (last?.text === text && !isTuplet(child)) last.count += 1;
-    else runs.push({ text, count: 1 });
-  }
-  const contents = runs.map(({ text, count }) => (count > 1 ? `${text}x${count}` : text));
+  const contents = runsOf(item.items).map(
+    (run) => writeRhythm(run.item) + (run.count > 1 ? `x${run.count}` : ''),
+  );
   return [`${formatTuplet(item)}/${item.division}`, ...contents].join(',');
 }
 

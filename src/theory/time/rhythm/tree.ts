@@ -63,6 +63,26 @@ export function formatTuplet({ n, m }: Pick<Tuplet, 'n' | 'm'>): string {
   return `${n}:${m}`;
 }
 
+interface Run {
+  item: Item;
+  count: number;
+}
+
+function isRepeat(a: Item, b: Item): boolean {
+  return !isTuplet(a) && !isTuplet(b) && sameNote(a, b) && !a.rest === !b.rest;
+}
+
+/** Gathers like notes, or like rests, that follow each other. A tuplet is a run by itself. */
+export function runsOf(items: Item[]): Run[] {
+  const runs: Run[] = [];
+  for (const item of items) {
+    const last = runs.at(-1);
+    if (last && isRepeat(last.item, item)) last.count += 1;
+    else runs.push({ item, count: 1 });
+  }
+  return runs;
+}
+
 function withDescendants(item: Item): Item[] {
   return isTuplet(item) ? [item, ...item.items.flatMap(withDescendants)] : [item];
 }

@@ -1,11 +1,19 @@
 import type { Fraction } from 'fraction.js';
-import { formatCount, formatDecimal, formatFixed } from '../../format';
+import { formatDecimal, formatFixed } from '../../format';
 import { BEAT_UNITS, noteName, noteText } from '../noteValue';
 import { formatBpm } from '../tempo';
 import { seatOf, type Located } from './edits';
 import type { Grouping } from './groupings';
 import type { TimedNote, TimedRhythm, TimedTuplet } from './timing';
-import { formatTuplet, slotTicks, type Item, type Tuplet } from './tree';
+import {
+  formatTuplet,
+  isTuplet,
+  runsOf,
+  slotTicks,
+  type Item,
+  type Note,
+  type Tuplet,
+} from './tree';
 
 /** @example '1 beat', '5/2 beats' */
 function describeBeats(beats: Fraction): string {
@@ -45,7 +53,7 @@ export function describeNesting(inside: Tuplet[]): string {
 }
 
 /** @example 'eighth rest' */
-export function describeValue({ item }: TimedNote): string {
+export function describeValue({ item }: { item: Note }): string {
   return noteName(item) + (item.rest ? ' rest' : '');
 }
 
@@ -64,14 +72,28 @@ export function describeGrouping(grouping: Grouping): string {
   return `${noteName(written)} of ${describeNesting(inside)} = ${equivalent}`;
 }
 
-/** Names only its deepest nesting. @example ['5:4 inside 3:2', '7 notes', '♩ = 60', '2000 ms'] */
+/** @example 'quarter, 5:4 (5 × 16th), quarter rest' */
+function describeContents({ items }: Tuplet): string {
+  const phrases = runsOf(items).map(({ item, count }) => {
+    if (isTuplet(item)) return `${formatTuplet(item)} (${describeContents(item)})`;
+    return (count > 1 ? `${count} × ` : '') + describeValue({ item });
+  });
+  return phrases.join(', ');
+}
+
+/**
+ * Its deepest nesting first, and every note last, where a row that is short of room cuts it off.
+ *
+ * @example ['5:4 inside 3:2', '♩ = 60', '2000 ms', 'quarter, 5:4 (5 × 16th), quarter']
+ */
 export function summarizeRhythm({ tuplets, notes, bpm, beatUnit, totalMs }: TimedRhythm): string[] {
   const [deepest] = notes.map(({ inside }) => inside).sort((a, b) => b.length - a.length);
+  const [outermost] = deepest;
   const others = tuplets.length - deepest.length;
   return [
     describeNesting(deepest) + (others > 0 ? ` and ${others} more` : ''),
-    formatCount(notes.filter(({ item }) => !item.rest).length, 'note'),
     `${noteText(BEAT_UNITS[beatUnit])} = ${formatBpm(bpm)}`,
     `${formatDecimal(totalMs, 1)} ms`,
+    describeContents(outermost),
   ];
 }

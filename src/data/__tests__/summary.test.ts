@@ -1,0 +1,32 @@
+import { withChange } from '../inputs';
+import { readLink, splitLink } from '../link';
+import { moduleById } from '../modules';
+import { summarizeInputs } from '../summary';
+
+const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
+
+function summaryOf(id, query) {
+  const { inputs } = moduleById(id);
+  const change = readLink(inputs, splitLink(`/${id}?${query}`).params, REFERENCE, inputs.initial);
+  if (!change.ok) throw new Error(change.message);
+  return summarizeInputs(inputs, withChange(inputs, inputs.initial, change.value), REFERENCE);
+}
+
+it('gives a rhythm’s nesting, tempo, length and notes', () => {
+  expect(summaryOf('rhythm', 'rhythm=3:2/4,4,5:4/16,16x3,r16x2,r8.,16')).toBe(
+    '5:4 inside 3:2 · ♩ = 60 · 2000 ms · quarter, 5:4 (3 × 16th, 2 × 16th rest), dotted eighth rest, 16th',
+  );
+});
+
+it.each([
+  ['rhythm', 'rhythm=3:2/4,2,4', 'rhythm=3:2/4,4,2'],
+  ['rhythm', 'rhythm=3:2/4,2,4', 'rhythm=3:2/4,4.,4.'],
+  ['rhythm', 'rhythm=3:2/4,r4,4,4', 'rhythm=3:2/4,4,r4,4'],
+  ['rhythm', 'rhythm=3:2/4,3:2/8,8x3,2', 'rhythm=3:2/4,2,3:2/8,8x3'],
+  ['metronome', 'meter=2+2+3/8', 'meter=3+2+2/8'],
+  ['metronome', 'beatUnit=quarter', 'beatUnit=eighth'],
+  ['metronome', 'accents=strong,off,mute,off', 'accents=strong,mute,off,off'],
+  ['polyrhythm', 'streams=4-wood:3-bell', 'streams=4-wood:3-bell-muted'],
+])('tells a saved %s with %s from one with %s', (id, one, other) => {
+  expect(summaryOf(id, one)).not.toBe(summaryOf(id, other));
+});
