@@ -1,6 +1,7 @@
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import type { PitchReference } from '@/src/theory/pitch/names';
 import { portableValues, type Inputs, type Values } from './inputs';
+import { atReceiverA4, usesDefaultA4 } from './senderA4';
 
 /** A module's inputs by name, each written as it would be typed. */
 export type LinkParams = Record<string, string>;
@@ -24,13 +25,18 @@ export function splitLink(path: string): { screen: string; params: ReceivedParam
 
 /** Reads a link's parameters with the module's own parsers. One bad value refuses them all. */
 export function readLink(
-  { fields, rewriteParams, linkConflict }: Inputs,
-  params: Record<string, unknown>,
+  inputs: Inputs,
+  received: Values,
   reference: PitchReference,
   current: Values,
 ): Parsed<Values> {
+  const { fields, rewriteParams, linkConflict } = inputs;
+  const retuned = atReceiverA4(inputs, received, reference);
+  if (!retuned.ok) return retuned;
+  const params = rewriteParams?.(retuned.value, current) ?? retuned.value;
+
   const change: Values = {};
-  for (const [name, text] of Object.entries(rewriteParams?.(params, current) ?? params)) {
+  for (const [name, text] of Object.entries(params)) {
     if (!Object.keys(fields).includes(name)) return refuse(`There is no input named “${name}”.`);
     const field = fields[name];
     if (typeof text !== 'string') return refuse(`${field.label} is given more than once.`);
@@ -42,11 +48,12 @@ export function readLink(
   return conflict ? refuse(conflict) : accept(change);
 }
 
-/** The link that brings these inputs back. @example 'sesqui://spectral?tones=C4,E4,392.5' */
+/** The link that brings these inputs back. @example 'sesqui://spectral?tones=C4,392&a4Hz=440' */
 export function writeLink(inputs: Inputs, values: Values, reference: PitchReference): string {
   const params = Object.entries(portableValues(inputs, values)).map(
     ([name, value]) => `${name}=${escapeValue(inputs.fields[name].toLink(value, reference))}`,
   );
+  if (usesDefaultA4(inputs)) params.push(`a4Hz=${reference.a4Hz}`);
   return `sesqui://${inputs.key}?${params.join('&')}`;
 }
 

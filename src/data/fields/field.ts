@@ -47,6 +47,8 @@ export interface TypedField<T> extends FieldBase<T> {
   step?(value: T, direction: 1 | -1, reference: PitchReference): T;
   scale?: Scale<T>;
   tapTempo?: boolean;
+  /** So what it holds depends on A4, and a shared link says what that was. */
+  takesPitchNames?: boolean;
 }
 
 export interface Option<T> {

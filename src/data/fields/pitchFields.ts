@@ -70,6 +70,7 @@ export function frequencyField(label: string, initial: Frequency): TypedField<Fr
     unit: 'Hz',
     hint: '20 to 20,000 Hz, or a pitch such as A3 or D4 −31.',
     keyboard: 'letters',
+    takesPitchNames: true,
     presets: ['E1', 'C2', 'A3', 'C4', 'A4'],
     schema: z.union([
       z.number().min(HZ_RANGE.min).max(HZ_RANGE.max),
