@@ -5,10 +5,10 @@ import { deviceKeychain } from '@/src/services/access/deviceKeychain';
 import { start } from '@/src/start';
 import { createFakeBilling } from './billing.fake';
 import { loadBrowserAudio } from './browserAudioFiles';
+import { focusStackedSheets, keepFocusOnReturn } from './browserFocus';
 import { browserKeychain } from './browserKeychain';
 import { takeAddressAsLink } from './browserLink';
 import { browserServices } from './browserServices';
-import { focusStackedSheets } from './browserSheets';
 import { addControls, addDevMenu } from './controls';
 import { drawnMenus } from './drawnMenus';
 import { keychainText, type Install } from './install';
@@ -26,6 +26,7 @@ if (Platform.OS === 'web') {
     browserKeychain.write(keychainText(sesquiInstall));
   }
   focusStackedSheets();
+  keepFocusOnReturn();
   const services = browserServices(billing);
   addControls(services.access, billing, browserKeychain);
   // Skia reads the global as it is imported, which happens when the routes load.

@@ -9,3 +9,13 @@ export function focusStackedSheets(): void {
     if (left && entered !== left) entered?.querySelector('input')?.focus();
   });
 }
+
+/** A sheet's boxes, and the one that Ratio's keypad types in. */
+const KEPT_ON_RETURN = '[role=dialog] input, input[virtualkeyboardpolicy=manual]';
+
+/** React Native Web ignores `submitBehavior`, and would call `blur` on every box after Return. */
+export function keepFocusOnReturn(): void {
+  document.addEventListener('focusin', ({ target }) => {
+    if (target instanceof HTMLElement && target.matches(KEPT_ON_RETURN)) target.blur = () => {};
+  });
+}
