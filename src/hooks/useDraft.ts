@@ -62,11 +62,13 @@ export function useDraft<T, Typed = string>({
   }
 
   const leave = useEffectEvent(commit);
+  // Half-typed text is still in its box after a look at the score in another app.
+  const leaveApp = useEffectEvent(submit);
   useEffect(() => {
     if (!isOpen) return;
     const unlist = listOpenDraft(() => leave());
     const stopWatchingScreen = navigation.addListener('blur', () => leave());
-    const appState = AppState.addEventListener('change', () => leave());
+    const appState = AppState.addEventListener('change', () => leaveApp());
     return () => {
       unlist();
       stopWatchingScreen();

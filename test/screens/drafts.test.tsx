@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { durationInputs } from '@/src/data/modules/duration';
 import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { intervalInputs } from '@/src/data/modules/interval';
@@ -139,6 +139,18 @@ describe('a sheet', () => {
     expect(store.get(durationInputs).bpm).toBe(90);
   });
 
+  it('still holds half-typed text after a look at another app', async () => {
+    await keyInTempo('560/');
+    await leaveApp();
+    expect(textBox('BPM')).toHaveDisplayValue('560/');
+  });
+
+  it('marks the preset that is typed, and not the one that it replaces', async () => {
+    await keyInTempo('120');
+    expect(button('120')).toBeSelected();
+    expect(button('90')).not.toBeSelected();
+  });
+
   it('resets to the user’s own default', async () => {
     const { store } = await launch('/settings');
     await press('Default A4');
@@ -177,6 +189,16 @@ describe('a box on Frequency & Pitch', () => {
     await keyIn('Hz', '261.63');
     await press(action);
     expect(store.get(frequencyPitchInputs).frequency).toBe(261.63);
+  });
+
+  it('selects its text again when it is tapped a second time', async () => {
+    await launch('/frequency-pitch?frequency=452');
+    fireEvent(textBox('Hz'), 'focus');
+    fireEvent(textBox('Hz'), 'blur');
+    // iOS reports the focus and the tap's caret together.
+    const box = textBox('Hz');
+    act(() => ['focus', 'selectionChange'].forEach((event) => fireEvent(box, event)));
+    expect(textBox('Hz')).toHaveProp('selection', { start: 0, end: 3 });
   });
 
   it('offers no result for a refused 25000', async () => {

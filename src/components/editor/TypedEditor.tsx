@@ -86,8 +86,10 @@ export function TypedEditor<T>({ field, value, onChange, preview }: Props<T>): R
         <Problem message={draft.message} style={styles.centered} />
       )}
 
-      {scale && <ScaleSlider field={field} scale={scale} value={value} onChange={onChange} />}
-      {field.presets.length > 0 && <PresetChips field={field} value={value} onChange={onChange} />}
+      {scale && <ScaleSlider field={field} scale={scale} value={draft.value} onChange={onChange} />}
+      {field.presets.length > 0 && (
+        <PresetChips field={field} value={draft.value} onChange={onChange} />
+      )}
       {field.tapTempo && <TapTempoButton onTempo={enterTempo} />}
     </Inset>
   );

@@ -36,6 +36,7 @@ export function LinkedField({
   return (
     <Pressable
       accessible={false}
+      tabIndex={-1}
       onPress={() => box.current?.focus()}
       style={[
         styles.card,

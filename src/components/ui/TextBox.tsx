@@ -9,7 +9,15 @@ interface Props extends ComponentPropsWithRef<typeof TextInput> {
 }
 
 /** A text input that leaves what is typed alone. Its text is selected as it gains the focus. */
-export function TextBox({ label, keyboard, value, onFocus, style, ...rest }: Props): ReactNode {
+export function TextBox({
+  label,
+  keyboard,
+  value,
+  onFocus,
+  onBlur,
+  style,
+  ...rest
+}: Props): ReactNode {
   // On iOS `selectTextOnFocus` answers only a call to `focus()`, which `autoFocus` does not make.
   const [isNewlyFocused, setIsNewlyFocused] = useState(false);
   const freeSelection = isNewlyFocused ? () => setIsNewlyFocused(false) : undefined;
@@ -30,6 +38,11 @@ export function TextBox({ label, keyboard, value, onFocus, style, ...rest }: Pro
       onFocus={(event) => {
         setIsNewlyFocused(true);
         onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        // iOS reports no change of selection that came from here, so it may not be free yet.
+        freeSelection?.();
+        onBlur?.(event);
       }}
       onSelectionChange={freeSelection}
       onChange={freeSelection}
