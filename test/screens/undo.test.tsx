@@ -13,6 +13,7 @@ import {
   settle,
   slide,
   textBox,
+  type,
 } from '../actions';
 import { launch } from '../launch';
 import { receiveLink, stack } from '../navigation';
@@ -81,6 +82,27 @@ describe('the toast’s Undo', () => {
     await press('Load this example');
     await press('Undo that');
     expect(written(store.get(rhythmInputs).rhythm)).toBe('3:2(4 5:4(16r 16 16 16 16) 4)');
+  });
+
+  it('takes back what is being typed too', async () => {
+    await launch('/ratio?expression=7/4');
+    await receiveLink('sesqui://ratio?expression=9/8');
+    await type('Expression', '11/8');
+    await press('Undo that');
+    expect(textBox('Expression')).toHaveDisplayValue('7/4');
+  });
+
+  it('closes the sheet of a stream that it takes away', async () => {
+    await launch('/polyrhythm?streams=4:5:6');
+    await press(/^Stream 3/);
+    await press('Undo that');
+    expect(stack()).toEqual(['index', 'polyrhythm']);
+  });
+
+  it('goes with the toast', async () => {
+    await launch('/duration?bpm=90');
+    await settle(8000);
+    expect(screen.queryByLabelText('Undo that', { includeHiddenElements: true })).toBeNull();
   });
 
   it('brings back what a link replaced', async () => {

@@ -10,8 +10,14 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const config: ToastConfig = {
-  success: ({ text1, props }) => (
-    <Message icon="checkmark-circle" color={colors.green} text={text1} onUndo={props.onUndo} />
+  // A hidden toast stays mounted, where a keyboard could still reach its Undo.
+  success: ({ text1, props, isVisible }) => (
+    <Message
+      icon="checkmark-circle"
+      color={colors.green}
+      text={text1}
+      onUndo={isVisible ? props.onUndo : undefined}
+    />
   ),
   error: ({ text1 }) => <Message icon="alert-circle" color={colors.error} text={text1} />,
 };

@@ -1,15 +1,15 @@
 import { router, useNavigationContainerRef, type Href } from 'expo-router';
-import { isSheet, stackOf } from '@/src/services/navigation/routes';
+import { stackOf } from '@/src/services/navigation/routes';
+import { useCloseAllSheets } from './useCloseAllSheets';
 
 /** Gives the function that returns to a route if it is open, and otherwise opens it. */
 export function useShowRoute(): (routeName: string, href: Href) => void {
   const container = useNavigationContainerRef();
+  const closeAllSheets = useCloseAllSheets();
   return (routeName, href) => {
-    const stack = stackOf(container.getRootState());
-    if (stack.includes(routeName)) return router.dismissTo(href);
+    if (stackOf(container.getRootState()).includes(routeName)) return router.dismissTo(href);
     // iOS keeps every sheet above every screen, so one left open would hide the new route.
-    const sheetCount = stack.filter(isSheet).length;
-    if (sheetCount > 0) router.dismiss(sheetCount);
+    closeAllSheets();
     router.navigate(href);
   };
 }
