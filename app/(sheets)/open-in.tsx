@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ModuleRow } from '@/src/components/catalog/ModuleRow';
-import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Hint } from '@/src/components/ui/Hint';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { useServices } from '@/src/context/services';
@@ -23,7 +22,6 @@ export default function OpenInSheet(): ReactNode {
   const openModule = useOpenModule();
   const offered: Record<string, string> = { track, [kind]: value };
   const handovers = HANDOVERS.filter((handover) => offered[handover.kind] && handover.to !== from);
-  if (handovers.length === 0) return <BrokenLink />;
 
   /** A module may keep an A4 of its own. */
   function spelledFor(to: ModuleId, text: string): string {

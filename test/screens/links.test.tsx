@@ -61,10 +61,16 @@ it.each([
   expect(store.get(tempoModulationInputs)).toMatchObject({ bpm: 72, maxTuplet: 5 });
 });
 
-it.each(['nonsense', 'delete-data'])('says that sesqui://%s leads nowhere', async (path) => {
+it.each(['nonsense', 'delete-data', 'saved/rhythm'])('says that sesqui://%s leads nowhere', async (path) => {
   await launch('/');
   await receiveLink(`sesqui://${path}`);
   expect(screen.getByText('That link doesn’t lead to anything in Sesqui.')).toBeOnTheScreen();
+  expect(stack()).toEqual(['index']);
+});
+
+it('reaches no sheet through the bundle id’s scheme', async () => {
+  await launch('/', { install: 'fresh' });
+  await receiveLink('app.sesqui://ratio/digits');
   expect(stack()).toEqual(['index']);
 });
 
@@ -74,6 +80,14 @@ describe('a link that arrives while a sheet is open', () => {
     await receiveLink('sesqui://frequency-pitch');
 
     expect(stack()).toEqual(['index', 'frequency-pitch']);
+  });
+
+  it('closes the sheet of a stream that it takes away', async () => {
+    await launch('/polyrhythm?streams=4:5:6');
+    await press(/^Stream 3/);
+    await receiveLink('sesqui://polyrhythm?streams=3:2');
+
+    expect(stack()).toEqual(['index', 'polyrhythm']);
   });
 
   it('changes the screen under the sheet if it is for that screen', async () => {

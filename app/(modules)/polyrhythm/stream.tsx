@@ -1,14 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { TypedEditor } from '@/src/components/editor/TypedEditor';
-import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Chip, ChipRow } from '@/src/components/ui/Chip';
 import { Inset } from '@/src/components/ui/Inset';
 import { SectionBar } from '@/src/components/ui/SectionBar';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { formatPulses, pulseCountField } from '@/src/data/fields/streamFields';
 import { SOUND_SETS } from '@/src/data/soundSets';
-import { STREAM_COUNT_RANGE, withStream, type Stream } from '@/src/data/streams';
+import { STREAM_COUNT_RANGE, withStream } from '@/src/data/streams';
 import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
 
@@ -16,16 +15,14 @@ export default function StreamSheet(): ReactNode {
   const index = Number(useLocalSearchParams().index);
   const { streams, setStreams, changeStream } = useStreams();
   const close = useCloseSheet();
-  // Shown while the sheet slides away, when its index already belongs to the next stream.
-  const [removed, setRemoved] = useState<Stream>();
-  const stream: Stream | undefined = removed ?? streams[index];
-  if (!stream) return <BrokenLink />;
+  const stream = streams.at(index);
+  // A link or an Undo has taken the stream away, and is about to close the sheet.
+  if (!stream) return null;
 
-  const canRemove = !removed && streams.length > STREAM_COUNT_RANGE.min;
+  const canRemove = streams.length > STREAM_COUNT_RANGE.min;
   const remove = (): void => {
-    setRemoved(stream);
-    setStreams(streams.filter((_, at) => at !== index));
     close();
+    setStreams(streams.filter((_, at) => at !== index));
   };
 
   return (
@@ -37,7 +34,7 @@ export default function StreamSheet(): ReactNode {
         field={pulseCountField}
         value={stream.pulses}
         preview={(pulses) => formatPulses(withStream(streams, index, { pulses }))}
-        onChange={(pulses) => !removed && changeStream(index, { pulses })}
+        onChange={(pulses) => changeStream(index, { pulses })}
       />
       <SectionBar title="Timbre" />
       <Inset>
@@ -47,7 +44,7 @@ export default function StreamSheet(): ReactNode {
               key={id}
               label={name}
               selected={id === stream.timbreId}
-              onPress={() => !removed && changeStream(index, { timbreId: id })}
+              onPress={() => changeStream(index, { timbreId: id })}
             />
           ))}
         </ChipRow>

@@ -1,21 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import { Button } from '@/src/components/ui/Button';
 import { Inset } from '@/src/components/ui/Inset';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Text } from '@/src/components/ui/Text';
 import { meaningsFor } from '@/src/data/glossary';
-import { findModule } from '@/src/data/modules';
+import { moduleById, type ModuleId } from '@/src/data/modules';
 import { useOpenModule } from '@/src/hooks/navigation/useOpenModule';
 import { colors } from '@/src/theme';
 
 export default function HelpSheet(): ReactNode {
-  const module = findModule(useLocalSearchParams().moduleId);
+  const module = moduleById(useLocalSearchParams<{ moduleId: ModuleId }>().moduleId);
   const openModule = useOpenModule();
-  if (!module) return <BrokenLink />;
-
   const { answers, formula, tips, example } = module.guide;
+
   return (
     <Sheet title={module.title}>
       <Inset>

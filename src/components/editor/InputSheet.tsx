@@ -6,7 +6,6 @@ import { useCloseSheet } from '@/src/hooks/useCloseSheet';
 import { useInputs } from '@/src/hooks/useInputs';
 import { usePreview } from '@/src/hooks/usePreview';
 import { useStored } from '@/src/hooks/useStored';
-import { BrokenLink } from '../navigation/BrokenLink';
 import { FieldSheet } from './FieldSheet';
 
 interface Props {
@@ -22,10 +21,10 @@ export function InputSheet({ inputs, name, index }: Props): ReactNode {
   const settings = useStored(appSettings);
   const preview = usePreview(inputs);
   const close = useCloseSheet();
-  const field: Field<unknown> | undefined = currentField(inputs, name, values);
+  const field: Field<unknown> = currentField(inputs, name, values);
   const value = values[name];
 
-  if (field?.kind === 'typed' || field?.kind === 'choice') {
+  if (field.kind === 'typed' || field.kind === 'choice') {
     const changeTo = (next: unknown, text = ''): Values => ({
       ...field.alsoGives?.(text),
       [name]: next,
@@ -39,7 +38,7 @@ export function InputSheet({ inputs, name, index }: Props): ReactNode {
       />
     );
   }
-  if (field?.kind === 'list' && Array.isArray(value) && index in value) {
+  if (field.kind === 'list' && Array.isArray(value) && index in value) {
     const withItem = (item: unknown): Values => ({
       [name]: value.map((each, at) => (at === index ? item : each)),
     });
@@ -58,5 +57,6 @@ export function InputSheet({ inputs, name, index }: Props): ReactNode {
       />
     );
   }
-  return <BrokenLink />;
+  // A link or an Undo has taken the item away, and is about to close the sheet.
+  return null;
 }

@@ -1,8 +1,10 @@
 import { router, useNavigation, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSilence } from '@/src/hooks/useSilence';
+import { colors, spacing } from '@/src/theme';
 import { Button } from '../ui/Button';
-import { DeadEnd } from './DeadEnd';
+import { Text } from '../ui/Text';
 
 interface Props extends ErrorBoundaryProps {
   children?: ReactNode;
@@ -15,13 +17,18 @@ export function Failure({ retry, children }: Props): ReactNode {
   useEffect(() => silence(), [silence]);
 
   return (
-    <DeadEnd
-      title="Something went wrong"
-      detail="Sesqui ran into a problem. Your saved data is safe."
-    >
-      <Button label="Try again" look="primary" onPress={retry} />
-      {children}
-    </DeadEnd>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.center}>
+      <View style={styles.message}>
+        <Text variant="largeTitle" accessibilityRole="header">
+          Something went wrong
+        </Text>
+        <Text color={colors.textSecondary}>
+          Sesqui ran into a problem. Your saved data is safe.
+        </Text>
+        <Button label="Try again" look="primary" onPress={retry} />
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 
@@ -34,3 +41,9 @@ export function ScreenFailure(props: ErrorBoundaryProps): ReactNode {
     </Failure>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.background },
+  center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  message: { width: '100%', maxWidth: 400, gap: spacing.lg },
+});

@@ -4,7 +4,6 @@ import { shelfOf } from '@/src/data/shelves';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useSavedActions } from '@/src/hooks/useSavedActions';
 import { useStored } from '@/src/hooks/useStored';
-import { BrokenLink } from '../navigation/BrokenLink';
 import { NameSheet } from './NameSheet';
 
 interface Props {
@@ -17,7 +16,7 @@ export function RenameSheet({ moduleId, id }: Props): ReactNode {
   const { rename } = useSavedActions(moduleId);
   const { slot, summarize } = shelfOf(moduleId);
   const item = useStored(slot).find((each) => each.id === id);
-  if (!item) return <BrokenLink />;
+  if (!item) return null;
 
   return (
     <NameSheet

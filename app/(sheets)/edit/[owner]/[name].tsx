@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { InputSheet } from '@/src/components/editor/InputSheet';
-import { BrokenLink } from '@/src/components/navigation/BrokenLink';
 import type { Inputs } from '@/src/data/inputs';
 import { findModule } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
@@ -12,8 +11,6 @@ export default function EditSheet(): ReactNode {
     name: string;
     index?: string;
   }>();
-  const module = findModule(owner);
-  const inputs: Inputs | undefined = owner === appSettings.key ? appSettings : module?.inputs;
-  if (!inputs) return <BrokenLink />;
+  const inputs: Inputs = findModule(owner)?.inputs ?? appSettings;
   return <InputSheet key={owner} inputs={inputs} name={name} index={Number(index)} />;
 }

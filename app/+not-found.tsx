@@ -1,1 +1,0 @@
-export { BrokenLink as default } from '@/src/components/navigation/BrokenLink';
