@@ -1,6 +1,6 @@
 import { centsBetween, centsToRatio } from '@/src/theory/pitch/frequency';
-import { clamp } from '@/src/theory/range';
-import type { PartialMeter, PartialOffset } from './partials';
+import { lowFundamental } from './lowFundamental';
+import type { PartialMeter } from './partials';
 import { createVibratoDetector } from './vibrato';
 
 /** How far a string's fundamental may be expected to lie from its period, before any evidence. */
@@ -25,22 +25,6 @@ export function createStiffnessCorrector(
   let variance = 0;
   let previousLag = 0;
 
-  function measureGap(
-    lag: number,
-    guessCents: number,
-    measure: PartialMeter,
-  ): PartialOffset | null {
-    const guessLag = lag / centsToRatio(guessCents);
-    const first = measure(guessLag, 1);
-    if (!first) return null;
-    const cents = guessCents + first.cents;
-    const second = sampleRate / lag < NEAR_HUM_HZ ? measure(guessLag, 2) : null;
-    if (!second) return { ...first, cents };
-    // Stiffness leaves the second partial with at least half the gap. Hum pulls the first alone.
-    const limit = 2 * (guessCents + second.cents);
-    return { ...first, cents: clamp(cents, { min: Math.min(0, limit), max: Math.max(0, limit) }) };
-  }
-
   return (lag, isNewNote, measure) => {
     if (isNewNote) {
       gapCents = 0;
@@ -51,16 +35,18 @@ export function createStiffnessCorrector(
     }
     previousLag = lag;
 
+    const periodHz = sampleRate / lag;
+    const isLow = periodHz < NEAR_HUM_HZ;
     // The other partials cancel best around the true fundamental, so a new note looks twice.
-    const guessCents = isNewNote ? (measure(lag, 1)?.cents ?? 0) : gapCents;
-    const gap = measureGap(lag, guessCents, measure);
-    if (gap) {
-      const trust = variance / (variance + gap.doubtCents ** 2);
-      gapCents += trust * (gap.cents - gapCents);
+    const guessCents = isNewNote && !isLow ? (measure(lag, 1)?.cents ?? 0) : gapCents;
+    const guessLag = lag / centsToRatio(guessCents);
+    const found = isLow ? lowFundamental(guessLag, measure) : measure(guessLag, 1);
+    if (found) {
+      const trust = variance / (variance + found.doubtCents ** 2);
+      gapCents += trust * (guessCents + found.cents - gapCents);
       variance *= 1 - trust;
     }
 
-    const periodHz = sampleRate / lag;
     const fundamentalHz = periodHz * centsToRatio(gapCents);
     // The two follow a vibrato differently, so the gap is then no sign of stiffness.
     const wavers = [periodWavers(periodHz, isNewNote), fundamentalWavers(fundamentalHz, isNewNote)];

@@ -66,6 +66,25 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', (rate) => {
   });
 });
 
+describe('a stiff E1 string', () => {
+  const span = seconds(1.5);
+  const overtones = [2, 3, 4, 5, 6, 7, 8].map((harmonic) => 1 / harmonic);
+  const bass = (first) =>
+    tone(HZ.E1, span, { partials: [first, ...overtones], inharmonicity: 4e-4 });
+
+  it.each([50, 60])(
+    'stays within 3 cents when %i Hz hum hides its faint fundamental',
+    (mainsHz) => {
+      const hum = tone(mainsHz, span, { partials: [1, 0.5, 0.3], seed: 2 });
+      expect(worstCentsOff(listenTo(over(bass(0.1), hum, 20), RATE), HZ.E1)).toBeLessThan(3);
+    },
+  );
+
+  it('reads within a cent when the microphone loses its fundamental', () => {
+    expect(worstCentsOff(listenTo(bass(0), RATE), HZ.E1)).toBeLessThan(1);
+  });
+});
+
 it('keeps the swing of a vibrato for the trace', () => {
   const sound = tone(HZ.A3, seconds(1.5), { vibrato: { hz: 5.5, cents: 20 } });
   const swing = listenTo(sound, RATE).map(({ rawCents }) => rawCents);
