@@ -14,6 +14,10 @@ interface Tone {
   amplitude: number;
 }
 
+interface NumberedTone extends Tone {
+  number: number;
+}
+
 /** None, and then eight to a decade up to 0.014, the top string of a piano. */
 const STIFFNESSES = [0, ...integersFrom(0, 25).map((step) => 1e-5 * 10 ** (step / 8))];
 /** A peak fits within 25 cents. */
@@ -22,6 +26,8 @@ const MAX_MISS_OF_PITCH = centsToRatio(25) - 1;
 const MAX_MISS_OF_SPACING = 0.15;
 /** Vibrato and noise scatter partials too. Only a stretch that explains most of that is real. */
 const MIN_EXPLAINED_VARIANCE = 0.8;
+/** A string's partials leave no gap much wider than a fifth. */
+const MAX_GAP_RATIO = 3 / 2;
 /** Each fit reaches a little further up the series than the one before. */
 const REFITS = 4;
 
@@ -52,12 +58,25 @@ function roughSeries(tones: Tone[], noteHz: number): Series {
   return candidates[scores.indexOf(Math.max(...scores))];
 }
 
+/** Some stretch fits any one stray far above the rest, so such a peak is no evidence of it. */
+function withoutLoneTop(partials: NumberedTone[]): NumberedTone[] {
+  if (partials.length < 2) return partials;
+  const [below, top] = partials.slice(-2);
+  const isLone = top.number > MAX_GAP_RATIO * below.number + 1;
+  return isLone ? withoutLoneTop(partials.slice(0, -1)) : partials;
+}
+
 /** (hz ÷ n)² is a straight line over n², so this is least squares, weighted by amplitude. */
 function refitted(series: Series, tones: Tone[]): Series {
-  const points = tones.flatMap(({ hz, amplitude }) => {
+  const partials = tones.flatMap(({ hz, amplitude }) => {
     const number = partialNumber(series, hz);
-    return number === null ? [] : [{ x: number ** 2, y: (hz / number) ** 2, amplitude }];
+    return number === null ? [] : [{ number, hz, amplitude }];
   });
+  const points = withoutLoneTop(partials).map(({ number, hz, amplitude }) => ({
+    x: number ** 2,
+    y: (hz / number) ** 2,
+    amplitude,
+  }));
   const totalAmplitude = sum(points.map(({ amplitude }) => amplitude));
   const mean = (term: (x: number, y: number) => number): number =>
     sum(points.map(({ x, y, amplitude }) => (amplitude / totalAmplitude) * term(x, y)));

@@ -29,25 +29,29 @@ function steadyToneAt(bin: number, spectrum: Spectrum, neighbors: Peak[]): Peak 
   return isSteady ? peakNear(bin, spectrum) : null;
 }
 
-function withoutSidebands(tones: Peak[]): Peak[] {
-  return tones.filter(({ hz }, index) => {
-    const belowHz = tones[index - 1]?.hz ?? -Infinity;
-    const aboveHz = tones[index + 1]?.hz ?? Infinity;
-    return hz - belowHz >= MIN_SPACING_HZ && aboveHz - hz >= MIN_SPACING_HZ;
-  });
-}
-
 /** The peaks over `floorDb` that sound evenly all through the window, lowest first. */
 export function steadyTones(spectrum: Spectrum, floorDb: number): Peak[] {
   const bins = peakBins(spectrum, floorDb);
   const clear = bins.map((bin) => steadyToneAt(bin, spectrum, []));
 
   // A quiet tone is tried again without what a loud, steady neighbor leaks around it.
-  const retried = clear.map((tone, index) => {
+  const steady = clear.map((tone, index) => {
     const below = clear[index - 1];
     const above = clear[index + 1];
     if (tone || !(below || above)) return tone;
     return steadyToneAt(bins[index], spectrum, [below ?? [], above ?? []].flat());
   });
-  return withoutSidebands(retried.filter((tone) => tone !== null));
+
+  /** Close by a sideband lies another, which is steady or louder. Noise beside a tone is neither. */
+  function isSidebandOf(tone: Peak, neighbor: number): boolean {
+    if (neighbor < 0 || neighbor >= bins.length) return false;
+    const { hz, magnitudeDb } = peakNear(bins[neighbor], spectrum);
+    const isClose = Math.abs(hz - tone.hz) < MIN_SPACING_HZ;
+    return isClose && (steady[neighbor] !== null || magnitudeDb > tone.magnitudeDb);
+  }
+
+  return steady.filter(
+    (tone, index): tone is Peak =>
+      tone !== null && !isSidebandOf(tone, index - 1) && !isSidebandOf(tone, index + 1),
+  );
 }

@@ -127,6 +127,13 @@ describe('a moving sound gains no false rows', () => {
     expect(peaksIn(steady.map((sample, frame) => sample * swell(frame)))).toHaveLength(1);
   });
 
+  it.each([11, 12, 13, 14])('from the sidebands of a note struck %i times a second', (strokes) => {
+    const fade = (frame) => Math.exp(-(((frame * strokes) / 44_100) % 1));
+    const steady = sine(573, 0.5, { ...SPAN, length: 22_050 });
+    const struck = steady.map((sample, frame) => sample * fade(frame));
+    expect(peaksIn(struck, 44_100, 3500 / strokes)).toHaveLength(1);
+  });
+
   it.each([
     ['a scale', [220, 247, 277, 294, 330]],
     ['a trill', [277, 294, 277, 294, 277]],

@@ -83,6 +83,15 @@ it.each([
   expect(momentOf(tone(440, HALF_SECOND, shape), 250).fundamental.kind).toBe('harmonic');
 });
 
+it('does not stretch a harmonic tone to reach a stray far above it', () => {
+  const whine = tone(2750, HALF_SECOND, { partials: [1], amplitude: 0.03 });
+  const flute = tone(220, HALF_SECOND, { partials: [1, 0.5, 0.3] });
+  expect(momentOf(mix(flute, whine), 250).fundamental).toMatchObject({
+    kind: 'harmonic',
+    harmonics: [1, 2, 3, null],
+  });
+});
+
 describe('a chord is not taken for a lower note', () => {
   function fundamentalOf(notesHz, inharmonicity) {
     const notes = notesHz.map((hz, seed) => tone(hz, HALF_SECOND, { inharmonicity, seed }));
