@@ -1,4 +1,4 @@
-import FFT from 'fft.js';
+import { fftOf } from '../transforms';
 
 /**
  * How well samples match themselves at each lag, from −1 to 1: the normalized square difference
@@ -10,7 +10,7 @@ export function createCorrelator(
 ): (samples: Float64Array) => Float64Array {
   // The padding keeps the longest lag from wrapping around.
   const size = 2 ** Math.ceil(Math.log2(sampleCount + lagCount));
-  const fft = new FFT(size);
+  const fft = fftOf(size);
   const padded = new Float64Array(size);
   const power = new Float64Array(size);
   const transform = new Float64Array(2 * size);

@@ -19,6 +19,8 @@ interface Note {
   isNew: boolean;
 }
 
+export type NoteFollower = (evidence: Evidence, shareAt: ShareMeter) => Note | null;
+
 /** A note this clean is believed at once. Any other must show in two frames running. */
 const CERTAIN_MISFIT = 0.05;
 
@@ -55,12 +57,16 @@ function isSudden(rival: Period, now: Evidence, earlier: Evidence): boolean {
   return !before || rival.misfit < before.misfit * SUDDEN_RATIO;
 }
 
+/** For a frame with none before or after it. */
+export const believeAtOnce: NoteFollower = ({ choice }) =>
+  choice ? { period: choice.weakFundamental ?? choice.shortest, isNew: true } : null;
+
 /**
  * Settles each frame's period, favoring the note that is already sounding. A string's fundamental
  * often fades first, and a frame judged alone would then jump an octave. That harmonic takes over
  * by degrees, whereas a new note arrives all at once.
  */
-export function createNoteFollower(): (evidence: Evidence, shareAt: ShareMeter) => Note | null {
+export function createNoteFollower(): NoteFollower {
   let past: PastFrame[] = [];
   let held: Period | undefined;
   let awaited: Period | undefined;

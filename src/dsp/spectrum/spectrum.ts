@@ -1,14 +1,4 @@
-import FFT from 'fft.js';
-
-/** Making one of these costs more than a transform does, so each is made once for each size. */
-function oncePerSize<T>(create: (size: number) => T): (size: number) => T {
-  const made = new Map<number, T>();
-  return (size) => {
-    const value = made.get(size) ?? create(size);
-    made.set(size, value);
-    return value;
-  };
-}
+import { fftOf, oncePerSize } from '../transforms';
 
 /** One turn over the window. */
 const cosinesOf = oncePerSize((size) =>
@@ -20,7 +10,7 @@ const hannOf = oncePerSize((size) => cosinesOf(size).map((cosine) => (1 - cosine
 
 /** For `size` complex numbers, each a real part followed by an imaginary one. */
 const transformOf = oncePerSize((size) => ({
-  fft: new FFT(size),
+  fft: fftOf(size),
   input: new Float64Array(2 * size),
   output: new Float64Array(2 * size),
 }));
