@@ -10,12 +10,12 @@ export function focusStackedSheets(): void {
   });
 }
 
-/** A sheet's boxes, and the one that Ratio's keypad types in. */
-const KEPT_ON_RETURN = '[role=dialog] input, input[virtualkeyboardpolicy=manual]';
-
-/** React Native Web ignores `submitBehavior`, and would call `blur` on every box after Return. */
+/**
+ * React Native Web ignores `submitBehavior`, and after Return blurs a box from a timer. So a box
+ * heeds only a call to `blur` that is made during an event, as the app's own are.
+ */
 export function keepFocusOnReturn(): void {
-  document.addEventListener('focusin', ({ target }) => {
-    if (target instanceof HTMLElement && target.matches(KEPT_ON_RETURN)) target.blur = () => {};
-  });
+  HTMLInputElement.prototype.blur = function () {
+    if (window.event) HTMLElement.prototype.blur.call(this);
+  };
 }

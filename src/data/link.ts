@@ -10,7 +10,8 @@ export type LinkParams = Record<string, string>;
 export type ReceivedParams = Record<string, string | string[]>;
 
 const PATH = /^\/([^?]*?)\/?(?:\?(.*))?$/s;
-const PLUS_BETWEEN_DIGITS = /(\d)\+(?=\d)/g;
+/** The 7 that ends an escape such as %B7 is no digit. */
+const PLUS_BETWEEN_DIGITS = /(?<!%.)(\d)\+(?=\d)/g;
 
 /** A sharp or a plus typed into a value stays one, as in `/frequency-pitch?frequency=F#4+31`. */
 export function splitLink(path: string): { screen: string; params: ReceivedParams } {

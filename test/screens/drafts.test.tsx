@@ -201,6 +201,13 @@ describe('a box on Frequency & Pitch', () => {
     expect(textBox('Hz')).toHaveProp('selection', { start: 0, end: 3 });
   });
 
+  it('keeps refused text on Return', async () => {
+    await launch('/frequency-pitch?frequency=452');
+    await keyIn('Hz', '25000');
+    await pressReturn('Hz');
+    expect(textBox('Hz')).toHaveDisplayValue('25000');
+  });
+
   it('offers no result for a refused 25000', async () => {
     await launch('/frequency-pitch?frequency=452');
     await keyIn('Hz', '25000');

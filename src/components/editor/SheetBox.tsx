@@ -15,7 +15,6 @@ export function SheetBox({ refused, onReturn, style, ...rest }: Props): ReactNod
   const close = useCloseSheet();
   return (
     <TextBox
-      submitBehavior="submit"
       onSubmitEditing={() => onReturn() && close()}
       style={[styles.box, refused && styles.refused, style]}
       {...rest}

@@ -51,6 +51,7 @@ export function LinkedField({
         keyboard={keyboard}
         value={typedHere?.text ?? restingText}
         onChangeText={(text) => draft.type({ box: label, text })}
+        onSubmitEditing={() => draft.submit() && box.current?.blur()}
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);

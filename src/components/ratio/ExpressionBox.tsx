@@ -42,7 +42,6 @@ export function ExpressionBox({ entry }: Props): ReactNode {
           showSoftInputOnFocus={false}
           smartInsertDelete={false}
           disableKeyboardShortcuts
-          submitBehavior="submit"
           onChangeText={entry.type}
           onSelectionChange={({ nativeEvent }) => entry.select(nativeEvent.selection)}
           onSubmitEditing={entry.submit}

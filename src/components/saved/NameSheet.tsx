@@ -45,7 +45,6 @@ export function NameSheet({ title, initialName, summary, onSave }: Props): React
           autoFocus
           value={text}
           onChangeText={setText}
-          submitBehavior="submit"
           onSubmitEditing={save}
           style={[typography.title, styles.name]}
         />

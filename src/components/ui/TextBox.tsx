@@ -29,6 +29,8 @@ export function TextBox({
       keyboardType={keyboard === 'numbers' ? 'numbers-and-punctuation' : 'default'}
       keyboardAppearance="dark"
       returnKeyType="done"
+      // Return keeps the focus, so that refused text can be mended.
+      submitBehavior="submit"
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

@@ -1,6 +1,6 @@
 import { array, assert, constantFrom, double, integer, oneof, property, tuple } from 'fast-check';
 import { portableValues } from '../inputs';
-import { readLink, writeLink } from '../link';
+import { readLink, splitLink, writeLink } from '../link';
 import { moduleById, MODULES } from '../modules';
 
 const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
@@ -96,6 +96,14 @@ it.each([
 ])('writes %s with %j as %s', (id, params, expected) => {
   const { inputs } = moduleById(id);
   expect(writeLink(inputs, follow(inputs, params), REFERENCE)).toContain(expected);
+});
+
+it.each([
+  ['2+2+3', '2+2+3'],
+  ['F%234+31', 'F#4+31'],
+  ['3/2+%C3%B7+5', '3/2 ÷ 5'],
+])('reads the pluses of %s as in %s', (text, expected) => {
+  expect(splitLink(`/ratio?value=${text}`).params).toEqual({ value: expected });
 });
 
 it('still reads JSON where a value has a short form', () => {
