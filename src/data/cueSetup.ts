@@ -1,10 +1,15 @@
-import { formatCount, formatFixed } from '@/src/theory/format';
+import { formatCount, formatFixed, formatGrouped } from '@/src/theory/format';
 import { parseHitFrames } from '@/src/theory/parse/hit';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import { parseTimecode } from '@/src/theory/parse/timecode';
 import type { Range } from '@/src/theory/range';
 import type { Cue, Hit } from '@/src/theory/time/cue/cue';
-import { findTempos, isQuickSearch, type TempoQuery } from '@/src/theory/time/cue/findTempos';
+import {
+  candidateCount,
+  findTempos,
+  isQuickSearch,
+  type TempoQuery,
+} from '@/src/theory/time/cue/findTempos';
 import type { Meter } from '@/src/theory/time/meter';
 import { noteBeats } from '@/src/theory/time/noteValue';
 import type { RateId, Timecode } from '@/src/theory/time/timecode';
@@ -75,9 +80,8 @@ export function cueResult(values: CueValues): string {
   if (!search.value) return values.frameRate === 'none' ? 'No frame rate yet' : 'No hits yet';
 
   const { query } = search.value;
-  const hits = formatCount(query.hitFrames.length, 'hit');
   const [best] = isQuickSearch(query) ? findTempos(query) : [];
-  return best
-    ? `♩ = ${formatFixed(best.bpm, 2)} catches ${best.caught} of ${hits}`
-    : `A longer search for ${hits}`;
+  if (!best)
+    return `Tries ${formatGrouped(candidateCount(query))} tempos${values.moveStart > 0 ? ' and starts' : ''}`;
+  return `Best: ♩ = ${formatFixed(best.bpm, 2)}, with ${best.caught} of ${formatCount(query.hitFrames.length, 'hit')}`;
 }

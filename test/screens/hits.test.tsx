@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { EXAMPLE_CUE } from '@/src/data/modules/duration';
+import { act, screen } from '@testing-library/react-native';
+import { durationInputs, EXAMPLE_CUE } from '@/src/data/modules/duration';
+import { changeInputs } from '@/src/services/storage/changeInputs';
 import { button, choose, edit, leaveApp, press, pressInBar, settle, type } from '../actions';
 import { launch } from '../launch';
 import { readMidi } from '../midi';
@@ -59,6 +60,24 @@ it('moves the start in a longer search', async () => {
   await settle(1000);
   expect(screen.getByLabelText('Best tempo: 131.73')).toBeOnTheScreen();
   expect(screen.getByText('Bar 1 at 01:02:09:23, 1 frame earlier.')).toBeOnTheScreen();
+});
+
+it('shows the progress of a long search, and drops it for the next edit', async () => {
+  const { store } = await launch(CUE);
+  // With the clock stopped, the first slice would never end.
+  let nowMs = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 4));
+  act(() =>
+    changeInputs(store, durationInputs, { bpmRange: { min: 20, max: 400 }, moveStart: 12 }),
+  );
+  clock.mockRestore();
+  expect(screen.getByRole('progressbar', { name: 'Trying every tempo' })).toBeOnTheScreen();
+
+  act(() =>
+    changeInputs(store, durationInputs, { bpmRange: { min: 133, max: 140 }, moveStart: 0 }),
+  );
+  await settle(1000);
+  expect(screen.getByLabelText('Best tempo: 135.50')).toBeOnTheScreen();
 });
 
 it('falls silent when another tempo is chosen', async () => {

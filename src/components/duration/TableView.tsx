@@ -60,6 +60,7 @@ export function TableView(): ReactNode {
             <FieldCell
               inputs={durationInputs}
               name="offset"
+              flex={1.15}
               color={problem ? colors.error : undefined}
             />
             <FieldCell inputs={durationInputs} name="frameRate" />

@@ -13,10 +13,17 @@ interface Props<V extends Values> {
   /** In place of the field's own, where there is less room. */
   label?: string;
   color?: string;
+  flex?: number;
 }
 
 /** A cell of the value grid that shows a saved input, and opens its edit sheet. */
-export function FieldCell<V extends Values>({ inputs, name, label, color }: Props<V>): ReactNode {
+export function FieldCell<V extends Values>({
+  inputs,
+  name,
+  label,
+  color,
+  flex,
+}: Props<V>): ReactNode {
   const reference = usePitchReference();
   const values = useStored(inputs);
   const value = values[name];
@@ -30,6 +37,7 @@ export function FieldCell<V extends Values>({ inputs, name, label, color }: Prop
       value={field.kind === 'typed' ? field.format(value, reference) : (option?.label ?? '')}
       picture={option?.note && <NoteGlyph note={option.note} size={24} color={color} />}
       color={color}
+      flex={flex}
       onPress={() => openEditor(inputs, name)}
     />
   );

@@ -31,7 +31,7 @@ function offerCue(fit: CueFit): void {
 }
 
 export function CueActions({ fit, sound }: Props): ReactNode {
-  const { wide, compact } = useLayout();
+  const { wide, compact, cramped } = useLayout();
   const { copy } = useSharing();
   const lesser = { iconOnly: compact, flex: compact ? undefined : 1, disabled: !fit };
 
@@ -43,6 +43,7 @@ export function CueActions({ fit, sound }: Props): ReactNode {
         <Button
           label="Add hit"
           icon="add"
+          iconOnly={cramped}
           flex={1}
           onPress={() => router.navigate('/duration/list')}
         />

@@ -23,6 +23,7 @@ export function CueControls(): ReactNode {
         <FieldCell
           inputs={durationInputs}
           name="start"
+          flex={1.3}
           color={startExists ? undefined : colors.error}
         />
         <ValueCell

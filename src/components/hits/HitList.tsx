@@ -12,7 +12,7 @@ import { formatTimecode } from '@/src/theory/time/timecode';
 import { MoreButton } from '../ui/RowButtons';
 import { SectionBar } from '../ui/SectionBar';
 import { Table } from '../ui/Table';
-import { fullColumns, NAME_COLUMNS, NARROW_COLUMNS, type ListedHit } from './listColumns';
+import { fullColumns, NAME_COLUMNS, narrowColumns, type ListedHit } from './listColumns';
 import { describePlace } from './words';
 
 const FULL_COLUMNS_FROM = 700;
@@ -43,15 +43,15 @@ function edit({ number }: ListedHit): void {
 
 export function HitList({ fit }: { fit: CueFit | null }): ReactNode {
   const values = useStored(durationInputs);
-  const isFull = useLayout().stageWidth >= FULL_COLUMNS_FROM;
+  const { stageWidth, cramped } = useLayout();
   const rows = { items: listHits(values, fit), describe, onPress: edit };
   const count = formatCount(values.hits.length, 'hit');
 
-  if (!isFull) {
+  if (stageWidth < FULL_COLUMNS_FROM) {
     return (
       <>
         <SectionBar title="Hits" note={fit ? 'frames early or late' : count} />
-        <Table {...rows} columns={fit ? NARROW_COLUMNS : NAME_COLUMNS} hideHeader />
+        <Table {...rows} columns={fit ? narrowColumns(cramped) : NAME_COLUMNS} hideHeader />
       </>
     );
   }

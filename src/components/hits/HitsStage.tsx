@@ -43,7 +43,7 @@ export function HitsStage({ search, playhead }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // As high with no tempo as with one, so that the controls under it stay put during a search.
-  stage: { flexGrow: 1, gap: spacing.xl, minHeight: 400, paddingVertical: spacing.md },
-  compact: { gap: spacing.sm, minHeight: 142, paddingVertical: spacing.sm },
+  stage: { flexGrow: 1, gap: spacing.lg, minHeight: 396, paddingVertical: spacing.md },
+  compact: { gap: spacing.sm, minHeight: 144, paddingVertical: spacing.sm },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -17,7 +17,8 @@ interface Props {
 
 /** The selected tempo, and how many hits it catches. */
 export function TempoHeadline({ fit, rank }: Props): ReactNode {
-  const { compact } = useLayout();
+  const { compact, cramped } = useLayout();
+  const compactVariant = cramped ? 'figure' : 'headline';
   const missedCount = missedHits(fit).length;
   const title = rank === 1 ? 'Best tempo' : `Tempo ranked ${rank}`;
   const score = `${fit.hits.length - missedCount} of ${fit.hits.length}`;
@@ -35,7 +36,7 @@ export function TempoHeadline({ fit, rank }: Props): ReactNode {
           <Text variant={compact ? 'figure' : 'headline'} color={colors.textSecondary}>
             =
           </Text>
-          <Text variant={compact ? 'headline' : 'display'} color={colors.accent} fit>
+          <Text variant={compact ? compactVariant : 'display'} color={colors.accent} fit>
             {tempoFigure(fit)}
           </Text>
         </View>

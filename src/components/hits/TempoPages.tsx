@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { TempoSearch } from '@/src/hooks/hits/useTempoSearch';
 import { useLayout } from '@/src/hooks/useLayout';
@@ -23,6 +23,7 @@ export function TempoPages({
   search: TempoSearch;
 }): ReactNode {
   const { stageWidth } = useLayout();
+  const pager = useRef<ScrollView>(null);
   const [scrolledPages, setScrolledPages] = useState(0);
 
   const room = stageWidth - 2 * spacing.lg + GAP;
@@ -32,6 +33,11 @@ export function TempoPages({
   const before = page * perPage;
   const startMoves = fits.some(({ startShiftFrames }) => startShiftFrames !== 0);
 
+  const selectedX = stageWidth * pages.findIndex((chips) => chips.some((fit) => fit === selected));
+  useEffect(() => {
+    pager.current?.scrollTo({ x: selectedX, animated: false });
+  }, [selectedX]);
+
   return (
     <>
       <SectionBar
@@ -39,6 +45,7 @@ export function TempoPages({
         note={`${before + 1}–${before + pages[page].length} of ${fits.length}`}
       />
       <ScrollView
+        ref={pager}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

@@ -54,11 +54,17 @@ function name({ title, timecode, problem }: ListedHit, withTimecode: boolean): R
   );
 }
 
-function wordAndFigure(word: string, figure: string | number): ReactNode {
+function barAndBeat({ placed }: ListedHit): ReactNode {
+  if (!placed) return null;
   return (
-    <Text variant="caption" fit>
-      {word} <Text variant="smallValue">{figure}</Text>
-    </Text>
+    <View style={styles.wrapping}>
+      <Text variant="caption" fit style={styles.bar}>
+        Bar <Text variant="smallValue">{placed.bar}</Text>
+      </Text>
+      <Text variant="caption" fit>
+        beat <Text variant="smallValue">{beatFigure(placed)}</Text>
+      </Text>
+    </View>
   );
 }
 
@@ -112,16 +118,14 @@ export const NAME_COLUMNS: Column<ListedHit>[] = [
   { title: 'Hit', cell: (hit) => name(hit, true) },
 ];
 
-export const NARROW_COLUMNS: Column<ListedHit>[] = [
-  ...NAME_COLUMNS,
-  { title: 'Bar', width: 52, cell: ({ placed }) => placed && wordAndFigure('Bar', placed.bar) },
-  {
-    title: 'Beat',
-    width: 66,
-    cell: ({ placed }) => placed && wordAndFigure('beat', beatFigure(placed)),
-  },
-  { title: 'Frames off', width: 72, align: 'right', cell: framesOff },
-];
+/** In a cramped window the beat wraps under the bar. */
+export function narrowColumns(cramped: boolean): Column<ListedHit>[] {
+  return [
+    ...NAME_COLUMNS,
+    { title: 'Bar and beat', width: cramped ? 68 : 126, cell: barAndBeat },
+    { title: 'Frames off', width: 72, align: 'right', cell: framesOff },
+  ];
+}
 
 const styles = StyleSheet.create({
   badge: {
@@ -134,5 +138,7 @@ const styles = StyleSheet.create({
   },
   hollow: { borderWidth: 1.5, borderColor: colors.warning, backgroundColor: colors.clear },
   name: { flex: 1 },
+  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  bar: { minWidth: 58 },
   side: { minWidth: 31 },
 });

@@ -32,15 +32,24 @@ interface CellProps {
   /** Drawn in place of `value`, which VoiceOver still reads. */
   picture?: ReactNode;
   color?: string;
+  /** Its share of the row, for a long value. */
+  flex?: number;
 }
 
-export function ValueCell({ label, value, onPress, picture, color }: CellProps): ReactNode {
+export function ValueCell({
+  label,
+  value,
+  onPress,
+  picture,
+  color,
+  flex = 1,
+}: CellProps): ReactNode {
   return (
     <Touchable
       accessibilityLabel={label}
       accessibilityValue={{ text: value }}
       onPress={onPress}
-      style={styles.cell}
+      style={[styles.cell, { flex }]}
     >
       <View style={styles.value}>
         {picture ?? (
@@ -64,7 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   cell: {
-    flex: 1,
     alignItems: 'center',
     gap: 2,
     minHeight: 58,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatDecimal } from '@/src/theory/format';
+import { tidyName } from '@/src/theory/parse/hit';
 import { parseTempoRange } from '@/src/theory/parse/tempoRange';
 import { readTimecode } from '@/src/theory/parse/timecode';
 import { BPM_RANGE, type Range } from '@/src/theory/range';
@@ -21,7 +22,12 @@ export function cueStartField(rateId?: RateId): TypedField<Timecode> {
 }
 
 const hitsSchema = z
-  .array(z.object({ timecode: timecodeSchema, name: z.string().max(MAX_HIT_NAME_LENGTH) }))
+  .array(
+    z.object({
+      timecode: timecodeSchema,
+      name: z.string().max(MAX_HIT_NAME_LENGTH).transform(tidyName),
+    }),
+  )
   .max(MAX_HITS)
   .transform(orderedHits);
 
@@ -31,7 +37,7 @@ const BETWEEN_HITS = /,(?=\d)/;
 export const hitsField: CustomField<Hit[]> = customField<Hit[]>('Hits', hitsSchema, [], {
   write(hits) {
     const entries = hits.map(({ timecode, name }) => (name ? `${timecode},${name}` : timecode));
-    // A name that starts with a digit would be read as the next hit.
+    // A name such as 2 shots, or 1,000 birds, would be read as the next hit.
     if (entries.some((entry) => BETWEEN_HITS.test(entry))) return JSON.stringify(hits);
     return entries.join(',') || 'none';
   },

@@ -77,6 +77,10 @@ export function timecodeField(
   };
 }
 
+function countsFrames(text: string): boolean {
+  return looksLikeTimecode(text) || IN_FRAMES.test(text);
+}
+
 /** Holds milliseconds. Its range is too long for a slider. */
 function timeField(
   label: string,
@@ -87,7 +91,7 @@ function timeField(
   return {
     ...numberField({ label, initial, stepSize, ...rule, unit: 'ms' }),
     unit: rule.bareUnit,
-    parse: (text) => (looksLikeTimecode(text) ? refuse(NEEDS_RATE) : parseTime(text, rule)),
+    parse: (text) => (countsFrames(text) ? refuse(NEEDS_RATE) : parseTime(text, rule)),
     toLink: (ms) => `${ms}ms`,
     scale: undefined,
   };
@@ -139,7 +143,7 @@ export function offsetField(rateId?: RateId): TypedField<Offset> {
 }
 
 function parseLength(text: string, rateId: RateId): Parsed<number> {
-  if (!looksLikeTimecode(text) && !IN_FRAMES.test(text)) return parseTime(text, DURATION_RULE);
+  if (!countsFrames(text)) return parseTime(text, DURATION_RULE);
   const frames = IN_FRAMES.test(text)
     ? parseNumber(text, { unit: 'frames', min: 1, max: Math.floor(msToFrames(HOUR_MS, rateId)) })
     : parseTimecode(text, rateId);

@@ -201,6 +201,7 @@ export const EXAMPLE_CUE: LinkParams = {
   grid: 'quarter',
   tolerance: '2',
   moveStart: '0',
+  chosenTempo: 'none',
   hits: [
     '01:02:14:12,Door opens',
     '01:02:23:05,She turns',

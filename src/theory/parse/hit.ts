@@ -23,12 +23,16 @@ export function parseHitFrames(text: string, { rateId, start }: Cue): Parsed<num
 }
 
 /** Apart from its spacing, a name stays as it was typed. */
+export function tidyName(text: string): string {
+  return text.replace(BLANKS, ' ').trim();
+}
+
 export function parseHit(typed: TypedHit, cue: Cue): Parsed<Hit> {
   const { rateId, start } = cue;
   const frames = parseHitFrames(typed.timecode, cue);
   if (!frames.ok) return frames;
 
-  const name = typed.name.replace(BLANKS, ' ').trim();
+  const name = tidyName(typed.name);
   if (name.length > MAX_HIT_NAME_LENGTH) {
     return refuse(`A name has up to ${MAX_HIT_NAME_LENGTH} characters. This has ${name.length}.`);
   }

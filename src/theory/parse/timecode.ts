@@ -1,7 +1,7 @@
 import {
   formatTimecode,
   frameCount,
-  frameRate,
+  frameRateOf,
   rateName,
   timecodeAt,
   timecodeOf,
@@ -45,7 +45,7 @@ export function parseTimecode(text: string, rateId: RateId): Parsed<number> {
   const timecode = readTimecode(text);
   if (!timecode.ok) return timecode;
 
-  const { labelsPerSecond, skippedLabels } = frameRate(rateId);
+  const { labelsPerSecond, skippedLabels } = frameRateOf(rateId);
   const [hours, minutes, seconds, frames] = timecodeParts(timecode.value);
   if (frames >= labelsPerSecond) {
     return refuse(

@@ -29,7 +29,7 @@ interface FrameRate {
 }
 
 /** A fractional rate is the whole one above it, slowed by exactly 1000/1001. */
-export function frameRate(rateId: RateId): FrameRate {
+export function frameRateOf(rateId: RateId): FrameRate {
   const named = parseFloat(rateId);
   const labelsPerSecond = Math.ceil(named);
   return {
@@ -58,7 +58,7 @@ export function timecodeOf(parts: number[]): Timecode {
 
 /** How many frames come before this one, from 00:00:00:00. */
 export function frameCount(timecode: Timecode, rateId: RateId): number {
-  const { labelsPerSecond, skippedLabels } = frameRate(rateId);
+  const { labelsPerSecond, skippedLabels } = frameRateOf(rateId);
   const [hours, minutes, seconds, frames] = timecodeParts(timecode);
   const allMinutes = 60 * hours + minutes;
   const shortMinutes = allMinutes - Math.floor(allMinutes / 10);
@@ -67,7 +67,7 @@ export function frameCount(timecode: Timecode, rateId: RateId): number {
 
 /** The reverse of `frameCount`. It goes round at 24 hours, in both directions. */
 export function timecodeAt(count: number, rateId: RateId): Timecode {
-  const { labelsPerSecond, skippedLabels } = frameRate(rateId);
+  const { labelsPerSecond, skippedLabels } = frameRateOf(rateId);
   const shortMinute = 60 * labelsPerSecond - skippedLabels;
   const tenMinutes = 10 * shortMinute + skippedLabels;
   const day = 144 * tenMinutes;
@@ -89,17 +89,17 @@ export function timecodeAt(count: number, rateId: RateId): Timecode {
 
 /** Drop-frame has a semicolon before the frames. @example '01:02:10;00' */
 export function formatTimecode(timecode: Timecode, rateId: RateId): string {
-  const isDropFrame = frameRate(rateId).skippedLabels > 0;
+  const isDropFrame = frameRateOf(rateId).skippedLabels > 0;
   return isDropFrame ? timecode.replace(/:(\d+)$/, ';$1') : timecode;
 }
 
 export function framesToMs(frames: number, rateId: RateId): number {
-  const { numerator, denominator } = frameRate(rateId).framesPerSecond;
+  const { numerator, denominator } = frameRateOf(rateId).framesPerSecond;
   return (1000 * frames * denominator) / numerator;
 }
 
 export function msToFrames(ms: number, rateId: RateId): number {
-  const { numerator, denominator } = frameRate(rateId).framesPerSecond;
+  const { numerator, denominator } = frameRateOf(rateId).framesPerSecond;
   return (ms * numerator) / (1000 * denominator);
 }
 

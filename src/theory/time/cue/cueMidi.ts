@@ -2,21 +2,21 @@ import { formatCount } from '../../format';
 import { toMidiText } from '../midi/midiText';
 import { runToMidi } from '../midi/runToMidi';
 import { TICKS_PER_QUARTER, type EventAtTick } from '../midi/writeMidiFile';
-import { formatTimecode, frameRate, rateName, timecodeParts, type RateId } from '../timecode';
+import { formatTimecode, frameRateOf, rateName, timecodeParts, type RateId } from '../timecode';
 import { quartersIn } from '../track/timing';
 import { cueRun } from './cueTrack';
 import type { CueFit, PlacedHit } from './fit';
 
 /** MIDI has four rates, and calls 29.97 drop 29. The others take the one whose labels fit theirs. */
 function midiRate(rateId: RateId): 24 | 25 | 29 | 30 {
-  const { labelsPerSecond, skippedLabels } = frameRate(rateId);
+  const { labelsPerSecond, skippedLabels } = frameRateOf(rateId);
   if (skippedLabels > 0) return 29;
   return ([24, 25] as const).find((rate) => labelsPerSecond % rate === 0) ?? 30;
 }
 
 function smpteOffset({ start, rateId }: CueFit): EventAtTick {
   const [hour, min, sec, frames] = timecodeParts(start);
-  const midiFrames = frameRate(rateId).labelsPerSecond > 30 ? frames / 2 : frames;
+  const midiFrames = frameRateOf(rateId).labelsPerSecond > 30 ? frames / 2 : frames;
   return {
     type: 'smpteOffset',
     tick: 0,

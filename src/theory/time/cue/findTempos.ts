@@ -1,6 +1,6 @@
 import { exactFraction, exactSmallFraction } from '../../exact';
 import { integersFrom } from '../../range';
-import { frameRate, type RateId } from '../timecode';
+import { frameRateOf, type RateId } from '../timecode';
 
 const ANSWER_COUNT = 10;
 const STEPS_PER_BPM = 100;
@@ -9,7 +9,7 @@ const TIE_MARGIN = 1 + 1e-12;
 const PROGRESS_REPORTS = 20;
 /** A trial is one hit at one tempo and start. */
 const TRIALS_BETWEEN_PAUSES = 2000;
-const TRIALS_IN_A_FRAME = 70_000;
+const MOST_IN_A_FRAME = { candidates: 15_000, trials: 70_000 };
 
 export interface TempoQuery {
   rateId: RateId;
@@ -133,20 +133,19 @@ export function* findTemposInSlices(
   const { rateId, hitFrames, minBpm, maxBpm, gridBeats, startPlayFrames } = query;
   if (hitFrames.length === 0) return [];
 
-  const rate = frameRate(rateId).framesPerSecond;
+  const rate = frameRateOf(rateId).framesPerSecond;
   const beats = exactSmallFraction(gridBeats);
   const stepUnits = 60 * STEPS_PER_BPM * beats.numerator * rate.numerator;
   const slowest = exactFraction(minBpm).mul(STEPS_PER_BPM).ceil().valueOf();
   const fastest = exactFraction(maxBpm).mul(STEPS_PER_BPM).floor().valueOf();
-  const shifts = integersFrom(-startPlayFrames, startPlayFrames);
 
-  const total = (fastest - slowest + 1) * shifts.length;
+  const total = candidateCount(query);
   const betweenReports = Math.ceil(total / PROGRESS_REPORTS);
   const betweenPauses = Math.ceil(TRIALS_BETWEEN_PAUSES / hitFrames.length);
   let tried = 0;
 
   let best: Finalist[] = [];
-  for (const shift of shifts) {
+  for (const shift of integersFrom(-startPlayFrames, startPlayFrames)) {
     let leader: Candidate | null = null;
     for (let tempo = fastest; tempo >= slowest; tempo -= 1) {
       tried += 1;
@@ -185,8 +184,16 @@ export function findTempos(query: TempoQuery): TempoAnswer[] {
   return step.value;
 }
 
+/** Each tempo counts once for each start. */
+export function candidateCount({ minBpm, maxBpm, startPlayFrames }: TempoQuery): number {
+  return (Math.round((maxBpm - minBpm) * STEPS_PER_BPM) + 1) * (2 * startPlayFrames + 1);
+}
+
 /** Whether `findTempos` can answer between two keystrokes. */
-export function isQuickSearch({ hitFrames, minBpm, maxBpm, startPlayFrames }: TempoQuery): boolean {
-  const tempos = (maxBpm - minBpm) * STEPS_PER_BPM + 1;
-  return tempos * (2 * startPlayFrames + 1) * hitFrames.length <= TRIALS_IN_A_FRAME;
+export function isQuickSearch(query: TempoQuery): boolean {
+  const candidates = candidateCount(query);
+  return (
+    candidates <= MOST_IN_A_FRAME.candidates &&
+    candidates * query.hitFrames.length <= MOST_IN_A_FRAME.trials
+  );
 }
