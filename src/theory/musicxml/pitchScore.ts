@@ -44,7 +44,7 @@ function centsOf({ written }: LabeledNote): string {
   return `${formatSigned(written.cents, 1)}¢`;
 }
 
-/** A chord's notes are listed from the top down, each on a line of its own if there are enough. */
+/** A chord's notes are listed from the top down. In a large chord, several share a line. */
 function lyricsOf(notes: LabeledNote[]): string[] {
   if (notes.length === 1) return [centsOf(notes[0]), ...notes[0].labels];
 

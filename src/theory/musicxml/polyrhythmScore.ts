@@ -12,12 +12,12 @@ function repeated<T>(count: number, make: () => T): T[] {
   return Array.from({ length: count }, make);
 }
 
-/** With m ≤ n < 2m, where m can stay whole. @example 3 in 4 beats is 3:2 halves */
+/** With m ≤ n < 2m as far as can be. @example usualTuplet(3, 4) // 3:2 halves */
 function usualTuplet(n: number, beats: number): TupletShape {
-  let m = beats;
-  while (n >= 2 * m) m *= 2;
-  while (n < m && m % 2 === 0 && m * QUARTER.division > beats) m /= 2;
-  return { n, m, division: (QUARTER.division * m) / beats };
+  let [m, division] = [beats, QUARTER.division];
+  while (n >= 2 * m) [m, division] = [2 * m, 2 * division];
+  while (n < m && m % 2 === 0 && division > 1) [m, division] = [m / 2, division / 2];
+  return { n, m, division };
 }
 
 /** Plain values where they will do, and otherwise the shortest tuplet that repeats. */
@@ -29,6 +29,7 @@ function streamNotes(pulses: number, beats: number): ScoreNote[] {
 
   const { numerator: n, denominator: span } = lowestTerms(pulses, beats);
   if (n === 1) {
+    // No one value lasts five or seven beats, so such a pulse is a quarter and then rests.
     return Array.from({ length: beats }, (_, beat) => ({
       ...QUARTER,
       rest: beat % span > 0,

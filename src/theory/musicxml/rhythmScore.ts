@@ -4,7 +4,7 @@ import type { RhythmSetup } from '../time/rhythm/timing';
 import { DIVISIONS, isTuplet, type Item, type Tuplet, type TupletShape } from '../time/rhythm/tree';
 import { steadyTempo, WOOD_BLOCK, type Measure, type Score, type ScoreNote } from './score';
 
-/** In the beat's own value if the rhythm comes out even in that, or else in the next that does. */
+/** It counts whole beats if it can, and otherwise the longest value that comes out even. */
 function meterFitting({ m, division }: Tuplet, beat: NoteValue): Meter {
   const longestPulse = beat.dotted ? 2 * beat.division : beat.division;
   const pulsesOf = (denominator: number): number => (m * denominator) / division;

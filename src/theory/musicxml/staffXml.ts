@@ -14,8 +14,8 @@ interface StaffContext {
   meter: Meter;
   /** Of a quarter. Every duration is a whole number of them. */
   divisions: number;
-  /** From 1. */
-  staffNumber: number;
+  /** From 1. A part's only staff needs none. */
+  staffNumber: number | undefined;
   instrumentId: string;
 }
 
@@ -28,7 +28,7 @@ function noteDuration(note: ScoreNote, divisions: number): number {
   return numerator * (divisions / denominator);
 }
 
-/** MuseScore drops the sign of a note that is altered by any other fraction than a quarter tone. */
+/** MuseScore drops the sign of a note that is altered by any fraction but a quarter tone. */
 function pitchXml({ letter, alteration, octave, microtone }: SpelledPitch): XmlNode {
   const alter = alteration + (microtone?.kind === 'quarter' ? microtone.direction / 2 : 0);
   return element('pitch', [
@@ -90,8 +90,8 @@ function lyricXml(text: string, index: number): XmlNode {
 /** What one staff holds in one measure. */
 export function staffXml(notes: ScoreNote[], context: StaffContext): XmlNode[] {
   const { meter, divisions, staffNumber, instrumentId } = context;
-  const voice = element('voice', staffNumber);
-  const staff = element('staff', staffNumber);
+  const voice = element('voice', staffNumber ?? 1);
+  const staff = staffNumber !== undefined && element('staff', staffNumber);
   if (notes.length === 0) {
     const duration = element('duration', measureDuration(meter, divisions));
     return [element('note', [element('rest', [], { measure: 'yes' }), duration, voice, staff])];

@@ -99,7 +99,7 @@ function partXml({ measures, drumKey, hidesMeter }: Part, partIndex: number): Xm
 
   function stavesXml({ meter, staves }: Measure, index: number): XmlNode[] {
     return staves.flatMap(({ notes }, staffIndex) => {
-      const staffNumber = staffIndex + 1;
+      const staffNumber = staves.length > 1 ? staffIndex + 1 : undefined;
       const xml = staffXml(notes, {
         meter,
         divisions: divisions[index],
