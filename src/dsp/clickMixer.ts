@@ -47,15 +47,15 @@ function addStrokes(block: Float32Array, strokes: Stroke[]): void {
 }
 
 /** Turns down whatever would pass the ceiling. Returns the gain that it ends on. */
-function limit(block: Float32Array, startGain: number): number {
+function limit(block: Float32Array, startGain: number, ceiling: number): number {
   let gain = startGain;
   for (let index = 0, count = block.length; index < count; index += 1) {
     const sample = block[index];
     const size = sample < 0 ? -sample : sample;
-    if (gain === 1 && size <= CEILING) continue;
+    if (gain === 1 && size <= ceiling) continue;
     gain += (RECOVERY_TARGET - gain) * RECOVERY_PER_FRAME;
     if (gain > 1) gain = 1;
-    if (size * gain > CEILING) gain = CEILING / size;
+    if (size * gain > ceiling) gain = ceiling / size;
     block[index] = sample * gain;
   }
   return gain;
@@ -63,6 +63,7 @@ function limit(block: Float32Array, startGain: number): number {
 
 /**
  * Mixes from `state.frame` up to `toFrame`, given the clicks that start in that span, in order.
+ * `fullScale` is the one that the bank was made with.
  *
  * Striking a sound again ends its last stroke, as on an instrument. So the work depends on how many
  * different sounds there are, and not on how fast they come.
@@ -72,6 +73,7 @@ export function mixClicks(
   clicks: Click[],
   toFrame: number,
   bank: ClickBank,
+  fullScale = 1,
 ): { samples: Float32Array<ArrayBuffer>; next: MixState } {
   const samples = new Float32Array(toFrame - state.frame);
   const strokes: Stroke[] = [];
@@ -86,7 +88,7 @@ export function mixClicks(
 
   voices.forEach((voice) => strokes.push(strokeBetween(voice, state.frame, toFrame)));
   addStrokes(samples, strokes);
-  const limiterGain = limit(samples, state.limiterGain);
+  const limiterGain = limit(samples, state.limiterGain, CEILING * fullScale);
   const ringing = [...voices.values()].filter(
     ({ sound, startFrame }) => startFrame + sound.length > toFrame,
   );

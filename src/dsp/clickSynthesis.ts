@@ -120,18 +120,19 @@ export function synthesizeClick(
   soundSetId: SoundSetId,
   role: ClickRole,
   sampleRate: number,
+  fullScale = 1,
 ): Float32Array {
-  const voicing = VOICINGS[role];
+  const voicing = { ...VOICINGS[role], peak: VOICINGS[role].peak * fullScale };
   return synthesize(voicing.recipe ?? CLICK_RECIPES[soundSetId], voicing, sampleRate);
 }
 
 export type ClickBank = (soundSetId: SoundSetId, role: ClickRole) => Float32Array;
 
 /** Synthesizes each click when it is first asked for, and gives the same array from then on. */
-export function createClickBank(sampleRate: number): ClickBank {
+export function createClickBank(sampleRate: number, fullScale = 1): ClickBank {
   const sets: Partial<Record<SoundSetId, Partial<Record<ClickRole, Float32Array>>>> = {};
   return (soundSetId, role) => {
     const set = (sets[soundSetId] ??= {});
-    return (set[role] ??= synthesizeClick(soundSetId, role, sampleRate));
+    return (set[role] ??= synthesizeClick(soundSetId, role, sampleRate, fullScale));
   };
 }

@@ -1,11 +1,13 @@
 import { mixClicks, silenceAt, type MixState } from './clickMixer';
 import { clicksBetween, type Click, type ClickSequence } from './clickSequence';
 import { createClickBank } from './clickSynthesis';
-import { WAV_BYTES_PER_FRAME, wavData, wavHeader } from './files/writeWav';
+import { WAV_BYTES_PER_FRAME, wavHeader } from './files/writeWav';
 
 export const MAX_WAV_SECONDS = 30 * 60;
 
 const SAMPLE_RATE = 48_000;
+/** Mixed at the file's own scale, samples become integers in one native copy, not in a loop. */
+const FULL_SCALE = 0x8000;
 const SLICE_FRAMES = 2 * SAMPLE_RATE;
 /** Under 8 MiB, even of the longest sound. */
 const MAX_KEPT_STRETCHES = 200;
@@ -29,7 +31,7 @@ function movedBack({ ringing, limiterGain }: MixState, frameCount: number): MixS
 
 /** A track is the same few stretches over and over, so each is mixed once and then copied. */
 function createStretchMixer(): StretchMixer {
-  const bank = createClickBank(SAMPLE_RATE);
+  const bank = createClickBank(SAMPLE_RATE, FULL_SCALE);
   const sounds: Float32Array[] = [];
   const kept = new Map<string, Stretch>();
 
@@ -48,8 +50,9 @@ function createStretchMixer(): StretchMixer {
     const key = [...voiceKeys, state.limiterGain, soundingFrames].join();
     let stretch = kept.get(key);
     if (!stretch) {
-      const { samples, next } = mixClicks(state, clicks, soundingFrames, bank);
-      stretch = { bytes: wavData(samples), next: movedBack(next, frameCount) };
+      const { samples, next } = mixClicks(state, clicks, soundingFrames, bank, FULL_SCALE);
+      const bytes = new Uint8Array(new Int16Array(samples).buffer);
+      stretch = { bytes, next: movedBack(next, frameCount) };
       if (kept.size === MAX_KEPT_STRETCHES) kept.clear();
       kept.set(key, stretch);
     }
