@@ -64,9 +64,7 @@ function tempoOf({ tempo, meter }: TrackRow, before: RowTempo | undefined): RowT
   const old = before.modulated ?? exactFraction(before.endBpm).mul(noteBeats(before.unit));
   const modulated = old.mul(pivotRatio(tempo.pivot));
   const unit = BEAT_UNITS[usualBeatUnit(meter)];
-  const { n, d } = modulated.div(noteBeats(unit));
-  // Through text, because some builds of Hermes misread an integer of over 63 bits.
-  const bpm = Number(String(n)) / Number(String(d));
+  const bpm = modulated.div(noteBeats(unit)).valueOf();
   const staysExact = modulated.d <= LARGEST_EXACT_DENOMINATOR;
   return { unit, bpm, endBpm: bpm, modulated: staysExact ? modulated : undefined };
 }
