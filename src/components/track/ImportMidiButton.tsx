@@ -9,7 +9,7 @@ import { clickTrackText } from '@/src/theory/time/track/text';
 import { Button } from '../ui/Button';
 
 /** Several times a symphony's. */
-const MAX_MEGABYTES = 20;
+const MAX_MEGABYTES = 8;
 
 interface Props {
   /** Called just before the file's track takes the place of the present one. */

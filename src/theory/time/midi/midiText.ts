@@ -6,13 +6,14 @@ export function toMidiText(text: string): string {
 }
 
 /** MIDI names no encoding. Today's programs write UTF-8, and older ones wrote Latin-1. */
-export function fromMidiText(bytes: Uint8Array): string {
-  const codes = Array.from(bytes);
+export function fromMidiText(text: string): string {
+  const escaped = Array.from(
+    text,
+    (byte) => `%${byte.charCodeAt(0).toString(16).padStart(2, '0')}`,
+  );
   try {
-    return decodeURIComponent(
-      codes.map((code) => `%${code.toString(16).padStart(2, '0')}`).join(''),
-    );
+    return decodeURIComponent(escaped.join(''));
   } catch {
-    return codes.map((code) => String.fromCharCode(code)).join('');
+    return text;
   }
 }

@@ -121,12 +121,16 @@ describe('barlines land within a millisecond', () => {
 
 describe('a file that can’t be a track', () => {
   const whole = midiOf([meter(0, 3, 4), tempo(0, 90), marker(3, 'Allegro')], 9);
+  /** Its first event is a text whose length overflows to −8, which points back at the event. */
+  const circular = whole.slice();
+  circular.set([0, 0xff, 0x01, 0x8f, 0xff, 0xff, 0xff, 0x78], 22);
 
   it.each([
     ['is empty', new Uint8Array(), /isn’t a MIDI file/],
     ['is text', Buffer.from('<?xml version="1.0"?>'), /isn’t a MIDI file/],
     ['is cut off', whole.slice(0, -9), /damaged or cut off/],
     ['has a run of erased bytes', whole.slice().fill(0xff, 30, 40), /damaged or cut off/],
+    ['has a length that points backward', circular, /damaged or cut off/],
     ['has no length', midiOf([], 0), /is empty/],
     ['has 128th notes for pulses', midiOf([meter(0, 3, 128)], 4), /a bar of 3\/128/],
     ['has too many bars', midiOf([], 500_000), /over 5,000 bars/],
