@@ -76,7 +76,7 @@ function midiDenominator(denominator: number, longestPulseSeconds: number): numb
 
 /**
  * A hold lengthens the pulse before it, like a fermata, so that the bars keep their numbers. Where
- * there is no such pulse, or no tempo slow enough, it becomes an empty bar.
+ * there is no such pulse, or it would outlast MIDI's longest whole note, it becomes an empty bar.
  */
 function midiBars(run: TrackRun): MidiBar[] {
   const bars: MidiBar[] = [];
@@ -96,8 +96,12 @@ function midiBars(run: TrackRun): MidiBar[] {
 
 function withFermata(bar: MidiBar, holdSeconds: number): MidiBar | null {
   const lastSeconds = bar.pulsesSeconds[bar.pulsesSeconds.length - 1] + holdSeconds;
-  if (lastSeconds * bar.denominator > LONGEST_WHOLE_NOTE_SECONDS) return null;
-  return { ...bar, pulsesSeconds: [...bar.pulsesSeconds.slice(0, -1), lastSeconds] };
+  if (lastSeconds > LONGEST_WHOLE_NOTE_SECONDS) return null;
+  return {
+    ...bar,
+    pulsesSeconds: [...bar.pulsesSeconds.slice(0, -1), lastSeconds],
+    denominator: midiDenominator(bar.denominator, lastSeconds),
+  };
 }
 
 function emptyBar(seconds: number): MidiBar {

@@ -53,6 +53,13 @@ it('adds no bar for a hold, so bar numbers match the score', () => {
   ]);
 });
 
+it('writes 3/16 as 3/8 before a hold that MIDI’s slowest sixteenth can’t fill', () => {
+  expect(eventsOf('q=120 3/16 hold 5 4/4', 'timeSignature')).toMatchObject([
+    { numerator: 3, denominator: 8 },
+    { numerator: 4, denominator: 4, seconds: 5.375 },
+  ]);
+});
+
 it('holds each note until the next', () => {
   expect(eventsOf('q=120 2/4', 'noteOff').map(({ seconds }) => seconds)).toEqual([0.5, 1]);
 });
