@@ -33,7 +33,7 @@ export function timedTrack(text: string): TimedTrack {
   return acceptedValue(readTrack(text));
 }
 
-/** An edit can take away the bars that the start and the loop named. This is what is left of them. */
+/** The start and the loop, kept within the track. An edit or a link can put them past its end. */
 export function practiceRange(values: TrackValues): Pick<TrackValues, 'startBar' | 'loop'> {
   const barCount = timedTrack(values.track).bars.length;
   const loop =

@@ -13,7 +13,7 @@ describe('links', () => {
     expect(audio.clicksIn(60)).toHaveLength(135);
   });
 
-  it.each(['meter=3+2+2/8', 'meter=7/8&groups=3%2B2%2B2', 'groups=3+2+2'])(
+  it.each(['meter=3+2+2/8', 'meter=7/8&groups=3%2B2%2B2', 'meter=7/8&groups=3+2+2'])(
     'reads %s',
     async (query) => {
       await launch(`/metronome?${query}`);

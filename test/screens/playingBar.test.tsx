@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { button, followLink, goBack, press, settle } from '../actions';
+import { button, followLink, goBack, leaveApp, openSheet, press, settle } from '../actions';
 import { launch } from '../launch';
 import { stack } from '../navigation';
 
@@ -42,6 +42,14 @@ describe('the playing bar', () => {
     expect(button('Stop')).toBeOnTheScreen();
   });
 
+  it('follows a track round its loop, and opens it where it has got to', async () => {
+    await playAndOpen('/', '/metronome?track=q=60,2/4,q=120,2/4,3/4x2&loop=2-3');
+    await settle(4000);
+    expect(playingBar()).toHaveAccessibilityValue({ text: '120 quarter notes per minute, bar 3' });
+    await press(BAR);
+    expect(screen.getByLabelText('Next, bar 2, 2/4')).toBeOnTheScreen();
+  });
+
   it('goes back to a Metronome that is already open', async () => {
     await launch('/metronome');
     await press('Play');
@@ -63,6 +71,12 @@ describe('the click, away from its screen,', () => {
     const { audio } = await playAndOpen('/frequency-pitch');
     await press('Play');
     await goBack();
+    expect(audio.soundingIds()).toEqual(['metronome']);
+  });
+
+  it('goes on when the app is left', async () => {
+    const { audio } = await playAndOpen('/', '/metronome?view=track');
+    await leaveApp();
     expect(audio.soundingIds()).toEqual(['metronome']);
   });
 
@@ -90,7 +104,8 @@ describe('the click, away from its screen,', () => {
   });
 
   it('stops when all saved data is deleted', async () => {
-    const { audio } = await playAndOpen('/delete-data');
+    const { audio } = await playAndOpen('/settings');
+    await openSheet('/delete-data');
     await press('Delete for good');
     expect(audio.soundingIds()).toEqual([]);
   });

@@ -25,8 +25,9 @@ describe('saved work and links', () => {
     expect(trackText()).toBe(PIECE);
   });
 
-  it('reads a link whose pluses have become spaces', async () => {
-    const { trackText } = await launchTrack('q=90,2 2 3/8x4,hold 2 3/4');
+  it('reads a link that was typed by hand', async () => {
+    const { trackText } = await launchTrack(PIECE);
+    await followLink('/metronome?track=q=90,2+2+3/8x4,hold2,3/4');
     expect(trackText()).toBe('q=90 2+2+3/8x4 hold 2 3/4');
   });
 

@@ -49,3 +49,12 @@ it('keeps the pulse value when a link gives only groups', () => {
 it('stays at a ramp’s start tempo when the ramp is switched off', () => {
   expect(after([{ rampStartBpm: '80' }, { ramp: 'off' }])).toMatchObject({ ramp: false, bpm: 80 });
 });
+
+it('does not bring back a loop whose bars were removed', () => {
+  const practicing = after([{ track: 'q=90 4/4x40', loop: '21-36', startBar: '24' }]);
+  const shortened = withChange(metronomeInputs, practicing, { track: 'q=90 4/4x20' });
+  expect(withChange(metronomeInputs, shortened, { track: 'q=90 4/4x20 3/4x8' })).toMatchObject({
+    startBar: 1,
+    loop: null,
+  });
+});

@@ -24,14 +24,6 @@ const EXAMPLE = [
 /** For the store and links, which check a bar without the track at hand. */
 const ANY_TRACK: Outline = { barCount: MAX_TRACK_BARS, sections: [] };
 const MOST_MARKS_OFFERED = 60;
-/** A link typed by hand turns the pluses of 2+2+3/8 into spaces. A mark is matched to pass it by. */
-const MARK_OR_SPACED_GROUPS = /\[[^[\]]*\]|(?:hold +\S+)|(^|[\s,|])((?:\d{1,2} ){1,63}\d+\/)/gi;
-
-function withPluses(linked: string): string {
-  return linked.replace(MARK_OR_SPACED_GROUPS, (match, before, groups) =>
-    groups ? before + groups.replace(/ /g, '+') : match,
-  );
-}
 
 export const trackField: CustomField<string> = {
   kind: 'custom',
@@ -41,10 +33,6 @@ export const trackField: CustomField<string> = {
   parse(text) {
     const rows = parseClickTrack(text);
     return rows.ok ? accept(clickTrackText(rows.value)) : rows;
-  },
-  fromLink(text, reference) {
-    const asGiven = trackField.parse(text, reference);
-    return asGiven.ok ? asGiven : trackField.parse(withPluses(text), reference);
   },
   // Commas part the words as well as spaces do, and need no escaping.
   toLink: (text) =>

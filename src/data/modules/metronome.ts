@@ -25,6 +25,7 @@ import { valuesToSetup, type MetronomeValues } from '../metronomeSetup';
 import {
   loopConsequences,
   portableTrack,
+  trackConsequences,
   trackFields,
   trackResult,
   trackSummary,
@@ -118,6 +119,7 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
       ...meterConsequences(change, current),
       ...beatUnitConsequences(change),
       ...viewConsequences(change),
+      ...trackConsequences(change, current),
       ...loopConsequences(change, current),
     }),
     rewriteParams: (params, current) => withFreshPractice(joinGroups(params, current)),

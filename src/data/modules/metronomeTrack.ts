@@ -8,7 +8,13 @@ import {
 } from '../fields/trackFields';
 import type { Values } from '../inputs';
 import type { MetronomeValues } from '../metronomeSetup';
-import { describeLength, formatTrackTime, practiceRange, timedTrack } from '../trackSetup';
+import {
+  describeLength,
+  formatTrackTime,
+  practiceRange,
+  readTrack,
+  timedTrack,
+} from '../trackSetup';
 
 type Change = Partial<MetronomeValues>;
 
@@ -28,6 +34,11 @@ export function viewConsequences(change: Change): Change {
   const names = Object.keys(change).filter((name) => !OF_BOTH_VIEWS.includes(name));
   if (names.length === 0) return {};
   return { view: names.some((name) => name in trackFields) ? 'track' : 'steady' };
+}
+
+/** A start or a loop goes with its bars, or it would come back when the track grew again. */
+export function trackConsequences({ track }: Change, current: MetronomeValues): Change {
+  return track && readTrack(track).ok ? practiceRange({ ...current, track }) : {};
 }
 
 /** A new loop is played from its top, and a start past the loop ends it. */

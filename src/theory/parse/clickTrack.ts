@@ -15,6 +15,8 @@ import { parseWord, splitWords } from './trackWords';
 const MAX_TEXT_LENGTH = 120 * MAX_TRACK_BARS;
 const MAX_QUOTED_LENGTH = 24;
 const SHORTEST_PULSE_SECONDS = 0.001;
+/** A shared track ends with its link, which says the same again. */
+const SHARED_LINK = /\ssesqui:\/\/[^\s\]]*\s*$/;
 
 const BAR_LIMIT = `A track has up to ${formatGrouped(MAX_TRACK_BARS)} bars.`;
 
@@ -85,6 +87,6 @@ export function checkClickTrack(track: ClickTrack): Parsed<ClickTrack> {
 /** @example parseClickTrack('[B] q=90..120 4/4x8 q3=q 2+2+3/8x4 hold 2.5 q.=60 6/8x16') */
 export function parseClickTrack(text: string): Parsed<ClickTrack> {
   if (text.length > MAX_TEXT_LENGTH) return refuse(`That is too long. ${BAR_LIMIT}`);
-  const rows = parseRows(splitWords(text));
+  const rows = parseRows(splitWords(text.replace(SHARED_LINK, '')));
   return rows.ok ? checkClickTrack(rows.value) : rows;
 }

@@ -24,10 +24,13 @@ export const TRACK_METER_LIMITS: MeterLimits = {
 const MAX_TUPLET = 31;
 const SYMBOL_LETTERS: Record<string, string | undefined> = { '♩': 'q', '♪': 'e' };
 
+const ASK_FOR_TEMPO = 'Write a tempo as q=90, a ramp as q=90..120, or a modulation as q3=q.';
+const ASK_FOR_WORD = 'Use words such as 3/4x8, q=90, q3=q, [B] or hold 2.';
+
 export const UNIT = String.raw`[${UNIT_LETTERS}♩♪](?:\.|\d+)?`;
 const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
 const BPM = String.raw`(?:\d+\+ )?\d+ ?/ ?\d+|${DECIMAL}`;
-const TEMPO = String.raw`(${UNIT}) ?= ?(${BPM})(?: ?(?:\.{2,3}|…|→) ?(${BPM}))?(?: ?bpm)?`;
+const TEMPO = String.raw`(${UNIT}) ?= ?(${BPM})(?: ?(?:\.{2,3}|…|→|->) ?(${BPM}))?(?: ?bpm)?`;
 const MODULATION = String.raw`(${UNIT}) ?= ?(${UNIT})`;
 const HOLD = String.raw`hold ?=? ?(${DECIMAL}|\.\d+)(?: ?s(?:ec(?:onds?)?)?(?! ?=))?`;
 const BARS = String.raw`(\(?\d+(?: ?\+ ?\d+){0,64}\)? ?/ ?\d+)(?: ?[x×*] ?(\d+))?`;
@@ -136,7 +139,7 @@ export function parseWord(word: string): Parsed<Partial<TrackRow>> {
   if (modulation) return asRowPart(parseModulation(modulation[1], modulation[2]));
   const hold = HOLD_WORD.exec(word);
   if (hold) return parseHold(hold[1]);
-  if (!MARK.test(word)) return refuse('Use words such as 3/4x8, q=90, q3=q, [B] or hold 2.');
+  if (!MARK.test(word)) return refuse(word.includes('=') ? ASK_FOR_TEMPO : ASK_FOR_WORD);
 
   const mark = parseMark(word.slice(1, -1));
   if (!mark.ok) return mark;

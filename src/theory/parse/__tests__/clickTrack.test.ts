@@ -34,6 +34,8 @@ it.each([
   ['q=90 4/4 hold 2 s = 200 4/4', 'q=90 4/4 hold 2 s=200 4/4'],
   ['[A]q=90 4/4[ Più  mosso, 2/4 ]3/4', '[A] q=90 4/4\n[Più mosso, 2/4] 3/4'],
   ['\uFEFFｑ＝９０ ４／４', 'q=90 4/4'],
+  ['q=90->120 4/4', 'q=90..120 4/4'],
+  ['q=90 4/4\n\nsesqui://metronome?track=q%3D90,4/4&speed=80\n', 'q=90 4/4'],
   ['q=400 64/64 1/1', 'q=400 64/64 1/1'],
 ])('reads %j', (typed, clean) => {
   expect(clickTrackText(trackOf(typed))).toBe(clean);
@@ -56,7 +58,7 @@ it.each([
   ['q=90/0 4/4', /^“q=90\/0”/],
   ['q=90 Allegro 4/4', /^“Allegro”/],
   ['q = fast 4/4', /^“q = fast”/],
-  ['q=90-120 4/4', /^“q=90-120”/],
+  ['q=90-120 4/4', /^“q=90-120”: .* q=90\.\.120/],
   ['q=90 4/4 q2=q 4/4', /^“q2=q”: .* A duplet is a dotted value/],
   ['q=90 [B 4/4', /^“\[B”/],
   ['q=90 [] 4/4', /^“\[]”/],

@@ -20,9 +20,11 @@ export function removeRow(track: ClickTrack, index: number): ClickTrack {
   return index === 0 ? [asOpening(track, 1), ...track.slice(2)] : replaceRow(track, index);
 }
 
-/** The copy has no mark, so that a mark still names one place. */
+/** The copy sounds like the row, so it does not modulate again. A mark still names one place. */
 export function duplicateRow(track: ClickTrack, index: number): ClickTrack {
-  return replaceRow(track, index, track[index], { ...track[index], mark: undefined });
+  const row = track[index];
+  const tempo = row.tempo?.kind === 'modulation' ? undefined : row.tempo;
+  return replaceRow(track, index, row, { ...row, tempo, mark: undefined });
 }
 
 export function swapWithNextRow(track: ClickTrack, index: number): ClickTrack {

@@ -21,3 +21,7 @@ it('moves a row together with its hold and its tempo', () => {
 it('duplicates a row without its mark', () => {
   expect(edited(duplicateRow, '[A] q=90 4/4x2', 0)).toBe('[A] q=90 4/4x2 q=90 4/4x2');
 });
+
+it('duplicates a row at the tempo that its modulation gave', () => {
+  expect(edited(duplicateRow, 'q=90 4/4 q3=q 3/4', 1)).toBe('q=90 4/4 q3=q 3/4 3/4');
+});
