@@ -59,7 +59,7 @@ describe('taking it elsewhere', () => {
 
   it('shares a ramp as a MIDI tempo map', async () => {
     const { sharing } = await launch(RAMP);
-    await press('Export MIDI');
+    await pressInBar('Share as MIDI');
     const tempos = readMidi(sharing.sharedFile.bytes)('setTempo');
     expect(sharing.sharedFile.name).toBe('Metronome 4-4 at 60 to 120.mid');
     expect(tempos.map((tempo) => 60e6 / tempo.microsecondsPerBeat)).toEqual([60, 80, 100, 120]);

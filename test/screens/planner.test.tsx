@@ -117,7 +117,7 @@ describe('a search that outlasts a frame', () => {
     expect(paths()).toEqual([]);
     expect(button('Hear path')).toBeDisabled();
     expect(button('Share as text')).toBeDisabled();
-    expect(screen.queryByRole('button', { name: 'Export MIDI tempo map' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Share as MIDI' })).toBeNull();
   });
 
   it('shows its short paths first', async () => {

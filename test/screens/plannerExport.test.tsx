@@ -39,7 +39,7 @@ it('shares the inputs, the selected path and the others', async () => {
 
 it('exports each tempo to MIDI, with a marker at each change', async () => {
   const { sharing } = await launch(COMPOSER);
-  await press('Export MIDI tempo map');
+  await pressInBar('Share as MIDI');
   const events = readMidi(sharing.sharedFile.bytes);
 
   expect(events('setTempo').map((tempo) => tempo.microsecondsPerBeat)).toEqual(
@@ -54,7 +54,7 @@ it('exports each tempo to MIDI, with a marker at each change', async () => {
 it('exports the clicks that are heard, each within a millisecond', async () => {
   const { audio, sharing } = await launch(DEEP);
   await press('Hear 6 steps to 137.00002');
-  await press('Export MIDI tempo map');
+  await pressInBar('Share as MIDI');
   const exported = readMidi(sharing.sharedFile.bytes)('noteOn').map(({ seconds }) => seconds);
 
   expect(exported).toEqual(

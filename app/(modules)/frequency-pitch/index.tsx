@@ -18,7 +18,7 @@ import { useInputs } from '@/src/hooks/useInputs';
 import { useNotation } from '@/src/hooks/useNotation';
 import { useLinkedDraft } from '@/src/hooks/frequency-pitch/useLinkedDraft';
 import { usePitchSound } from '@/src/hooks/frequency-pitch/usePitchSound';
-import { useSharing } from '@/src/hooks/useSharing';
+import { useCopy } from '@/src/hooks/useCopy';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
 import { noteAt } from '@/src/theory/pitch/spelledNote';
 
@@ -27,7 +27,7 @@ export default function FrequencyPitchScreen(): ReactNode {
   const draft = useLinkedDraft();
   const notation = { ...useNotation(), a4Hz };
   const { heldTone, strike } = usePitchSound();
-  const { copy } = useSharing();
+  const copy = useCopy();
   const tick = useHapticTick();
   const note = noteAt(draft.value, notation);
   const { hz, nearest } = note;

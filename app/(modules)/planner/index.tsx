@@ -13,11 +13,11 @@ import { PlayButton } from '@/src/components/ui/PlayButton';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useModulationSound } from '@/src/hooks/useModulationSound';
 import { usePlan } from '@/src/hooks/planner/usePlan';
-import { useSharing } from '@/src/hooks/useSharing';
+import { useCopy } from '@/src/hooks/useCopy';
 
 export default function PlannerScreen(): ReactNode {
   const { compact, cramped } = useLayout();
-  const { copy } = useSharing();
+  const copy = useCopy();
   const { plan, selected, select } = usePlan();
   const { query } = plan;
   const sound = useModulationSound(selected?.steps ?? []);

@@ -18,7 +18,7 @@ import { rhythmInputs } from '@/src/data/modules/rhythm';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useRhythm } from '@/src/hooks/rhythm/useRhythm';
 import { useRhythmLoop } from '@/src/hooks/rhythm/useRhythmLoop';
-import { useSharing } from '@/src/hooks/useSharing';
+import { useCopy } from '@/src/hooks/useCopy';
 import { rhythmScore } from '@/src/theory/musicxml/rhythmScore';
 
 export default function RhythmScreen(): ReactNode {
@@ -26,7 +26,7 @@ export default function RhythmScreen(): ReactNode {
   const { timed, note, select } = editing;
   const { sound, playhead } = useRhythmLoop();
   const { wide } = useLayout();
-  const { copy } = useSharing();
+  const copy = useCopy();
   const copyTable = (): void => copy(noteTableText(timed), 'the table');
 
   return (

@@ -14,7 +14,7 @@ import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useModulationSound } from '@/src/hooks/useModulationSound';
-import { useSharing } from '@/src/hooks/useSharing';
+import { useCopy } from '@/src/hooks/useCopy';
 import { useTempoMatrix } from '@/src/hooks/tempo-modulation/useTempoMatrix';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
@@ -22,7 +22,7 @@ import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
 export default function TempoModulationScreen(): ReactNode {
   const [inputs, change] = useInputs(tempoModulationInputs);
   const { cramped } = useLayout();
-  const { copy } = useSharing();
+  const copy = useCopy();
   const matrix = useTempoMatrix(inputs);
   const { rowIndex, columnIndex } = locatePivot(inputs.pivot, inputs.maxTuplet);
   const selected = matrix.rows[rowIndex][columnIndex];

@@ -9,7 +9,7 @@ import {
 } from '@/src/data/modules/duration';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useSharing } from '@/src/hooks/useSharing';
+import { useCopy } from '@/src/hooks/useCopy';
 import { colors } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { durationTable, timeNote } from '@/src/theory/time/duration';
@@ -29,7 +29,7 @@ import { ViewSwitch } from './ViewSwitch';
 export function TableView(): ReactNode {
   const [inputs, change] = useInputs(durationInputs);
   const { wide } = useLayout();
-  const { copy } = useSharing();
+  const copy = useCopy();
   const rateId = rateOf(inputs);
   const problem = offsetProblem(inputs);
   const timed = durationTable(inputs.bpm, offsetMs(inputs.offset, rateId), rateId);

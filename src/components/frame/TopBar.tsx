@@ -5,9 +5,9 @@ import { writeLink } from '@/src/data/link';
 import { moduleById, type ModuleId } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
 import { commitDrafts } from '@/src/hooks/openDrafts';
-import { showShareError } from '@/src/hooks/useSharing';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
 import type { SharedFile } from '@/src/services/sharing/sharing';
+import { showError } from '@/src/services/toasts';
 import { sizes, spacing } from '@/src/theme';
 import { TopBarItems, type FileFormat } from './TopBarItems';
 
@@ -52,7 +52,9 @@ export function TopBar({ moduleId, shareText, shareFiles = [] }: Props): ReactNo
   }
 
   const onShare = useStableHandler((format: FileFormat | 'text') => {
-    (format === 'text' ? sendText() : sendFile(format)).catch(showShareError);
+    (format === 'text' ? sendText() : sendFile(format)).catch(() =>
+      showError('Couldn’t share that. Try again.'),
+    );
   });
 
   return (

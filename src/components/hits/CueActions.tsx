@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useSharing } from '@/src/hooks/useSharing';
+import { useCopy } from '@/src/hooks/useCopy';
 import type { Sound } from '@/src/hooks/useSound';
 import { cueTrack } from '@/src/theory/time/cue/cueTrack';
 import type { CueFit } from '@/src/theory/time/cue/fit';
@@ -32,7 +32,7 @@ function offerCue(fit: CueFit): void {
 
 export function CueActions({ fit, sound }: Props): ReactNode {
   const { wide, compact, cramped } = useLayout();
-  const { copy } = useSharing();
+  const copy = useCopy();
   const lesser = { iconOnly: compact, flex: compact ? undefined : 1, disabled: !fit };
 
   return (

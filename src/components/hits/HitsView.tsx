@@ -36,7 +36,7 @@ export function HitsView(): ReactNode {
       results={
         <>
           <HitList fit={fit} />
-          <ListButtons fit={fit} />
+          <ListButtons />
         </>
       }
       list={wide ? <TempoTable search={search} /> : undefined}

@@ -3,19 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { durationInputs } from '@/src/data/modules/duration';
 import { useReplaceInputs } from '@/src/hooks/useReplaceInputs';
-import { useSharing } from '@/src/hooks/useSharing';
 import { useStored } from '@/src/hooks/useStored';
 import { spacing } from '@/src/theme';
 import { accept } from '@/src/theory/parse/parsed';
-import type { CueFit } from '@/src/theory/time/cue/fit';
 import { Button } from '../ui/Button';
-import { cueMidiFile } from './sharing';
 
 /** Under the list of hits. */
-export function ListButtons({ fit }: { fit: CueFit | null }): ReactNode {
+export function ListButtons(): ReactNode {
   const { hits } = useStored(durationInputs);
   const replaceInputs = useReplaceInputs('Hits removed');
-  const { shareFile } = useSharing();
 
   return (
     <View style={[styles.row, styles.ends]}>
@@ -33,28 +29,14 @@ export function ListButtons({ fit }: { fit: CueFit | null }): ReactNode {
           onPress={() => router.navigate('/duration/list')}
         />
       </View>
-      <View style={styles.row}>
-        {fit && (
-          <Button
-            label="Export MIDI"
-            icon="share-outline"
-            look="plain"
-            once="export"
-            onPress={(tap) => {
-              const { name, bytes } = cueMidiFile(fit);
-              shareFile(name, bytes, tap);
-            }}
-          />
-        )}
-        {hits.length > 0 && (
-          <Button
-            label="Remove all"
-            icon="trash-outline"
-            look="plain"
-            onPress={() => replaceInputs(durationInputs, accept({ hits: [] }))}
-          />
-        )}
-      </View>
+      {hits.length > 0 && (
+        <Button
+          label="Remove all"
+          icon="trash-outline"
+          look="plain"
+          onPress={() => replaceInputs(durationInputs, accept({ hits: [] }))}
+        />
+      )}
     </View>
   );
 }

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useMetronome } from '@/src/hooks/metronome/useMetronome';
 import { openNameSheet } from '@/src/services/navigation/routes';
+import { BPM_RANGE, inRange } from '@/src/theory/range';
+import { quarterBpm } from '@/src/theory/time/metronome';
 import { ModuleFrame } from '../frame/ModuleFrame';
+import { OpenTempoButton } from '../frame/OpenTempoButton';
 import { StayAwake } from '../frame/StayAwake';
 import { SavedSection } from '../saved/SavedSection';
 import { Button } from '../ui/Button';
+import { Inset } from '../ui/Inset';
 import { PlayButton } from '../ui/PlayButton';
-import { ExportButtons } from './ExportButtons';
 import { MetronomeParameters } from './MetronomeParameters';
 import { MetronomeStage } from './MetronomeStage';
 import { metronomeMidiFile } from './midiFile';
@@ -18,6 +21,7 @@ import { ViewSwitch } from './ViewSwitch';
 /** The Metronome's view of one meter. */
 export function SteadyView(): ReactNode {
   const metronome = useMetronome();
+  const bpm = quarterBpm(metronome.bpm, metronome.setup.beatUnit);
 
   return (
     <ModuleFrame
@@ -36,7 +40,9 @@ export function SteadyView(): ReactNode {
         <>
           <SavedSection moduleId="metronome" />
           <Timing metronome={metronome} />
-          <ExportButtons metronome={metronome} />
+          <Inset>
+            <OpenTempoButton from="metronome" bpm={bpm} disabled={!inRange(bpm, BPM_RANGE)} />
+          </Inset>
         </>
       }
       actions={

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useSharing } from '@/src/hooks/useSharing';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme';
 import {
   formatDeviation,
@@ -8,11 +7,8 @@ import {
   formatPathTempos,
 } from '@/src/theory/time/planner/describe';
 import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
-import { Button } from '../ui/Button';
-import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
 import { Stat } from '../ui/Stat';
-import { pathMidiFile } from './pathFiles';
 import { StepRow } from './StepRow';
 
 interface Props {
@@ -21,13 +17,7 @@ interface Props {
 }
 
 export function SelectedPath({ query, path }: Props): ReactNode {
-  const { shareFile } = useSharing();
   const { steps, matches } = path;
-
-  function exportMidi(tap: GestureResponderEvent): void {
-    const { name, bytes } = pathMidiFile(query, path);
-    shareFile(name, bytes, tap);
-  }
 
   return (
     <>
@@ -50,9 +40,6 @@ export function SelectedPath({ query, path }: Props): ReactNode {
         />
         <Stat label="Overall" value={`× ${path.ratio.toFraction()}`} />
       </View>
-      <Inset>
-        <Button label="Export MIDI tempo map" icon="musical-notes-outline" onPress={exportMidi} />
-      </Inset>
     </>
   );
 }
@@ -64,7 +51,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
+    padding: spacing.md,
   },
 });

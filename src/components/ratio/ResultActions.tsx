@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ratioInputs } from '@/src/data/modules/ratio';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useSharing } from '@/src/hooks/useSharing';
+import { useCopy } from '@/src/hooks/useCopy';
 import { colors, spacing } from '@/src/theme';
 import { isAudible } from '@/src/theory/pitch/frequency';
 import { describeSound, type RatioResult } from '@/src/theory/pitch/ratioResult';
@@ -20,7 +20,7 @@ interface Props {
 /** Where the result sounds from, and the ways to take it elsewhere. */
 export function ResultActions({ result }: Props): ReactNode {
   const { compact } = useLayout();
-  const { copy } = useSharing();
+  const copy = useCopy();
   const summary = abridgeRatio(result.ratio);
   const allDigits = (): string => formatRatio(result.ratio);
 

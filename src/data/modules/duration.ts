@@ -218,7 +218,7 @@ export const durationGuide: Guide = {
     'Type a time as 1:12.5, 72.5 s or 900 ms. Choose a frame rate to work in timecode, such as 01:02:10:00.',
     'In Hits, set the cue’s start and paste your spotting list. The ten best tempos are listed, and a tap on one shows each hit’s bar and beat.',
     'A hit that is “late” comes after its beat. If no tempo catches them all, use a finer grid, widen the range or let the start move.',
-    '“Copy table” and “Copy” paste into a spreadsheet as columns. “Export MIDI” takes a cue to a DAW, with a marker at each hit.',
+    '“Copy table” and “Copy” paste into a spreadsheet as columns. “Share as MIDI” takes a cue to a DAW, with a marker at each hit.',
   ],
   example: {
     text: 'A cue starts at 01:12.500, and twenty quarter notes must fill 12.4 s. The solver gives ♩ = 96.774.',

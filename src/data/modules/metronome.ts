@@ -172,7 +172,7 @@ export const metronomeGuide: Guide = {
     'Tap a pulse to raise its accent: off, medium, strong, then mute. “Off” still clicks.',
     'Track clicks through a whole piece. Add its rows, type them as Text, or import the score’s MIDI file. Tap a row to start from it. “Share as MusicXML” makes it an empty score to write in.',
     'The click goes on when you leave, so you can tune or look something up over it.',
-    '“Export MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
+    '“Share as MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
   ],
   example: {
     text: 'Practice 7/8 as 2+2+3: one bar of count-in, then from ♩ = 96 up to 132 in 16 bars.',

@@ -1,8 +1,8 @@
 import type { View } from 'react-native';
 import type { Parsed } from '@/src/theory/parse/parsed';
 
-/** The view that the share sheet points at on an iPad, or its native tag. */
-type Anchor = View | number | null;
+/** The view that the share sheet points at on an iPad. */
+type Anchor = View | null;
 
 export interface SharedFile {
   name: string;
