@@ -8,6 +8,10 @@ const HARMONICS_SEARCHED = 10;
 const EMPTY_SHARE = 1e-3;
 /** The softer string's second partial may lie 10 dB lower still. */
 const OVERTONE_SHARE = 1e-4;
+/** A string's period fits this badly beside one that is nearly as loud, a fifth away. */
+const PAIRED_MISFIT = 0.8;
+/** So does a cello's loudest harmonic. To tell them apart, the gaps must be 40 dB down. */
+const CLEAN_GAP_SHARE = 1e-4;
 
 /** Which harmonic of `long` has the period `short`, or 0 if none has. */
 function harmonicNumber(short: Period, long: Period): number {
@@ -28,10 +32,14 @@ function addsSecondString(shared: Period, louder: Period, shareAt: ShareMeter): 
     if (softerHarmonic === 1) return false;
   }
 
+  const overtoneShare = (): number => shareAt(shared.lag / (2 * softerHarmonic));
+  if (louder.misfit > SOUNDING_MISFIT) {
+    return softerHarmonic > 0 && fullestGap < CLEAN_GAP_SHARE && overtoneShare() > EMPTY_SHARE;
+  }
   // If all are empty, the softer string lies between or above them.
   if (softerHarmonic === 0 || louderHarmonic > 2) return true;
   // Harmonics 2, 3 and 4 alone are one note with no fundamental. A string on 3 has 6 as well.
-  return shareAt(shared.lag / (2 * softerHarmonic)) > Math.max(OVERTONE_SHARE, fullestGap);
+  return overtoneShare() > Math.max(OVERTONE_SHARE, fullestGap);
 }
 
 /**
@@ -45,7 +53,7 @@ export function findLouderString(
   shareAt: ShareMeter,
 ): Period | undefined {
   const louder = bestFit(periods.filter((period) => harmonicNumber(period, shared) >= 2));
-  if (!louder || louder.misfit > SOUNDING_MISFIT) return undefined;
+  if (!louder || louder.misfit > PAIRED_MISFIT) return undefined;
   if (!addsSecondString(shared, louder, shareAt)) return undefined;
   // The best fit may be a multiple of the string's period.
   return findLouderString(louder, periods, shareAt) ?? louder;

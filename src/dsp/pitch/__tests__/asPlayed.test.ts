@@ -118,6 +118,14 @@ describe('two strings', () => {
     expect(worstCentsOff(reports, HZ[louder])).toBeLessThan(3);
   });
 
+  it.each([
+    ['D3', 'A3'],
+    ['A3', 'D3'],
+  ])('read as %s in a bowed fifth with %s only 3 dB down', (louder, softer) => {
+    const fifth = over(tone(HZ[louder], span), tone(HZ[softer], span, { seed: 2 }), 3);
+    expect(names(listenTo(fifth, RATE))).toEqual([louder]);
+  });
+
   it('read as the one just plucked, over one that was ringing alone', () => {
     const plucked = join(new Float32Array(RATE / 4), tone(HZ.E4, seconds(0.75)));
     const ringing = tone(HZ.B3, span, { amplitude: 0.125 });
