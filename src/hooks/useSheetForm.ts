@@ -19,7 +19,7 @@ export interface SheetForm<T, Typed> {
   cancel(): void;
 }
 
-/** A draft whose text is too much to lose: it stays, even if refused, while the user is in another app. */
+/** A draft whose text stays as it was typed until its sheet closes, even after leaving the app commits it. */
 export function useSheetForm<T, Typed>({
   initial,
   parse,

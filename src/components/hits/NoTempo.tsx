@@ -49,7 +49,9 @@ export function NoTempo({ progress, problem }: Props): ReactNode {
 
   return (
     <View style={styles.message}>
-      <Text variant="title">Find the tempo that catches your hits</Text>
+      <Text variant="title" style={styles.centered}>
+        Find the tempo that catches your hits
+      </Text>
       <Text variant="caption" style={styles.centered}>
         {frameRate === 'none'
           ? 'Timecode needs the picture’s frame rate.'

@@ -124,7 +124,7 @@ function holdingAnyOffset<T extends Offset>(
   };
 }
 
-export function offsetTimecode(offset: Offset, rateId: RateId): Timecode {
+function offsetTimecode(offset: Offset, rateId: RateId): Timecode {
   return typeof offset === 'number' ? nearestTimecode(offset, rateId) : offset;
 }
 
