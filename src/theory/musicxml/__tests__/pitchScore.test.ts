@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readMusicXml } from '@/test/musicXml';
 import { harmonicSeries } from '../../pitch/harmonicSeries';
 import { chordOf, spellSpectrum } from '../../pitch/spelledSpectrum';
