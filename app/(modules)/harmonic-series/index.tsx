@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { OpenTonesButton } from '@/src/components/frame/OpenTonesButton';
-import { PartialsTable } from '@/src/components/harmonic-series/PartialsTable';
 import { PartialsBar, Selection } from '@/src/components/harmonic-series/Selection';
 import { SeriesControls } from '@/src/components/harmonic-series/SeriesControls';
 import { SeriesStaff } from '@/src/components/harmonic-series/SeriesStaff';
 import { harmonicSeriesText } from '@/src/components/harmonic-series/shareText';
+import { usePartialsTable } from '@/src/components/harmonic-series/usePartialsTable';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
@@ -21,6 +21,7 @@ import { isAudible } from '@/src/theory/pitch/frequency';
 export default function HarmonicSeriesScreen(): ReactNode {
   const [{ mode, family, selected, playback }, change] = useInputs(harmonicSeriesInputs);
   const { series, toggle } = useHarmonicSeries();
+  const partialsTable = usePartialsTable(series, selected, toggle);
   const notation = useNotation();
   const { wide, compact, cramped } = useLayout();
   const selection = series.filter(({ number }) => selected.includes(number));
@@ -35,12 +36,8 @@ export default function HarmonicSeriesScreen(): ReactNode {
       stage={<SeriesStaff series={series} chord={audible} />}
       pinStage={compact && !cramped}
       controls={<SeriesControls />}
-      results={
-        <>
-          {!wide && <PartialsBar selection={selection} mode={mode} />}
-          <PartialsTable series={series} selected={selected} onToggle={toggle} />
-        </>
-      }
+      results={!wide && <PartialsBar selection={selection} mode={mode} />}
+      rows={partialsTable}
       details={
         <Selection
           series={series}

@@ -4,11 +4,11 @@ import { FieldCell } from '@/src/components/editor/FieldCell';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { Groupings } from '@/src/components/rhythm/Groupings';
-import { NoteTable } from '@/src/components/rhythm/NoteTable';
 import { RhythmStage } from '@/src/components/rhythm/RhythmStage';
 import { SelectionEditor } from '@/src/components/rhythm/SelectionEditor';
 import { noteTableText, rhythmText } from '@/src/components/rhythm/shareText';
 import { TupletList } from '@/src/components/rhythm/TupletList';
+import { useNoteTable } from '@/src/components/rhythm/useNoteTable';
 import { Button } from '@/src/components/ui/Button';
 import { Inset } from '@/src/components/ui/Inset';
 import { PlayButton } from '@/src/components/ui/PlayButton';
@@ -20,12 +20,14 @@ import { useRhythm } from '@/src/hooks/rhythm/useRhythm';
 import { useRhythmLoop } from '@/src/hooks/rhythm/useRhythmLoop';
 import { useCopy } from '@/src/hooks/useCopy';
 import { rhythmScore } from '@/src/theory/musicxml/rhythmScore';
+import { describeTotal } from '@/src/theory/time/rhythm/words';
 
 export default function RhythmScreen(): ReactNode {
   const editing = useRhythm();
   const { timed, note, select } = editing;
   const { sound, playhead } = useRhythmLoop();
-  const { wide } = useLayout();
+  const noteTable = useNoteTable(editing);
+  const { wide, compact } = useLayout();
   const copy = useCopy();
   const copyTable = (): void => copy(noteTableText(timed), 'the table');
 
@@ -55,7 +57,8 @@ export default function RhythmScreen(): ReactNode {
           {wide && <TupletList editing={editing} />}
         </>
       }
-      results={<NoteTable timed={timed} selected={note} onSelect={select} />}
+      results={<SectionBar title="Notes" note={compact ? describeTotal(timed) : undefined} />}
+      rows={noteTable}
       details={
         <>
           <Groupings notes={timed.notes} />

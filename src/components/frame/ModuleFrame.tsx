@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ModuleId } from '@/src/data/modules';
@@ -21,6 +21,8 @@ interface Props extends Shares {
   controls?: ReactNode;
   /** Tables: under the stage in a wide window, and after the controls in a narrow one. */
   results?: ReactNode;
+  /** A long table, which ends the results. Only the rows near the window are drawn. */
+  rows?: ReactElement[];
   /** The rest of the panel. */
   details?: ReactNode;
   /** In place of `details`, a list that scrolls by itself, under a pinned stage and its controls. */
@@ -43,6 +45,7 @@ export function ModuleFrame(props: Props): ReactNode {
     pinStage,
     controls,
     results,
+    rows,
     details,
     list,
     notice,
@@ -51,14 +54,22 @@ export function ModuleFrame(props: Props): ReactNode {
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
 
-  const Panel = list ? Fragment : Pane;
   const isPinned = pinStage && !wide;
-  const panel = (
+  const panelTop = (
     <>
       {controls}
       {!wide && results}
-      {list ?? details}
     </>
+  );
+  const separatePanel = list ? (
+    <>
+      {panelTop}
+      {list}
+    </>
+  ) : (
+    <Pane rows={wide ? undefined : rows} footer={details}>
+      {panelTop}
+    </Pane>
   );
   const foot = (
     <>
@@ -79,24 +90,23 @@ export function ModuleFrame(props: Props): ReactNode {
         <Pane
           style={[isPinned && styles.pinned, wide && results === undefined && styles.stage]}
           contentStyle={wide && [styles.growing, { paddingBottom: bottom }]}
+          childrenStyle={wide && styles.growing}
+          rows={isPinned ? undefined : rows}
+          footer={!wide && !isPinned && details}
         >
           <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>
             {stage}
           </View>
-          {wide ? results : !isPinned && panel}
+          {wide ? results : !isPinned && panelTop}
         </Pane>
-        {isPinned && (
-          <View style={styles.filling}>
-            <Panel>{panel}</Panel>
-          </View>
-        )}
+        {isPinned && <View style={styles.filling}>{separatePanel}</View>}
         {!wide && foot}
       </View>
 
       {wide && (
         <View style={styles.panel}>
           {viewSwitch}
-          <Panel>{panel}</Panel>
+          {separatePanel}
           {foot}
         </View>
       )}

@@ -1,28 +1,36 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
+
+/** About as many as the tallest window shows under a stage. */
+const FIRST_ROWS = 17;
 
 interface Props {
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
+  childrenStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
+  /** They follow the children, and only those near the window are drawn. */
+  rows?: ReactElement[];
+  footer?: ReactNode;
 }
 
-/**
- * A scrolling part of a module's screen. It is a list with no rows of its own, because a long table
- * learns which of its rows are in view only from a list around it.
- */
-export function Pane({ style, contentStyle, children }: Props): ReactNode {
+/** A scrolling part of a module's screen. */
+export function Pane(props: Props): ReactNode {
+  const { style, contentStyle, childrenStyle, children, rows, footer } = props;
   return (
     <FlatList
-      data={null}
-      renderItem={null}
-      ListFooterComponent={<>{children}</>}
-      ListFooterComponentStyle={contentStyle}
-      contentContainerStyle={{ flexGrow: 1 }}
+      ListHeaderComponent={<>{children}</>}
+      ListHeaderComponentStyle={childrenStyle}
+      data={rows}
+      renderItem={({ item }) => item}
+      ListFooterComponent={<>{footer}</>}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={3}
       alwaysBounceVertical={false}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       style={style}
+      contentContainerStyle={contentStyle}
     />
   );
 }

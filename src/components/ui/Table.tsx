@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, type TextVariant } from '@/src/theme';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-
-/** Of a table with more rows than this, only those near the window are drawn. */
-const SHORT_TABLE_ROWS = 16;
 
 export interface Column<T> {
   title: string;
@@ -47,9 +44,18 @@ interface Props<T> {
   hideHeader?: boolean;
 }
 
+/** Draws every row. A long table hands its `tableRows` to `ModuleFrame` instead. */
 export function Table<T>(props: Props<T>): ReactNode {
+  return <View>{tableRows(props)}</View>;
+}
+
+/** The header, and a row for each item. */
+export function tableRows<T>(props: Props<T>): ReactElement[] {
   const { columns, items, describe, onPress, isSelected, isDimmed, accessory, hideHeader } = props;
-  const renderRow = (item: T, index: number): ReactElement => (
+  const header = (
+    <Header key="header" columns={columns} beforeAccessory={accessory !== undefined} />
+  );
+  const rows = items.map((item, index) => (
     <TableRow
       key={index}
       columns={columns}
@@ -60,22 +66,8 @@ export function Table<T>(props: Props<T>): ReactNode {
       dimmed={isDimmed?.(item)}
       accessory={accessory}
     />
-  );
-  return (
-    <View>
-      {!hideHeader && <Header columns={columns} beforeAccessory={accessory !== undefined} />}
-      {items.length <= SHORT_TABLE_ROWS ? (
-        items.map(renderRow)
-      ) : (
-        <FlatList
-          data={items}
-          renderItem={({ item, index }) => renderRow(item, index)}
-          keyExtractor={(_, index) => String(index)}
-          windowSize={2}
-        />
-      )}
-    </View>
-  );
+  ));
+  return hideHeader ? rows : [header, ...rows];
 }
 
 interface HeaderProps<T> {

@@ -1,16 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Pane } from '../../frame/Pane';
-import { Table } from '../Table';
+import { tableRows } from '../Table';
 
 const ITEMS = [1, 2, 3];
 const COLUMNS = [{ title: 'Number', cell: String }];
 
 function table(props = {}) {
-  return (
-    <Pane>
-      <Table columns={COLUMNS} items={ITEMS} describe={String} {...props} />
-    </Pane>
-  );
+  return <Pane rows={tableRows({ columns: COLUMNS, items: ITEMS, describe: String, ...props })} />;
 }
 
 it('draws a long table’s first rows, and not its last', () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useNotation } from '@/src/hooks/useNotation';
@@ -11,7 +11,7 @@ import { spelledName } from '@/src/theory/pitch/names';
 import { PitchLabel } from '../notation/PitchLabel';
 import { NARROW_WRITTEN_COLUMN, WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { SideBySide } from '../ui/SideBySide';
-import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
+import { CHECKS, GUTTER, tableRows, type Column } from '../ui/Table';
 import { CentsBar } from './CentsBar';
 import { centsColor, describePartial } from './partialLook';
 
@@ -93,13 +93,12 @@ function usePartialRows(series: SeriesPartial[]): PartialRow[] {
   }));
 }
 
-interface Props {
-  series: SeriesPartial[];
-  selected: number[];
-  onToggle(number: number): void;
-}
-
-export function PartialsTable({ series, selected, onToggle }: Props): ReactNode {
+/** The table of partials, as rows for `ModuleFrame`. Where there is room, its halves make one row. */
+export function usePartialsTable(
+  series: SeriesPartial[],
+  selected: number[],
+  onToggle: (number: number) => void,
+): ReactElement[] {
   const { compact, cramped } = useLayout();
   const { accidentals } = useNotation();
   const rows = usePartialRows(series);
@@ -107,21 +106,23 @@ export function PartialsTable({ series, selected, onToggle }: Props): ReactNode 
   const half = Math.ceil(rows.length / 2);
   const toggleRow = ({ number }: PartialRow): void => onToggle(number);
 
-  function renderTable(items: PartialRow[]): ReactNode {
-    return (
-      <Table<PartialRow>
-        columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : microtoneColumns}
-        items={items}
-        describe={describeRow}
-        isSelected={({ number }) => selected.includes(number)}
-        isDimmed={({ hz }) => !isAudible(hz)}
-        onPress={toggleRow}
-      />
-    );
+  function tableOf(items: PartialRow[]): ReactElement[] {
+    return tableRows<PartialRow>({
+      columns: accidentals === 'semitone' ? SEMITONE_COLUMNS : microtoneColumns,
+      items,
+      describe: describeRow,
+      isSelected: ({ number }) => selected.includes(number),
+      isDimmed: ({ hz }) => !isAudible(hz),
+      onPress: toggleRow,
+    });
   }
 
-  if (compact || rows.length === 1) return renderTable(rows);
-  return (
-    <SideBySide left={renderTable(rows.slice(0, half))} right={renderTable(rows.slice(half))} />
-  );
+  if (compact || rows.length === 1) return tableOf(rows);
+  return [
+    <SideBySide
+      key="halves"
+      left={tableOf(rows.slice(0, half))}
+      right={tableOf(rows.slice(half))}
+    />,
+  ];
 }

@@ -1,15 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { RhythmEditing } from '@/src/hooks/rhythm/useRhythm';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, seriesColors } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
-import type { TimedNote, TimedRhythm } from '@/src/theory/time/rhythm/timing';
+import type { TimedNote } from '@/src/theory/time/rhythm/timing';
 import { formatTuplet } from '@/src/theory/time/rhythm/tree';
-import { describeNote, describeTotal } from '@/src/theory/time/rhythm/words';
+import { describeNote } from '@/src/theory/time/rhythm/words';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Badge } from '../ui/Badge';
-import { SectionBar } from '../ui/SectionBar';
-import { Table, type Column } from '../ui/Table';
+import { tableRows, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { levelColor } from './levelColor';
 
@@ -75,27 +75,18 @@ const COLUMNS: Column<TimedNote>[] = [
   },
   { title: 'Lasts ms', align: 'right', cell: ({ durationMs }) => formatFixed(durationMs, 1) },
 ];
+const COMPACT_COLUMNS = COLUMNS.filter((column) => column !== INSIDE);
 
-interface Props {
-  timed: TimedRhythm;
-  selected: TimedNote | undefined;
-  onSelect(note: TimedNote): void;
-}
-
-export function NoteTable({ timed, selected, onSelect }: Props): ReactNode {
+/** The table of notes, as rows for `ModuleFrame`. */
+export function useNoteTable({ timed, note: selected, select }: RhythmEditing): ReactElement[] {
   const { compact } = useLayout();
-  return (
-    <>
-      <SectionBar title="Notes" note={compact ? describeTotal(timed) : undefined} />
-      <Table
-        columns={compact ? COLUMNS.filter((column) => column !== INSIDE) : COLUMNS}
-        items={timed.notes}
-        describe={describeNote}
-        isSelected={(note) => note.number === selected?.number}
-        onPress={onSelect}
-      />
-    </>
-  );
+  return tableRows<TimedNote>({
+    columns: compact ? COMPACT_COLUMNS : COLUMNS,
+    items: timed.notes,
+    describe: describeNote,
+    isSelected: (note) => note.number === selected?.number,
+    onPress: select,
+  });
 }
 
 const styles = StyleSheet.create({
