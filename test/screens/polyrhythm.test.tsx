@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { button, choose, edit, press, pressInBar, settle, type } from '../actions';
+import { button, choose, doubleTap, edit, press, pressInBar, settle, type } from '../actions';
 import { launch } from '../launch';
 
 const THREE_STREAMS = '/polyrhythm?baseBpm=90&streams=4:5:6';
@@ -61,6 +61,13 @@ describe('the streams', () => {
 
     expect(button(/^Stream 6: 2 pulses on Hi-hat/)).toBeOnTheScreen();
     expect(button('Add stream')).toBeDisabled();
+  });
+
+  it('adds one stream at a double tap', async () => {
+    await launch('/polyrhythm');
+    await doubleTap('Add stream');
+
+    expect(screen.getByText('3 of 6')).toBeOnTheScreen();
   });
 
   it('changes a stream in its sheet', async () => {

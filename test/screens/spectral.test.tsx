@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, followLink, press, pressInBar, type } from '../actions';
+import { button, doubleTap, followLink, press, pressInBar, type } from '../actions';
 import { launch } from '../launch';
 
 const PHONE = { device: 'iphone' };
@@ -188,4 +188,11 @@ it('shares the inputs and every result as text', async () => {
     'Second order\n2a−b = 55 Hz, A1 0.0¢, reinforced\n2b−a = 220 Hz, A3 0.0¢',
     expect.stringContaining('sesqui://spectral?'),
   ]);
+});
+
+it('leaves a tone playing after a double tap on its button', async () => {
+  await launch('/spectral?tones=400,500');
+  await doubleTap('Play a+b', 'Stop a+b');
+
+  expect(button('Stop a+b')).toBeOnTheScreen();
 });

@@ -56,6 +56,7 @@ export default function PolyrhythmScreen(): ReactNode {
           <Button
             label="Add stream"
             icon="add"
+            once="add"
             flex={1}
             disabled={streams.length === STREAM_COUNT_RANGE.max}
             onPress={() => setStreams(addStream(streams))}

@@ -76,6 +76,7 @@ export function PlayingBar({ onOpen }: Props): ReactNode {
           icon="stop"
           look="primary"
           iconOnly={cramped}
+          once="stop"
           onPress={metronome.stop}
         />
       </View>

@@ -20,11 +20,13 @@ export function ObstacleNotice({ obstacle: { viaIndex, nearestBpm, message } }: 
       {nearestBpm === null ? (
         <Button
           label={`Allow ${viaBpms.length} steps`}
+          once="remedy"
           onPress={() => change({ maxSteps: viaBpms.length })}
         />
       ) : (
         <Button
           label={`Use ${formatFineBpm(nearestBpm)} BPM`}
+          once="remedy"
           onPress={() =>
             change({
               viaBpms: viaBpms.map((bpm, index) => (index === viaIndex ? nearestBpm : bpm)),

@@ -93,6 +93,7 @@ export function PathCard({ path, selected, hasFewestSteps, sound, onSelect }: Pr
           label={`${playing ? 'Stop' : 'Hear'} ${title} to ${formatFinalBpm(path)}`}
           color={selected ? colors.onAccent : colors.accent}
           size={18}
+          once={path.id}
           onPress={togglePlay}
         />
       </View>

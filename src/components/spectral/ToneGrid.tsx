@@ -44,6 +44,7 @@ export function ToneGrid(): ReactNode {
           label="Add"
           value="a tone"
           picture={<Icon name="add" size={24} />}
+          once="add"
           onPress={add}
         />
       )}

@@ -29,6 +29,7 @@ export function EmptyStage({ missing }: Props): ReactNode {
         label="Delete this analysis"
         icon="trash-outline"
         look="plain"
+        once="remove"
         onPress={() => remove(missing)}
       />
     </StageMessage>

@@ -17,6 +17,7 @@ export function PlayIconButton({ sound, subject }: Props): ReactNode {
       label={`${sound.playing ? 'Stop' : 'Play'} ${subject}`}
       color={sound.playing ? colors.accent : colors.label}
       size={16}
+      once={subject}
       onPress={sound.toggle}
     />
   );

@@ -34,20 +34,17 @@ interface CellProps {
   color?: string;
   /** Its share of the row, for a long value. */
   flex?: number;
+  /** Names an action that a double tap must do only once. */
+  once?: string;
 }
 
-export function ValueCell({
-  label,
-  value,
-  onPress,
-  picture,
-  color,
-  flex = 1,
-}: CellProps): ReactNode {
+export function ValueCell(props: CellProps): ReactNode {
+  const { label, value, onPress, picture, color, flex = 1, once } = props;
   return (
     <Touchable
       accessibilityLabel={label}
       accessibilityValue={{ text: value }}
+      once={once}
       onPress={onPress}
       style={[styles.cell, { flex }]}
     >
