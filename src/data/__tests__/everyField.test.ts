@@ -45,3 +45,13 @@ describe.each(FIELDS)('%s: %s', (_, name, field, inputs) => {
     );
   });
 });
+
+const TYPED_FIELDS = FIELDS.filter(([, , field]) => field.kind === 'typed');
+
+it.each(TYPED_FIELDS)('%s: %s reads back what its cell shows', (_, __, field) => {
+  const presets = field.presets.map((text) => field.parse(text, REFERENCE).value);
+  for (const value of [field.initial, ...presets]) {
+    const shown = field.format(value, REFERENCE);
+    expect(field.format(field.parse(shown, REFERENCE).value, REFERENCE)).toBe(shown);
+  }
+});

@@ -87,6 +87,7 @@ const tableFields = {
     initial: 1,
     min: 1,
     max: 999,
+    unit: '×',
     integer: true,
     presets: [1, 4, 8, 16, 32],
     format: (count) => `${count} ×`,

@@ -1,6 +1,7 @@
 import { formatRange } from '../format';
 import { formatHz, frequencyToHz, type Frequency, type Pitch } from '../pitch/frequency';
 import { HZ_RANGE, inRange, type Range } from '../range';
+import { splitMicrotone } from './microtone';
 import { parseNumber } from './number';
 import { accept, refuse, type Parsed } from './parsed';
 import { parsePitch } from './pitch';
@@ -11,16 +12,24 @@ export const DETUNING_CENTS: Range = { min: -100, max: 100 };
 
 /** Cents start at the first sign after a digit, so the minus in C-1 stays with the octave. */
 const NAME_AND_CENTS = /^(\D*\d+),? ?\(?([+-][^)]*)\)?$/;
+/** Zero is printed with no sign: A4 0.0¢. */
+const ZERO_CENTS = /(\d) ±?0(?:\.0+)?¢?$/;
 /** As in A=440. */
 const A4_EQUALS = /^a[4']? ?= ?/i;
 
 /** @example parseDetunedPitch('A#4−49¢') // { midi: 70, cents: -49, alteration: 1 } */
 export function parseDetunedPitch(text: string): Parsed<Pitch> {
-  const [, name = text, offset = '0'] = NAME_AND_CENTS.exec(tidy(text)) ?? [];
+  const microtone = splitMicrotone(tidy(text));
+  const plain = microtone.rest.replace(ZERO_CENTS, '$1');
+  const [, name = plain, offset = '0'] = NAME_AND_CENTS.exec(plain) ?? [];
   const pitch = parsePitch(name);
   if (!pitch.ok) return pitch;
-  const cents = parseNumber(offset, { unit: '¢', ...DETUNING_CENTS });
-  return cents.ok ? accept({ ...pitch.value, cents: cents.value }) : cents;
+  const cents = parseNumber(offset, {
+    unit: '¢',
+    min: DETUNING_CENTS.min - microtone.cents,
+    max: DETUNING_CENTS.max - microtone.cents,
+  });
+  return cents.ok ? accept({ ...pitch.value, cents: microtone.cents + cents.value }) : cents;
 }
 
 /** @example parseHz('A = 440', HZ_RANGE), parseHz('0,44 kHz', HZ_RANGE) // 440 */

@@ -14,6 +14,7 @@ const MAX_LENGTH = 40;
 
 const OTHER_SPELLINGS: Record<string, string[] | undefined> = {
   '¢': ['cents', 'cent', 'ct', 'c'],
+  '×': ['x'],
   hz: ['hertz'],
   bars: ['bar'],
   frames: ['frame', 'fr', 'f'],
@@ -38,7 +39,7 @@ export function parseNumber(text: string, rule: NumberRule): Parsed<number> {
   if (signed.length > MAX_LENGTH) return refuse(`That is too long. ${askForNumber(rule)}`);
 
   const sign = signed.startsWith('-') ? -1 : 1;
-  const digits = signed.replace(/^[-+±] ?/, '');
+  const digits = signed.replace(/^(\+\/?-|[-+±]) ?/, '');
   if (COMMA_OR_THOUSANDS.test(digits)) return settleMark(digits, sign, rule);
   // Three decimals of a second are its milliseconds.
   if (POINT_OR_THOUSANDS.test(digits) && rule.unit !== 's') return settleMark(digits, sign, rule);

@@ -29,6 +29,7 @@ it.each([
   ['1.500', 1500, HZ],
   ['440.000', 440, HZ],
   ['1.955¢', 1.955, CENTS],
+  ['+/- 3¢', 3, CENTS],
   ['-0', 0, CENTS],
   ['16.0', 16, COUNT],
 ])('reads %j as %d', (text, value, rule) => {

@@ -1,3 +1,6 @@
+import { centsBetween, frequencyToHz } from '../../pitch/frequency';
+import { harmonicSeries } from '../../pitch/harmonicSeries';
+import { nameAndCents } from '../../pitch/names';
 import { parseFrequency } from '../frequency';
 import { parsePitch } from '../pitch';
 
@@ -54,6 +57,24 @@ it.each([
   ['a′ = 415,3 Hz', 415.3],
   ['A4 (+14¢)', { midi: 69, cents: 14, alteration: 0 }],
   ['B♭\uFE0F3', { midi: 58, cents: 0, alteration: -1 }],
+  ['A4 0.0¢', { midi: 69, cents: 0, alteration: 0 }],
+  ['A 0', { midi: 21, cents: 0, alteration: 0 }],
+  ['e quarter flat 5', { midi: 76, cents: -50, alteration: 0 }],
 ])('reads the frequency %s', (text, value) => {
   expect(parseFrequency(text, 440)).toEqual({ ok: true, value });
 });
+
+it.each(['semitone', 'quarter', 'sixth', 'eighth', 'just'])(
+  'reads back 64 partials of 55 Hz as they are printed with %s accidentals',
+  (accidentals) => {
+    const series = harmonicSeries(55, 'harmonic', 64, {
+      a4Hz: 440,
+      spelling: 'sharps',
+      accidentals,
+    });
+    for (const { number, written } of series) {
+      const { value } = parseFrequency(nameAndCents(written, 2), 440);
+      expect(centsBetween(55 * number, frequencyToHz(value, 440))).toBeCloseTo(0, 1);
+    }
+  },
+);

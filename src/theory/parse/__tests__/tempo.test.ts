@@ -15,6 +15,10 @@ it.each([
   ['dotted ♩ = 60', 60, 'dotted-quarter'],
   ['♪ ≈ 560/3', 560 / 3, 'eighth'],
   ['\u{1D15E} = 48', 48, 'half'],
+  ['\u{1D15F}. = 48', 48, 'dotted-quarter'],
+  ['\u{1D160}=126', 126, 'eighth'],
+  ['♩ 120', 120, 'quarter'],
+  ['Allegro ma non troppo (♩ = 120)', 120, 'quarter'],
 ])('reads %s', (text, bpm, beatUnit) => {
   expect(parseTempoMark(text)).toEqual({ ok: true, value: { bpm, beatUnit } });
 });
