@@ -106,6 +106,11 @@ it.each([
   expect(splitLink(`/ratio?value=${text}`).params).toEqual({ value: expected });
 });
 
+it('reads a pitch too low to hear, which Frequency & Pitch can share', () => {
+  const { inputs } = moduleById('frequency-pitch');
+  expect(follow(inputs, { frequency: 'C-1' }).frequency).toMatchObject({ midi: 0 });
+});
+
 it('still reads JSON where a value has a short form', () => {
   const pivot = { row: { division: 8, dotted: true }, column: { division: 4 } };
   const { inputs } = moduleById('tempo-modulation');

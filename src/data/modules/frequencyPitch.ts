@@ -1,14 +1,22 @@
-import { formatHz, frequencyToHz } from '@/src/theory/pitch/frequency';
-import { detunedName } from '@/src/theory/pitch/names';
+import { parseDetunedPitch, parseFrequency } from '@/src/theory/parse/frequency';
+import type { Parsed } from '@/src/theory/parse/parsed';
+import { formatHz, frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
+import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
 import { MIDI_RANGE } from '@/src/theory/range';
 import { a4Field, frequencyField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
+/** The Pitch and MIDI boxes take notes too low to hear, so a link must too. */
+function fromLink(text: string, { a4Hz }: PitchReference): Parsed<Frequency> {
+  const pitch = parseDetunedPitch(text);
+  return pitch.ok ? pitch : parseFrequency(text, a4Hz);
+}
+
 export const frequencyPitchInputs = moduleInputs(
   'frequency-pitch',
   {
-    frequency: frequencyField('Frequency', { midi: 69, cents: 0, alteration: 0 }),
+    frequency: { ...frequencyField('Frequency', { midi: 69, cents: 0, alteration: 0 }), fromLink },
     a4Hz: { ...a4Field, follows: 'a4Hz' },
   },
   {
