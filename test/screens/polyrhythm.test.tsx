@@ -80,6 +80,15 @@ describe('the streams', () => {
     expect(button('Stream 2: 5 pulses on Clave, 800 ms apart')).toBeOnTheScreen();
   });
 
+  it('keep their timbres when the counts are reset', async () => {
+    await launch('/polyrhythm?streams=7-clap:5-rim');
+    await press('Pulses');
+    await press('Reset');
+    await press('Done');
+
+    expect(button(/^Stream 2: 3 pulses on Rim/)).toBeOnTheScreen();
+  });
+
   it('removes a stream', async () => {
     await launch(THREE_STREAMS);
     await press(/^Stream 2/);

@@ -73,7 +73,7 @@ export function streamsField(base: Stream[]): TypedField<Stream[]> {
     kind: 'typed',
     label: 'Pulses',
     help: 'The first count is the beat: a cycle lasts that many beats of the base tempo.',
-    initial: withPulses([], INITIAL_PULSES),
+    initial: withPulses(base, INITIAL_PULSES),
     unit: '',
     hint,
     keyboard: 'numbers',
