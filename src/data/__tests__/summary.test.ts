@@ -30,3 +30,15 @@ it.each([
 ])('tells a saved %s with %s from one with %s', (id, one, other) => {
   expect(summaryOf(id, one)).not.toBe(summaryOf(id, other));
 });
+
+it('leaves out the selected partials that a lower count hides', () => {
+  expect(summaryOf('harmonic-series', 'partials=8&selected=5,7,9,11')).toBe(
+    '8 harmonics of E1 · selected 5, 7',
+  );
+});
+
+it('names no pivot whose tuplet the matrix lacks', () => {
+  expect(summaryOf('tempo-modulation', 'pivot=quintuplet-quarter,eighth&maxTuplet=3')).toContain(
+    '♪ becomes ♩ (×0.5)',
+  );
+});

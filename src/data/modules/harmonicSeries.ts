@@ -70,11 +70,14 @@ export const harmonicSeriesInputs = moduleInputs(
     consequences: ({ selected = [] }, { partials }) => ({
       partials: Math.max(partials, ...selected),
     }),
-    summary: ({ mode, partials, family, selected }, shown) => [
-      `${formatCount(partials, mode)} of ${shown('fundamental')}`,
-      family !== 'none' && familyName(family, mode),
-      selected.length > 0 && `selected ${shown('selected')}`,
-    ],
+    summary({ mode, partials, family, selected }, shown) {
+      const listed = selected.filter((number) => number <= partials);
+      return [
+        `${formatCount(partials, mode)} of ${shown('fundamental')}`,
+        family !== 'none' && familyName(family, mode),
+        listed.length > 0 && `selected ${listed.join(', ')}`,
+      ];
+    },
     result({ fundamental, mode, partials }, reference) {
       const { hz, nearest } = seriesPartial(fundamental, mode, partials, inSemitones(reference));
       return `Partial ${partials} is ${formatHz(hz)} Hz, ${nameAndCents(nearest)}`;

@@ -83,7 +83,6 @@ export const plannerGuide: Guide = {
   answers: 'Which metric modulations lead from one tempo to a distant one?',
   formula: 'final BPM = start × each step’s ratio',
   tips: [
-    'Each step turns on a pivot: a note value that keeps its length while the tempo changes around it.',
     'The closest path comes first, but the match with the fewest steps is selected: it is often the better music.',
     'Under each step is its marking for the score. Its arrows point to the tempo that each note belongs to.',
     '“Hear path” plays the beat on wood and each pivot on a bell. The MIDI file holds the same bars, and “Share as MusicXML” leaves them empty to write in.',

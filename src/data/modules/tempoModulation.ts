@@ -3,6 +3,7 @@ import {
   describeTempoChange,
   pivotNotes,
   pivotRatio,
+  type Pivot,
 } from '@/src/theory/time/pivot';
 import { locatePivot } from '@/src/theory/time/tempoMatrix';
 import { optionalField } from '../fields/optionalField';
@@ -12,6 +13,13 @@ import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 
 const TRIPLET_PIVOT = { row: { division: 4 }, column: { division: 4, tuplet: 3 } };
+
+/** The selected cell's, which is another while the stored one needs a larger tuplet. */
+function shownPivot(pivot: Pivot, maxTuplet: number): Pivot {
+  const notes = pivotNotes(maxTuplet);
+  const { rowIndex, columnIndex } = locatePivot(pivot, maxTuplet);
+  return { row: notes[rowIndex], column: notes[columnIndex] };
+}
 
 export const tempoModulationInputs = moduleInputs(
   'tempo-modulation',
@@ -31,14 +39,12 @@ export const tempoModulationInputs = moduleInputs(
   {
     summary: ({ pivot, targetBpm, maxTuplet }, shown) => [
       `♩ = ${shown('bpm')}`,
-      describePivot(pivot),
+      describePivot(shownPivot(pivot, maxTuplet)),
       targetBpm !== null && `target ${shown('targetBpm')} ${shown('tolerance')}`,
       `tuplets to ${maxTuplet}`,
     ],
     result({ bpm, pivot, maxTuplet }) {
-      const notes = pivotNotes(maxTuplet);
-      const { rowIndex, columnIndex } = locatePivot(pivot, maxTuplet);
-      const ratio = pivotRatio({ row: notes[rowIndex], column: notes[columnIndex] });
+      const ratio = pivotRatio(shownPivot(pivot, maxTuplet));
       return describeTempoChange(bpm, bpm * ratio.valueOf());
     },
   },
@@ -48,8 +54,7 @@ export const tempoModulationGuide: Guide = {
   answers: 'Which tempos lie one metric modulation away, and how is each one marked?',
   formula: 'new BPM = old BPM × row ÷ column',
   tips: [
-    'A modulation turns on a pivot: a note value that keeps its length while the tempo changes around it.',
-    'The beat moves from the row’s value to the column’s. Write the marking as it stands above the staff.',
+    'Each cell is a pivot: the beat moves from the row’s value to the column’s. Write the marking as it stands above the staff.',
     'Tap a cell to copy its BPM. “Continue from here” makes its exact tempo the start.',
   ],
   example: {
