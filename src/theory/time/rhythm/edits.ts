@@ -85,9 +85,18 @@ export function seatOf({ item, path, inside }: Located<Item>): Seat {
   return { parent, before, after, startTick, endTick: startTick + itemTicks(item) };
 }
 
+function isSilent(item: Item): boolean {
+  return isTuplet(item) ? item.items.every(isSilent) : item.rest === true;
+}
+
+/** The notes that take an item's place, which are rests if it was silent. */
+function inPlaceOf(item: Item, notes: Note[]): Note[] {
+  return isSilent(item) ? notes.map((note) => ({ ...note, rest: true })) : notes;
+}
+
 /**
  * Overwrites, as a notation program does: something longer takes over the notes after it, and
- * something shorter leaves notes in the gap, or rests after a rest. It never overwrites another tuplet.
+ * something shorter leaves notes in the gap. It never overwrites another tuplet.
  */
 function overwrite(target: Located<Item>, replacement: Item[]): Edited {
   const { parent, before, after, startTick, endTick } = seatOf(target);
@@ -102,11 +111,10 @@ function overwrite(target: Located<Item>, replacement: Item[]): Edited {
     );
   }
 
-  const isRest = !isTuplet(target.item) && target.item.rest;
   const items = [
     ...before,
     ...replacement,
-    ...fill(parent, newEndTick, endTick).map((note) => (isRest ? { ...note, rest: true } : note)),
+    ...inPlaceOf(target.item, fill(parent, newEndTick, endTick)),
     ...itemsBetween(parent, Math.max(endTick, newEndTick), Infinity),
   ];
   return rebuild({ ...parent, items }, target.path.slice(0, -1), target.inside.slice(0, -1));
@@ -128,14 +136,15 @@ export function stepLength(note: Located<Note>, direction: 1 | -1): Edited {
 export function nestTuplet(note: Located<Note>): Edited {
   const m = note.item.dotted ? 3 : 2;
   const shape = { n: m + 1, m, division: note.item.division * 2 };
-  return overwrite(note, [{ ...shape, items: fill(shape, 0, shape.n * slotTicks(shape)) }]);
+  const items = inPlaceOf(note.item, fill(shape, 0, shape.n * slotTicks(shape)));
+  return overwrite(note, [{ ...shape, items }]);
 }
 
 /** Gives a tuplet's slots back to the one around it, as notes. */
 export function removeTuplet(tuplet: Located<Tuplet>): Edited {
   if (tuplet.inside.length === 0) return refuse('The outermost tuplet can’t be removed.');
   const { parent, startTick, endTick } = seatOf(tuplet);
-  return overwrite(tuplet, fill(parent, startTick, endTick));
+  return overwrite(tuplet, inPlaceOf(tuplet.item, fill(parent, startTick, endTick)));
 }
 
 /** The same items, written in values `factor` times as short. */

@@ -51,6 +51,24 @@ describe('editing a note', () => {
   });
 });
 
+describe('silence stays silent', () => {
+  const WITH_REST = tuplet(3, 2, 4, [rest(4), note(2)]);
+  const WITH_SILENT_TRIPLET = tuplet(3, 2, 4, [tuplet(3, 2, 8, Array(3).fill(rest(8))), note(2)]);
+
+  it('when a rest is nested', () => {
+    expect(outcome(nestTuplet(noteAt(WITH_REST, 0)))).toBe('3:2(3:2(8r 8r 8r) 2)');
+  });
+
+  it('when a tuplet of rests is removed', () => {
+    expect(outcome(removeTuplet(tupletAt(WITH_SILENT_TRIPLET, 0)))).toBe('3:2(4r 2)');
+  });
+
+  it('when a tuplet of rests is shortened', () => {
+    const edited = reshapeTuplet(tupletAt(WITH_SILENT_TRIPLET, 0), { n: 3, m: 2, division: 16 });
+    expect(outcome(edited)).toBe('3:2(3:2(16r 16r 16r) 8r 2)');
+  });
+});
+
 describe('nesting', () => {
   it('turns a note into a triplet as long', () => {
     expect(outcome(nestTuplet(noteAt(TRIPLET, 1)))).toBe('3:2(4 3:2(8 8 8) 4)');
