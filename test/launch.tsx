@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { createFakeBilling } from '@/dev/billing.fake';
 import { drawnMenus } from '@/dev/drawnMenus';
@@ -57,4 +57,12 @@ export async function launch(
   });
   await settle();
   return { ...services, billing, keychain, storage };
+}
+
+/** From landscape to portrait, or back. */
+export async function turnDevice() {
+  const { width, height, ...scales } = Dimensions.get('window');
+  const turned = { ...scales, width: height, height: width };
+  act(() => Dimensions.set({ window: turned, screen: turned }));
+  await settle();
 }

@@ -4,7 +4,7 @@ import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { spectralInputs } from '@/src/data/modules/spectral';
 import { wavFile } from '@/src/dsp/files/writeWav';
 import { button, followLink, press, pressInBar, settle } from '../actions';
-import { launch } from '../launch';
+import { launch, turnDevice } from '../launch';
 import { join, tone } from '../signals';
 import {
   catchUp,
@@ -107,6 +107,14 @@ describe('the view', () => {
   it('zooms in on the cursor', async () => {
     await readPhrase();
     await press('Zoom in');
+    await catchUp();
+    expect(pictureInWords()).toMatch('from 00:01.000 to 00:02.000');
+  });
+
+  it('keeps its zoom when the iPad turns', async () => {
+    await readPhrase();
+    await press('Zoom in');
+    await turnDevice();
     await catchUp();
     expect(pictureInWords()).toMatch('from 00:01.000 to 00:02.000');
   });

@@ -21,6 +21,13 @@ async function openEditor(page) {
   if (page.viewportSize().width < 1040) await press(page, 'Edit tuplets');
 }
 
+/** Fails if the table stops drawing rows on the way. */
+async function scrollToLastNote(page) {
+  for (let number = 8; number <= 128; number += 8) {
+    await page.getByLabel(new RegExp(`^${number}\\. `)).evaluate((row) => row.scrollIntoView());
+  }
+}
+
 export const scenes = [
   { name: 'rhythm', path: '/rhythm', act: loadExample },
   { name: 'rhythm-editor', path: '/rhythm', act: openEditor },
@@ -34,4 +41,5 @@ export const scenes = [
   },
   { name: 'rhythm-deepest', path: link(SIX_DEEP) },
   { name: 'rhythm-most-notes', path: link(MOST_NOTES) },
+  { name: 'rhythm-last-note', path: link(MOST_NOTES), act: scrollToLastNote },
 ];

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   filling: { flex: 1 },
   growing: { flexGrow: 1 },
-  pinned: { flexGrow: 0 },
+  pinned: { flexGrow: 0, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   stage: { backgroundColor: colors.stage },
   panel: {
     width: sizes.panelWidth,
