@@ -92,10 +92,12 @@ export function MarkLabels({ track, markedBar, scale, detailed }: MarksProps): R
       .filter((bar) => bar.mark)
       .map(({ mark = '', number, startSeconds }) => {
         const boxWidth = Math.min(MARK.widest, MARK.size + (mark.length - 1) * MARK.letterWidth);
-        const numberWidth = detailed ? spacing.sm + String(number).length * DIGIT_WIDTH : 0;
+        const showsNumber = detailed && mark !== String(number);
+        const numberWidth = showsNumber ? spacing.sm + String(number).length * DIGIT_WIDTH : 0;
         return {
           mark,
           number,
+          showsNumber,
           left: startSeconds * scale.pointsPerSecond,
           width: boxWidth + numberWidth + spacing.xs,
         };
@@ -105,14 +107,14 @@ export function MarkLabels({ track, markedBar, scale, detailed }: MarksProps): R
 
   return (
     <View aria-hidden style={styles.axis}>
-      {labels.map(({ mark, number, left, width }) => (
+      {labels.map(({ mark, number, showsNumber, left, width }) => (
         <View key={number} style={[styles.label, { left, maxWidth: width }]}>
           <MarkBox
             mark={mark}
             size={MARK.size}
             color={number === markedBar?.number ? colors.accent : colors.label}
           />
-          {detailed && (
+          {showsNumber && (
             <Text variant="smallNumber" allowFontScaling={false}>
               {number}
             </Text>
