@@ -43,6 +43,14 @@ describe('one step', () => {
     expect(await tempoAfterUndoing(drag)).toBe(90);
   });
 
+  it('is Ratio’s = key, which also adds to Recent', async () => {
+    await launch('/ratio?expression=7/4');
+    await type('Expression', '11/8');
+    await press('Equals');
+    await pressInBar('Undo');
+    expect(textBox('Expression')).toHaveDisplayValue('7/4');
+  });
+
   it('is a whole hold of a stepper', async () => {
     async function hold() {
       fireEvent(button('Increase BPM'), 'longPress');

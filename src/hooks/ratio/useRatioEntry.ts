@@ -5,6 +5,7 @@ import { afterEquals, entryBetween, type Entry } from '@/src/theory/parse/keypad
 import { evaluateExpression } from '@/src/theory/parse/ratio';
 import { useDraft } from '../useDraft';
 import { useInputs } from '../useInputs';
+import { useUndoStep } from '../useUndoStep';
 
 export interface RatioEntry extends Entry {
   /** Whose result to show: the text if it has one, and otherwise the committed expression. */
@@ -31,6 +32,7 @@ export function useRatioEntry(): RatioEntry {
   const [{ expression, recent }, change] = useInputs(ratioInputs);
   const load = (next: string): void => change({ expression: next });
   const draft = useDraft({ value: expression, parse: parseExpression, onCommit: load });
+  const undoStep = useUndoStep();
   const text = draft.typed ?? expression;
   const evaluation = evaluateExpression(text);
 
@@ -46,9 +48,12 @@ export function useRatioEntry(): RatioEntry {
 
   function submit(): void {
     if (!evaluation.ok) return showError(evaluation.message);
-    const committed = draft.commit();
-    change({ recent: withRecent(recent, committed) });
-    setCursor({ ...entryBetween(committed), isAfterEquals: true });
+    undoStep.start();
+    undoStep.add(() => {
+      const committed = draft.commit();
+      change({ recent: withRecent(recent, committed) });
+      setCursor({ ...entryBetween(committed), isAfterEquals: true });
+    });
     showConfirmation('Kept in Recent');
   }
 
