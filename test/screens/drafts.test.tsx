@@ -223,6 +223,13 @@ it('sets the beat unit along with a tempo that names it', async () => {
   expect(button('Beat unit')).toHaveAccessibilityValue({ text: 'Eighth' });
 });
 
+it('does not call a ratio cents', async () => {
+  await launch('/interval');
+  await press('Interval');
+  await type('Interval', '7/4');
+  expect(screen.queryByText('¢')).toBeNull();
+});
+
 it('shows the unit of a bare number, and of no other', async () => {
   await launch('/duration');
   await press('Offset');

@@ -16,8 +16,8 @@ import { TapTempoButton } from './TapTempoButton';
 
 /** What fits between the steppers on the narrowest phone. */
 const LONGEST_HEADLINE = 5;
-/** Other text has a unit of its own. */
-const BARE_NUMBER = /^[-−+\d.,/ ]+$/;
+/** Other text has a unit of its own, or may be a ratio. */
+const BARE_NUMBER = /^[-−+\d., ]+$/;
 
 interface Props<T> {
   field: TypedField<T>;
