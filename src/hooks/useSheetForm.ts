@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Parsed } from '@/src/theory/parse/parsed';
+import { accept, type Parsed } from '@/src/theory/parse/parsed';
 import { useCloseSheet } from './useCloseSheet';
 import { useDraft } from './useDraft';
 
@@ -27,10 +27,13 @@ export function useSheetForm<T, Typed>({
 }: Options<T, Typed>): SheetForm<T, Typed> {
   const close = useCloseSheet();
   const [kept, setKept] = useState<Typed | null>(null);
-  const draft = useDraft<T | null, Typed>({
-    value: null,
-    parse,
-    onCommit: (value) => value !== null && onCommit(value),
+  const draft = useDraft<Typed, Typed>({
+    value: initial,
+    parse: accept,
+    onCommit(last) {
+      const final = parse(last);
+      if (final.ok) onCommit(final.value);
+    },
   });
   const typed = kept ?? initial;
   const parsed = parse(typed);
