@@ -25,7 +25,7 @@ export function useReplaceInputs(
     const outcome = change.ok ? changeInputs(store, inputs, change.value) : change;
     if (!outcome.ok) showError(`Nothing was changed. ${outcome.message}`);
     else if (outcome.value.isUndoStep) {
-      offerUndo(message, () => undo(inputs, before));
+      offerUndo(inputs.key, message, () => undo(inputs, before));
     }
   };
 }

@@ -1,7 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+/** The key of the inputs that the latest toast offers to undo, if it does. */
+let offeredKey: string | null = null;
+
 function show(type: string, message: string, visibilityTime: number, onUndo?: () => void): void {
+  offeredKey = null;
   Toast.show({ type, text1: message, visibilityTime, props: { onUndo } });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -14,6 +18,11 @@ export function showError(message: string): void {
   show('error', message, 5000);
 }
 
-export function offerUndo(message: string, onUndo: () => void): void {
+export function offerUndo(inputsKey: string, message: string, onUndo: () => void): void {
   show('success', message, 8000, onUndo);
+  offeredKey = inputsKey;
+}
+
+export function withdrawUndo(inputsKey: string): void {
+  if (inputsKey === offeredKey) Toast.hide();
 }

@@ -107,6 +107,12 @@ describe('the toast’s Undo', () => {
     expect(stack()).toEqual(['index', 'polyrhythm']);
   });
 
+  it('does not follow the user to another module', async () => {
+    await launch('/duration?bpm=90');
+    await followLink('/rhythm');
+    expect(screen.queryByLabelText('Undo that')).toBeNull();
+  });
+
   it('goes with the toast', async () => {
     await launch('/duration?bpm=90');
     await settle(8000);
@@ -123,13 +129,13 @@ describe('the toast’s Undo', () => {
 
 describe('a module that is already open', () => {
   it('is returned to by a hand-over', async () => {
-    await launch('/tempo-modulation');
+    await launch('/tempo-modulation?bpm=66');
     await press('Open in…');
     await press(/^Duration/);
     await press('Open in…');
     await press(/^Tempo Modulation/);
     expect(stack()).toEqual(['index', 'tempo-modulation']);
-    expect(screen.getByText('Inputs replaced')).toBeOnTheScreen();
+    expect(button('Undo that')).toBeOnTheScreen();
   });
 
   it('is returned to by a link, and takes its values', async () => {

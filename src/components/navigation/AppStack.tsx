@@ -16,6 +16,7 @@ import {
   moduleRoute,
   PAYWALL_ROUTE,
 } from '@/src/services/navigation/routes';
+import { withdrawUndo } from '@/src/services/toasts';
 import { colors, typography } from '@/src/theme';
 
 type ScreenOptions = Extract<ComponentProps<typeof Stack>['screenOptions'], { title?: string }>;
@@ -84,6 +85,12 @@ export function AppStack(): ReactNode {
   const screenInView = useScreenInView();
   const silence = useEffectEvent(useSilence(METRONOME_SOUND));
   useEffect(() => silence(), [screenInView]);
+
+  // Over another screen, the toast's Undo would change a module that is out of sight.
+  useEffect(() => {
+    const module = moduleOfScreen(screenInView);
+    if (module) return () => withdrawUndo(module.inputs.key);
+  }, [screenInView]);
 
   return (
     <ThemeProvider value={theme}>
