@@ -95,7 +95,8 @@ it('copies columns in which a name stays text', async () => {
 });
 
 it('exports the chosen tempo as MIDI', async () => {
-  const { sharing } = await launch(`${CUE}&chosenTempo=135.5`);
+  const { sharing } = await launch(CUE);
+  await press(/^135.50 BPM/);
   await pressInBar('Share as MIDI');
   const [{ microsecondsPerBeat }] = readMidi(sharing.sharedFile.bytes)('setTempo');
   expect(60e6 / microsecondsPerBeat).toBeCloseTo(135.5, 3);

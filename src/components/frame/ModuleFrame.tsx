@@ -88,7 +88,10 @@ export function ModuleFrame(props: Props): ReactNode {
       <View style={styles.filling}>
         {!wide && viewSwitch}
         <Pane
-          style={[isPinned && styles.pinned, wide && results === undefined && styles.stage]}
+          style={[
+            isPinned && styles.pinned,
+            wide && results === undefined && !rows && styles.stage,
+          ]}
           contentStyle={wide && [styles.growing, { paddingBottom: bottom }]}
           childrenStyle={wide && styles.growing}
           rows={isPinned ? undefined : rows}

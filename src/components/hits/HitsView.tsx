@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
+import { durationInputs } from '@/src/data/modules/duration';
 import { useCueSound } from '@/src/hooks/hits/useCueSound';
 import { useTempoSearch } from '@/src/hooks/hits/useTempoSearch';
 import { useLayout } from '@/src/hooks/useLayout';
+import { useStored } from '@/src/hooks/useStored';
 import { ViewSwitch } from '../duration/ViewSwitch';
 import { ModuleFrame } from '../frame/ModuleFrame';
 import { CueActions } from './CueActions';
 import { CueControls } from './CueControls';
-import { HitList } from './HitList';
+import { hitRows } from './hitRows';
 import { HitsStage } from './HitsStage';
 import { ListButtons } from './ListButtons';
 import { cueMidiFile, cueText } from './sharing';
@@ -15,7 +17,8 @@ import { TempoTable } from './TempoTable';
 
 /** Duration's view of a film cue: its hits, and the tempos that catch them. */
 export function HitsView(): ReactNode {
-  const { wide } = useLayout();
+  const values = useStored(durationInputs);
+  const { wide, cramped, stageWidth } = useLayout();
   const search = useTempoSearch();
   const fit = search.selected;
   const sound = useCueSound(fit);
@@ -33,12 +36,7 @@ export function HitsView(): ReactNode {
           {!wide && fit && <TempoPages search={search} />}
         </>
       }
-      results={
-        <>
-          <HitList fit={fit} />
-          <ListButtons />
-        </>
-      }
+      rows={[...hitRows(values, fit, stageWidth, cramped), <ListButtons key="buttons" />]}
       list={wide ? <TempoTable search={search} /> : undefined}
       actions={<CueActions fit={fit} sound={sound} />}
     />

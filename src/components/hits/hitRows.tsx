@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { cueOf, type CueValues } from '@/src/data/cueSetup';
-import { durationInputs } from '@/src/data/modules/duration';
-import { useLayout } from '@/src/hooks/useLayout';
-import { useStored } from '@/src/hooks/useStored';
 import { formatCount } from '@/src/theory/format';
 import { parseHitFrames } from '@/src/theory/parse/hit';
 import { hitTitle } from '@/src/theory/time/cue/cue';
@@ -11,7 +8,7 @@ import type { CueFit } from '@/src/theory/time/cue/fit';
 import { formatTimecode } from '@/src/theory/time/timecode';
 import { MoreButton } from '../ui/RowButtons';
 import { SectionBar } from '../ui/SectionBar';
-import { Table } from '../ui/Table';
+import { tableRows } from '../ui/Table';
 import { fullColumns, NAME_COLUMNS, narrowColumns, type ListedHit } from './listColumns';
 import { describePlace } from './words';
 
@@ -41,32 +38,34 @@ function edit({ number }: ListedHit): void {
   router.navigate({ pathname: '/duration/hit', params: { index: number - 1 } });
 }
 
-export function HitList({ fit }: { fit: CueFit | null }): ReactNode {
-  const values = useStored(durationInputs);
-  const { stageWidth, cramped } = useLayout();
-  const rows = { items: listHits(values, fit), describe, onPress: edit };
+/** The list of hits, under its section bar. */
+export function hitRows(
+  values: CueValues,
+  fit: CueFit | null,
+  width: number,
+  cramped: boolean,
+): ReactElement[] {
+  const table = { items: listHits(values, fit), describe, onPress: edit };
   const count = formatCount(values.hits.length, 'hit');
 
-  if (stageWidth < FULL_COLUMNS_FROM) {
-    return (
-      <>
-        <SectionBar title="Hits" note={fit ? 'frames early or late' : count} />
-        <Table {...rows} columns={fit ? narrowColumns(cramped) : NAME_COLUMNS} hideHeader />
-      </>
-    );
+  if (width < FULL_COLUMNS_FROM) {
+    return [
+      <SectionBar key="title" title="Hits" note={fit ? 'frames early or late' : count} />,
+      ...tableRows({
+        ...table,
+        columns: fit ? narrowColumns(cramped) : NAME_COLUMNS,
+        hideHeader: true,
+      }),
+    ];
   }
-  return (
-    <>
-      <SectionBar
-        title="Hits"
-        note={fit ? `${count} in ${formatCount(fit.barCount, 'bar')}` : count}
-      />
-      <Table
-        {...rows}
-        columns={fullColumns(values.tolerance)}
-        hideHeader={values.hits.length === 0}
-        accessory={(hit) => <MoreButton label={`Edit ${hit.title}`} onPress={() => edit(hit)} />}
-      />
-    </>
-  );
+  const note = fit ? `${count} in ${formatCount(fit.barCount, 'bar')}` : count;
+  return [
+    <SectionBar key="title" title="Hits" note={note} />,
+    ...tableRows({
+      ...table,
+      columns: fullColumns(values.tolerance),
+      hideHeader: values.hits.length === 0,
+      accessory: (hit) => <MoreButton label={`Edit ${hit.title}`} onPress={() => edit(hit)} />,
+    }),
+  ];
 }
