@@ -12,8 +12,6 @@ export interface MeasuredFundamental {
   hz: number;
   /** Each peak's harmonic number, or null for a stray. */
   harmonics: (number | null)[];
-  /** The strays, as indexes into the peaks. */
-  leftOut: number[];
 }
 
 interface Peak {
@@ -160,7 +158,5 @@ export function fundamentalFromPeaks(peaks: Peak[]): MeasuredFundamental | null 
   for (let refit = 0; refit < REFITS; refit += 1) hz = bestFitHz(peaksHz, harmonicsOf(hz));
   hz = Math.max(HZ_RANGE.min, hz);
 
-  const harmonics = harmonicsOf(hz);
-  const leftOut = harmonics.flatMap((harmonic, index) => (harmonic === null ? [index] : []));
-  return { hz, harmonics, leftOut };
+  return { hz, harmonics: harmonicsOf(hz) };
 }

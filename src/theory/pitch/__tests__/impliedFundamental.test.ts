@@ -81,21 +81,24 @@ describe('fundamentalFromPeaks', () => {
   it('reads a sawtooth as its own fundamental', () => {
     const harmonics = [1, 2, 3, 4, 5, 6, 7, 8];
     const peaks = toPeaks(harmonics.map((n) => [220 * n, -6 - 20 * Math.log10(n)]));
-    expect(fundamentalFromPeaks(peaks)).toEqual({ hz: 220, harmonics, leftOut: [] });
+    expect(fundamentalFromPeaks(peaks)).toEqual({ hz: 220, harmonics });
   });
 
   it('leaves out a hum and a stray', () => {
     const peaksHz = [60, 195.98, 392.22, 587.73, 784.09, 980.25, 1176.06, 1501];
     const levelsDb = [-40, -6, -12, -15.5, -18, -20, -21.6, -38];
     const found = fundamentalFromPeaks(toPeaks(peaksHz.map((hz, index) => [hz, levelsDb[index]])));
-    expect(found).toMatchObject({ hz: expect.closeTo(196.01, 1), leftOut: [0, 7] });
+    expect(found).toMatchObject({
+      hz: expect.closeTo(196.01, 1),
+      harmonics: [null, 1, 2, 3, 4, 5, 6, null],
+    });
   });
 
   it('keeps a slightly flat partial that only the best fit explains', () => {
     const peaksHz = [110.1, 220.1, 330.2, 440.1, 549.5];
     const levelsDb = [-6, -12, -16, -18, -20];
     const found = fundamentalFromPeaks(toPeaks(peaksHz.map((hz, index) => [hz, levelsDb[index]])));
-    expect(found).toMatchObject({ hz: expect.closeTo(110.03, 2), leftOut: [] });
+    expect(found).toMatchObject({ hz: expect.closeTo(110.03, 2), harmonics: [1, 2, 3, 4, 5] });
   });
 
   it('goes an octave down rather than leave out a loud peak', () => {
