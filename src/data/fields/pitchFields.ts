@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { formatDecimal } from '@/src/theory/format';
-import { DETUNING_CENTS, parseFrequency, parseHz } from '@/src/theory/parse/frequency';
+import {
+  DETUNING_CENTS,
+  HIGHEST_AUDIBLE_MIDI,
+  parseFrequency,
+  parseHz,
+} from '@/src/theory/parse/frequency';
 import { formatHz, readFrequency, type Frequency } from '@/src/theory/pitch/frequency';
 import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
 import type { Playback } from '@/src/theory/pitch/spelledNote';
@@ -17,8 +22,6 @@ import { numberField } from './numberField';
 
 /** The stepper and the slider move by semitones, over the notes that are audible at any A4. */
 const STEPPED_MIDI: Range = { min: 18, max: MIDI_RANGE.max };
-/** 20,000 Hz at the lowest A4. */
-const HIGHEST_AUDIBLE_MIDI = 137;
 
 const A4_RANGE: Range = { min: 400, max: 480 };
 

@@ -2,7 +2,6 @@ import { parseDetunedPitch, parseFrequency } from '@/src/theory/parse/frequency'
 import type { Parsed } from '@/src/theory/parse/parsed';
 import { formatHz, frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
 import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
-import { MIDI_RANGE } from '@/src/theory/range';
 import { a4Field, frequencyField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
@@ -20,11 +19,6 @@ export const frequencyPitchInputs = moduleInputs(
     a4Hz: { ...a4Field, follows: 'a4Hz' },
   },
   {
-    portable({ frequency, a4Hz }) {
-      // A pitch above G9 has no name that a link can give.
-      const isNameless = typeof frequency !== 'number' && frequency.midi > MIDI_RANGE.max;
-      return { frequency: isNameless ? frequencyToHz(frequency, a4Hz) : frequency, a4Hz };
-    },
     summary: (_, shown) => [shown('frequency'), `A4 = ${shown('a4Hz')}`],
     result({ frequency, a4Hz }, { spelling }) {
       const hz = frequencyToHz(frequency, a4Hz);

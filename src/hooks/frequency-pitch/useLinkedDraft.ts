@@ -34,7 +34,7 @@ export function useLinkedDraft(): LinkedDraft {
   const [{ frequency, a4Hz }, change] = useInputs(frequencyPitchInputs);
   const parsers: Record<LinkedBox, (text: string) => Parsed<Frequency>> = {
     Hz: (text) => parseFrequency(text, a4Hz),
-    Pitch: parseDetunedPitch,
+    Pitch: (text) => parseDetunedPitch(text, MIDI_RANGE.max),
     MIDI: parseMidi,
     Cents: (text) => parseCents(text, frequency, a4Hz),
   };

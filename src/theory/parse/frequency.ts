@@ -9,6 +9,8 @@ import { tidy } from './tidy';
 
 /** How far a typed pitch may lie from its name. */
 export const DETUNING_CENTS: Range = { min: -100, max: 100 };
+/** 20,000 Hz at the lowest A4. */
+export const HIGHEST_AUDIBLE_MIDI = 137;
 
 /** Cents start at the first sign after a digit, so the minus in C-1 stays with the octave. */
 const NAME_AND_CENTS = /^(\D*\d+),? ?\(?([+-][^)]*)\)?$/;
@@ -18,11 +20,11 @@ const ZERO_CENTS = /(\d) ±?0(?:\.0+)?¢?$/;
 const A4_EQUALS = /^a[4']? ?= ?/i;
 
 /** @example parseDetunedPitch('A#4−49¢') // { midi: 70, cents: -49, alteration: 1 } */
-export function parseDetunedPitch(text: string): Parsed<Pitch> {
+export function parseDetunedPitch(text: string, highestMidi = HIGHEST_AUDIBLE_MIDI): Parsed<Pitch> {
   const microtone = splitMicrotone(tidy(text));
   const plain = microtone.rest.replace(ZERO_CENTS, '$1');
   const [, name = plain, offset = '0'] = NAME_AND_CENTS.exec(plain) ?? [];
-  const pitch = parsePitch(name);
+  const pitch = parsePitch(name, highestMidi);
   if (!pitch.ok) return pitch;
   const cents = parseNumber(offset, {
     unit: '¢',

@@ -1,4 +1,5 @@
 import type { Pitch } from '../pitch/frequency';
+import { pitchName } from '../pitch/names';
 import { inRange, MIDI_RANGE } from '../range';
 import { accept, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
@@ -20,7 +21,7 @@ const PITCH = /^([a-g])(?: |-(?=sharp|flat))?([^\d -]{0,5}) ?(-?\d{1,2})$/;
  *
  * @example parsePitch('bb3') // { midi: 58, cents: 0, alteration: -1 }
  */
-export function parsePitch(text: string): Parsed<Pitch> {
+export function parsePitch(text: string, highestMidi = MIDI_RANGE.max): Parsed<Pitch> {
   const match = PITCH.exec(tidy(text).toLowerCase());
   const alteration = match ? ACCIDENTAL_SEMITONES.get(match[2]) : undefined;
   if (!match || alteration === undefined) {
@@ -28,7 +29,7 @@ export function parsePitch(text: string): Parsed<Pitch> {
   }
   const [, letter, , octave] = match;
   const midi = (Number(octave) + 1) * 12 + LETTER_SEMITONES[letter] + alteration;
-  return inRange(midi, MIDI_RANGE)
+  return inRange(midi, { ...MIDI_RANGE, max: highestMidi })
     ? accept({ midi, cents: 0, alteration })
-    : refuse('Out of range. Use C-1 to G9.');
+    : refuse(`Out of range. Use C-1 to ${pitchName(highestMidi, 'sharps')}.`);
 }

@@ -60,6 +60,7 @@ it.each([
   ['A4 0.0¢', { midi: 69, cents: 0, alteration: 0 }],
   ['A 0', { midi: 21, cents: 0, alteration: 0 }],
   ['e quarter flat 5', { midi: 76, cents: -50, alteration: 0 }],
+  ['B♭9 −31.2', { midi: 130, cents: -31.2, alteration: -1 }],
 ])('reads the frequency %s', (text, value) => {
   expect(parseFrequency(text, 440)).toEqual({ ok: true, value });
 });
