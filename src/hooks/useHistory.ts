@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { useServices } from '@/src/context/services';
 import type { Inputs } from '@/src/data/inputs';
 import { retraceInputs } from '@/src/services/storage/changeInputs';
-import type { Direction } from '@/src/services/storage/history';
+import type { HistoryDirection } from '@/src/services/storage/history';
 import { commitDrafts, isTyping, useIsTyping } from './openDrafts';
 
 interface UndoAndRedo {
@@ -12,7 +12,7 @@ interface UndoAndRedo {
   redo(): void;
 }
 
-function useCanGo(inputs: Inputs, direction: Direction): boolean {
+function useCanGo(inputs: Inputs, direction: HistoryDirection): boolean {
   const { store } = useServices();
   return useSyncExternalStore(
     (onChange) => store.watch(inputs, onChange),

@@ -12,13 +12,13 @@ import { useLayout } from '@/src/hooks/useLayout';
 
 export default function ClickSheet(): ReactNode {
   const { compact } = useLayout();
-  const [values, commit] = useInputs(metronomeInputs);
+  const [values, change] = useInputs(metronomeInputs);
   return (
     <Sheet title={clicksField.label}>
       <ChoiceList
         options={clicksField.options}
         value={values.clicks}
-        onChange={(clicks) => commit({ clicks })}
+        onChange={(clicks) => change({ clicks })}
       />
       {compact && (
         <>
@@ -29,14 +29,14 @@ export default function ClickSheet(): ReactNode {
               options={countInField.options}
               value={values.countInBars}
               onSheet
-              onChange={(countInBars) => commit({ countInBars })}
+              onChange={(countInBars) => change({ countInBars })}
             />
           </Inset>
           <SectionBar title={soundField.label} />
           <ChoiceList
             options={soundField.options}
             value={values.sound}
-            onChange={(sound) => commit({ sound })}
+            onChange={(sound) => change({ sound })}
           />
         </>
       )}

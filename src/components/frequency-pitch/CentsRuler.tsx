@@ -26,7 +26,7 @@ export function CentsRuler({ cents }: Props): ReactNode {
         const pin = vec(xOf(cents, width), PIN_Y);
         return (
           <>
-            <Scale width={width} />
+            <Ticks width={width} />
             <Points
               mode="polygon"
               points={[vec(xOf(0, width), AXIS_Y), vec(pin.x, AXIS_Y), pin]}
@@ -43,7 +43,7 @@ export function CentsRuler({ cents }: Props): ReactNode {
 }
 
 /** A component of its own, so that moving the pin does not lay the labels out again. */
-function Scale({ width }: Pick<Size, 'width'>): ReactNode {
+function Ticks({ width }: Pick<Size, 'width'>): ReactNode {
   return (
     <Ruler
       range={RANGE}

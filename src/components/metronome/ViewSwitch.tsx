@@ -5,12 +5,12 @@ import { useInputs } from '@/src/hooks/useInputs';
 import { ViewSegments } from '../frame/ViewSegments';
 
 export function ViewSwitch(): ReactNode {
-  const [{ view }, commit] = useInputs(metronomeInputs);
+  const [{ view }, change] = useInputs(metronomeInputs);
   return (
     <ViewSegments
       options={viewField.options}
       value={view}
-      onChange={(next) => commit({ view: next })}
+      onChange={(next) => change({ view: next })}
     />
   );
 }

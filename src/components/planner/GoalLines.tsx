@@ -6,7 +6,7 @@ import type { PlanQuery } from '@/src/theory/time/planner/plan';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { Drawing } from '../drawing/Drawing';
 import { Text } from '../ui/Text';
-import { spreadApart, type TempoScale } from './staircaseGeometry';
+import { spreadApart, type TempoAxis } from './staircaseGeometry';
 
 const NAME_HEIGHT = 16;
 
@@ -14,7 +14,7 @@ interface Props {
   /** The whole picture that the lines are part of, in words. */
   label: string;
   query: PlanQuery;
-  heightOf: TempoScale;
+  heightOf: TempoAxis;
   bounds: { left: number; right: number; bottom: number };
   /** Whether there is room for their names on the left. */
   named: boolean;

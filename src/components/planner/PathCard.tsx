@@ -16,7 +16,7 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Staircase } from './Staircase';
-import { tempoScale } from './staircaseGeometry';
+import { tempoAxis } from './staircaseGeometry';
 
 const BORDER = 1.5;
 const SUMMARY_WIDTH = 128;
@@ -77,7 +77,7 @@ export function PathCard({ path, selected, hasFewestSteps, sound, onSelect }: Pr
           size="small"
           width={compact ? innerWidth : innerWidth - SUMMARY_WIDTH - PLAY_WIDTH}
           height={STAIRS.height}
-          heightOf={tempoScale(tempos, STAIRS.top, STAIRS.bottom)}
+          heightOf={tempoAxis(tempos, STAIRS.top, STAIRS.bottom)}
           moment={selected ? sound.moment : null}
         />
       </Touchable>

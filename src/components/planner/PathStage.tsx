@@ -8,7 +8,7 @@ import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
 import { Text } from '../ui/Text';
 import { GoalLines } from './GoalLines';
 import { Staircase } from './Staircase';
-import { tempoScale } from './staircaseGeometry';
+import { tempoAxis } from './staircaseGeometry';
 import { markingsHeight } from './StaircaseMarkings';
 
 /** The least height, and the margins around the staircase. */
@@ -38,7 +38,7 @@ export function PathStage({ query, path, moment }: Props): ReactNode {
   const floor = height - bottom - (path ? markingsHeight(path.steps, size, width) : 0);
   const tempos = path ? pathTempos(path) : [];
   const shownBpms = [...tempos, query.startBpm, ...query.viaBpms, query.targetBpm];
-  const heightOf = tempoScale(shownBpms, top, floor - PLINTH);
+  const heightOf = tempoAxis(shownBpms, top, floor - PLINTH);
 
   return (
     <View

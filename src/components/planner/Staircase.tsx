@@ -5,7 +5,7 @@ import { colors, MIN_FONT_SIZE, typography, withOpacity } from '@/src/theme';
 import { formatPathTempos, pathTempos } from '@/src/theory/time/planner/describe';
 import type { Path } from '@/src/theory/time/planner/plan';
 import { Text } from '../ui/Text';
-import { treadLabel, type TempoScale } from './staircaseGeometry';
+import { treadLabel, type TempoAxis } from './staircaseGeometry';
 import { StaircaseMarkings } from './StaircaseMarkings';
 import { StaircasePlayhead } from './StaircasePlayhead';
 
@@ -20,7 +20,7 @@ interface Props {
   width: number;
   /** Of the stairs alone. The markings hang below. */
   height: number;
-  heightOf: TempoScale;
+  heightOf: TempoAxis;
   /** Given for the selected path, which is lit and follows the sound. */
   moment: LiveMoment | null;
 }

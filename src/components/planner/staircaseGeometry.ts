@@ -3,10 +3,10 @@ import { MONO_ADVANCE } from '../ui/FittedNumber';
 const LABEL_MARGIN = 4;
 
 /** Gives a tempo's height in a drawing, measured down from its top. */
-export type TempoScale = (bpm: number) => number;
+export type TempoAxis = (bpm: number) => number;
 
 /** Logarithmic, so that equal ratios are equal rises. The fastest tempo is at `top`. */
-export function tempoScale(bpms: number[], top: number, bottom: number): TempoScale {
+export function tempoAxis(bpms: number[], top: number, bottom: number): TempoAxis {
   const slowest = Math.min(...bpms);
   const span = Math.log(Math.max(...bpms) / slowest);
   return (bpm) => bottom - (bottom - top) * (span === 0 ? 0.5 : Math.log(bpm / slowest) / span);

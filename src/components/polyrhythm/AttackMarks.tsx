@@ -4,7 +4,7 @@ import { colors, drawnTextSizes } from '@/src/theme';
 import { isCoincidence, type AttackPoint, type Composite } from '@/src/theory/time/polyrhythm';
 import { pointOnCircle } from '../drawing/circle';
 import { DrawnFigures, type Figure } from '../drawing/DrawnFigures';
-import { numberedAttacks, type Wheel } from './wheel';
+import { numberedAttacks, type WheelLayout } from './wheel';
 
 const RING_STROKE = 1.5;
 const NUMBER_SIZE = drawnTextSizes.large;
@@ -13,7 +13,7 @@ const NUMBER_DISTANCE = 27;
 const NUMBER_ROOM = 28;
 
 interface Props {
-  wheel: Wheel;
+  wheel: WheelLayout;
   composite: Composite;
 }
 

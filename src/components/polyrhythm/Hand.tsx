@@ -10,12 +10,12 @@ import type { Stream } from '@/src/data/streams';
 import { colors, seriesColors } from '@/src/theme';
 import { isHeard } from '@/src/theory/time/polyrhythm';
 import { pointOnCircle } from '../drawing/circle';
-import type { Wheel } from './wheel';
+import type { WheelLayout } from './wheel';
 
 const GLOW_OPACITY = 0.5;
 
 interface Props {
-  wheel: Wheel;
+  wheel: WheelLayout;
   streams: Stream[];
   playhead: SharedValue<number | null>;
 }
@@ -49,7 +49,7 @@ export function Hand({ wheel, streams, playhead }: Props): ReactNode {
 }
 
 interface GlowProps {
-  wheel: Wheel;
+  wheel: WheelLayout;
   index: number;
   pulses: number;
   phase: DerivedValue<number>;

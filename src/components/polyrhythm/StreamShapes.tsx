@@ -4,14 +4,14 @@ import type { Stream } from '@/src/data/streams';
 import { colors } from '@/src/theme';
 import type { Point } from '../drawing/circle';
 import { streamColor } from './streamLook';
-import { pulsePoints, type Wheel } from './wheel';
+import { pulsePoints, type WheelLayout } from './wheel';
 
 function polygonPath(corners: Point[]): SkPath {
   return Skia.PathBuilder.Make().addPoly(corners, true).detach();
 }
 
 interface Props {
-  wheel: Wheel;
+  wheel: WheelLayout;
   streams: Stream[];
   asRings: boolean;
 }

@@ -7,7 +7,7 @@ import { pointOnCircle, type Point } from '../drawing/circle';
 const NESTING_DEPTH = 0.8;
 
 /** The measures of the cycle, drawn as a clock face. */
-export interface Wheel {
+export interface WheelLayout {
   center: Point;
   radius: number;
   /** The radius that each stream's pulses lie on. */
@@ -24,7 +24,7 @@ export function layOutWheel(
   radius: number,
   pulses: number[],
   view: PolyrhythmSetup['view'],
-): Wheel {
+): WheelLayout {
   const step = view === 'circle' ? 0 : (radius * NESTING_DEPTH) / pulses.length;
   const radii = pulses.map((_, index) => radius - index * step);
   const allPulses = pulses.reduce((sum, count) => sum + count);

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 const ROOMY_FROM = 700;
 
-interface FormRow {
+interface ListedForm {
   form: RatioForm;
   label: string;
   selected: boolean;
@@ -22,7 +22,7 @@ interface FormRow {
   cents: string;
 }
 
-const COLUMNS: Column<FormRow>[] = [
+const COLUMNS: Column<ListedForm>[] = [
   {
     title: 'Form',
     width: 134,

@@ -7,9 +7,9 @@ import type { Timeline } from './timeline';
 
 const FULL_OUTLINE_ROOM = 8;
 
-function boxesOf(notes: TimedNote[], { spanOf, boxTop, boxHeight, boxRadius }: Timeline): SkPath {
+function boxesOf(notes: TimedNote[], { extentOf, boxTop, boxHeight, boxRadius }: Timeline): SkPath {
   const boxes = Skia.PathBuilder.Make();
-  for (const { left, width } of notes.map(spanOf)) {
+  for (const { left, width } of notes.map(extentOf)) {
     const rect = { x: left, y: boxTop, width, height: boxHeight };
     boxes.addRRect({ rect, rx: boxRadius, ry: boxRadius });
   }
@@ -26,7 +26,7 @@ interface Props {
 /** Each note as wide as it is long: one path for each level of nesting, and one for the rests. */
 export function NoteBoxes({ timed, timeline, selected, filled }: Props): ReactNode {
   const { notes, tuplets } = timed;
-  const drawnWidth = timeline.spanOf(tuplets[0]).width;
+  const drawnWidth = timeline.extentOf(tuplets[0]).width;
   const rests = notes.filter(({ item }) => item.rest);
   const levels = seriesColors.flatMap((color) => {
     const own = notes.filter(({ item, inside }) => !item.rest && levelColor(inside) === color);

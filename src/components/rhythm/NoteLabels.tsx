@@ -27,7 +27,7 @@ export function NoteLabels({ notes, timeline, filled, playing }: Props): ReactNo
   const { boxTop, boxHeight } = timeline;
 
   function labelOf(note: TimedNote): ReactNode {
-    const { left, width } = timeline.spanOf(note);
+    const { left, width } = timeline.extentOf(note);
     if (width < NARROWEST_LABELED) return null;
 
     const { rest, dotted } = note.item;

@@ -17,7 +17,7 @@ export function SoundingLight({ timed, timeline, playhead }: Props): ReactNode {
   const startX = timeline.xAt(0);
   const loopWidth = timeline.xAt(timed.totalMs) - startX;
   const lights = timed.notes.map((note) => ({
-    ...timeline.spanOf(note),
+    ...timeline.extentOf(note),
     phase: note.startMs / timed.totalMs,
     color: note.item.rest ? colors.clear : withOpacity(levelColor(note.inside), 0.55),
   }));

@@ -19,7 +19,7 @@ interface Props {
 export function TupletBracket({ tuplet, timeline }: Props): ReactNode {
   const level = tuplet.inside.length;
   const color = seriesColors[level];
-  const { left, width } = timeline.spanOf(tuplet);
+  const { left, width } = timeline.extentOf(tuplet);
   const y = timeline.bracketY(level);
   const hookY = y + timeline.bracketHeight / 3;
   const middle = left + width / 2;

@@ -12,7 +12,7 @@ interface Stretch {
   durationMs: number;
 }
 
-export interface Span {
+export interface Extent {
   left: number;
   width: number;
 }
@@ -25,7 +25,7 @@ export type Timeline = typeof FULL & {
   bracketY(level: number): number;
   xAt(ms: number): number;
   /** Where a note or a tuplet is drawn, with a gap between it and the next. */
-  spanOf(stretch: Stretch): Span;
+  extentOf(stretch: Stretch): Extent;
 };
 
 export function layOutTimeline(timed: TimedRhythm, width: number, compact: boolean): Timeline {
@@ -42,7 +42,7 @@ export function layOutTimeline(timed: TimedRhythm, width: number, compact: boole
     rulerY: boxTop + boxHeight + 16,
     bracketY: (level) => TOP + (level + 0.5) * bracketHeight,
     xAt,
-    spanOf({ startMs, durationMs }) {
+    extentOf({ startMs, durationMs }) {
       const gap = Math.min(BOX_GAP, (durationMs * pointsPerMs) / 4);
       return { left: xAt(startMs) + gap / 2, width: durationMs * pointsPerMs - gap };
     },

@@ -9,7 +9,7 @@ import type { AnalysisAudio } from '@/src/services/analyses/analysisFolder';
 import { spacing } from '@/src/theme';
 import { Text } from '../ui/Text';
 import { describeRate } from './analysisText';
-import { ColorScale } from './ColorScale';
+import { ColorLegend } from './ColorLegend';
 import { OverviewStrip } from './OverviewStrip';
 import { SpectrogramPlot } from './SpectrogramPlot';
 import { ZoomButtons } from './ZoomButtons';
@@ -51,7 +51,7 @@ export function AnalysisStage({ analysis, ...plotProps }: Props): ReactNode {
             : 'Pinch to zoom, drag to pan, tap to set the cursor'}
         </Text>
         {!compact && zoomButtons}
-        <ColorScale rangeDb={audio.rangeDb} width={compact ? 56 : 110} />
+        <ColorLegend rangeDb={audio.rangeDb} width={compact ? 56 : 110} />
       </View>
     </>
   );

@@ -6,7 +6,7 @@ import { MAX_RECORDING_MINUTES } from '@/src/data/analyses';
 import type { IntakeState } from '@/src/services/analyses/intake';
 import { colors, spacing } from '@/src/theme';
 import { formatClock } from '@/src/theory/time/clock';
-import { LevelMeter } from '../microphone/LevelMeter';
+import { LevelLights } from '../microphone/LevelLights';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Gauge } from '../ui/Gauge';
@@ -34,8 +34,8 @@ function Recording({ seconds }: { seconds: number }): ReactNode {
       title="Recording"
       detail={`It stops and is kept after ${MAX_RECORDING_MINUTES} minutes, or if you leave.`}
     >
-      <View style={styles.meter}>
-        <LevelMeter levelDb={levelDb} />
+      <View style={styles.level}>
+        <LevelLights levelDb={levelDb} />
       </View>
     </StageMessage>
   );
@@ -61,6 +61,6 @@ export function IntakeStage({ state }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  meter: { marginTop: spacing.md, transform: [{ scale: 2 }] },
+  level: { marginTop: spacing.md, transform: [{ scale: 2 }] },
   progress: { width: 220 },
 });

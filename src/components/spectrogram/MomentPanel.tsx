@@ -22,7 +22,7 @@ import { PlayButton } from '../ui/PlayButton';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 import { FUNDAMENTAL_REMARKS, listingRule } from './analysisText';
-import { Fundamental } from './Fundamental';
+import { FundamentalReadout } from './FundamentalReadout';
 import { partialColor, PartialsTable, STRAY_MARK } from './PartialsTable';
 
 interface Props {
@@ -75,7 +75,7 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
   return (
     <>
       {wide && <SectionBar title="Implied fundamental" />}
-      <Fundamental hz={fundamental?.hz} small={!wide} />
+      <FundamentalReadout hz={fundamental?.hz} small={!wide} />
       {remark}
       {partialsBar}
       <View style={styles.notation}>

@@ -18,7 +18,7 @@ import { Drawing } from '../drawing/Drawing';
 import { Axes } from './Axes';
 import { CursorFlag, CursorLine } from './Cursor';
 import { HeatMap } from './HeatMap';
-import { Playhead } from './Playhead';
+import { PlotPlayhead } from './PlotPlayhead';
 
 function describe({ timeMs, rows }: Viewport): string {
   const hz = { min: Math.round(rowToHz(rows.min) * 10) / 10, max: Math.round(rowToHz(rows.max)) };
@@ -79,7 +79,7 @@ export function SpectrogramPlot(props: Props): ReactNode {
             </>
           )}
         </Drawing>
-        {playheadMs && <Playhead plot={plot} limits={limits} timeMs={playheadMs} />}
+        {playheadMs && <PlotPlayhead plot={plot} limits={limits} timeMs={playheadMs} />}
         {cursorMs !== null && <CursorFlag plot={plot} timeMs={cursorMs} />}
       </View>
     </GestureDetector>

@@ -20,7 +20,7 @@ const FERMATA_WIDTH = 14;
 const MARK = { size: 20, letterWidth: 8, widest: 96 };
 const NARROWEST_LOOP = { detailed: 112, plain: 48 };
 
-export interface GraphScale {
+export interface GraphAxes {
   width: number;
   height: number;
   pointsPerSecond: number;
@@ -29,7 +29,7 @@ export interface GraphScale {
 
 interface Props {
   track: TimedTrack;
-  scale: GraphScale;
+  axes: GraphAxes;
 }
 
 /** The bars of each ramp, and from each other change of tempo up to the next. */
@@ -45,8 +45,8 @@ function tempoSpans({ rows, bars }: TimedTrack): { first: TimedBar; last: TimedB
 }
 
 /** Each steady tempo, each ramp's end and each hold, where it lasts long enough for a label. */
-export function TempoLabels({ track, scale }: Props): ReactNode {
-  const { width, pointsPerSecond, pointsPerBpm } = scale;
+export function TempoLabels({ track, axes }: Props): ReactNode {
+  const { width, pointsPerSecond, pointsPerBpm } = axes;
   const held = track.bars.filter((bar) => bar.holdSeconds * pointsPerSecond >= FERMATA_WIDTH);
   const above = (bar: TimedBar): number =>
     inQuarters(bar.endBpm, bar.unit) * pointsPerBpm + spacing.sm;
@@ -85,7 +85,7 @@ interface MarksProps extends Props {
 }
 
 /** As many marks as fit under the graph, and the track's length. */
-export function MarkLabels({ track, markedBar, scale, detailed }: MarksProps): ReactNode {
+export function MarkLabels({ track, markedBar, axes, detailed }: MarksProps): ReactNode {
   const length = formatTrackTime(track.durationSeconds);
   const labels = withoutCollisions(
     track.bars
@@ -98,11 +98,11 @@ export function MarkLabels({ track, markedBar, scale, detailed }: MarksProps): R
           mark,
           number,
           showsNumber,
-          left: startSeconds * scale.pointsPerSecond,
+          left: startSeconds * axes.pointsPerSecond,
           width: boxWidth + numberWidth + spacing.xs,
         };
       }),
-    scale.width - length.length * DIGIT_WIDTH,
+    axes.width - length.length * DIGIT_WIDTH,
   );
 
   return (
@@ -134,13 +134,13 @@ interface LoopProps extends Props {
 }
 
 /** A band over the loop. Where that is too short for its name, a line marks its true span. */
-export function LoopBand({ track: { bars }, loop, scale, detailed }: LoopProps): ReactNode {
+export function LoopBand({ track: { bars }, loop, axes, detailed }: LoopProps): ReactNode {
   if (!loop) return <View style={styles.loopRow} />;
   const last = bars[loop.lastBar - 1];
-  const left = bars[loop.firstBar - 1].startSeconds * scale.pointsPerSecond;
-  const width = (last.startSeconds + last.lengthSeconds) * scale.pointsPerSecond - left;
+  const left = bars[loop.firstBar - 1].startSeconds * axes.pointsPerSecond;
+  const width = (last.startSeconds + last.lengthSeconds) * axes.pointsPerSecond - left;
   const nameWidth = Math.max(width, detailed ? NARROWEST_LOOP.detailed : NARROWEST_LOOP.plain);
-  const nameLeft = clamp(left + (width - nameWidth) / 2, { min: 0, max: scale.width - nameWidth });
+  const nameLeft = clamp(left + (width - nameWidth) / 2, { min: 0, max: axes.width - nameWidth });
 
   return (
     <View aria-hidden style={styles.loopRow}>

@@ -12,25 +12,25 @@ import type { TrackProgress } from '@/src/hooks/track/useTrackProgress';
 import { colors, spacing } from '@/src/theme';
 import { inQuarters, positionAt } from '@/src/theory/time/track/timing';
 import { Text } from '../ui/Text';
-import type { GraphScale } from './GraphLabels';
+import type { GraphAxes } from './GraphLabels';
 
 const DOT = 12;
 const TIME_WIDTH = 64;
 
 interface Props {
   progress: TrackProgress;
-  scale: GraphScale;
+  axes: GraphAxes;
   showsTime: boolean;
 }
 
 /** A dot that rides the tempo's curve, on a line down to the time. */
 export function GraphPlayhead({
   progress: { bar, countInBars, timeShare },
-  scale,
+  axes,
   showsTime,
 }: Props): ReactNode {
-  const { width, height, pointsPerSecond } = scale;
-  const pointsPerBpm = inQuarters(scale.pointsPerBpm, bar.unit);
+  const { width, height, pointsPerSecond } = axes;
+  const pointsPerBpm = inQuarters(axes.pointsPerBpm, bar.unit);
   const share = useDerivedValue(() => (countInBars > 0 ? 0 : (timeShare.get() ?? 0)));
   const seconds = useDerivedValue(() =>
     Math.max(0, bar.startSeconds + share.get() * bar.lengthSeconds),

@@ -7,7 +7,7 @@ import { colors, withOpacity } from '@/src/theme';
 import type { BarRange } from '@/src/theory/time/track/run';
 import type { TimedBar, TimedTrack } from '@/src/theory/time/track/timing';
 import { Drawing, type Size } from '../drawing/Drawing';
-import { LoopBand, MarkLabels, TempoLabels, type GraphScale } from './GraphLabels';
+import { LoopBand, MarkLabels, TempoLabels, type GraphAxes } from './GraphLabels';
 import { GraphPlayhead } from './GraphPlayhead';
 import { tempoCurves, type CurvePoint } from './tempoCurve';
 import { briefBpm } from './words';
@@ -38,7 +38,7 @@ export function TempoGraph({
   const [height, setHeight] = useState(0);
   const curves = tempoCurves(track.bars);
   const { slowest, fastest } = extremesOf(curves);
-  const scale: GraphScale = {
+  const axes: GraphAxes = {
     width,
     height,
     pointsPerSecond: width / track.durationSeconds,
@@ -51,18 +51,18 @@ export function TempoGraph({
 
   return (
     <View style={styles.filling}>
-      <LoopBand track={track} loop={loop} scale={scale} detailed={detailed} />
+      <LoopBand track={track} loop={loop} axes={axes} detailed={detailed} />
       <View style={styles.filling}>
         <Curves
           label={`Over ${formatTrackTime(track.durationSeconds)}, the quarter note’s tempo ${range}`}
           curves={curves}
-          scale={scale}
+          axes={axes}
           onSize={(size) => setHeight(size.height)}
         />
-        {detailed && <TempoLabels track={track} scale={scale} />}
-        <GraphPlayhead progress={progress} scale={scale} showsTime={detailed} />
+        {detailed && <TempoLabels track={track} axes={axes} />}
+        <GraphPlayhead progress={progress} axes={axes} showsTime={detailed} />
       </View>
-      <MarkLabels track={track} markedBar={markedBar} scale={scale} detailed={detailed} />
+      <MarkLabels track={track} markedBar={markedBar} axes={axes} detailed={detailed} />
     </View>
   );
 }
@@ -75,12 +75,12 @@ function extremesOf(curves: CurvePoint[][]): { slowest: number; fastest: number 
 interface CurvesProps {
   label: string;
   curves: CurvePoint[][];
-  scale: GraphScale;
+  axes: GraphAxes;
   onSize(size: Size): void;
 }
 
-function Curves({ label, curves, scale, onSize }: CurvesProps): ReactNode {
-  const { width, height, pointsPerSecond, pointsPerBpm } = scale;
+function Curves({ label, curves, axes, onSize }: CurvesProps): ReactNode {
+  const { width, height, pointsPerSecond, pointsPerBpm } = axes;
   const xy = ({ seconds, quarterBpm }: CurvePoint): string =>
     `${(seconds * pointsPerSecond).toFixed(1)} ${(height - quarterBpm * pointsPerBpm).toFixed(1)}`;
   const lines = curves.map((curve) => `M${curve.map(xy).join('L')}`);

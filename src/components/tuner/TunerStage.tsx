@@ -14,7 +14,7 @@ import type { PitchListener } from '@/src/services/audio/pitchListener';
 import { colors, spacing } from '@/src/theme';
 import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
 import { Drawing } from '../drawing/Drawing';
-import { LevelMeter } from '../microphone/LevelMeter';
+import { LevelLights } from '../microphone/LevelLights';
 import { Icon } from '../ui/Icon';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
@@ -58,7 +58,7 @@ export function TunerStage({ status, listener, setup, tone }: Props): ReactNode 
             name={listening ? 'mic-outline' : 'mic-off-outline'}
             color={listening ? colors.green : colors.label}
           />
-          <LevelMeter levelDb={levelDb} />
+          <LevelLights levelDb={levelDb} />
           {listening && !compact && <Text variant="caption">Listening</Text>}
         </View>
         <View style={styles.views}>

@@ -1,7 +1,7 @@
 import { gcd } from '@/src/theory/exact';
-import type { PartialMeter } from './partials';
+import type { PartialProbe } from './partials';
 import { bestFit, bestNear, CLEAR_MISFIT, type Period } from './periods';
-import type { ShareMeter } from './powerShare';
+import type { ShareProbe } from './powerShare';
 import { findLouderString } from './twoStrings';
 
 export interface Choice {
@@ -38,7 +38,7 @@ function shortestGoodFit(periods: Period[]): Period | undefined {
   return first && bestNear(periods, first.lag);
 }
 
-function sounds(period: Period, harmonic: number, measure: PartialMeter): boolean {
+function sounds(period: Period, harmonic: number, measure: PartialProbe): boolean {
   const partial = measure(period.lag, harmonic);
   return partial !== null && Math.abs(partial.cents) < IN_LINE_CENTS;
 }
@@ -47,7 +47,7 @@ function sounds(period: Period, harmonic: number, measure: PartialMeter): boolea
  * A2 over 60 Hz hum repeats best at 55 Hz, where nothing sounds. Such a phantom gives itself away
  * by having only every second harmonic, or every third, and so on.
  */
-function isPhantom(period: Period, higher: Period[], measure: PartialMeter): boolean {
+function isPhantom(period: Period, higher: Period[], measure: PartialProbe): boolean {
   let spacing = 0;
   for (let harmonic = 1; harmonic <= HARMONICS_SEARCHED && spacing !== 1; harmonic += 1) {
     const closer = gcd(harmonic, spacing);
@@ -61,7 +61,7 @@ function isPhantom(period: Period, higher: Period[], measure: PartialMeter): boo
 function findWeakFundamental(
   loud: Period,
   periods: Period[],
-  measure: PartialMeter,
+  measure: PartialProbe,
 ): Period | undefined {
   const maxMisfit = Math.min(loud.misfit * WEAK_RATIO, loud.misfit - WEAK_GAIN);
   return LOUD_HARMONICS.map((harmonic) => bestNear(periods, harmonic * loud.lag)).find(
@@ -73,8 +73,8 @@ function findWeakFundamental(
 export function choosePeriod(
   periods: Period[],
   sampleRate: number,
-  measure: PartialMeter,
-  shareAt: ShareMeter,
+  measure: PartialProbe,
+  shareAt: ShareProbe,
 ): Choice | undefined {
   const shortest = shortestGoodFit(periods);
   if (!shortest || shortest.misfit > CLEAR_MISFIT) return undefined;

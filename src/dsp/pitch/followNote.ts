@@ -1,6 +1,6 @@
 import type { Choice } from './choosePeriod';
 import { bestNear, isSameNote, SOUNDING_MISFIT, type Period } from './periods';
-import type { ShareMeter } from './powerShare';
+import type { ShareProbe } from './powerShare';
 import { findLouderString } from './twoStrings';
 
 /** What one frame offers. */
@@ -19,7 +19,7 @@ interface Note {
   isNew: boolean;
 }
 
-export type NoteFollower = (evidence: Evidence, shareAt: ShareMeter) => Note | null;
+export type NoteFollower = (evidence: Evidence, shareAt: ShareProbe) => Note | null;
 
 /** A note this clean is believed at once. Any other must show in two frames running. */
 const CERTAIN_MISFIT = 0.05;
@@ -82,7 +82,7 @@ export function createNoteFollower(): NoteFollower {
   function findRival(
     now: Evidence,
     kept: Period | undefined,
-    shareAt: ShareMeter,
+    shareAt: ShareProbe,
   ): Period | undefined {
     const [earlier] = past;
     const rival = now.choice && propose(now.choice, earlier);

@@ -1,5 +1,5 @@
 import { sum } from '@/src/theory/sum';
-import type { PartialMeter, PartialOffset } from './partials';
+import type { PartialProbe, PartialOffset } from './partials';
 
 /** The upper ones lie clear of hum's own first few harmonics. */
 const HARMONICS = [1, 2, 3, 4, 5, 6];
@@ -12,7 +12,7 @@ const MIN_DOUBT_CENTS = 0.01;
  * A low string's first partial is faint, and mains hum pulls it or hides it. So this fits a stretch
  * to the first few, by least squares and trusting the steadiest, and follows it down to the first.
  */
-export function lowFundamental(lag: number, measure: PartialMeter): PartialOffset | null {
+export function lowFundamental(lag: number, measure: PartialProbe): PartialOffset | null {
   const points = HARMONICS.flatMap((harmonic) => {
     const partial = measure(lag, harmonic);
     if (!partial) return [];

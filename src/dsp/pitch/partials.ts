@@ -8,7 +8,7 @@ export interface PartialOffset {
 }
 
 /** Looks for a partial at a harmonic of the period `lag`. Null if nothing steady sounds there. */
-export type PartialMeter = (lag: number, harmonic: number) => PartialOffset | null;
+export type PartialProbe = (lag: number, harmonic: number) => PartialOffset | null;
 
 interface Sums {
   real: Float64Array;
@@ -124,9 +124,9 @@ function readOffset(
  * close for an FFT to part: Moorer, "The Heterodyne Filter as a Tool for Analysis of Transient
  * Waveforms" (1973).
  */
-export function createPartialMeters(
+export function createPartialProbes(
   sampleCount: number,
-): (samples: Float64Array, signalDb: number) => PartialMeter {
+): (samples: Float64Array, signalDb: number) => PartialProbe {
   const sums = {
     real: new Float64Array(sampleCount + 1),
     imaginary: new Float64Array(sampleCount + 1),

@@ -4,9 +4,9 @@ import { createDecimator, decimatedLength } from './decimate';
 import { believeAtOnce, createNoteFollower, type NoteFollower } from './followNote';
 import { createHumDetector } from './hum';
 import { levelDb } from './level';
-import { createPartialMeters } from './partials';
+import { createPartialProbes } from './partials';
 import { findPeriods, refineLag } from './periods';
-import { createShareMeters } from './powerShare';
+import { createShareProbes } from './powerShare';
 import { createStiffnessCorrector } from './stiffness';
 
 export interface PitchReading {
@@ -38,8 +38,8 @@ function createStages(
 
   const decimate = createDecimator(windowLength, factor);
   const correlate = createCorrelator(sampleCount, Math.floor(sampleCount * LONGEST_LAG_SHARE));
-  const partialMeterFor = createPartialMeters(sampleCount);
-  const shareMeterFor = createShareMeters(sampleCount);
+  const partialProbeFor = createPartialProbes(sampleCount);
+  const shareProbeFor = createShareProbes(sampleCount);
   const correctStiffness = createStiffnessCorrector(rate);
   const isHum = createHumDetector();
 
@@ -48,8 +48,8 @@ function createStages(
     const db = levelDb(samples);
     const correlation = correlate(samples);
     const periods = db > SILENCE_DB ? findPeriods(correlation, rate / LOWEST_HZ) : [];
-    const measurePartial = partialMeterFor(samples, db);
-    const shareAt = shareMeterFor(samples, db);
+    const measurePartial = partialProbeFor(samples, db);
+    const shareAt = shareProbeFor(samples, db);
     const choice = choosePeriod(periods, rate, measurePartial, shareAt);
     const note = followNote({ periods, choice, levelDb: db }, shareAt);
     const hz =

@@ -1,5 +1,5 @@
 /** The share of a window's power that lies near the frequency whose period is `lag`. */
-export type ShareMeter = (lag: number) => number;
+export type ShareProbe = (lag: number) => number;
 
 /** Goertzel's recurrence, which gives one frequency of a Fourier transform. */
 function squaredMagnitude(samples: Float64Array, taper: Float64Array, lag: number): number {
@@ -15,10 +15,10 @@ function squaredMagnitude(samples: Float64Array, taper: Float64Array, lag: numbe
   return last * last + beforeLast * beforeLast - feedback * last * beforeLast;
 }
 
-/** Gives a window's meter. Unlike a `PartialMeter`, it counts a partial that wavers or beats. */
-export function createShareMeters(
+/** Gives a window's meter. Unlike a `PartialProbe`, it counts a partial that wavers or beats. */
+export function createShareProbes(
   sampleCount: number,
-): (samples: Float64Array, signalDb: number) => ShareMeter {
+): (samples: Float64Array, signalDb: number) => ShareProbe {
   const hann = new Float64Array(sampleCount).map(
     (_, index) => (1 - Math.cos((2 * Math.PI * index) / sampleCount)) / sampleCount,
   );

@@ -1,6 +1,6 @@
 import { centsBetween, centsToRatio } from '@/src/theory/pitch/frequency';
 import { lowFundamental } from './lowFundamental';
-import type { PartialMeter } from './partials';
+import type { PartialProbe } from './partials';
 import { createVibratoDetector } from './vibrato';
 
 /** How far a string's fundamental may be expected to lie from its period, before any evidence. */
@@ -18,7 +18,7 @@ const NEAR_HUM_HZ = 72;
  */
 export function createStiffnessCorrector(
   sampleRate: number,
-): (lag: number, isNewNote: boolean, measure: PartialMeter) => number {
+): (lag: number, isNewNote: boolean, measure: PartialProbe) => number {
   const periodWavers = createVibratoDetector();
   const fundamentalWavers = createVibratoDetector();
   let gapCents = 0;

@@ -1,6 +1,6 @@
 import { gcd } from '@/src/theory/exact';
 import { bestFit, isSameNote, SOUNDING_MISFIT, type Period } from './periods';
-import type { ShareMeter } from './powerShare';
+import type { ShareProbe } from './powerShare';
 
 /** Reaches the second partial of strings a fifth, a fourth or a third apart: 2:3, 3:4 or 4:5. */
 const HARMONICS_SEARCHED = 10;
@@ -20,7 +20,7 @@ function harmonicNumber(short: Period, long: Period): number {
 }
 
 /** Whether what `shared` adds to `louder` is a second string, and not the rest of one low note. */
-function addsSecondString(shared: Period, louder: Period, shareAt: ShareMeter): boolean {
+function addsSecondString(shared: Period, louder: Period, shareAt: ShareProbe): boolean {
   const louderHarmonic = harmonicNumber(louder, shared);
   let softerHarmonic = 0;
   let fullestGap = 0;
@@ -50,7 +50,7 @@ function addsSecondString(shared: Period, louder: Period, shareAt: ShareMeter): 
 export function findLouderString(
   shared: Period,
   periods: Period[],
-  shareAt: ShareMeter,
+  shareAt: ShareProbe,
 ): Period | undefined {
   const louder = bestFit(periods.filter((period) => harmonicNumber(period, shared) >= 2));
   if (!louder || louder.misfit > PAIRED_MISFIT) return undefined;

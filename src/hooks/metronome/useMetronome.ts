@@ -4,9 +4,9 @@ import { steadyPlaythrough } from '@/src/dsp/steadyPlaythrough';
 import { barBpm } from '@/src/theory/time/metronome';
 import type { Sound } from '../useSound';
 import { useStored } from '../useStored';
-import { useMetronomeSound, usePlaythrough, type Progress } from './usePlaythrough';
+import { useMetronomeSound, usePlaythrough, type PlaythroughProgress } from './usePlaythrough';
 
-export interface Metronome extends Progress {
+export interface Metronome extends PlaythroughProgress {
   setup: MetronomeSetup;
   sound: Sound;
   /** The tempo of the bar that is sounding, or of the first. */

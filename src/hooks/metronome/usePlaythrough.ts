@@ -8,7 +8,7 @@ import { usePlayhead } from '../usePlayhead';
 import { useSound, type Sound } from '../useSound';
 
 /** Each is null until the clicks start, and again when they stop. */
-export interface Progress {
+export interface PlaythroughProgress {
   playthrough: Playthrough | null;
   /** In bars, on the UI thread. */
   playhead: SharedValue<number | null>;
@@ -18,7 +18,7 @@ export interface Progress {
 }
 
 /** Where the Metronome has got to, in either view. It renders once a bar, never for a pulse. */
-export function usePlaythrough(): Progress {
+export function usePlaythrough(): PlaythroughProgress {
   const { audio, metronome } = useServices();
   const playthrough = useSyncExternalStore(metronome.subscribe, metronome.playing);
   const playhead = usePlayhead(METRONOME_SOUND);

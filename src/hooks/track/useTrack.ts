@@ -7,27 +7,27 @@ import { clickTrackText } from '@/src/theory/time/track/text';
 import type { TimedTrack } from '@/src/theory/time/track/timing';
 import { useInputs } from '../useInputs';
 
-type Range = Pick<TrackValues, 'startBar' | 'loop'>;
+type PracticeRange = Pick<TrackValues, 'startBar' | 'loop'>;
 
-interface TrackInputs extends Range {
+interface TrackInputs extends PracticeRange {
   values: MetronomeValues;
   track: TimedTrack;
   setRows(rows: ClickTrack): void;
   /** A track that is playing jumps there. */
-  setRange(range: Partial<Range>): void;
+  setRange(range: Partial<PracticeRange>): void;
 }
 
 /** The Metronome's track, timed, and the part of it that is being practiced. */
 export function useTrack(): TrackInputs {
   const { metronome } = useServices();
-  const [values, commit] = useInputs(metronomeInputs);
+  const [values, change] = useInputs(metronomeInputs);
   return {
     ...practiceRange(values),
     values,
     track: timedTrack(values.track),
-    setRows: (rows) => commit({ track: clickTrackText(rows) }),
+    setRows: (rows) => change({ track: clickTrackText(rows) }),
     setRange(range) {
-      commit(range);
+      change(range);
       metronome.restart();
     },
   };

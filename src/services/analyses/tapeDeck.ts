@@ -20,7 +20,7 @@ export interface PlayRequest {
   onFailed(): void;
 }
 
-export interface Playback {
+export interface PlayingFile {
   positionMs(): number;
   /** Ends it for good, even if it has not yet begun to sound. */
   stop(): void;
@@ -32,5 +32,5 @@ export interface TapeDeck {
   record(maxMs: number): Promise<Take>;
   /** Moves each take that was never finished, because the app was killed, to a path of its own. */
   salvage(newPath: () => string): void;
-  play(request: PlayRequest): Promise<Playback>;
+  play(request: PlayRequest): Promise<PlayingFile>;
 }

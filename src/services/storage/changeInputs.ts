@@ -3,7 +3,7 @@ import { withChange, type Inputs, type Values } from '@/src/data/inputs';
 import { MODULES } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
-import type { Direction } from './history';
+import type { HistoryDirection } from './history';
 import type { Store } from './store';
 
 /**
@@ -44,7 +44,7 @@ function changeFollowers(store: Store, settingsChange: Values): void {
 }
 
 /** Undoes or redoes one step. */
-export function retraceInputs(store: Store, inputs: Inputs, direction: Direction): void {
+export function retraceInputs(store: Store, inputs: Inputs, direction: HistoryDirection): void {
   store.set(inputs, store.history.go(inputs, direction, store.get(inputs)));
 }
 

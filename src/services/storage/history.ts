@@ -1,21 +1,21 @@
 import type { Slot } from '@/src/data/slot';
 
-export type Direction = 'undo' | 'redo';
+export type HistoryDirection = 'undo' | 'redo';
 
 /** The values that each slot has had since the app opened. */
 export interface History {
   /** Adds a step that leads back to `before`, and forgets what could be redone. */
   record<T>(slot: Slot<T>, before: T): void;
   /** The values that lie that way, the nearest last. */
-  steps(slot: Slot<unknown>, direction: Direction): readonly unknown[];
+  steps(slot: Slot<unknown>, direction: HistoryDirection): readonly unknown[];
   /** Trades `current` for the value one step away. With no such step, it stays. */
-  go<T>(slot: Slot<T>, direction: Direction, current: T): T;
+  go<T>(slot: Slot<T>, direction: HistoryDirection, current: T): T;
   /** Runs `change`. All that one `gesture` records without a break is one step. */
   during(gesture: symbol, change: () => void): void;
   clear(): void;
 }
 
-interface Steps extends Record<Direction, unknown[]> {
+interface Steps extends Record<HistoryDirection, unknown[]> {
   /** The gesture that made the newest step, if one did. */
   gesture?: symbol;
 }
@@ -36,7 +36,7 @@ export function createHistory(): History {
 
     steps: ({ key }, direction) => stepsByKey.get(key)?.[direction] ?? [],
 
-    go<T>({ key }: Slot<T>, direction: Direction, current: T): T {
+    go<T>({ key }: Slot<T>, direction: HistoryDirection, current: T): T {
       const steps = stepsByKey.get(key);
       if (!steps?.[direction].length) return current;
       steps.gesture = undefined;

@@ -10,7 +10,7 @@ const PLAYBACK_DECIMALS = 6;
 const BLANK_WORDS = element('words', '\u00A0');
 
 /** @example '♩ = 90' */
-export function metronomeText({ unit, bpm }: MetronomeMark): string {
+export function markText({ unit, bpm }: MetronomeMark): string {
   return `${noteText(unit)} = ${formatBpm(bpm)}`;
 }
 
@@ -22,7 +22,7 @@ function beatUnitXml({ division, dotted }: NoteValue): XmlNode[] {
 /** Notation programs drop a tuplet from a metronome mark, so here and below it goes in words. */
 function metronomeXml(mark: MetronomeMark): XmlNode {
   return mark.unit.tuplet
-    ? element('words', metronomeText(mark))
+    ? element('words', markText(mark))
     : element('metronome', [...beatUnitXml(mark.unit), element('per-minute', formatBpm(mark.bpm))]);
 }
 

@@ -4,7 +4,7 @@ import { pulseCount, type Meter } from '../time/meter';
 import { itemTicks, WRITTEN_VALUES } from '../time/rhythm/tree';
 import type { TempoChange } from '../time/track/clickTrack';
 import { quartersIn, type TimedBar, type TimedTrack } from '../time/track/timing';
-import { metronomeText } from './directionXml';
+import { markText } from './directionXml';
 import { steadyTempo, type Direction, type Measure, type Score, type ScoreNote } from './score';
 
 /**
@@ -36,7 +36,7 @@ function rampDirections(bar: TimedBar, endBpm: number, opensRow: boolean): Direc
   const change = endBpm > bpm ? 'accel.' : 'rit.';
   return [
     { kind: 'tempo', quartersPerMinute, mark: { unit, bpm } },
-    { kind: 'words', text: `${change} to ${metronomeText({ unit, bpm: endBpm })}` },
+    { kind: 'words', text: `${change} to ${markText({ unit, bpm: endBpm })}` },
   ];
 }
 

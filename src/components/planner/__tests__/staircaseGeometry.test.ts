@@ -1,13 +1,13 @@
-import { spreadApart, tempoScale, treadLabel } from '../staircaseGeometry';
+import { spreadApart, tempoAxis, treadLabel } from '../staircaseGeometry';
 
 it('draws equal ratios as equal rises', () => {
   const tempos = [50, 100, 200];
 
-  expect(tempos.map(tempoScale(tempos, 0, 80))).toEqual([80, 40, 0]);
+  expect(tempos.map(tempoAxis(tempos, 0, 80))).toEqual([80, 40, 0]);
 });
 
 it('centers a scale that has only one tempo', () => {
-  expect(tempoScale([90, 90], 0, 80)(90)).toBe(40);
+  expect(tempoAxis([90, 90], 0, 80)(90)).toBe(40);
 });
 
 it('does not round a tempo to fit its tread', () => {

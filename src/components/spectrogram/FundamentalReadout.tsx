@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** The implied fundamental. A tap opens it in another module. */
-export function Fundamental({ hz, small }: Props): ReactNode {
+export function FundamentalReadout({ hz, small }: Props): ReactNode {
   const reference = usePitchReference();
   const layout = small ? styles.small : styles.across;
   const label = small && (

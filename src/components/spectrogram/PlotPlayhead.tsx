@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A view over the drawing, so that it moves without the picture being drawn again. */
-export function Playhead({ plot: { area, view }, limits, timeMs }: Props): ReactNode {
+export function PlotPlayhead({ plot: { area, view }, limits, timeMs }: Props): ReactNode {
   const place = useAnimatedStyle(() => {
     const x = xOf(timeMs.get(), area, view.get());
     return { opacity: opacityAt(x, area.x, area.width), transform: [{ translateX: x }] };

@@ -12,10 +12,10 @@ interface Props {
   width: number;
 }
 
-export function ColorScale({ rangeDb, width }: Props): ReactNode {
+export function ColorLegend({ rangeDb, width }: Props): ReactNode {
   const [quietest, loudest] = [rangeDb.min, rangeDb.max].map((db) => formatFixed(db, 0));
   return (
-    <View style={styles.scale}>
+    <View style={styles.legend}>
       <Text variant="smallNumber" aria-hidden>
         {quietest}
       </Text>
@@ -37,7 +37,7 @@ export function ColorScale({ rangeDb, width }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   bar: {
     height: 10,
     overflow: 'hidden',

@@ -10,9 +10,9 @@ interface Props {
   levelDb: SharedValue<number>;
 }
 
-export function LevelMeter({ levelDb }: Props): ReactNode {
+export function LevelLights({ levelDb }: Props): ReactNode {
   return (
-    <View aria-hidden style={styles.meter}>
+    <View aria-hidden style={styles.lights}>
       {BAR_LEVELS_DB.map((litFromDb) => (
         <Bar key={litFromDb} levelDb={levelDb} litFromDb={litFromDb} />
       ))}
@@ -32,6 +32,6 @@ function Bar({ levelDb, litFromDb }: BarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', gap: 2 },
+  lights: { flexDirection: 'row', gap: 2 },
   bar: { width: 4, height: 14, borderRadius: 1 },
 });
