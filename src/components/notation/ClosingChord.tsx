@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLayout } from '@/src/hooks/useLayout';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme';
 import { Text } from '../ui/Text';
 import type { Marks } from './chordLayout';
 import { CHORD_MARGINS, ChordMeasure } from './ChordMeasure';
 import type { StaffGeometry } from './staffGeometry';
-import { OpeningDoubleBarline } from './StaffLines';
+import { CLEF_SPACES, OpeningDoubleBarline } from './StaffLines';
 
 const MIN_WIDTH = 82;
-const MAX_SHARE_OF_PANEL = 0.55;
+const USUAL_SHARE_OF_PANEL = 0.55;
 const SMALLEST_READABLE_SPACE = 4.5;
+/** One note of the row, and the stage's margins. */
+const WIDTH_KEPT_FOR_ROW = 68;
 
-/** The staff shrinks to keep its chord whole. A chord that would make it unreadable scrolls instead. */
+/** The staff shrinks to keep its chord whole. Before it gets unreadable, the row gives up room. */
 export function spaceThatFits(chord: Marks, panelWidth: number): number {
-  const space = (MAX_SHARE_OF_PANEL * panelWidth) / (chord.width + CHORD_MARGINS);
-  return Math.max(SMALLEST_READABLE_SPACE, space);
+  const spaces = chord.width + CHORD_MARGINS;
+  const usual = (USUAL_SHARE_OF_PANEL * panelWidth) / spaces;
+  const largest = (panelWidth - WIDTH_KEPT_FOR_ROW) / (CLEF_SPACES + spaces);
+  return Math.min(largest, Math.max(SMALLEST_READABLE_SPACE, usual));
 }
 
 interface Props {
@@ -27,14 +30,11 @@ interface Props {
 
 /** The chord at the end of a row of notes. */
 export function ClosingChord({ chord, name, staff, height }: Props): ReactNode {
-  const { panelWidth } = useLayout();
   const width = Math.max(MIN_WIDTH, (chord.width + CHORD_MARGINS) * staff.space);
   return (
-    <View style={{ width: Math.min(width, MAX_SHARE_OF_PANEL * panelWidth) }}>
+    <View style={{ width }}>
       <OpeningDoubleBarline {...staff} />
-      <ScrollView horizontal alwaysBounceHorizontal={false} style={styles.scroller}>
-        <ChordMeasure chord={chord} staff={staff} width={width} height={height} />
-      </ScrollView>
+      <ChordMeasure chord={chord} staff={staff} width={width} height={height} />
       <Text variant="label" color={colors.accent} aria-hidden style={styles.caption}>
         Chord
       </Text>
@@ -48,6 +48,5 @@ export function ClosingChord({ chord, name, staff, height }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
   caption: { marginTop: spacing.xs, textAlign: 'center' },
 });
