@@ -43,10 +43,10 @@ function sharedOttava(steps: number[]): number {
   return octaves > 0 ? Math.sign(steps[0]) * octaves : 0;
 }
 
-/** Notes at once. One gets a natural if another on its line or space is altered. */
+/** Notes at once. One gets a natural if another of its letter is altered, in any octave. */
 export function placeInChord(pitches: SpelledPitch[]): StaffPlace[] {
   const steps = pitches.map(stepOf);
-  const alteredSteps = new Set(steps.filter((_, index) => !isNatural(pitches[index])));
+  const altered = new Set(pitches.filter((pitch) => !isNatural(pitch)).map(({ letter }) => letter));
   const trebleOttava = sharedOttava(steps.filter((step) => step >= 0));
   const bassOttava = sharedOttava(steps.filter((step) => step < 0));
   return steps.map((step, index) => {
@@ -55,7 +55,7 @@ export function placeInChord(pitches: SpelledPitch[]): StaffPlace[] {
       pitch: pitches[index],
       step: step - ottava * STEPS_PER_OCTAVE,
       ottava,
-      showsSign: alteredSteps.has(step),
+      showsSign: altered.has(pitches[index].letter),
     };
   });
 }

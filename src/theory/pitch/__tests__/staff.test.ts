@@ -29,8 +29,8 @@ it('gives B a natural after B♭, once', () => {
   ]);
 });
 
-it('gives F a natural in a chord with F♯', () => {
-  expect(placeInChord(pitches('D4 F4 F#4')).map((place) => place.showsSign)).toEqual([
+it.each(['F#4', 'F#5'])('gives F4 a natural in a chord with %s', (sharp) => {
+  expect(placeInChord(pitches(`D4 F4 ${sharp}`)).map((place) => place.showsSign)).toEqual([
     false,
     true,
     true,
