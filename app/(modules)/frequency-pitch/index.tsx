@@ -21,6 +21,7 @@ import { usePitchSound } from '@/src/hooks/frequency-pitch/usePitchSound';
 import { useCopy } from '@/src/hooks/useCopy';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
 import { noteAt } from '@/src/theory/pitch/spelledNote';
+import { spellFrequency } from '@/src/theory/pitch/spelledPitch';
 
 export default function FrequencyPitchScreen(): ReactNode {
   const [{ a4Hz }, change] = useInputs(frequencyPitchInputs);
@@ -77,7 +78,7 @@ export default function FrequencyPitchScreen(): ReactNode {
             from="frequency-pitch"
             kind="frequency"
             value={String(hz)}
-            pitches={[nearest]}
+            pitches={[spellFrequency(draft.value, notation)]}
             summary={`${formatHz(hz)} Hz`}
             disabled={refused || !isAudible(hz)}
             flex={0.5}

@@ -27,7 +27,7 @@ export interface Transposition {
 /** By semitones: each is minor, major or perfect, but for the augmented fourth. */
 const USUAL_STEPS = [0, 1, 1, 2, 2, 3, 3, 4, 5, 5, 6, 6];
 /** Any further from its key, and a spelling misleads more than it explains. */
-const FURTHEST_CENTS = 70;
+export const FURTHEST_CENTS = 70;
 
 /** The nearest tempered interval. */
 function spanOfCents(cents: number): Span {
