@@ -111,6 +111,22 @@ describe('the chord', () => {
 
     expect(chord()).toHaveAccessibleName('Chord: A3, A4, E5 +2, A5, C♯6 −14');
   });
+
+  it('holds the tones selected on Spectral’s staff', async () => {
+    await launch('/spectral?tones=440,660');
+    await press('Selected', 'radio');
+    await press(/^Play note a\+b/);
+    await press(/^Play note a =/);
+
+    expect(chord()).toHaveAccessibleName('Chord: E5 +2, C♯6 −14');
+  });
+
+  it('plays the tones that a link to Spectral selects', async () => {
+    const { audio } = await launch('/spectral?tones=500,700&chord=selected&selected=b-a,a+b');
+    await press('Play selected');
+
+    expect(audio.tonesHz()).toEqual(near(200, 1200));
+  });
 });
 
 describe('the note that results', () => {

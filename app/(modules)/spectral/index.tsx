@@ -22,7 +22,7 @@ export default function SpectralScreen(): ReactNode {
   const notation = useNotation();
   const { wide, compact } = useLayout();
   const spectrum = spellSpectrum(inputs.tones, notation);
-  const chord = chordOf(spectrum, inputs.chord);
+  const chord = chordOf(spectrum, inputs.chord, inputs.selected);
   const { tones, fundamentals } = spectrum;
 
   return (
@@ -41,7 +41,7 @@ export default function SpectralScreen(): ReactNode {
         compact ? <SpectrumTable spectrum={spectrum} /> : <CombinationTables tones={tones} />
       }
       details={<SpectralChord chord={chord} />}
-      actions={<ChordButtons spectrum={spectrum} />}
+      actions={<ChordButtons spectrum={spectrum} chord={chord} />}
     />
   );
 }

@@ -3,21 +3,29 @@ import { spectralInputs } from '@/src/data/modules/spectral';
 import { useChordSound } from '@/src/hooks/useChordSound';
 import { useStored } from '@/src/hooks/useStored';
 import { isSounded } from '@/src/theory/pitch/combinationTones';
+import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
 import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { PlayButton } from '../ui/PlayButton';
 
 interface Props {
   spectrum: SpelledSpectrum;
+  chord: SpelledNote[];
 }
 
-export function ChordButtons({ spectrum }: Props): ReactNode {
-  const { playback } = useStored(spectralInputs);
+export function ChordButtons({ spectrum, chord }: Props): ReactNode {
+  const { playback, chord: choice } = useStored(spectralInputs);
+  const selecting = choice === 'selected';
   const pitches = playback === 'exact' ? spectrum.pitches : spectrum.noteheads;
   const all = useChordSound('spectral/all', pitches.filter(isSounded), playback);
-  const inputs = useChordSound('spectral/inputs', spectrum.inputs, playback);
+  const some = useChordSound('spectral/chord', selecting ? chord : spectrum.inputs, playback);
   return (
     <>
-      <PlayButton sound={inputs} label="Play inputs" flex={1} />
+      <PlayButton
+        sound={some}
+        label={selecting ? 'Play selected' : 'Play inputs'}
+        disabled={chord.length === 0}
+        flex={1}
+      />
       <PlayButton sound={all} label="Play all tones" look="secondary" flex={1} />
     </>
   );

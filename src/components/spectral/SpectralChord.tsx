@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { chordField, spectralInputs } from '@/src/data/modules/spectral';
 import { useInputs } from '@/src/hooks/useInputs';
 import { formatCount } from '@/src/theory/format';
-import type { SpectrumPitch } from '@/src/theory/pitch/combinationTones';
+import { mainSourceOf, type SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { ChordStaff } from '../notation/ChordStaff';
 import { Card } from '../ui/Card';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
 import { Segments } from '../ui/Segments';
+import { Text } from '../ui/Text';
 
 interface Props {
   chord: Spelled<SpectrumPitch>[];
@@ -16,10 +17,7 @@ interface Props {
 
 export function SpectralChord({ chord }: Props): ReactNode {
   const [values, change] = useInputs(spectralInputs);
-  const notes = chord.map((pitch) => ({
-    ...pitch,
-    tag: pitch.inputLetters[0] ?? pitch.tones[0].source,
-  }));
+  const notes = chord.map((pitch) => ({ ...pitch, tag: mainSourceOf(pitch) }));
   return (
     <>
       <SectionBar title="Chord" note={formatCount(chord.length, 'note')} />
@@ -30,9 +28,16 @@ export function SpectralChord({ chord }: Props): ReactNode {
           value={values.chord}
           onChange={(next) => change({ chord: next })}
         />
-        <Card>
-          <ChordStaff notes={notes} />
-        </Card>
+        {values.chord === 'selected' && (
+          <Text variant="caption">
+            Tap inputs and combination tones on the main staff to add or remove them.
+          </Text>
+        )}
+        {notes.length > 0 && (
+          <Card>
+            <ChordStaff notes={notes} />
+          </Card>
+        )}
       </Inset>
     </>
   );

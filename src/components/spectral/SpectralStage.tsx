@@ -9,7 +9,7 @@ import { formatDecimal, formatSigned } from '@/src/theory/format';
 import { isSounded, type SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import { isAudible } from '@/src/theory/pitch/frequency';
 import { playedHz, type Spelled } from '@/src/theory/pitch/spelledNote';
-import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
+import { toggleTone, type SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { GrandStaff, type StaffNote } from '../notation/GrandStaff';
 import { PitchName } from '../notation/PitchName';
 import { PlaybackSegments } from '../notation/PlaybackSegments';
@@ -48,9 +48,14 @@ interface Props {
 
 export function SpectralStage({ spectrum: { inputs, tones, noteheads }, chord }: Props): ReactNode {
   const { compact } = useLayout();
-  const [{ playback }, change] = useInputs(spectralInputs);
+  const [{ playback, chord: choice, selected }, change] = useInputs(spectralInputs);
   const strike = useStrike();
   const reinforcedCount = noteheads.filter((pitch) => pitch.reinforced).length;
+
+  function pressNote(pitch: Spelled<SpectrumPitch>): void {
+    if (choice === 'selected') change({ selected: toggleTone(selected, pitch) });
+    strike(playedHz(pitch, playback));
+  }
 
   function toNote(pitch: Spelled<SpectrumPitch>): StaffNote {
     return {
@@ -59,7 +64,7 @@ export function SpectralStage({ spectrum: { inputs, tones, noteheads }, chord }:
       label: `Play note ${describePitch(pitch)}`,
       selected: chord.includes(pitch),
       tag: tagOf(pitch),
-      onPress: () => strike(playedHz(pitch, playback)),
+      onPress: () => pressNote(pitch),
       caption: <Caption pitch={pitch} />,
     };
   }

@@ -13,7 +13,7 @@ import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { NearestPitch } from './NearestPitch';
 import { ToneTable } from './ToneTable';
-import { describePitch, sourcesOf, TABLE_FOOTNOTE } from './toneText';
+import { describePitch, describeSources, TABLE_FOOTNOTE } from './toneText';
 import { WithReinforcedBadge } from './WithReinforcedBadge';
 
 const SHORT_KINDS: Record<CombinationKind, string> = {
@@ -35,7 +35,7 @@ const SOURCES: PitchColumn = {
   cell: (pitch) => (
     <WithReinforcedBadge tone={pitch}>
       <Text variant="smallNumber" style={styles.sources}>
-        {sourcesOf(pitch)}
+        {describeSources(pitch)}
       </Text>
       {!pitch.reinforced && (
         <Text variant="caption" fit>
@@ -72,7 +72,7 @@ export function SpectrumTable({ spectrum: { pitches, noteheads } }: Props): Reac
         columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
         items={pitches.filter((pitch) => pitch.tones.length > 0)}
         describe={describePitch}
-        nameOf={sourcesOf}
+        nameOf={describeSources}
       />
       <Hint>{TABLE_FOOTNOTE}</Hint>
     </>

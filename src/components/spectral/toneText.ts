@@ -1,6 +1,7 @@
 import {
   isBeat,
   REINFORCING_CENTS,
+  sourcesOf,
   type CombinationKind,
   type CombinationTone,
   type SpectrumPitch,
@@ -21,8 +22,8 @@ const FUNDAMENTAL_WORDS = { highest: 'the fundamental', lower: 'a lower fundamen
 export const TABLE_FOOTNOTE = `Reinforced: another tone lies within ${REINFORCING_CENTS} cents.\nTap a row to open it in another module.`;
 
 /** @example '2b−c, a' */
-export function sourcesOf({ tones, inputLetters }: SpectrumPitch): string {
-  return [...tones.map(({ source }) => source), ...inputLetters].join(', ');
+export function describeSources(pitch: SpectrumPitch): string {
+  return sourcesOf(pitch).join(', ');
 }
 
 /** @example 'b−a = 110 Hz, A2 0.0¢, reinforced' */
@@ -32,7 +33,7 @@ export function describeTone(tone: Spelled<Omit<CombinationTone, 'kind'>>): stri
 }
 
 export function describePitch(pitch: Spelled<SpectrumPitch>): string {
-  const source = sourcesOf(pitch);
+  const source = describeSources(pitch);
   const description = source ? describeTone({ ...pitch, source }) : describeNote(pitch);
   return pitch.fundamental
     ? `${description}, ${FUNDAMENTAL_WORDS[pitch.fundamental]}`

@@ -1,9 +1,11 @@
+import { z } from 'zod';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { nameAndCents } from '@/src/theory/pitch/names';
 import { inSemitones } from '@/src/theory/pitch/spelledNote';
-import { spellSpectrum } from '@/src/theory/pitch/spelledSpectrum';
+import { spellSpectrum, type ChordChoice } from '@/src/theory/pitch/spelledSpectrum';
 import type { Range } from '@/src/theory/range';
 import { choiceField } from '../fields/choiceField';
+import { customField } from '../fields/customField';
 import { listField } from '../fields/listField';
 import { frequencyField, playbackField } from '../fields/pitchFields';
 import type { Guide } from '../guide';
@@ -13,20 +15,36 @@ export const TONE_COUNT: Range = { min: 2, max: 6 };
 
 export const toneField = frequencyField('Tone', 440);
 
-export const chordField = choiceField({
+export const chordField = choiceField<ChordChoice>({
   label: 'Chord',
   initial: 'inputs',
   options: [
     { value: 'inputs', label: 'Inputs' },
     { value: 'all', label: 'All tones' },
+    { value: 'selected', label: 'Selected' },
   ],
 });
+
+const SOURCE = /^2?[a-f]([+−][a-f])?$/;
+
+const selectedField = customField(
+  'Selected tones',
+  z.array(z.string().regex(SOURCE)),
+  ['a', 'b', 'c', 'd', 'e', 'f'],
+  {
+    write: (sources) => sources.join(',').replace(/−/g, '-') || 'none',
+    // A bare + in a link arrives as a space.
+    read: (text) =>
+      text === 'none' ? [] : text.replace(/-/g, '−').replace(/\b \b/g, '+').split(/, ?/),
+  },
+);
 
 export const spectralInputs = moduleInputs(
   'spectral',
   {
     tones: { ...listField(toneField, [440, 550, 660], TONE_COUNT), label: 'Tones' },
     chord: chordField,
+    selected: selectedField,
     playback: playbackField,
   },
   {
@@ -46,7 +64,7 @@ export const spectralGuide: Guide = {
   tips: [
     'A combination tone is reinforced when another one, or an input, lies within 10 cents of it, and they then share a notehead. Under 20 Hz it is a beat, not a pitch.',
     'The implied fundamental is the highest note from 20 Hz up with a partial within 10 cents of every input.',
-    'The staff ends with the inputs as a chord. Under Chord, choose All tones to add what they give rise to.',
+    'The staff ends with the inputs as a chord. Under Chord, choose All tones to add what they give rise to, or Selected to pick its notes on the staff.',
     'Tap a note on the staff to hear it. Tap a row to open its frequency in another module.',
     '“Share as MusicXML” takes the chord and every tone to a notation program, with the cents as text.',
   ],

@@ -1,13 +1,8 @@
-import type { SpectrumPitch } from '../pitch/combinationTones';
+import { mainSourceOf, type SpectrumPitch } from '../pitch/combinationTones';
 import type { Notation, Spelled } from '../pitch/spelledNote';
 import type { SpelledSpectrum } from '../pitch/spelledSpectrum';
 import { pitchScore, type LabeledNote } from './pitchScore';
 import type { Score } from './score';
-
-/** One name, though several tones may meet there. @example 'a', '2b−c', 'fund.' */
-function sourceOf({ inputLetters, tones }: SpectrumPitch): string {
-  return inputLetters[0] ?? tones[0]?.source ?? 'fund.';
-}
 
 /** The chord, and then each input, combination tone and implied fundamental. */
 export function spectrumScore(
@@ -16,7 +11,7 @@ export function spectrumScore(
   notation: Notation,
 ): Score {
   function labeled(pitch: Spelled<SpectrumPitch>): LabeledNote {
-    const labels = [sourceOf(pitch)];
+    const labels = [mainSourceOf(pitch)];
     if (justRootHz && pitch.written.microtone?.kind === 'just') {
       labels.push(`${Math.round(pitch.hz / justRootHz)}/1`);
     }

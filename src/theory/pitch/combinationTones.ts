@@ -128,6 +128,16 @@ export function isSounded({ inputLetters, tones }: SpectrumPitch): boolean {
   return inputLetters.length > 0 || tones.length > 0;
 }
 
+/** @example ['2b−c', 'a'] */
+export function sourcesOf({ tones, inputLetters }: SpectrumPitch): string[] {
+  return [...tones.map(({ source }) => source), ...inputLetters];
+}
+
+/** One name, though several tones may meet there. @example 'a', '2b−c', 'fund.' */
+export function mainSourceOf({ inputLetters, tones }: SpectrumPitch): string {
+  return inputLetters[0] ?? tones[0]?.source ?? 'fund.';
+}
+
 /** A tone to add: as far above the highest as that lies above the next, or else between the two. */
 export function suggestedToneHz(inputsHz: number[]): number {
   const [highestHz, nextHz] = [...inputsHz].sort((a, b) => b - a);

@@ -2,6 +2,7 @@ import { integersFrom } from '../range';
 import { factorize, primePowers } from './factors';
 import { frequencyToHz, ratioToCents, type Frequency } from './frequency';
 import { noteFrom, type Notation, type SpelledNote } from './spelledNote';
+import type { Transposition } from './transpose';
 
 export type SeriesMode = 'harmonic' | 'subharmonic';
 
@@ -21,19 +22,23 @@ const FAMILY_ODD_PARTS = {
 
 export type Family = keyof typeof FAMILY_ODD_PARTS;
 
+/** From the fundamental to that partial. */
+export function partialInterval(mode: SeriesMode, number: number): Transposition {
+  const direction = mode === 'harmonic' ? 1 : -1;
+  const factors = primePowers(factorize(BigInt(number)))?.map(({ prime, power }) => ({
+    prime,
+    power: direction * power,
+  }));
+  return { cents: direction * ratioToCents(number), factors };
+}
+
 export function seriesPartial(
   fundamental: Frequency,
   mode: SeriesMode,
   number: number,
   notation: Notation,
 ): SeriesPartial {
-  const direction = mode === 'harmonic' ? 1 : -1;
-  const cents = direction * ratioToCents(number);
-  const factors = primePowers(factorize(BigInt(number)))?.map(({ prime, power }) => ({
-    prime,
-    power: direction * power,
-  }));
-  const { nearest, written } = noteFrom(fundamental, { cents, factors }, notation);
+  const { nearest, written } = noteFrom(fundamental, partialInterval(mode, number), notation);
   const fundamentalHz = frequencyToHz(fundamental, notation.a4Hz);
   const hz = mode === 'harmonic' ? fundamentalHz * number : fundamentalHz / number;
   return { number, hz, nearest, written };

@@ -3,7 +3,7 @@ import { centsToRatio, frequencyToHz, type Frequency } from './frequency';
 import { spellJustInterval } from './helmholtzEllis';
 import { roundFreely, roundPitch, type ToneFraction } from './microtones';
 import type { PitchReference } from './names';
-import { nearestSpelling, spellFrequency, type SpelledPitch } from './spelledPitch';
+import { nearestSpelling, spellFrequency, spellingAmong, type SpelledPitch } from './spelledPitch';
 import { spellInterval, type Transposition } from './transpose';
 
 /** 'just' is Helmholtz–Ellis. */
@@ -52,9 +52,10 @@ export function noteFrom(
   interval: Transposition,
   notation: Notation,
 ): SpelledNote {
-  const { a4Hz, spelling, accidentals } = notation;
+  const { a4Hz, accidentals } = notation;
   const { cents, factors } = interval;
   const rootPitch = spellFrequency(root, notation);
+  const spelling = spellingAmong([rootPitch.alteration], notation.spelling);
   const pitch = spellInterval(rootPitch, interval, spelling);
   const just =
     accidentals === 'just' && factors ? spellJustInterval(rootPitch, factors, cents) : null;

@@ -1,3 +1,4 @@
+import { sum } from '../sum';
 import { nearestKey, nearestPitch, type Frequency, type Pitch } from './frequency';
 import { NATURALS } from './namedIntervals';
 import type { PitchReference, Spelling } from './names';
@@ -57,6 +58,13 @@ export function spellOnStep(step: number, { midi, cents }: Pitch): SpelledPitch 
   const degree = step - octaves * STEPS_PER_OCTAVE;
   const alteration = midi - (60 + 12 * octaves + NATURALS[degree]);
   return { letter: LETTERS[degree], alteration, octave: 4 + octaves, microtone: null, cents };
+}
+
+/** What arises from notes with flats is named with flats, and likewise with sharps. */
+export function spellingAmong(alterations: number[], usual: Spelling): Spelling {
+  const sharps = sum(alterations);
+  if (sharps === 0) return usual;
+  return sharps > 0 ? 'sharps' : 'flats';
 }
 
 /** As it was typed, or else with the usual sharp or flat. */

@@ -1,16 +1,22 @@
-import { sum } from '../sum';
 import {
   isSounded,
+  sourcesOf,
   spectrumOf,
   type CombinationTone,
   type SpectrumPitch,
 } from './combinationTones';
-import { centsBetween, frequencyToHz, isAudible, type Frequency } from './frequency';
-import { seriesPartial } from './harmonicSeries';
+import { centsBetween, frequencyToHz, isAudible, type Frequency, type Pitch } from './frequency';
+import { oddPart, partialInterval, seriesPartial } from './harmonicSeries';
 import type { ImpliedFundamental } from './impliedFundamental';
-import type { Spelling } from './names';
-import { noteAt, type Notation, type Spelled, type SpelledNote } from './spelledNote';
-import type { SpelledPitch } from './spelledPitch';
+import {
+  inSemitones,
+  noteAt,
+  noteFrom,
+  type Notation,
+  type Spelled,
+  type SpelledNote,
+} from './spelledNote';
+import { midiOf, spellingAmong } from './spelledPitch';
 
 export interface SpelledSpectrum {
   inputs: SpelledNote[];
@@ -22,18 +28,23 @@ export interface SpelledSpectrum {
   justRootHz: number | undefined;
 }
 
+/** The highest implied fundamental. */
+interface Root {
+  hz: number;
+  pitch: Required<Pitch>;
+  /** The inputs are its exact partials. */
+  isJust: boolean;
+}
+
+export type ChordChoice = 'inputs' | 'all' | 'selected';
+
 /** A pitch typed to a tenth of a cent lies this close to the ratio that it stands for. */
 const JUST_CENTS = 0.1;
 /** A difference tone magnifies that error. */
 const JUST_TONE_CENTS = 2;
 
-/** What arises from B♭, D and F is named with flats. */
-function spellingOf(inputs: Frequency[], usual: Spelling): Spelling {
-  const sharps = sum(
-    inputs.map((input) => (typeof input === 'number' ? 0 : (input.alteration ?? 0))),
-  );
-  if (sharps === 0) return usual;
-  return sharps > 0 ? 'sharps' : 'flats';
+function isNamed(input: Frequency): input is Pitch {
+  return typeof input !== 'number';
 }
 
 function isJustOver({ hz, harmonics }: ImpliedFundamental, inputsHz: number[]): boolean {
@@ -42,29 +53,59 @@ function isJustOver({ hz, harmonics }: ImpliedFundamental, inputsHz: number[]): 
   );
 }
 
-/** Null for a tone that is not a partial of the root. */
-function writeAsPartial(hz: number, rootHz: number, notation: Notation): SpelledPitch | null {
-  const number = Math.round(hz / rootHz);
-  const errorCents = centsBetween(number * rootHz, hz);
-  if (Math.abs(errorCents) > JUST_TONE_CENTS) return null;
-  const { written } = seriesPartial(rootHz, 'harmonic', number, notation);
-  return { ...written, cents: written.cents + errorCents };
+/** Spelled from its simplest partial, a named one if any is: D and F imply B♭, and not A♯. */
+function pitchOf(
+  { hz, harmonics }: ImpliedFundamental,
+  inputs: Frequency[],
+  notation: Notation,
+): Root['pitch'] {
+  const partials = inputs
+    .map((input, index) => ({ input, number: harmonics[index] }))
+    .sort((a, b) => oddPart(a.number) - oddPart(b.number));
+  const { input, number } = partials.find((partial) => isNamed(partial.input)) ?? partials[0];
+  const below = seriesPartial(input, 'subharmonic', number, inSemitones(notation));
+  const { alteration, cents } = below.written;
+  return { midi: midiOf(below.written), alteration, cents: cents + centsBetween(below.hz, hz) };
 }
 
-/** In Helmholtz–Ellis, a just chord and its tones are written as partials of its fundamental. */
-export function spellSpectrum(frequencies: Frequency[], notation: Notation): SpelledSpectrum {
-  const inputsHz = frequencies.map((frequency) => frequencyToHz(frequency, notation.a4Hz));
+/** Null for a tone that is neither the root nor a partial of a just chord's root. */
+function spellAsPartial(hz: number, root: Root, notation: Notation): SpelledNote | null {
+  const number = Math.round(hz / root.hz);
+  const isOnPartial = Math.abs(centsBetween(number * root.hz, hz)) <= JUST_TONE_CENTS;
+  if (!isOnPartial || (number > 1 && !root.isJust)) return null;
+  const { factors } = partialInterval('harmonic', number);
+  return noteFrom(root.pitch, { cents: centsBetween(root.hz, hz), factors }, notation);
+}
+
+/**
+ * A just chord's tones are spelled as partials of its root, if an input has a name to spell from.
+ * Helmholtz–Ellis writes any just chord so, the inputs too.
+ */
+export function spellSpectrum(inputs: Frequency[], notation: Notation): SpelledSpectrum {
+  const inputsHz = inputs.map((input) => frequencyToHz(input, notation.a4Hz));
   const { tones, fundamentals, pitches, noteheads } = spectrumOf(inputsHz);
-  const derived = { ...notation, spelling: spellingOf(frequencies, notation.spelling) };
-  const root: ImpliedFundamental | undefined = fundamentals[0];
-  const justRoot =
-    notation.accidentals === 'just' && root && isJustOver(root, inputsHz) ? root : null;
+  const highest: ImpliedFundamental | undefined = fundamentals[0];
+  const root: Root | undefined = highest && {
+    hz: highest.hz,
+    pitch: pitchOf(highest, inputs, notation),
+    isJust: isJustOver(highest, inputsHz),
+  };
+  const named = inputs.filter(isNamed);
+  const hasNames = named.length > 0;
+  const hasJustSigns = notation.accidentals === 'just' && root?.isJust;
+  const spelling = spellingAmong(
+    (root && hasNames ? [root.pitch, ...named] : named).map(({ alteration = 0 }) => alteration),
+    notation.spelling,
+  );
 
   function spell<T extends { hz: number }>(item: T): Spelled<T> {
-    const input = inputsHz.indexOf(item.hz);
-    const note = input < 0 ? noteAt(item.hz, derived) : noteAt(frequencies[input], notation);
-    const asPartial = justRoot && writeAsPartial(item.hz, justRoot.hz, derived);
-    return { ...item, nearest: note.nearest, written: asPartial ?? note.written };
+    const index = inputsHz.indexOf(item.hz);
+    const partial = root && spellAsPartial(item.hz, root, notation);
+    const { nearest, written } =
+      index >= 0
+        ? noteAt(inputs[index], notation)
+        : (hasNames && partial) || noteAt(item.hz, { ...notation, spelling });
+    return { ...item, nearest, written: hasJustSigns && partial ? partial.written : written };
   }
 
   return {
@@ -73,15 +114,35 @@ export function spellSpectrum(frequencies: Frequency[], notation: Notation): Spe
     fundamentals: fundamentals.map(spell),
     pitches: pitches.map(spell),
     noteheads: noteheads.map(spell),
-    justRootHz: justRoot?.hz,
+    justRootHz: hasJustSigns ? root.hz : undefined,
   };
 }
 
-/** The noteheads of the inputs, or of all that can be heard. */
+function isSelected(pitch: SpectrumPitch, selected: string[]): boolean {
+  return sourcesOf(pitch).some((source) => selected.includes(source));
+}
+
+/** A selection lists sources, such as 'b−a', so that it follows a change of the inputs. */
+export function toggleTone(selected: string[], pitch: SpectrumPitch): string[] {
+  const sources = sourcesOf(pitch);
+  return isSelected(pitch, selected)
+    ? selected.filter((source) => !sources.includes(source))
+    : [...selected, ...sources];
+}
+
+/** The chosen noteheads, as far as they can be heard. */
 export function chordOf(
   { noteheads }: SpelledSpectrum,
-  which: 'inputs' | 'all',
+  choice: ChordChoice,
+  selected: string[],
 ): Spelled<SpectrumPitch>[] {
   const heard = noteheads.filter((pitch) => isSounded(pitch) && isAudible(pitch.hz));
-  return which === 'all' ? heard : heard.filter(({ inputLetters }) => inputLetters.length > 0);
+  switch (choice) {
+    case 'inputs':
+      return heard.filter(({ inputLetters }) => inputLetters.length > 0);
+    case 'selected':
+      return heard.filter((pitch) => isSelected(pitch, selected));
+    case 'all':
+      return heard;
+  }
 }

@@ -106,7 +106,9 @@ it('gives any partial to a twentieth of a cent, whatever the accidentals', () =>
 
 it('names where each combination tone comes from, with its ratio in Helmholtz–Ellis', () => {
   const spectrum = spellSpectrum([440, 550], notationOf('just'));
-  const [chord] = measuresOf(spectrumScore(spectrum, chordOf(spectrum, 'all'), notationOf('just')));
+  const [chord] = measuresOf(
+    spectrumScore(spectrum, chordOf(spectrum, 'all', []), notationOf('just')),
+  );
 
   expect(chord.notes[0].lyrics).toEqual([
     'a+b: 9/1: +3.9¢',

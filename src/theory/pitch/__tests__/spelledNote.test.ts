@@ -61,6 +61,10 @@ describe('in semitones', () => {
     expect(nameAndCents(above('C4', '(81/80)^5').written)).toBe('C♯4 +8');
   });
 
+  it('names that nearest key with a flat over a root that has one', () => {
+    expect(nameAndCents(above('Eb4', '(81/80)^14').written)).toBe('G♭4 +1');
+  });
+
   it('gives the nearest semitone beside a spelling that lies further off', () => {
     expect(nameAndCents(above('Eb4', '147/128').nearest, 1)).toBe('F4 +39.6');
   });
