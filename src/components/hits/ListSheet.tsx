@@ -9,8 +9,9 @@ import { FormSheet } from '../editor/FormSheet';
 import { PageBox } from '../editor/PageBox';
 import { Hint } from '../ui/Hint';
 
-function describeList({ hits, skippedLines }: SpottingList, cue: Cue): string {
-  const adds = `Adds ${formatCount(hits.length - cue.hits.length, 'hit')}`;
+function describeList({ hits, skippedLines, hasOtherTimecodes }: SpottingList, cue: Cue): string {
+  const count = formatCount(hits.length - cue.hits.length, 'hit');
+  const adds = hasOtherTimecodes ? `Adds ${count}, using in times` : `Adds ${count}`;
   if (skippedLines.length === 0) return adds;
   return `${adds}\nNo timecode in ${skippedLines.length > 1 ? 'lines' : 'line'} ${formatList(skippedLines)}`;
 }

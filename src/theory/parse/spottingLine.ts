@@ -1,74 +1,61 @@
 import type { TypedHit } from './hit';
 import { accept, refuse, type Parsed } from './parsed';
+import { GAP, nameIn, rowOf, titledTimecodeIndex } from './spottingRow';
 
 /** Its first two marks are alike, which tells it from a column's semicolon, as in 3;01:02:10:00. */
 const SEPARATED_TIMECODE = /(?<!\d[:.]?)\d\d?([:;.])\d\d?\1\d\d?[:;.]\d\d?(?![:.]?\w)/g;
 const PACKED_TIMECODE = /(?<![\w.])\d{7,8}(?![\w.])/g;
 const FIVE_WITH_SEMICOLONS = /\b(\d\d?;){4}\d\d?\b/;
 const BROKEN_TIMECODE = /[\w:.]*(\d:\d|\d[.;]\d\d[.;]\d\d|\d{6})[\w:.]*/;
+/** Stricter than that, since a name may end in 10:30 or 3:2. */
+const BROKEN_IN_TIME = /(\w\w?[:.]\w+[:.]\d[\w:.]*)(\W|to|out)+$/i;
 /** A title may have one, perhaps with a time of day. */
 const DATE = /(\d{4}(-\d\d){2}|(\d\d?[-./]){2}\d{4})([ T,]+\d\d?(:\d\d){1,2}(?![:\d]))?/g;
 
-/** Stands where the timecode was, so that a semicolon in it does not part a column. */
-const GAP = '\uFFFC';
-/** With whatever sets it off from the name. A dash needs a space beside it: -3 dB is a name. */
-const GAP_AND_MARKS = /(?: [-–—]|[\s,;:|，([@])*"?\uFFFC"?(?:[-–—] |[\s,;:|，)\]])*/;
-const DELIMITER_BESIDE_GAP = /([,;|]) *"?\uFFFC|\uFFFC"? *([,;|])/;
+/** In a note: "… – …", "from … to …" or "In: … Out: …". */
+const IN_AND_OUT = /(\bfrom \uFFFC to|\bin:? *\uFFFC[ ,]*out:?|\uFFFC *([-–—→>/]+|to)) *\uFFFC/i;
+/** In columns: an in time, an out time and perhaps a length. */
+const SIDE_BY_SIDE = /^[^\uFFFC]*(\uFFFC[\s,;|"(]*){1,3}[^\uFFFC]*$/;
 
-const LIST_MARK = /^ *([-–*•]|\d+[.)]) /;
-const FIGURE = /^[-+−]?[\d.,]+$/;
-/** The likeliest comes first. */
-const NAME_TITLES = ['name', 'hit name', 'marker name', 'hit', 'event', 'action', 'description'];
+export interface SpottingLine extends TypedHit {
+  /** Such as an out time, which is left out. */
+  hasOtherTimecodes: boolean;
+}
+
+function brokenHit(timecode: string): SpottingLine {
+  return { timecode, name: '', hasOtherTimecodes: false };
+}
 
 /**
  * Splits a line of a spotting list into its timecode and its name, in whichever order they come.
+ * Of an in and an out time it takes the in. A mistyped timecode is passed on, to be refused by name.
  * A line with nothing like a timecode, such as a title or a header, gives null.
  */
-export function readSpottingLine(line: string, header: string): Parsed<TypedHit | null> {
-  const timecodes = line.match(SEPARATED_TIMECODE) ?? line.match(PACKED_TIMECODE);
+export function readSpottingLine(line: string, header: string): Parsed<SpottingLine | null> {
+  const pattern = line.match(SEPARATED_TIMECODE) ? SEPARATED_TIMECODE : PACKED_TIMECODE;
+  const timecodes = line.match(pattern);
   if (!timecodes) {
     const broken = BROKEN_TIMECODE.exec(line.replace(DATE, ''));
-    return accept(broken && { timecode: broken[0], name: '' });
+    return accept(broken && brokenHit(broken[0]));
   }
-  const [timecode] = timecodes;
-  if (timecodes.some((each) => each !== timecode)) {
-    return refuse('It has more than one timecode. Leave only the hit’s.');
-  }
-  if (FIVE_WITH_SEMICOLONS.test(line) && !/[:.]/.test(timecode)) {
+  if (FIVE_WITH_SEMICOLONS.test(line) && !/[:.]/.test(timecodes[0])) {
     return refuse('Its timecode runs into another number. Write the timecode with colons.');
   }
-  return accept({ timecode, name: nameIn(line.split(timecode).join(GAP), header) });
-}
 
-/**
- * The cell that the header calls a name or, failing that, every cell of words. Figures beside words
- * are row numbers, reels or bars.
- */
-function nameIn(line: string, header: string): string {
-  const [, before, after] = DELIMITER_BESIDE_GAP.exec(line) ?? [];
-  const delimiter = line.includes('\t') ? '\t' : (before ?? after);
-  const cellsOf = (text: string): string[] => (delimiter ? splitCells(text, delimiter) : [text]);
-  const cells = cellsOf(line.replace(LIST_MARK, ''));
-  const titles = cellsOf(header.toLowerCase());
+  const gapped = line.replace(pattern, GAP);
+  const [beforeTimecodes] = gapped.replace(DATE, '').split(GAP);
+  const brokenInTime = BROKEN_IN_TIME.exec(beforeTimecodes);
+  if (brokenInTime) return accept(brokenHit(brokenInTime[1]));
 
-  const texts = cells.flatMap((cell) => cell.split(GAP_AND_MARKS)).filter((text) => text.trim());
-  const words = texts.filter((text) => !FIGURE.test(text.trim()));
-  const titled = NAME_TITLES.map((title) => cells[titles.indexOf(title)]);
-  const fitsHeader = cells.length <= titles.length;
-  const name = fitsHeader ? titled.find((cell) => words.includes(cell)) : undefined;
-  return name ?? (words.length > 0 ? words : texts).join(', ');
-}
-
-/** A comma or semicolon with a space after it belongs to a sentence. */
-function splitCells(line: string, delimiter: string): string[] {
-  const quoted = ` *"([^"]|"")*" *(?=[${delimiter}]|$)`;
-  const plain = `([,;] (?!")|[^${delimiter}])*`;
-  const cells = (delimiter + line).match(new RegExp(`[${delimiter}](${quoted}|${plain})`, 'g'));
-  return (cells ?? []).map((cell) => unescaped(cell.slice(1).trim()));
-}
-
-/** Without a spreadsheet's quotes, or the apostrophe that kept it from being a formula. */
-function unescaped(cell: string): string {
-  const quoted = /^"((?:[^"]|"")*)"$/.exec(cell);
-  return (quoted?.[1].replace(/""/g, '"') ?? cell).replace(/^'(?=[=+\-@])/, '');
+  const titledIndex = titledTimecodeIndex(rowOf(gapped, header));
+  const withoutOutTime = gapped.replace(IN_AND_OUT, GAP);
+  const hasOtherTimecodes = new Set(timecodes).size > 1;
+  if (hasOtherTimecodes && titledIndex === null && !SIDE_BY_SIDE.test(withoutOutTime)) {
+    return refuse('It has more than one timecode. Leave only the hit’s, or its in and out.');
+  }
+  return accept({
+    timecode: timecodes[titledIndex ?? 0],
+    name: nameIn(rowOf(withoutOutTime, header)),
+    hasOtherTimecodes,
+  });
 }

@@ -12,7 +12,7 @@ const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/g;
 /** A spreadsheet quotes a cell that has a line break in it. */
 const QUOTED_CELL = /(^|[\t,;])"([^"\t]|""){0,600}"(?=[\t,;]|$)/gm;
 /** Unlike `tidy`, this spares the joiners that emoji and some scripts need. */
-const INVISIBLE_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF]/g;
+const INVISIBLE_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF\uFFFC]/g;
 const FULL_WIDTH_TIMECODE = /[\d０-９：；．]{7,}/g;
 
 export interface SpottingList {
@@ -20,6 +20,8 @@ export interface SpottingList {
   hits: Hit[];
   /** The numbers of the lines that have words but no timecode. */
   skippedLines: number[];
+  /** Some line has an out time or another timecode, which is left out. */
+  hasOtherTimecodes: boolean;
 }
 
 function linesOf(text: string): string[] {
@@ -30,15 +32,6 @@ function linesOf(text: string): string[] {
     .split(LINE_BREAK);
 }
 
-function parseLine(line: string, number: number, header: string, cue: Cue): Parsed<Hit | null> {
-  if (line.length > MAX_LINE_LENGTH) return refuse(`Line ${number} is too long for one hit.`);
-  const typed = readSpottingLine(line, header);
-  if (!typed.ok) return refuse(`Line ${number}: ${typed.message}`);
-  if (typed.value === null) return accept(null);
-  const hit = parseHit(typed.value, cue);
-  return hit.ok ? hit : refuse(`Line ${number}, “${typed.value.timecode}”: ${hit.message}`);
-}
-
 /** Reads hits from a spreadsheet or a note, one on each line. One bad line refuses them all. */
 export function parseSpottingList(text: string, cue: Cue): Parsed<SpottingList> {
   if (text.length > MAX_TEXT_LENGTH) {
@@ -47,19 +40,29 @@ export function parseSpottingList(text: string, cue: Cue): Parsed<SpottingList> 
 
   const listed: Hit[] = [];
   const skippedLines: number[] = [];
+  let hasOtherTimecodes = false;
   let header = '';
   for (const [index, line] of linesOf(text).entries()) {
     if (EMPTY_ROW.test(line)) continue;
-    const hit = parseLine(line, index + 1, header, cue);
-    if (!hit.ok) return hit;
-    if (hit.value) listed.push(hit.value);
-    else skippedLines.push(index + 1);
-    if (listed.length === 0) header = line;
+    const number = index + 1;
+    if (line.length > MAX_LINE_LENGTH) return refuse(`Line ${number} is too long for one hit.`);
+    const typed = readSpottingLine(line, header);
+    if (!typed.ok) return refuse(`Line ${number}: ${typed.message}`);
+
+    if (typed.value) {
+      const hit = parseHit(typed.value, cue);
+      if (!hit.ok) return refuse(`Line ${number}, “${typed.value.timecode}”: ${hit.message}`);
+      listed.push(hit.value);
+      hasOtherTimecodes ||= typed.value.hasOtherTimecodes;
+    } else {
+      skippedLines.push(number);
+      if (listed.length === 0) header = line;
+    }
   }
   if (listed.length === 0 && skippedLines.length > 0) {
     return refuse('No line has a timecode, such as 01:02:14:12.');
   }
 
   const hits = withHits(cue.hits, listed);
-  return hits.ok ? accept({ hits: hits.value, skippedLines }) : hits;
+  return hits.ok ? accept({ hits: hits.value, skippedLines, hasOtherTimecodes }) : hits;
 }
