@@ -1,15 +1,10 @@
-import { formatCount, formatFixed, formatGrouped } from '@/src/theory/format';
+import { formatCount, formatFixed } from '@/src/theory/format';
 import { parseHitFrames } from '@/src/theory/parse/hit';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import { parseTimecode } from '@/src/theory/parse/timecode';
 import type { Range } from '@/src/theory/range';
 import type { Cue, Hit } from '@/src/theory/time/cue/cue';
-import {
-  candidateCount,
-  findTempos,
-  isQuickSearch,
-  type TempoQuery,
-} from '@/src/theory/time/cue/findTempos';
+import { findTempos, isQuickSearch, type TempoQuery } from '@/src/theory/time/cue/findTempos';
 import type { Meter } from '@/src/theory/time/meter';
 import { noteBeats } from '@/src/theory/time/noteValue';
 import type { RateId, Timecode } from '@/src/theory/time/timecode';
@@ -81,7 +76,6 @@ export function cueResult(values: CueValues): string {
 
   const { query } = search.value;
   const [best] = isQuickSearch(query) ? findTempos(query) : [];
-  if (!best)
-    return `Tries ${formatGrouped(candidateCount(query))} tempos${values.moveStart > 0 ? ' and starts' : ''}`;
+  if (!best) return 'Tap Done to find the best tempo';
   return `Best: ♩ = ${formatFixed(best.bpm, 2)}, with ${best.caught} of ${formatCount(query.hitFrames.length, 'hit')}`;
 }

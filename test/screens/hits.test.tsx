@@ -8,13 +8,24 @@ import { readMidi } from '../midi';
 const CUE = `/duration?${new URLSearchParams(EXAMPLE_CUE)}`;
 
 it('finds the tempo for a list pasted on a phone, asking for the frame rate first', async () => {
-  await launch('/duration?start=01:02:10:00', { device: 'iphone' });
+  await launch('/duration?view=hits', { device: 'iphone' });
   await press('Add hit');
   await press('23.976');
+  await type('Start, bar 1', '01021000');
   await type('Spotting list', 'TC\tName\n01021412\tDoor\n01022305\n01023118\n01024402\n01025707');
   await press('Done');
   expect(screen.getByLabelText('Best tempo: 131.89')).toBeOnTheScreen();
   expect(button('Door, 01:02:14:12, bar 3, beat 3, 1.1 frames early')).toBeOnTheScreen();
+});
+
+it('takes a list from another reel once the new cue’s start is typed beside it', async () => {
+  await launch('/duration?frameRate=24&bpmRange=120');
+  await press('New cue');
+  await type('Spotting list', '03:14:09:00 Flare');
+  expect(screen.getByRole('alert')).toHaveTextContent(/over an hour after the cue’s start/);
+  await type('Start, bar 1', '03:14:05:00');
+  await press('Done');
+  expect(button('Flare, 03:14:09:00, bar 3, beat 1, on it')).toBeOnTheScreen();
 });
 
 it('names a bad line, and adds nothing', async () => {
@@ -111,10 +122,12 @@ it('opens the Metronome at the cue’s tempo and meter', async () => {
   expect(screen.getAllByText(/131\.89/)).not.toEqual([]);
 });
 
-it('opens as a click track marked with the hits', async () => {
+it('opens as a click track marked with the start and the hits', async () => {
   const { sharing } = await launch(CUE);
   await press('Open in…');
   await press(/^Click track/);
   await pressInBar('Share as text');
-  expect(sharing.sharedText).toContain('q=131.89 4/4x2\n[Door opens] 4/4x5\n[She turns] 4/4x5');
+  expect(sharing.sharedText).toContain(
+    '[01:02:10:00] q=131.89 4/4x2\n[Door opens] 4/4x5\n[She turns] 4/4x5',
+  );
 });

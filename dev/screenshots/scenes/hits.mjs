@@ -13,6 +13,15 @@ export const scenes = [
   { name: 'hits', path: CUE },
   { name: 'hits-empty', path: '/duration?view=hits' },
   {
+    name: 'hits-new-cue',
+    path: '/duration?view=hits&frameRate=25',
+    async act(page) {
+      await press(page, 'New cue');
+      await type(page, 'Start, bar 1', '03:14:05:00');
+      await type(page, 'Spotting list', 'In\tOut\tName\n03:14:09:17\t03:14:12:00\tFlare');
+    },
+  },
+  {
     name: 'hits-list',
     path: CUE,
     async act(page) {

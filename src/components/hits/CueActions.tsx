@@ -12,7 +12,7 @@ import { StayAwake } from '../frame/StayAwake';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 import { hitColumns } from './sharing';
-import { tempoFigure } from './words';
+import { describeStart, MIDI_HINT, tempoFigure } from './words';
 
 interface Props {
   fit: CueFit | null;
@@ -26,7 +26,7 @@ function offerCue(fit: CueFit): void {
     value: String(fit.bpm),
     meter: formatMeter(fit.meter),
     track: clickTrackText(cueTrack(fit)),
-    summary: `♩ = ${tempoFigure(fit)} in ${formatSignature(fit.meter)}`,
+    summary: `♩ = ${tempoFigure(fit)} in ${formatSignature(fit.meter)}. ${describeStart(fit)}.\n${MIDI_HINT}`,
   });
 }
 

@@ -6,6 +6,7 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { useStored } from '@/src/hooks/useStored';
 import { ViewSwitch } from '../duration/ViewSwitch';
 import { ModuleFrame } from '../frame/ModuleFrame';
+import { Hint } from '../ui/Hint';
 import { CueActions } from './CueActions';
 import { CueControls } from './CueControls';
 import { hitRows } from './hitRows';
@@ -14,6 +15,7 @@ import { ListButtons } from './ListButtons';
 import { cueMidiFile, cueText } from './sharing';
 import { TempoPages } from './TempoPages';
 import { TempoTable } from './TempoTable';
+import { MIDI_HINT } from './words';
 
 /** Duration's view of a film cue: its hits, and the tempos that catch them. */
 export function HitsView(): ReactNode {
@@ -36,7 +38,11 @@ export function HitsView(): ReactNode {
           {!wide && fit && <TempoPages search={search} />}
         </>
       }
-      rows={[...hitRows(values, fit, stageWidth, cramped), <ListButtons key="buttons" />]}
+      rows={[
+        ...hitRows(values, fit, stageWidth, cramped),
+        <ListButtons key="buttons" />,
+        ...(fit ? [<Hint key="midi">{MIDI_HINT}</Hint>] : []),
+      ]}
       list={wide ? <TempoTable search={search} /> : undefined}
       actions={<CueActions fit={fit} sound={sound} />}
     />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { durationInputs, EXAMPLE_CUE } from '@/src/data/modules/duration';
@@ -17,7 +18,7 @@ interface Props {
 
 /** What the stage says while it has no tempo to draw. */
 export function NoTempo({ progress, problem }: Props): ReactNode {
-  const { frameRate, hits } = useStored(durationInputs);
+  const { hits } = useStored(durationInputs);
   const openModule = useOpenModule();
 
   if (progress !== null) {
@@ -47,33 +48,42 @@ export function NoTempo({ progress, problem }: Props): ReactNode {
     );
   }
 
+  if (hits.length > 0) {
+    return (
+      <View style={styles.message}>
+        <Text variant="title" style={styles.centered}>
+          Timecode needs a frame rate
+        </Text>
+        <Button
+          label="Choose a rate"
+          look="primary"
+          onPress={() => openEditor(durationInputs, 'frameRate')}
+        />
+      </View>
+    );
+  }
+
   return (
     <View style={styles.message}>
       <Text variant="title" style={styles.centered}>
         Find the tempo that catches your hits
       </Text>
       <Text variant="caption" style={styles.centered}>
-        {frameRate === 'none'
-          ? 'Timecode needs the picture’s frame rate.'
-          : 'Set the cue’s start, then add hits or paste a spotting list.'}
+        Type their timecodes, or paste a spotting list.
       </Text>
       <View style={styles.row}>
-        {frameRate === 'none' && (
-          <Button
-            label="Choose a rate"
-            look="primary"
-            flex={1}
-            onPress={() => openEditor(durationInputs, 'frameRate')}
-          />
-        )}
-        {hits.length === 0 && (
-          <Button
-            label="Try an example"
-            flex={1}
-            once="example"
-            onPress={() => openModule('duration', EXAMPLE_CUE)}
-          />
-        )}
+        <Button
+          label="New cue"
+          look="primary"
+          flex={1}
+          onPress={() => router.navigate('/duration/list')}
+        />
+        <Button
+          label="Try an example"
+          flex={1}
+          once="example"
+          onPress={() => openModule('duration', EXAMPLE_CUE)}
+        />
       </View>
     </View>
   );

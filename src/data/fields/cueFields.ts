@@ -105,7 +105,7 @@ export const toleranceFramesField: TypedField<number> = numberField({
   format: (frames) => `±${formatDecimal(frames, 3)} fr`,
 });
 
-export const startPlayField: TypedField<number> = numberField({
+export const moveStartField: TypedField<number> = numberField({
   label: 'Move start',
   help: 'How far bar 1 may move, earlier or later, to catch the hits better.',
   initial: 0,

@@ -14,7 +14,7 @@ import {
   cueStartField,
   gridField,
   hitsField,
-  startPlayField,
+  moveStartField,
   toleranceFramesField,
   type TempoChoice,
 } from '../fields/cueFields';
@@ -100,7 +100,7 @@ const cueFields = {
   bpmRange: bpmRangeField,
   grid: gridField,
   tolerance: toleranceFramesField,
-  moveStart: startPlayField,
+  moveStart: moveStartField,
   chosenTempo: chosenTempoField,
   hits: hitsField,
 };
@@ -179,7 +179,7 @@ export const durationInputs = moduleInputs<DurationValues>(
       const rate = frameRate !== 'none' && `${shown('frameRate')} fps`;
       if (view === 'hits') {
         const length = `${formatCount(hits.length, 'hit')} from ${shown('start')}`;
-        return [length, rate, formatSignature(meter), `♩ = ${shown('bpmRange')}`];
+        return [length, rate, formatSignature(meter), `${shown('bpmRange')} BPM`];
       }
       return [
         shown('bpm'),
@@ -217,9 +217,9 @@ export const durationGuide: Guide = {
   formula: 'ms = 60000 ÷ BPM × quarter-note beats',
   tips: [
     'Type a time as 1:12.5, 72.5 s or 900 ms. Choose a frame rate to work in timecode, such as 01:02:10:00.',
-    'In Hits, set the cue’s start and paste your spotting list. The ten best tempos are listed, and a tap on one shows each hit’s bar and beat.',
+    'In Hits, “New cue” takes the cue’s start and your spotting list. The ten best tempos are listed, and a tap on one shows each hit’s bar and beat.',
     'A hit that is “late” comes after its beat. If no tempo catches them all, use a finer grid, widen the range or let the start move.',
-    '“Copy table” and “Copy” paste into a spreadsheet as columns. “Share as MIDI” takes a cue to a DAW, with a marker at each hit.',
+    '“Copy table” and “Copy” paste into a spreadsheet as columns. “Share as MIDI”, in the top bar, takes a cue to a DAW, with a marker at each hit.',
   ],
   example: {
     text: 'A cue starts at 01:12.500, and twenty quarter notes must fill 12.4 s. The solver gives ♩ = 96.774.',

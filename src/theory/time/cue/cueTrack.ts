@@ -1,5 +1,6 @@
 import { fittedMark } from '../../parse/trackWords';
 import { BEAT_UNITS } from '../noteValue';
+import { formatTimecode } from '../timecode';
 import { chosenPattern } from '../track/clicks';
 import type { ClickTrack, TempoChange } from '../track/clickTrack';
 import { trackRun, type TrackRun } from '../track/run';
@@ -10,15 +11,16 @@ function tempoOf(bpm: number): TempoChange {
   return { kind: 'set', unit: BEAT_UNITS.quarter, bpm };
 }
 
-/** The cue as a click track, with each hit's name as the mark of its bar. */
-export function cueTrack({ meter, bpm, barCount, hits }: CueFit): ClickTrack {
+/** The cue as a click track. Its marks are bar 1's timecode and the hits' names. */
+export function cueTrack({ rateId, start, meter, bpm, barCount, hits }: CueFit): ClickTrack {
   const firstBars = [...new Set([1, ...hits.map(({ bar }) => bar)])];
   return firstBars.map((firstBar, index) => {
     const titles = hits.filter(({ bar }) => bar === firstBar).map(({ title }) => title);
+    const marks = index === 0 ? [formatTimecode(start, rateId), ...titles] : titles;
     return {
       meter,
       barCount: (firstBars[index + 1] ?? barCount + 1) - firstBar,
-      mark: fittedMark(titles.join(', ')),
+      mark: fittedMark(marks.join(', ')),
       tempo: index === 0 ? tempoOf(bpm) : undefined,
     };
   });

@@ -185,7 +185,7 @@ export function findTempos(query: TempoQuery): TempoAnswer[] {
 }
 
 /** Each tempo counts once for each start. */
-export function candidateCount({ minBpm, maxBpm, startPlayFrames }: TempoQuery): number {
+function candidateCount({ minBpm, maxBpm, startPlayFrames }: TempoQuery): number {
   return (Math.round((maxBpm - minBpm) * STEPS_PER_BPM) + 1) * (2 * startPlayFrames + 1);
 }
 

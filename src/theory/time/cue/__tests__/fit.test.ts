@@ -28,7 +28,9 @@ it('ends with the bar that the last hit is early for', () => {
   expect(bestFit({ '01:00:03:23': '' }).barCount).toBe(3);
 });
 
-it('marks the bars of its click track with the hits', () => {
+it('marks the bars of its click track with the start and the hits', () => {
   const fit = bestFit({ '01:00:04:00': 'Door [ext]', '01:00:05:00': '', '01:00:10:00': 'Out' });
-  expect(clickTrackText(cueTrack(fit))).toBe('q=120 4/4x2\n[Door (ext), Hit 2] 4/4x3\n[Out] 4/4');
+  expect(clickTrackText(cueTrack(fit))).toBe(
+    '[01:00:00:00] q=120 4/4x2\n[Door (ext), Hit 2] 4/4x3\n[Out] 4/4',
+  );
 });
