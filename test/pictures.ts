@@ -2,6 +2,7 @@ import { fromChannels } from '@/src/dsp/files/audioReader';
 import { ROW_COUNT } from '@/src/dsp/spectrum/column';
 import { hopPeaksOf } from '@/src/dsp/spectrum/overview';
 import type { Painter, Picture, PictureSource } from '@/src/dsp/spectrum/picture';
+import { runToEnd } from '@/src/theory/sliced';
 
 type Painting = ReturnType<Painter>;
 
@@ -25,7 +26,5 @@ export function firstPicture(painting: Painting): Picture {
 }
 
 export function lastPicture(painting: Painting): Picture {
-  let step = painting.next();
-  while (!step.done) step = painting.next();
-  return step.value;
+  return runToEnd(painting);
 }

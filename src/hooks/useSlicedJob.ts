@@ -11,7 +11,6 @@ interface Progress<R> {
   result: R | undefined;
   /** The result is a previous job's: it does not answer `key`. */
   stale: boolean;
-  done: boolean;
 }
 
 /**
@@ -20,7 +19,6 @@ interface Progress<R> {
  */
 export function useSlicedJob<R>(key: string, startJob: () => Job<R>): Progress<R> {
   const [latest, setLatest] = useState<{ key: string; result: R }>();
-  const [finishedKey, setFinishedKey] = useState<string | null>(null);
   const [failure, setFailure] = useState<{ error: unknown }>();
   const start = useEffectEvent(startJob);
 
@@ -35,7 +33,6 @@ export function useSlicedJob<R>(key: string, startJob: () => Job<R>): Progress<R
         step = job.next();
         if (step.value !== undefined) setLatest({ key, result: step.value });
       } while (!step.done && Date.now() < deadlineMs);
-      setFinishedKey(step.done ? key : null);
       if (!step.done) timer = setTimeout(runLaterSlice, 0);
     }
 
@@ -53,9 +50,5 @@ export function useSlicedJob<R>(key: string, startJob: () => Job<R>): Progress<R
   }, [key]);
 
   if (failure) throw failure.error;
-  return {
-    result: latest?.result,
-    stale: latest !== undefined && latest.key !== key,
-    done: finishedKey === key,
-  };
+  return { result: latest?.result, stale: latest !== undefined && latest.key !== key };
 }

@@ -34,21 +34,21 @@ function nextSlice() {
 it('finishes a short job without waiting for a timer', () => {
   const { result } = run({ first: slowJob('final') });
 
-  expect(result.current).toEqual({ result: 'final', stale: false, done: true });
+  expect(result.current).toEqual({ result: 'final', stale: false });
 });
 
 it('keeps a long job’s best result so far through its pauses', () => {
   const { result } = run({ first: slowJob('rough', undefined, 'final') });
   nextSlice();
 
-  expect(result.current).toEqual({ result: 'rough', stale: false, done: false });
+  expect(result.current).toEqual({ result: 'rough', stale: false });
 });
 
 it('ends on a long job’s final result', () => {
   const { result } = run({ first: slowJob('rough', 'final') });
   nextSlice();
 
-  expect(result.current).toEqual({ result: 'final', stale: false, done: true });
+  expect(result.current).toEqual({ result: 'final', stale: false });
 });
 
 it('marks the old result as stale from the very first render with a new key', () => {
@@ -56,8 +56,8 @@ it('marks the old result as stale from the very first render with a new key', ()
   rerender('second');
 
   expect(renders.filter(({ key }) => key === 'second')).toMatchObject([
-    { result: 'old', stale: true, done: false },
-    { result: 'new', stale: false, done: true },
+    { result: 'old', stale: true },
+    { result: 'new', stale: false },
   ]);
 });
 

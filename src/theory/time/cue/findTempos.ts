@@ -1,5 +1,6 @@
 import { exactFraction, exactSmallFraction } from '../../exact';
 import { integersFrom } from '../../range';
+import { runToEnd } from '../../sliced';
 import { frameRateOf, type RateId } from '../timecode';
 
 const ANSWER_COUNT = 10;
@@ -178,10 +179,7 @@ export function* findTemposInSlices(
  * by the hits that they catch, then by the sum of their squared errors.
  */
 export function findTempos(query: TempoQuery): TempoAnswer[] {
-  const search = findTemposInSlices(query);
-  let step = search.next();
-  while (!step.done) step = search.next();
-  return step.value;
+  return runToEnd(findTemposInSlices(query));
 }
 
 /** Each tempo counts once for each start. */

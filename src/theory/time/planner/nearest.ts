@@ -1,8 +1,8 @@
 import { BPM_RANGE, inRange } from '../../range';
+import { forEachSliced, type Sliced } from '../../sliced';
 import { heightsNear } from './rise';
 import { bestRoute, type Route } from './route';
 import type { Search } from './search';
-import { forEachSliced, type Sliced } from './sliced';
 import { nextStops, type Stop } from './stops';
 
 interface Goal {

@@ -1,11 +1,11 @@
 import { exactFraction } from '../../exact';
 import { formatCount } from '../../format';
+import type { Sliced } from '../../sliced';
 import { formatFineBpm } from '../tempo';
 import { nearestRoutes } from './nearest';
 import { pathOf } from './path';
 import { PLAN_LIMITS, type Obstacle, type PlanQuery } from './plan';
 import type { Search } from './search';
-import type { Sliced } from './sliced';
 import { viaStops } from './stops';
 
 /** The closest that any path comes to an intermediate tempo. */

@@ -1,4 +1,5 @@
 import { inRange, integersFrom } from '../../range';
+import { runToEnd } from '../../sliced';
 import { toleranceRange } from '../tempo';
 import { compareEffort, type Effort } from './effort';
 import { nearestRoutes } from './nearest';
@@ -35,10 +36,7 @@ const ALTERNATIVE_COUNT = 5;
  * planModulation(query).paths[0].steps.map((step) => step.toBpm) // [80, 100, 125]
  */
 export function planModulation(query: PlanQuery): Plan {
-  const slices = planModulationInSlices(query);
-  let slice = slices.next();
-  while (!slice.done) slice = slices.next();
-  return slice.value;
+  return runToEnd(planModulationInSlices(query));
 }
 
 /** Yields `undefined` to pause, and the plan so far before it starts on a longer path length. */

@@ -1,7 +1,7 @@
 import { firstIndexWhere } from '../../bisect';
 import type { Range } from '../../range';
+import { forEachSliced, type Sliced } from '../../sliced';
 import type { Move } from './moves';
-import { forEachSliced, type Sliced } from './sliced';
 
 /** Every folded rise that some number of steps can make. */
 interface Table {

@@ -1,9 +1,9 @@
 import { inRange } from '../../range';
+import { forEachSliced, type Sliced } from '../../sliced';
 import { compareEffort, type Effort } from './effort';
 import type { Move } from './moves';
 import { leastCost } from './reach';
 import type { Search } from './search';
-import { forEachSliced, type Sliced } from './sliced';
 import type { Stop } from './stops';
 
 /** Moves from the start. Its effort is the least that it could take once finished. */

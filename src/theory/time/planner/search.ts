@@ -1,9 +1,9 @@
 import type { Range } from '../../range';
+import type { Sliced } from '../../sliced';
 import { movesByRise, type Move } from './moves';
 import type { PlanQuery } from './plan';
 import { createReach, type Reach } from './reach';
 import { heightsNear } from './rise';
-import type { Sliced } from './sliced';
 
 /** What stays the same while one query is searched. */
 export interface Search {

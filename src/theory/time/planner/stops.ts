@@ -1,8 +1,8 @@
 import type { Range } from '../../range';
+import type { Sliced } from '../../sliced';
 import type { Effort } from './effort';
 import { risesWithin } from './reach';
 import type { Search } from './search';
-import type { Sliced } from './sliced';
 
 /**
  * An exact tempo to be at after an exact number of steps: the start, a via or the end. Its effort

@@ -15,3 +15,10 @@ export function* forEachSliced<Item>(
     if (count % ITEMS_PER_SLICE === 0) yield;
   }
 }
+
+/** Does the work without pausing. */
+export function runToEnd<Result>(work: Iterator<unknown, Result>): Result {
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
+}
