@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatValue } from '@/src/data/fields/formatValue';
 import { currentField, type Inputs, type Values } from '@/src/data/inputs';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useStored } from '@/src/hooks/useStored';
@@ -34,7 +35,7 @@ export function FieldCell<V extends Values>({
   return (
     <ValueCell
       label={label ?? field.label}
-      value={field.kind === 'typed' ? field.format(value, reference) : (option?.label ?? '')}
+      value={formatValue(field, value, reference)}
       picture={option?.note && <NoteGlyph note={option.note} size={24} color={color} />}
       color={color}
       flex={flex}

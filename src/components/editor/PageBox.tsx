@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SheetForm } from '@/src/hooks/useSheetForm';
 import { spacing, typography } from '@/src/theme';
 import { Inset } from '../ui/Inset';
-import { Problem } from '../ui/Problem';
-import { ResultLine } from './ResultLine';
 import { SheetBox } from './SheetBox';
+import { StatusLine } from './StatusLine';
 
 interface Props<T> {
   label: string;
@@ -21,13 +20,10 @@ export function PageBox<T>({ form, describe, ...box }: Props<T>): ReactNode {
   const { typed, parsed } = form;
   return (
     <Inset>
-      <View style={styles.status}>
-        {parsed.ok ? (
-          <ResultLine text={describe(parsed.value)} outdated={false} />
-        ) : (
-          <Problem message={parsed.message} style={styles.problem} />
-        )}
-      </View>
+      <StatusLine
+        result={parsed.ok ? describe(parsed.value) : ''}
+        problem={parsed.ok ? null : parsed.message}
+      />
       <SheetBox
         {...box}
         keyboard="letters"
@@ -39,7 +35,6 @@ export function PageBox<T>({ form, describe, ...box }: Props<T>): ReactNode {
         selection={undefined}
         refused={!parsed.ok}
         onChangeText={form.type}
-        onReturn={() => false}
         // Not the mono font, which draws the .= of q.=60 as one sign.
         style={[typography.body, styles.box]}
       />
@@ -48,8 +43,5 @@ export function PageBox<T>({ form, describe, ...box }: Props<T>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Two lines high, so that the box stays put while a word is half typed.
-  status: { minHeight: 36, justifyContent: 'center' },
-  problem: { textAlign: 'center' },
   box: { height: 200, paddingVertical: spacing.sm, textAlign: 'left', textAlignVertical: 'top' },
 });

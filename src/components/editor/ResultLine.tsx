@@ -7,11 +7,11 @@ import { Text } from '../ui/Text';
 interface Props {
   text: string;
   /** What is typed is refused, so this is not its result. */
-  outdated: boolean;
+  outdated?: boolean;
 }
 
 /** What a sheet's value leads to, above its box and so clear of the keyboard. */
-export function ResultLine({ text, outdated }: Props): ReactNode {
+export function ResultLine({ text, outdated = false }: Props): ReactNode {
   return (
     <Outdated when={outdated}>
       <Text variant="number" color={colors.accent} numberOfLines={2} style={styles.centered}>

@@ -6,8 +6,8 @@ import { TextBox } from '../ui/TextBox';
 
 interface Props extends ComponentProps<typeof TextBox> {
   refused: boolean;
-  /** The draft's `submit`. */
-  onReturn(): boolean;
+  /** The draft's `submit`. Without it, Return leaves the sheet open. */
+  onReturn?(): boolean;
 }
 
 /** A sheet's text box. Return closes the sheet, unless what was typed is refused. */
@@ -15,7 +15,7 @@ export function SheetBox({ refused, onReturn, style, ...rest }: Props): ReactNod
   const close = useCloseSheet();
   return (
     <TextBox
-      onSubmitEditing={() => onReturn() && close()}
+      onSubmitEditing={() => onReturn?.() && close()}
       style={[styles.box, refused && styles.refused, style]}
       {...rest}
     />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Draft } from '@/src/hooks/useDraft';
 import { typography } from '@/src/theme';
 import type { Meter } from '@/src/theory/time/meter';
+import { Labeled } from '../editor/FormRow';
 import { SheetBox } from '../editor/SheetBox';
-import { Text } from '../ui/Text';
 
 const LONGEST_FIGURE = 9;
 
@@ -20,10 +20,7 @@ interface Props {
 export function MeterBox({ label, draft, restingText, flex, autoFocus }: Props): ReactNode {
   const text = draft.typed ?? restingText;
   return (
-    <View style={[styles.field, { flex }]}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+    <Labeled label={label} flex={flex}>
       <SheetBox
         label={label}
         keyboard="numbers"
@@ -35,11 +32,10 @@ export function MeterBox({ label, draft, restingText, flex, autoFocus }: Props):
         onBlur={draft.commit}
         style={[text.length > LONGEST_FIGURE ? typography.number : typography.figure, styles.box]}
       />
-    </View>
+    </Labeled>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   box: { height: 56 },
 });

@@ -13,10 +13,9 @@ import {
   type Tuplet,
   type TupletShape,
 } from '@/src/theory/time/rhythm/tree';
-import { ResultLine } from '../editor/ResultLine';
+import { StatusLine } from '../editor/StatusLine';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Inset } from '../ui/Inset';
-import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 import { CountBox } from './CountBox';
 
@@ -41,13 +40,7 @@ export function ShapeEditor({ draft, shape, focus, result, presets }: Props): Re
 
   return (
     <Inset>
-      <View style={styles.status}>
-        {draft.message === null ? (
-          <ResultLine text={result} outdated={false} />
-        ) : (
-          <Problem message={draft.message} style={styles.centered} />
-        )}
-      </View>
+      <StatusLine result={result} problem={draft.message} />
       <View style={styles.counts}>
         <CountBox
           {...box}
@@ -108,9 +101,6 @@ export function ShapeEditor({ draft, shape, focus, result, presets }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  // Two lines tall, so that a message does not move the steppers under the finger.
-  status: { minHeight: 36, justifyContent: 'center' },
-  centered: { textAlign: 'center' },
   values: { gap: 6 },
   counts: { flexDirection: 'row', justifyContent: 'space-around', gap: spacing.md },
 });

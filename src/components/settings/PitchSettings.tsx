@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { a4Field } from '@/src/data/fields/pitchFields';
-import { accidentalsField, appSettings, spellingField } from '@/src/data/settings';
-import { temperamentField } from '@/src/data/temperaments';
+import { formatValue } from '@/src/data/fields/formatValue';
+import { appSettings, spellingField } from '@/src/data/settings';
 import { useInputs } from '@/src/hooks/useInputs';
 import { openEditor } from '@/src/services/navigation/routes';
 import { colors, sizes } from '@/src/theme';
@@ -13,24 +12,21 @@ import { SettingsGroup } from './SettingsGroup';
 export function PitchSettings(): ReactNode {
   const [settings, change] = useInputs(appSettings);
   const { fields } = appSettings;
-  const temperament = temperamentField.options.find(
-    ({ value }) => value === settings.defaultTemperamentId,
-  );
-  const accidentals = accidentalsField.options.find(({ value }) => value === settings.accidentals);
+
   return (
     <SettingsGroup title="Pitch">
       <SettingRow
         icon="pulse"
         label={fields.a4Hz.label}
         detail="For every module"
-        value={a4Field.format(settings.a4Hz, settings)}
+        value={formatValue(fields.a4Hz, settings.a4Hz, settings)}
         onPress={() => openEditor(appSettings, 'a4Hz')}
       />
       <SettingRow
         icon="options-outline"
         label={fields.defaultTemperamentId.label}
         detail="Where the tuner starts"
-        value={temperament?.label}
+        value={formatValue(fields.defaultTemperamentId, settings.defaultTemperamentId, settings)}
         onPress={() => openEditor(appSettings, 'defaultTemperamentId')}
       />
       <SettingRow icon="musical-note-outline" label="Note spelling" detail="For values in Hz">
@@ -45,9 +41,9 @@ export function PitchSettings(): ReactNode {
       </SettingRow>
       <SettingRow
         icon="musical-notes-outline"
-        label={accidentalsField.label}
+        label={fields.accidentals.label}
         detail="For every staff"
-        value={accidentals?.label}
+        value={formatValue(fields.accidentals, settings.accidentals, settings)}
         onPress={() => openEditor(appSettings, 'accidentals')}
       />
     </SettingsGroup>

@@ -10,8 +10,8 @@ import type { TempoChange, TrackRow } from '@/src/theory/time/track/clickTrack';
 import { meterWord } from '@/src/theory/time/track/text';
 import type { TimedBar } from '@/src/theory/time/track/timing';
 import { NoteGlyph } from '../notation/NoteGlyph';
-import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { MoreButton } from '../ui/RowButtons';
 import { Text } from '../ui/Text';
 import { Fermata } from './Fermata';
 import { MarkBox } from './MarkBox';
@@ -83,7 +83,12 @@ export const RowLine = memo(function RowLine({
         )}
         selected={current}
         onPress={() => onStartFrom(bar)}
-        accessory={<EditButton subject={name.toLowerCase()} bar={bar} />}
+        accessory={
+          <MoreButton
+            label={`Edit ${name.toLowerCase()}`}
+            onPress={() => openRowSheet(bar.rowIndex)}
+          />
+        }
       >
         <View style={[styles.cell, styles.wrapping, styles.bar]}>
           <Text
@@ -119,7 +124,12 @@ export function HoldLine({ bar, looped }: LineProps): ReactNode {
     <View style={styles.line}>
       <Row
         label={`Hold, ${seconds} seconds, starts at ${time}`}
-        accessory={<EditButton subject={`the hold before bar ${bar.number}`} bar={bar} />}
+        accessory={
+          <MoreButton
+            label={`Edit the hold before bar ${bar.number}`}
+            onPress={() => openRowSheet(bar.rowIndex)}
+          />
+        }
       >
         <View style={styles.bar} />
         <View style={[styles.cell, styles.meter]}>
@@ -142,18 +152,6 @@ export function HoldLine({ bar, looped }: LineProps): ReactNode {
       </Row>
       {looped && <View style={styles.loop} />}
     </View>
-  );
-}
-
-function EditButton({ subject, bar }: { subject: string; bar: TimedBar }): ReactNode {
-  return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={`Edit ${subject}`}
-      size={18}
-      color={colors.label}
-      onPress={() => openRowSheet(bar.rowIndex)}
-    />
   );
 }
 
