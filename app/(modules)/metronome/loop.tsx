@@ -6,6 +6,7 @@ import { formatTrackTime } from '@/src/data/trackSetup';
 import { useTrack } from '@/src/hooks/track/useTrack';
 import { outlineOf } from '@/src/theory/time/track/outline';
 import type { BarRange } from '@/src/theory/time/track/run';
+import { endSecondsOf } from '@/src/theory/time/track/timing';
 
 export default function LoopSheet(): ReactNode {
   const { track, loop, setRange } = useTrack();
@@ -13,7 +14,7 @@ export default function LoopSheet(): ReactNode {
   function describe(range: BarRange | null): string {
     if (!range) return 'Plays to the end';
     const [first, last] = [track.bars[range.firstBar - 1], track.bars[range.lastBar - 1]];
-    const seconds = last.startSeconds + last.lengthSeconds - first.startSeconds;
+    const seconds = endSecondsOf(last) - first.startSeconds;
     return `${nameBars(first.number, last.number - first.number + 1)} · ${formatTrackTime(seconds)}`;
   }
 

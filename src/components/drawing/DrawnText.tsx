@@ -2,6 +2,7 @@ import { Skia, Text } from '@shopify/react-native-skia';
 import { use, type ReactNode } from 'react';
 import { TypefacesContext, type Typefaces } from '@/src/context/typefaces';
 import { colors, drawnTextSizes } from '@/src/theme';
+import { sum } from '@/src/theory/sum';
 
 const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 
@@ -31,7 +32,7 @@ export function DrawnText(props: Props): ReactNode {
   if (!typeface) return null;
 
   const font = Skia.Font(typeface, size);
-  const width = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, each) => sum + each, 0);
+  const width = sum(font.getGlyphWidths(font.getGlyphIDs(text)));
   return (
     <Text text={text} font={font} color={color} x={x - width * ALIGNMENT[align]} y={baseline} />
   );

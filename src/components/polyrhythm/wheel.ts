@@ -1,5 +1,6 @@
 import type { PolyrhythmSetup } from '@/src/data/modules/polyrhythm';
 import { clamp, integersFrom } from '@/src/theory/range';
+import { sum } from '@/src/theory/sum';
 import type { AttackPoint, Composite } from '@/src/theory/time/polyrhythm';
 import { pointOnCircle, type Point } from '../drawing/circle';
 
@@ -27,7 +28,7 @@ export function layOutWheel(
 ): WheelLayout {
   const step = view === 'circle' ? 0 : (radius * NESTING_DEPTH) / pulses.length;
   const radii = pulses.map((_, index) => radius - index * step);
-  const allPulses = pulses.reduce((sum, count) => sum + count);
+  const allPulses = sum(pulses);
   const arcs = pulses.map(
     (count, index) => (2 * Math.PI * radii[index]) / (view === 'circle' ? allPulses : count),
   );

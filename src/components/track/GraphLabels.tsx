@@ -5,7 +5,12 @@ import { colors, MIN_FONT_SIZE, sizes, spacing } from '@/src/theme';
 import { clamp } from '@/src/theory/range';
 import { formatBarRange } from '@/src/theory/time/track/outline';
 import type { BarRange } from '@/src/theory/time/track/run';
-import { inQuarters, type TimedBar, type TimedTrack } from '@/src/theory/time/track/timing';
+import {
+  endSecondsOf,
+  inQuarters,
+  type TimedBar,
+  type TimedTrack,
+} from '@/src/theory/time/track/timing';
 import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Fermata } from './Fermata';
@@ -55,8 +60,7 @@ export function TempoLabels({ track, axes }: Props): ReactNode {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {tempoSpans(track).map(({ first, last }) => {
         const left = first.startSeconds * pointsPerSecond + spacing.xs;
-        const right =
-          width - (last.startSeconds + last.lengthSeconds) * pointsPerSecond + spacing.xs;
+        const right = width - endSecondsOf(last) * pointsPerSecond + spacing.xs;
         if (width - left - right < TEMPO_WIDTH) return null;
         const side = first.bpm === last.endBpm ? { left } : { right };
         return (
@@ -138,7 +142,7 @@ export function LoopBand({ track: { bars }, loop, axes, detailed }: LoopProps): 
   if (!loop) return <View style={styles.loopRow} />;
   const last = bars[loop.lastBar - 1];
   const left = bars[loop.firstBar - 1].startSeconds * axes.pointsPerSecond;
-  const width = (last.startSeconds + last.lengthSeconds) * axes.pointsPerSecond - left;
+  const width = endSecondsOf(last) * axes.pointsPerSecond - left;
   const nameWidth = Math.max(width, detailed ? NARROWEST_LOOP.detailed : NARROWEST_LOOP.plain);
   const nameLeft = clamp(left + (width - nameWidth) / 2, { min: 0, max: axes.width - nameWidth });
 

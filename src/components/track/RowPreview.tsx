@@ -4,7 +4,7 @@ import { formatTrackTime } from '@/src/data/trackSetup';
 import { colors, sizes, spacing, typography } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { formatBpm } from '@/src/theory/time/tempo';
-import { barsOfRow, type TimedTrack } from '@/src/theory/time/track/timing';
+import { barsOfRow, endSecondsOf, type TimedTrack } from '@/src/theory/time/track/timing';
 import { PivotMarking } from '../notation/PivotMarking';
 import { Outdated } from '../ui/Outdated';
 import { Problem } from '../ui/Problem';
@@ -25,7 +25,7 @@ export function RowPreview({ track, rowIndex, message }: Props): ReactNode {
   const bars = barsOfRow(track, rowIndex);
   const [first, last] = [bars[0], bars[bars.length - 1]];
   const before = track.bars[first.number - 2];
-  const seconds = last.startSeconds + last.lengthSeconds - first.startSeconds;
+  const seconds = endSecondsOf(last) - first.startSeconds;
   const { fontSize } = tempo?.kind === 'modulation' ? typography.value : typography.figure;
   const rampEnd = tempo?.kind === 'ramp' ? ` → ${formatBpm(tempo.endBpm)}` : '';
 

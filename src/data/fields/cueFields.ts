@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatDecimal } from '@/src/theory/format';
-import { tidyName } from '@/src/theory/parse/hit';
 import { parseTempoRange } from '@/src/theory/parse/tempoRange';
+import { tidyName } from '@/src/theory/parse/tidy';
 import { readTimecode } from '@/src/theory/parse/timecode';
 import { BPM_RANGE, type Range } from '@/src/theory/range';
 import { MAX_HIT_NAME_LENGTH, MAX_HITS, orderedHits, type Hit } from '@/src/theory/time/cue/cue';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatCount } from '@/src/theory/format';
-import { parseMeter } from '@/src/theory/parse/meter';
+import { ADDITIVE_DENOMINATOR, parseMeter } from '@/src/theory/parse/meter';
 import { accept, refuse } from '@/src/theory/parse/parsed';
 import { tidy } from '@/src/theory/parse/tidy';
 import { inRange, integersFrom } from '@/src/theory/range';
@@ -26,8 +26,7 @@ export const meterField: CustomField<Meter> = {
   label: 'Meter',
   initial: { meterGroups: [4], denominator: 4 },
   schema: meterSchema,
-  // Additive meters nearly always count eighths.
-  parse: (text) => parseMeter(text, 8),
+  parse: (text) => parseMeter(text, ADDITIVE_DENOMINATOR),
   toLink({ meterGroups, denominator }) {
     const meter = `${meterGroups.join('-')}/${denominator}`;
     if (meterGroups.length > 1) return meter;

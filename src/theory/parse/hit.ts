@@ -1,10 +1,8 @@
 import { MAX_HIT_NAME_LENGTH, MAX_HITS, orderedHits, type Cue, type Hit } from '../time/cue/cue';
 import { formatTimecode, frameCount, timecodeAt } from '../time/timecode';
 import { accept, refuse, type Parsed } from './parsed';
+import { tidyName } from './tidy';
 import { parseTimecode } from './timecode';
-
-/** Spaces, control characters, and the half of an emoji that a cut can leave. */
-const BLANKS = /[\s\0-\x1f\uD800-\uDFFF]+/gu;
 
 export interface TypedHit {
   timecode: string;
@@ -20,11 +18,6 @@ export function parseHitFrames(text: string, { rateId, start }: Cue): Parsed<num
 
   const where = frames < 0 ? 'before' : 'over an hour after';
   return refuse(`This hit is ${where} the cue’s start, ${formatTimecode(start, rateId)}.`);
-}
-
-/** Apart from its spacing, a name stays as it was typed. */
-export function tidyName(text: string): string {
-  return text.replace(BLANKS, ' ').trim();
 }
 
 export function parseHit(typed: TypedHit, cue: Cue): Parsed<Hit> {

@@ -25,6 +25,9 @@ const NAMED_METERS = new Map([
 
 const ASK_FOR_METER = 'Type a meter such as 7/8 or 2+2+3/8.';
 
+/** Groups such as 2+2+3 nearly always count eighths. */
+export const ADDITIVE_DENOMINATOR = 8;
+
 export interface MeterLimits {
   pulses: Range;
   denominators: readonly number[];

@@ -1,5 +1,5 @@
 import { formatRange, withUnit } from '../format';
-import { inRange, type Range } from '../range';
+import { BPM_RANGE, inRange, type Range } from '../range';
 import { accept, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
 
@@ -51,6 +51,10 @@ export function parseNumber(text: string, rule: NumberRule): Parsed<number> {
     readDecimal(digits) ?? (rule.fractions || isTempo(rule) ? readFraction(digits) : null);
   if (size === null) return refuse(askForNumber(rule));
   return check(size === 0 ? 0 : sign * size, rule);
+}
+
+export function parseBpm(text: string): Parsed<number> {
+  return parseNumber(text, { ...BPM_RANGE, unit: 'BPM' });
 }
 
 function isTempo({ unit }: NumberRule): boolean {

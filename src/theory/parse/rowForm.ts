@@ -1,4 +1,3 @@
-import { BPM_RANGE } from '../range';
 import type { Meter } from '../time/meter';
 import { BEAT_UNITS, type NoteValue } from '../time/noteValue';
 import type { Pivot } from '../time/pivot';
@@ -9,7 +8,7 @@ import {
   type TrackRow,
 } from '../time/track/clickTrack';
 import { bpmWord, meterWord } from '../time/track/text';
-import { parseNumber } from './number';
+import { parseBpm, parseNumber } from './number';
 import { accept, refuse, type Parsed } from './parsed';
 import { parseMark, parseTrackMeter } from './trackWords';
 
@@ -62,7 +61,6 @@ interface ParsedBoxes extends Record<'barCount' | 'bpm' | 'endBpm' | 'hold', Par
 
 /** A box that is hidden, or an empty hold, reads as 0. */
 function parseBoxes(form: RowForm): ParsedBoxes {
-  const tempoRule = { ...BPM_RANGE, unit: 'BPM' };
   const holdRule = { min: 0, max: MAX_TRACK_SECONDS, unit: 's' };
   const hasBpm = form.tempoKind === 'set' || form.tempoKind === 'ramp';
   return {
@@ -74,8 +72,8 @@ function parseBoxes(form: RowForm): ParsedBoxes {
       unit: 'bars',
       integer: true,
     }),
-    bpm: hasBpm ? parseNumber(form.bpm, tempoRule) : accept(0),
-    endBpm: form.tempoKind === 'ramp' ? parseNumber(form.endBpm, tempoRule) : accept(0),
+    bpm: hasBpm ? parseBpm(form.bpm) : accept(0),
+    endBpm: form.tempoKind === 'ramp' ? parseBpm(form.endBpm) : accept(0),
     hold: /^\s*(none)?\s*$/i.test(form.hold) ? accept(0) : parseNumber(form.hold, holdRule),
   };
 }

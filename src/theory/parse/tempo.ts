@@ -1,6 +1,5 @@
-import { BPM_RANGE } from '../range';
 import { BEAT_UNITS, noteName, noteText, sameNote, type BeatUnit } from '../time/noteValue';
-import { parseNumber } from './number';
+import { parseBpm } from './number';
 import { accept, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
 import { parseUnit, UNIT } from './trackWords';
@@ -51,6 +50,6 @@ export function parseTempoMark(text: string): Parsed<TempoMark> {
   const [, beat = '', number = mark] = BEAT_AND_NUMBER.exec(mark) ?? [];
   const beatUnit = beat === '' ? null : findBeatUnit(beat);
   if (beatUnit === undefined) return refuse('The beat is ♪, ♩, a dotted ♩ or a half note.');
-  const bpm = parseNumber(number.replace(LEAD_IN, ''), { ...BPM_RANGE, unit: 'BPM' });
+  const bpm = parseBpm(number.replace(LEAD_IN, ''));
   return bpm.ok ? accept({ bpm: bpm.value, beatUnit }) : bpm;
 }

@@ -1,6 +1,6 @@
 import { roundHalfUp } from '../exact';
-import { BPM_RANGE, type Range } from '../range';
-import { parseNumber } from './number';
+import type { Range } from '../range';
+import { parseBpm } from './number';
 import { accept, refuse, type Parsed } from './parsed';
 import { tidy } from './tidy';
 
@@ -14,7 +14,7 @@ export function parseTempoRange(text: string): Parsed<Range> {
 
   const bpms: number[] = [];
   for (const end of ends) {
-    const bpm = parseNumber(end, { ...BPM_RANGE, unit: 'BPM' });
+    const bpm = parseBpm(end);
     if (!bpm.ok) return bpm;
     bpms.push(roundHalfUp(100 * bpm.value) / 100);
   }

@@ -6,6 +6,8 @@ const FRACTION_SLASHES = /[\u2044\u2215]/g;
 const SINGLE_QUOTES = /[‘’′ʼ´`]/g;
 const DOUBLE_QUOTES = /[“”„″]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
+/** Spaces, control characters, and the half of an emoji that a cut can leave. */
+const BLANKS = /[\s\0-\x1f\uD800-\uDFFF]+/gu;
 
 /**
  * Turns what keyboards and pasting produce into the plain characters that the parsers read.
@@ -24,4 +26,9 @@ export function tidy(text: string): string {
     .replace(DOUBLE_QUOTES, '"')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Apart from its spacing, a name stays as it was typed. */
+export function tidyName(text: string): string {
+  return text.replace(BLANKS, ' ').trim();
 }

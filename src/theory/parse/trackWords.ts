@@ -1,5 +1,5 @@
 import { formatGrouped } from '../format';
-import { BPM_RANGE, integersFrom } from '../range';
+import { integersFrom } from '../range';
 import type { Meter } from '../time/meter';
 import type { NoteValue } from '../time/noteValue';
 import {
@@ -10,10 +10,10 @@ import {
   type TrackRow,
 } from '../time/track/clickTrack';
 import { UNIT_LETTERS } from '../time/track/text';
-import { parseMeter, type MeterLimits } from './meter';
-import { parseNumber } from './number';
+import { ADDITIVE_DENOMINATOR, parseMeter, type MeterLimits } from './meter';
+import { parseBpm } from './number';
 import { accept, acceptedValue, refuse, type Parsed } from './parsed';
-import { tidy } from './tidy';
+import { tidy, tidyName } from './tidy';
 
 export const TRACK_METER_LIMITS: MeterLimits = {
   pulses: { min: 1, max: 64 },
@@ -53,7 +53,7 @@ export function splitWords(text: string): string[] {
 
 /** Without its brackets. */
 export function parseMark(text: string): Parsed<string> {
-  const mark = text.replace(/[\s\0-\x1f\uD800-\uDFFF]+/gu, ' ').trim();
+  const mark = tidyName(text);
   if (/[[\]]/.test(mark)) return refuse('A mark can’t hold square brackets.');
   return mark.length > MAX_MARK_LENGTH
     ? refuse(`A mark has up to ${MAX_MARK_LENGTH} characters.`)
@@ -67,12 +67,11 @@ export function fittedMark(text: string): string | undefined {
 }
 
 export function parseTrackMeter(text: string): Parsed<Meter> {
-  // Additive meters nearly always count eighths.
-  return parseMeter(text, 8, TRACK_METER_LIMITS);
+  return parseMeter(text, ADDITIVE_DENOMINATOR, TRACK_METER_LIMITS);
 }
 
-function parseBpm(text: string): Parsed<number> {
-  return parseNumber(text.replace(',', '.').replace('+', ''), { ...BPM_RANGE, unit: 'BPM' });
+function parseBpmWord(text: string): Parsed<number> {
+  return parseBpm(text.replace(',', '.').replace('+', ''));
 }
 
 export function parseUnit(text: string): Parsed<NoteValue> {
@@ -93,10 +92,10 @@ export function parseUnit(text: string): Parsed<NoteValue> {
 function parseTempo(unitText: string, bpmText: string, endText?: string): Parsed<TempoChange> {
   const unit = parseUnit(unitText);
   if (!unit.ok) return unit;
-  const bpm = parseBpm(bpmText);
+  const bpm = parseBpmWord(bpmText);
   if (!bpm.ok) return bpm;
   if (!endText) return accept({ kind: 'set', unit: unit.value, bpm: bpm.value });
-  const endBpm = parseBpm(endText);
+  const endBpm = parseBpmWord(endText);
   if (!endBpm.ok) return endBpm;
   return accept({ kind: 'ramp', unit: unit.value, bpm: bpm.value, endBpm: endBpm.value });
 }

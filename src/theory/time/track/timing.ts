@@ -141,3 +141,8 @@ export function barsOfRow({ rows, bars }: TimedTrack, rowIndex: number): TimedBa
   const first = firstIndexWhere(bars, (bar) => bar.rowIndex >= rowIndex);
   return bars.slice(first, first + rows[rowIndex].barCount);
 }
+
+/** The time of a bar's closing barline. */
+export function endSecondsOf({ startSeconds, lengthSeconds }: BarSpan): number {
+  return startSeconds + lengthSeconds;
+}
