@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, spacing } from '@/src/theme';
+import { colors, spacing, stageTextSizes } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { formatHz, midiToHz } from '@/src/theory/pitch/frequency';
 import { nameAndCents, spelledName, type PitchReference } from '@/src/theory/pitch/names';
@@ -14,11 +14,17 @@ import { Text } from '../ui/Text';
 import { CentsRuler } from './CentsRuler';
 import { Piano } from './Piano';
 
-const FULL = { staffHeight: 260, staffSpace: 17, nameSize: 104, pianoHeight: 190, gap: spacing.lg };
+const FULL = {
+  staffHeight: 260,
+  staffSpace: 17,
+  nameSize: stageTextSizes.pitchName.regular,
+  pianoHeight: 190,
+  gap: spacing.lg,
+};
 const COMPACT = {
   staffHeight: 132,
   staffSpace: 10,
-  nameSize: 56,
+  nameSize: stageTextSizes.pitchName.compact,
   pianoHeight: 112,
   gap: spacing.xs,
 };

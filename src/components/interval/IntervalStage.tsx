@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, sizes, spacing } from '@/src/theme';
+import { colors, sizes, spacing, stageTextSizes } from '@/src/theme';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
 import type { IntervalNotes, IntervalStudy } from '@/src/theory/pitch/intervalStudy';
 import { centsOf } from '@/src/theory/pitch/ratio';
@@ -24,7 +24,7 @@ export function IntervalStage({ study, notes, rootHz }: Props): ReactNode {
   const margin = compact ? spacing.lg : 40;
   const figure = {
     width: (stageWidth - 2 * margin - sizes.touchTarget) / 2,
-    maxSize: compact ? 26 : 44,
+    maxSize: stageTextSizes.interval[compact ? 'compact' : 'regular'],
   };
   const separator = compact ? '\n' : ' · ';
   const typedSize = interval.label.endsWith('¢') ? [] : [`${formatDecimal(interval.cents, 2)}¢`];

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { Fraction } from 'fraction.js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/src/theme';
+import { colors, spacing, stageTextSizes } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import { abridgeTerm, ratioName } from '@/src/theory/pitch/ratioText';
 import { fittedSize } from '../ui/FittedNumber';
@@ -25,7 +25,7 @@ export function BigFraction({ ratio, width, large }: Props): ReactNode {
   const fontSize = fittedSize(
     Math.min(digits, MAX_TERM_LENGTH),
     width - spacing.lg,
-    large ? 72 : Math.min(40, width / 5),
+    large ? stageTextSizes.fraction.regular : Math.min(stageTextSizes.fraction.compact, width / 5),
   );
   const termStyle = [styles.term, { fontSize, lineHeight: fontSize * 1.25 }];
   const caption = isAbridged

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
-import { colors, fonts, sizes, spacing, typography } from '@/src/theme';
+import { colors, fonts, sizes, spacing, stageTextSizes, typography } from '@/src/theme';
 import { Badge } from '../ui/Badge';
 import { fittedSize } from '../ui/FittedNumber';
 import { Problem } from '../ui/Problem';
@@ -23,7 +23,8 @@ export function ExpressionBox({ entry }: Props): ReactNode {
   const isOnTop = useIsFocused();
   const box = useRef<TextInput>(null);
   const { text, trouble } = entry;
-  const size = fittedSize(text.length, stageWidth - BADGE_AND_MARGINS, compact ? 21 : 28);
+  const fullSize = stageTextSizes.expression[compact ? 'compact' : 'regular'];
+  const size = fittedSize(text.length, stageWidth - BADGE_AND_MARGINS, fullSize);
 
   // The cursor shows where the keypad types, and only a focused box has one.
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, spacing } from '@/src/theme';
+import { colors, spacing, typography } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { isAudible } from '@/src/theory/pitch/frequency';
 import type { RatioResult } from '@/src/theory/pitch/ratioResult';
@@ -72,7 +72,7 @@ interface SideStatProps {
 function SideStat({ label, value, width, color }: SideStatProps): ReactNode {
   return (
     <View accessible accessibilityLabel={`${label}: ${value}`} style={styles.sideStat}>
-      <FittedNumber width={width} maxSize={22} color={color}>
+      <FittedNumber width={width} maxSize={typography.figure.fontSize} color={color}>
         {value}
       </FittedNumber>
       <Text variant="label">{label}</Text>

@@ -2,7 +2,7 @@ import { Circle, DashPathEffect, Line, Points } from '@shopify/react-native-skia
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
-import { colors } from '@/src/theme';
+import { colors, typography } from '@/src/theme';
 import type { RatioResult } from '@/src/theory/pitch/ratioResult';
 import { ratioWheel, spacedSpokes, type Wheel } from '@/src/theory/pitch/ratioWheel';
 import { integersFrom } from '@/src/theory/range';
@@ -92,7 +92,11 @@ export function RatioWheel({ result, size }: Props): ReactNode {
 
       {/* Set as text, since the font that Skia draws with has no ♯ or ♭. */}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.words]}>
-        <FittedNumber width={startRadius * 1.4} maxSize={22} color={colors.teal}>
+        <FittedNumber
+          width={startRadius * 1.4}
+          maxSize={typography.figure.fontSize}
+          color={colors.teal}
+        >
           {wheel.gap}
         </FittedNumber>
         <Text variant="label" style={[styles.caption, { maxWidth: startRadius * 1.5 }]}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TrackProgress } from '@/src/hooks/track/useTrackProgress';
-import { colors, sizes, spacing } from '@/src/theme';
+import { colors, sizes, spacing, stageTextSizes } from '@/src/theme';
 import { formatMeter } from '@/src/theory/time/meter';
 import type { TimedBar } from '@/src/theory/time/track/timing';
 import { Text } from '../ui/Text';
@@ -11,8 +11,14 @@ import { sentence } from './words';
 
 /** In points at a scale of 1. */
 const MARK = { width: 96, size: 72, smallestSize: 20 };
-const NUMBER = { width: 250, height: 170, fontSize: 196 };
-const NEXT = { width: 196, padding: 14, numberWidth: 76, height: 104, fontSize: 56 };
+const NUMBER = { width: 250, height: 170, fontSize: stageTextSizes.track.bar };
+const NEXT = {
+  width: 196,
+  padding: 14,
+  numberWidth: 76,
+  height: 104,
+  fontSize: stageTextSizes.track.nextBar,
+};
 
 interface Props {
   progress: TrackProgress;

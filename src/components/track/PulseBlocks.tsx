@@ -6,7 +6,7 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import type { TrackProgress } from '@/src/hooks/track/useTrackProgress';
-import { colors, MIN_FONT_SIZE, sizes, spacing } from '@/src/theme';
+import { colors, MIN_FONT_SIZE, sizes, spacing, stageTextSizes } from '@/src/theme';
 import { defaultAccents, litPulseAt, type Accent } from '@/src/theory/time/metronome';
 import { positionAt } from '@/src/theory/time/track/timing';
 import { Text } from '../ui/Text';
@@ -14,7 +14,6 @@ import { Fermata } from './Fermata';
 
 /** In points at a scale of 1. */
 const HEIGHT = 96;
-const FONT_SIZE = 24;
 const GAP = 6;
 const GROUP_GAP = 16;
 
@@ -57,7 +56,10 @@ export function PulseBlocks({ progress: { bar, timeShare }, width, scale }: Prop
           key={pulse}
           pulse={pulse}
           accent={accent}
-          fontSize={Math.min(Math.max(MIN_FONT_SIZE, scale * FONT_SIZE), 0.6 * room)}
+          fontSize={Math.min(
+            Math.max(MIN_FONT_SIZE, scale * stageTextSizes.track.pulse),
+            0.6 * room,
+          )}
           gapBefore={accent === 'medium' ? Math.min(scale * GROUP_GAP, room / 4) : 0}
           litPulse={litPulse}
         />

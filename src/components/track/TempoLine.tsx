@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing, typography } from '@/src/theme';
+import { colors, spacing, stageTextSizes, typography } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { noteName } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
@@ -10,10 +10,6 @@ import { Text } from '../ui/Text';
 import { MarkBox } from './MarkBox';
 import { TempoMark } from './TempoMark';
 import { briefBpm, sentence } from './words';
-
-/** In points at a scale of 1. */
-const FONT_SIZE = 50;
-const NOTE_FONT_SIZE = 19;
 
 interface Props {
   bar: TimedBar;
@@ -33,7 +29,7 @@ export function TempoLine({ bar, tempo, speedPercent, mark, scale }: Props): Rea
     ramp && `${ramp.endBpm > ramp.bpm ? 'accel.' : 'rit.'} to ${heard(ramp.endBpm)}`,
     speedPercent !== 100 && `${formatDecimal(speedPercent, 2)}% of the written ${format(bar.bpm)}`,
   );
-  const fontSize = Math.max(typography.caption.fontSize, scale * NOTE_FONT_SIZE);
+  const fontSize = Math.max(typography.caption.fontSize, scale * stageTextSizes.track.tempoNote);
 
   return (
     <View
@@ -46,7 +42,11 @@ export function TempoLine({ bar, tempo, speedPercent, mark, scale }: Props): Rea
       style={styles.line}
     >
       <View>
-        <TempoMark unit={bar.unit} fontSize={scale * FONT_SIZE} color={colors.accent}>
+        <TempoMark
+          unit={bar.unit}
+          fontSize={scale * stageTextSizes.track.tempo}
+          color={colors.accent}
+        >
           {heard(bar.bpm)}
         </TempoMark>
       </View>
