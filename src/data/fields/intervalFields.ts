@@ -8,6 +8,7 @@ import {
   type WrittenInterval,
 } from '@/src/theory/parse/interval';
 import { accept, acceptedValue, type Parsed } from '@/src/theory/parse/parsed';
+import { isInSteps } from '@/src/theory/parse/steps';
 import { clamp, type Range } from '@/src/theory/range';
 import type { Option, TypedField } from './field';
 
@@ -67,7 +68,7 @@ export const intervalFields: Record<IntervalForm, IntervalField> = {
   name: intervalField('name', 'M3, minor sixth or just fifth.', []),
   ratio: intervalField('ratio', '5/4, 7:4 or (3/2)^2 ÷ 2.', ['6/5', '5/4', '11/8', '3/2', '7/4']),
   cents: {
-    ...intervalField('cents', 'A minus goes down from the root.', [
+    ...intervalField('cents', 'Or steps, as in 18\\31. A minus goes down from the root.', [
       '316',
       '386',
       '551',
@@ -75,7 +76,7 @@ export const intervalFields: Record<IntervalForm, IntervalField> = {
       '969',
     ]),
     unit: '¢',
-    toText: (written) => writeCents(centsIn(written)).text,
+    toText: (written) => (isInSteps(written.text) ? written : writeCents(centsIn(written))).text,
     step(written, direction) {
       const wholeCents = direction > 0 ? Math.floor(centsIn(written)) : Math.ceil(centsIn(written));
       return writeCents(clamp(wholeCents + direction, INTERVAL_CENTS));

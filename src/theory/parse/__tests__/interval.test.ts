@@ -101,3 +101,12 @@ it('never throws, whatever the text', () => {
   );
   fc.assert(survives, { seed: 1, numRuns: 2000 });
 });
+
+it('reads steps of an equal division, whichever form was asked for', () => {
+  const text = '18\\31';
+  expect(parseInterval({ form: formOf(text, 'ratio'), text }).value).toEqual({
+    cents: expect.closeTo(696.774194, 6),
+    ratio: null,
+    label: text,
+  });
+});
