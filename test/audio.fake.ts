@@ -24,6 +24,7 @@ interface FakeAudio extends AudioEngine {
   tones(): Tone[];
   tonesHz(): number[];
   timbre(): Timbre | null;
+  droneHz(): number | null;
   volume(): number;
 
   interrupt(): void;
@@ -44,11 +45,12 @@ interface Sounding {
   clicks?: { sequence: ClickSequence; originMs: number };
   tones?: Tone[];
   timbre?: Timbre;
+  droneHz?: number;
   reclaim?: () => Promise<void>;
   endTimer?: ReturnType<typeof setTimeout>;
 }
 
-type Channel = 'clicks' | 'tones' | 'loan';
+type Channel = 'clicks' | 'tones' | 'drone' | 'loan';
 
 /** Its clock is `Date.now()` and its sounds end by timer, so fake timers drive it. */
 export function createFakeAudio(): FakeAudio {
@@ -116,12 +118,17 @@ export function createFakeAudio(): FakeAudio {
     },
     playTone(hz, soundId, timbre) {
       const tones = isAudible(hz) ? [{ hz, startSeconds: 0, durationSeconds: Infinity }] : [];
+      end('drone');
       start('tones', { soundId, tones, timbre });
     },
     playTones(allTones, soundId, timbre) {
       const tones = allTones.filter(({ hz }) => isAudible(hz));
       if (tones.length > 0) start('tones', { soundId, tones, timbre }, tonesSeconds(tones));
       else end('tones');
+    },
+    playDrone(droneHz, soundId) {
+      if (!sounding.has('drone')) end('tones');
+      start('drone', { soundId, droneHz });
     },
     async lendSession(soundId, _mode, reclaim) {
       const loan = { soundId, reclaim };
@@ -157,6 +164,7 @@ export function createFakeAudio(): FakeAudio {
     tones: () => sounding.get('tones')?.tones ?? [],
     tonesHz: () => sounding.get('tones')?.tones?.map(({ hz }) => hz) ?? [],
     timbre: () => sounding.get('tones')?.timbre ?? null,
+    droneHz: () => sounding.get('drone')?.droneHz ?? null,
     volume: () => volume,
     interrupt() {
       stopEverything();

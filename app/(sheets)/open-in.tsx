@@ -15,13 +15,16 @@ import { useEntitlement } from '@/src/hooks/useEntitlement';
 import { showError } from '@/src/services/toasts';
 
 export default function OpenInSheet(): ReactNode {
-  const { from, kind, value, names, summary, track, meter } =
+  const { from, kind, value, names, summary, track, strings, meter } =
     useLocalSearchParams<Record<string, string>>();
   const entitlement = useEntitlement();
   const { store } = useServices();
   const openModule = useOpenModule();
-  const offered: Record<string, string> = { track, [kind]: value };
-  const handovers = HANDOVERS.filter((handover) => offered[handover.kind] && handover.to !== from);
+  const offered: Record<string, string> = { track, strings, [kind]: value };
+  const handovers = HANDOVERS.filter(
+    ({ kind: taken, to, wording }) => offered[taken] && (to !== from || wording !== undefined),
+  );
+  const origin = { meter, inputs: store.get(moduleById(from as ModuleId).inputs) };
 
   /** A module may keep an A4 of its own. */
   function spelledFor(to: ModuleId, text: string): string {
@@ -44,7 +47,7 @@ export default function OpenInSheet(): ReactNode {
           key={`${taken} ${to}`}
           module={{ ...moduleById(to), ...wording }}
           locked={!canOpen(moduleById(to), entitlement)}
-          onPress={() => handOver(to, params(spelledFor(to, offered[taken]), meter))}
+          onPress={() => handOver(to, params(spelledFor(to, offered[taken]), origin))}
         />
       ))}
     </Sheet>

@@ -1,14 +1,23 @@
+import type { Values } from './inputs';
 import type { LinkParams } from './link';
 import type { ModuleId } from './modules';
 
-export type HandoverKind = 'tempo' | 'frequency' | 'ratio' | 'tones' | 'track';
+export type HandoverKind =
+  'tempo' | 'frequency' | 'ratio' | 'tones' | 'track' | 'strings' | 'scale';
+
+/** What else is known of a result. */
+interface Origin {
+  meter?: string;
+  /** Of the module that it comes from. */
+  inputs: Values;
+}
 
 interface Handover {
   kind: HandoverKind;
   to: ModuleId;
-  /** In place of the module's own. */
+  /** For a view of a module, in place of the module's own. */
   wording?: { title: string; blurb: string };
-  params(value: string, meter?: string): LinkParams;
+  params(value: string, origin: Origin): LinkParams;
 }
 
 /** Where "Open in…" can take each kind of result. A tempo counts quarter notes. */
@@ -16,7 +25,7 @@ export const HANDOVERS: Handover[] = [
   {
     kind: 'tempo',
     to: 'metronome',
-    params: (bpm, meter) => ({ bpm, beatUnit: 'quarter', ...(meter && { meter }) }),
+    params: (bpm, { meter }) => ({ bpm, beatUnit: 'quarter', ...(meter && { meter }) }),
   },
   {
     kind: 'track',
@@ -36,4 +45,22 @@ export const HANDOVERS: Handover[] = [
   { kind: 'ratio', to: 'interval', params: (interval) => ({ interval }) },
   { kind: 'ratio', to: 'ratio', params: (expression) => ({ expression }) },
   { kind: 'tones', to: 'spectral', params: (tones) => ({ tones }) },
+  {
+    kind: 'ratio',
+    to: 'interval',
+    wording: { title: 'Scale', blurb: 'Add it as a degree' },
+    params: (add) => ({ add }),
+  },
+  { kind: 'frequency', to: 'tuner', params: (strings) => ({ strings }) },
+  { kind: 'tones', to: 'tuner', params: (strings) => ({ strings }) },
+  { kind: 'strings', to: 'tuner', params: (strings) => ({ strings }) },
+  {
+    kind: 'scale',
+    to: 'tuner',
+    params: (scaleRoot, { inputs }) => ({
+      scaleName: String(inputs.scaleName),
+      degrees: String(inputs.degrees),
+      scaleRoot,
+    }),
+  },
 ];

@@ -17,6 +17,8 @@ export const INSTRUMENTS = [
   { id: 'ukulele', name: 'Ukulele' },
   { id: 'mandolin', name: 'Mandolin' },
   { id: 'banjo', name: 'Banjo' },
+  { id: 'custom', name: 'Custom', detail: 'Up to twelve strings, at any pitches' },
+  { id: 'scale', name: 'Scale', detail: 'The last one brought from Interval & Tuning' },
 ];
 
 /** An instrument's first tuning is its default. */
@@ -85,6 +87,9 @@ const STRINGS: Record<string, Record<string, number[]>> = {
     'Irish tenor': [43, 50, 57, 64],
     Plectrum: [48, 55, 59, 62],
   },
+  // The user gives the targets of these two.
+  custom: { Strings: [] },
+  scale: { Degrees: [] },
 };
 
 export const TUNINGS: InstrumentTuning[] = Object.entries(STRINGS).flatMap(

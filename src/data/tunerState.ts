@@ -1,12 +1,17 @@
-import { formatFixed } from '@/src/theory/format';
-import { A4_MIDI } from '@/src/theory/pitch/frequency';
-import type { Spelling } from '@/src/theory/pitch/names';
+import { formatCount, formatFixed } from '@/src/theory/format';
+import { A4_MIDI, frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
+import { describeFrequency, detunedName, type Spelling } from '@/src/theory/pitch/names';
 import { temperedNote, type Intonation } from '@/src/theory/pitch/temperament';
-import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
+import type { Target, TunerSetup } from '@/src/theory/pitch/tunerReading';
+import type { Range } from '@/src/theory/range';
+import { scaleTargets } from '@/src/theory/scale/scaleTargets';
 import { tuningsOf, type InstrumentTuning } from './instruments';
+import { degreesIn, titleAndRoot, type ScaleValues } from './scaleSetup';
 import { TEMPERAMENTS } from './temperaments';
 
-export type TunerState = {
+export const STRING_COUNT: Range = { min: 1, max: 12 };
+
+export type TunerState = ScaleValues & {
   instrumentId: string;
   tuningId: string;
   transpose: number;
@@ -16,22 +21,51 @@ export type TunerState = {
   view: 'meter' | 'strobe';
   a4Hz: number;
   holdA4: boolean;
+  /** The Custom instrument's. */
+  strings: Frequency[];
 };
+
+/** Custom strings and a scale are at their exact pitches: neither tempered nor transposed. */
+export function hasOwnTargets({ instrumentId }: TunerState): boolean {
+  return instrumentId === 'custom' || instrumentId === 'scale';
+}
+
+export function describeOwnTargets(state: TunerState, spelling: Spelling): string {
+  const { instrumentId, strings, a4Hz } = state;
+  if (instrumentId === 'scale') return titleAndRoot(state, { a4Hz, spelling });
+  return strings.length === 1
+    ? describeFrequency(strings[0], { a4Hz, spelling })
+    : formatCount(strings.length, 'custom string');
+}
 
 export function chosenTuning({ instrumentId, tuningId }: TunerState): InstrumentTuning {
   const tunings = tuningsOf(instrumentId);
   return tunings.find(({ id }) => id === tuningId) ?? tunings[0];
 }
 
+function stringsOf(state: TunerState, intonation: Intonation): Target[] {
+  if (state.instrumentId !== 'custom') {
+    return chosenTuning(state).strings.map((midi) =>
+      temperedNote(midi + state.transpose, intonation),
+    );
+  }
+  return state.strings.map((string) => ({
+    name: detunedName(string, intonation),
+    hz: frequencyToHz(string, state.a4Hz),
+  }));
+}
+
 /** Looks up what the saved ids stand for. */
 export function tunerSetup(state: TunerState, spelling: Spelling): TunerSetup {
-  const { temperamentId, temperamentRoot: root, a4Hz, holdA4, transpose, toleranceCents } = state;
+  const { instrumentId, temperamentRoot: root, a4Hz, holdA4, toleranceCents } = state;
+  const temperamentId = hasOwnTargets(state) ? 'equal' : state.temperamentId;
   const temperament = TEMPERAMENTS.find(({ id }) => id === temperamentId) ?? TEMPERAMENTS[0];
   const intonation = { temperament, root, a4Hz, holdA4, spelling };
-  const strings = chosenTuning(state).strings.map((midi) =>
-    temperedNote(midi + transpose, intonation),
-  );
-  return { intonation, strings, toleranceCents };
+  const scale =
+    instrumentId === 'scale'
+      ? scaleTargets(degreesIn(state.degrees), frequencyToHz(state.scaleRoot, a4Hz))
+      : null;
+  return { intonation, strings: stringsOf(state, intonation), scale, toleranceCents };
 }
 
 export function whereA4Lands(intonation: Intonation): string {

@@ -34,6 +34,24 @@ const ROUTES = [
   },
   { from: '/interval?interval=969', to: 'ratio', arrives: { expression: '7/4' } },
   { from: `${SUBHARMONICS}3,7`, to: 'spectral', arrives: { tones: [1000 / 3, 1000 / 7] } },
+  {
+    from: '/ratio?expression=16/15',
+    to: 'interval',
+    row: 'Scale',
+    arrives: { view: 'scale', degrees: expect.stringMatching(/^16\/15,567\/512,/) },
+  },
+  { from: MIDDLE_C, to: 'tuner', arrives: { strings: [440 * 2 ** (-9 / 12)] } },
+  { from: `${SUBHARMONICS}3,7`, to: 'tuner', arrives: { strings: [1000 / 3, 1000 / 7] } },
+  {
+    from: '/ratio?expression=9/7&root=200',
+    to: 'tuner',
+    arrives: { strings: [200, expect.closeTo(1800 / 7, 9)] },
+  },
+  {
+    from: '/interval?degrees=7/6,2/1&scaleRoot=C4',
+    to: 'tuner',
+    arrives: { instrumentId: 'scale', degrees: '7/6,2/1', scaleRoot: 440 * 2 ** (-9 / 12) },
+  },
 ];
 
 async function openIn(title) {

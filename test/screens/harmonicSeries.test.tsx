@@ -154,11 +154,11 @@ describe('sound', () => {
 });
 
 describe('Open in…', () => {
-  it('says why seven partials cannot go to Spectral', async () => {
-    await launch(`${A2}&selected=1,2,3,4,5,6,7`);
+  it('says why thirteen partials cannot travel', async () => {
+    await launch(`${A2}&selected=1,2,3,4,5,6,7,8,9,10,11,12,13`);
     await press('Open in…');
 
-    expect(screen.getByText('Spectral takes 2 to 6 tones, and 7 are selected.')).toBeOnTheScreen();
+    expect(screen.getByText(/up to 6 tones for Spectral, or 12 for the Tuner/)).toBeOnTheScreen();
   });
 
   it('names a selected partial that is too high to travel', async () => {

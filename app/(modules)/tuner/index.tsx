@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { StayAwake } from '@/src/components/frame/StayAwake';
 import { MicNotice } from '@/src/components/microphone/MicNotice';
+import { AimBanner } from '@/src/components/tuner/AimBanner';
+import { OwnTargetControls } from '@/src/components/tuner/OwnTargetControls';
 import { ReferenceButton } from '@/src/components/tuner/ReferenceButton';
 import { tunerText } from '@/src/components/tuner/shareText';
 import { Trace } from '@/src/components/tuner/Trace';
@@ -9,7 +11,7 @@ import { TunerControls } from '@/src/components/tuner/TunerControls';
 import { TunerStage } from '@/src/components/tuner/TunerStage';
 import { Button } from '@/src/components/ui/Button';
 import { tunerInputs } from '@/src/data/modules/tuner';
-import { tunerSetup } from '@/src/data/tunerState';
+import { hasOwnTargets, tunerSetup } from '@/src/data/tunerState';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import { useStored } from '@/src/hooks/useStored';
@@ -26,8 +28,9 @@ export default function TunerScreen(): ReactNode {
     <ModuleFrame
       moduleId="tuner"
       shareText={() => tunerText(state, setup, listener.latest().reading)}
+      viewSwitch={hasOwnTargets(state) && <AimBanner />}
       stage={<TunerStage status={status} listener={listener} setup={setup} tone={tone} />}
-      controls={<TunerControls setup={setup} />}
+      controls={hasOwnTargets(state) ? <OwnTargetControls /> : <TunerControls setup={setup} />}
       details={<Trace toleranceCents={state.toleranceCents} listener={listener} />}
       notice={status === 'denied' && <MicNotice meanwhile="Reference tones still play." />}
       actions={

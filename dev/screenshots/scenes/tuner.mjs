@@ -42,6 +42,12 @@ export const scenes = [
     path: '/tuner?tuningId=guitar-7-string&transpose=-1&view=strobe&temperamentId=meantone-quarter',
     act: (page) => tuneUpTo(page, 660),
   },
+  { name: 'tuner-scale', path: '/tuner?instrumentId=scale', act: (page) => tuneUpTo(page, 344.75) },
+  {
+    name: 'tuner-custom',
+    path: '/tuner?strings=D4,G3,A3,Bb3-31,D4,Eb4-10,392.5,A4,Bb4-31,D5,Eb5-10,G5',
+    act: (page) => tuneUpTo(page, 229),
+  },
   {
     name: 'tuner-tunings',
     path: '/tuner?instrumentId=guitar',

@@ -10,8 +10,8 @@ interface Result {
   from: ModuleId;
   kind: HandoverKind;
   /**
-   * Unrounded, as the receiving field would read it. Tones have commas between them. One that is
-   * slow to write out can wait for the tap.
+   * Unrounded, as the receiving field would read it. Tones have commas between them, and a scale
+   * goes by its root. One that is slow to write out can wait for the tap.
    */
   value: string | (() => string);
   /** How its frequencies are spelled. */
@@ -22,6 +22,8 @@ interface Result {
   track?: string;
   /** The meter that a tempo is in. */
   meter?: string;
+  /** The Hz of a ratio's two notes, which are offered too. */
+  strings?: string;
 }
 
 /** Opens the sheet that lists where a result can go. */

@@ -9,6 +9,8 @@ import { openHelp, openSaved } from '@/src/services/navigation/routes';
 const FILE_SYMBOLS = {
   MIDI: 'pianokeys',
   MusicXML: 'music.note',
+  'Scala scale': 'tuningfork',
+  'Scala keyboard map': 'pianokeys',
   WAV: 'waveform',
 } satisfies Record<string, SymbolName>;
 

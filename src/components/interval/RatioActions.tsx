@@ -1,6 +1,7 @@
 import type { Fraction } from 'fraction.js';
 import type { ReactNode } from 'react';
 import { useIntervalSound } from '@/src/hooks/useIntervalSound';
+import type { IntervalNotes } from '@/src/theory/pitch/intervalStudy';
 import { transposeHz } from '@/src/theory/pitch/ratio';
 import { abridgeRatio, formatRatio } from '@/src/theory/pitch/ratioText';
 import { temperedHz } from '@/src/theory/pitch/tempered';
@@ -22,10 +23,12 @@ function eachWithRoot([rootHz, ...othersHz]: number[]): Tone[] {
 interface Props {
   ratio: Fraction;
   rootHz: number;
+  notes: IntervalNotes | null;
 }
 
-export function RatioActions({ ratio, rootHz }: Props): ReactNode {
-  const tonesHz = [rootHz, transposeHz(rootHz, ratio), temperedHz(rootHz, ratio)];
+export function RatioActions({ ratio, rootHz, notes }: Props): ReactNode {
+  const justHz = [rootHz, transposeHz(rootHz, ratio)];
+  const tonesHz = [...justHz, temperedHz(rootHz, ratio)];
   const comparison = useIntervalSound('interval/comparison', tonesHz, eachWithRoot);
   return (
     <Inset row>
@@ -34,6 +37,8 @@ export function RatioActions({ ratio, rootHz }: Props): ReactNode {
         from="interval"
         kind="ratio"
         value={() => formatRatio(ratio)}
+        strings={justHz.join(',')}
+        pitches={notes ? [notes.root, notes.selected.nearest] : []}
         summary={abridgeRatio(ratio)}
         flex={1}
       />

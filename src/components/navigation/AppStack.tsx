@@ -49,12 +49,16 @@ function screenOptions(routeName: string, cramped: boolean): ScreenOptions {
 /** These keep one height, so that a new row moves no button from under the finger. */
 const LIST_SHEETS = [
   '(sheets)/saved/[owner]/index',
+  '(modules)/interval/start',
   '(modules)/planner/via',
   '(modules)/rhythm/editor',
 ];
 
 const LONG_FORMS = [
   '(modules)/duration/list',
+  '(modules)/interval/degrees',
+  '(modules)/interval/edit-scale',
+  '(modules)/interval/start',
   '(modules)/metronome/row',
   '(modules)/metronome/text',
 ];

@@ -45,7 +45,15 @@ export function ResultActions({ result }: Props): ReactNode {
           flex={1}
           onPress={() => copy(allDigits(), summary)}
         />
-        <OpenInButton from="ratio" kind="ratio" value={allDigits} summary={summary} flex={1} />
+        <OpenInButton
+          from="ratio"
+          kind="ratio"
+          value={allDigits}
+          strings={`${result.rootHz},${result.note.hz}`}
+          pitches={[result.root, result.note.nearest]}
+          summary={summary}
+          flex={1}
+        />
       </View>
     </View>
   );

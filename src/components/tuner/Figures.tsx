@@ -18,9 +18,9 @@ const CHARACTER_WIDTH = 0.6;
 
 function figuresOf({ reading }: Pick<Heard, 'reading'>): string[] {
   if (!reading) return LABELS.map(() => '–');
-  const { hz, cents, target, nearestNote } = reading;
-  // Tenths are no use, and do not fit, when the note is far from every string.
-  return [formatFixed(hz, 2), formatSigned(cents, nearestNote ? 0 : 1), formatFixed(target.hz, 2)];
+  const { hz, cents, target, isFar } = reading;
+  // Tenths are no use, and do not fit, when the note is far from every target.
+  return [formatFixed(hz, 2), formatSigned(cents, isFar ? 0 : 1), formatFixed(target.hz, 2)];
 }
 
 function inWords(reading: TunerReading | null): string {

@@ -7,8 +7,15 @@ import type { Heard, PitchListener } from '@/src/services/audio/pitchListener';
 import { colors, spacing } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { verdict } from '@/src/theory/pitch/tunerReading';
+import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Figures } from './Figures';
+
+const MAX_WIDTH = 520;
+const SIDE_WIDTH = 64;
+/** A note's octave and cents are set smaller than its letter. A degree is all one size. */
+const LETTER_AND_REST = /^([A-G][♯♭]*)(.*)$/;
+const SMALL_SHARE = 0.55;
 
 interface Props {
   listener: PitchListener;
@@ -18,9 +25,13 @@ interface Props {
 
 function describe({ reading, live }: Heard): string | null {
   if (!reading || !live) return null;
-  const { nearestNote } = reading;
-  if (!nearestNote) return verdict(reading);
-  return `${verdict(reading)}. Nearest note: ${nearestNote.name} ${formatSigned(nearestNote.cents, 0)}¢`;
+  const { degreeNumber, note, isFar } = reading;
+  if (degreeNumber !== null) {
+    const degree = degreeNumber === 0 ? 'Root' : `Degree ${degreeNumber}`;
+    return `${degree}, near ${note.name} · ${verdict(reading)}`;
+  }
+  if (!isFar) return verdict(reading);
+  return `${verdict(reading)}. Nearest note: ${note.name} ${formatSigned(note.cents, 0)}¢`;
 }
 
 export function Readout({ listener, prompt }: Props): ReactNode {
@@ -28,8 +39,11 @@ export function Readout({ listener, prompt }: Props): ReactNode {
   const name = useHeard(listener, ({ reading }) => reading?.target.name);
   const lastVerdict = useHeard(listener, ({ reading }) => reading && verdict(reading));
   const description = useHeard(listener, describe);
-  const nameSize = useLayout().compact ? 60 : 104;
-  const [letter, octave] = name?.split(/(-?\d+)/) ?? ['–'];
+  const { compact, stageWidth } = useLayout();
+  const fullSize = compact ? 60 : 104;
+  const [, large = name ?? '–', small = ''] = LETTER_AND_REST.exec(name ?? '') ?? [];
+  const room = Math.min(MAX_WIDTH, stageWidth - 2 * spacing.lg) - 2 * SIDE_WIDTH;
+  const nameSize = fittedSize(large.length + small.length * SMALL_SHARE, room, fullSize);
   const color = live && lastVerdict === 'In tune' ? colors.green : colors.text;
   const lightFor = (side: string): string =>
     live && lastVerdict === side ? colors.accent : colors.line;
@@ -54,11 +68,11 @@ export function Readout({ listener, prompt }: Props): ReactNode {
           variant="headline"
           color={color}
           allowFontScaling={false}
-          style={{ fontSize: nameSize, lineHeight: nameSize * 1.33 }}
+          style={{ fontSize: nameSize, lineHeight: fullSize * 1.33 }}
         >
-          {letter}
-          <Text variant="headline" color={color} style={{ fontSize: nameSize * 0.55 }}>
-            {octave}
+          {large}
+          <Text variant="headline" color={color} style={{ fontSize: nameSize * SMALL_SHARE }}>
+            {small}
           </Text>
         </Text>
         <Text variant="largeTitle" color={lightFor('Sharp')} style={styles.side}>
@@ -76,9 +90,9 @@ export function Readout({ listener, prompt }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  readout: { alignSelf: 'center', width: '100%', maxWidth: 520 },
+  readout: { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  side: { width: 64, textAlign: 'center' },
+  side: { width: SIDE_WIDTH, textAlign: 'center' },
   centered: { textAlign: 'center' },
   figures: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

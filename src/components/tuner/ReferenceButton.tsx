@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useHeard } from '@/src/hooks/tuner/useHeard';
 import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
-import { A4_MIDI } from '@/src/theory/pitch/frequency';
-import { temperedNote } from '@/src/theory/pitch/temperament';
-import type { TunerSetup } from '@/src/theory/pitch/tunerReading';
+import { targetAt, type TunerSetup } from '@/src/theory/pitch/tunerReading';
 import { PlayButton } from '../ui/PlayButton';
+
+/** A plain note's name, such as F♯4, fits the button. */
+const NOTE_NAME = /^[A-G]\S+$/;
 
 interface Props {
   listener: PitchListener;
@@ -13,14 +14,20 @@ interface Props {
   tone: ReferenceTone;
 }
 
-/** Plays the last note's target. Before any note, that is the first string, or A4. */
+/** Plays the last note's target. Before any note, that is the first string, the root or A4. */
 export function ReferenceButton({ listener, setup, tone }: Props): ReactNode {
   const stringIndex = useHeard(listener, ({ reading }) => reading?.stringIndex ?? 0);
-  const heardMidi = useHeard(listener, ({ reading }) => reading?.target.midi ?? A4_MIDI);
-  const { midi, name } = setup.strings.at(stringIndex) ?? temperedNote(heardMidi, setup.intonation);
+  const scaleIndex = useHeard(listener, ({ reading }) => reading?.scaleIndex ?? 0);
+  const midi = useHeard(listener, ({ reading }) => reading?.note.midi);
+  const place = { stringIndex, scaleIndex, midi };
+  const { name } = targetAt(place, setup);
   const playing = tone.sounding !== null;
-  const toggle = playing ? tone.stop : () => tone.play({ stringIndex, midi });
   return (
-    <PlayButton sound={{ playing, toggle }} label={`Play ${name}`} look="secondary" flex={1} />
+    <PlayButton
+      sound={{ playing, toggle: playing ? tone.stop : () => tone.play(place) }}
+      label={`Play ${NOTE_NAME.test(name) ? name : 'target'}`}
+      look="secondary"
+      flex={1}
+    />
   );
 }

@@ -18,6 +18,7 @@ import { LevelLights } from '../microphone/LevelLights';
 import { Icon } from '../ui/Icon';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
+import { DegreeRow } from './DegreeRow';
 import { NeedleGauge } from './NeedleGauge';
 import { Readout } from './Readout';
 import { StringRow } from './StringRow';
@@ -101,7 +102,20 @@ export function TunerStage({ status, listener, setup, tone }: Props): ReactNode 
         }
       />
       {setup.strings.length > 0 && (
-        <StringRow width={stageWidth - 2 * margin} listener={listener} setup={setup} tone={tone} />
+        <StringRow
+          width={stageWidth - 2 * margin}
+          listener={listener}
+          strings={setup.strings}
+          tone={tone}
+        />
+      )}
+      {setup.scale && (
+        <DegreeRow
+          width={stageWidth - 2 * margin}
+          listener={listener}
+          scale={setup.scale}
+          tone={tone}
+        />
       )}
     </View>
   );

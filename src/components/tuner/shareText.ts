@@ -1,28 +1,59 @@
 import { INSTRUMENTS } from '@/src/data/instruments';
-import { chosenTuning, whereA4Lands, type TunerState } from '@/src/data/tunerState';
+import { degreesIn } from '@/src/data/scaleSetup';
+import {
+  chosenTuning,
+  describeOwnTargets,
+  hasOwnTargets,
+  whereA4Lands,
+  type TunerState,
+} from '@/src/data/tunerState';
 import { formatFixed, formatSigned } from '@/src/theory/format';
 import { pitchClassName } from '@/src/theory/pitch/names';
-import { verdict, type TunerReading, type TunerSetup } from '@/src/theory/pitch/tunerReading';
+import {
+  verdict,
+  type Target,
+  type TunerReading,
+  type TunerSetup,
+} from '@/src/theory/pitch/tunerReading';
+import { degreeHz, ROOT } from '@/src/theory/scale/scale';
+
+function targetLine({ name, hz }: Target): string {
+  return `${name} ${formatFixed(hz, 2)} Hz`;
+}
+
+function instrumentLines(state: TunerState, { intonation, strings }: TunerSetup): string[] {
+  const instrument = INSTRUMENTS.find(({ id }) => id === state.instrumentId)?.name;
+  const lines = [
+    `Tuner: ${instrument}`,
+    `${intonation.temperament.name} on ${pitchClassName(intonation.root, intonation.spelling)}, ±${state.toleranceCents}¢`,
+    `Reference ${state.a4Hz} Hz. ${whereA4Lands(intonation)}`,
+  ];
+  if (strings.length === 0) return lines;
+  const tuning = `${chosenTuning(state).name}, transposed by ${formatSigned(state.transpose, 0)}:`;
+  return [...lines, '', tuning, ...strings.map(targetLine)];
+}
+
+function ownTargetLines(state: TunerState, { intonation, strings, scale }: TunerSetup): string[] {
+  const targets = scale
+    ? [ROOT, ...degreesIn(state.degrees)].map((degree) => ({
+        name: degree.text,
+        hz: degreeHz(scale.rootHz, degree),
+      }))
+    : strings;
+  return [
+    `Tuner: ${describeOwnTargets(state, intonation.spelling)}`,
+    `Reference ${state.a4Hz} Hz, ±${state.toleranceCents}¢`,
+    '',
+    ...targets.map(targetLine),
+  ];
+}
 
 export function tunerText(
   state: TunerState,
   setup: TunerSetup,
   reading: TunerReading | null,
 ): string {
-  const { intonation, strings, toleranceCents } = setup;
-  const instrument = INSTRUMENTS.find(({ id }) => id === state.instrumentId)?.name;
-  const lines = [
-    `Tuner: ${instrument}`,
-    `${intonation.temperament.name} on ${pitchClassName(intonation.root, intonation.spelling)}, ±${toleranceCents}¢`,
-    `Reference ${state.a4Hz} Hz. ${whereA4Lands(intonation)}`,
-  ];
-  if (strings.length > 0) {
-    lines.push(
-      '',
-      `${chosenTuning(state).name}, transposed by ${formatSigned(state.transpose, 0)}:`,
-      ...strings.map(({ name, hz }) => `${name} ${formatFixed(hz, 2)} Hz`),
-    );
-  }
+  const lines = hasOwnTargets(state) ? ownTargetLines(state, setup) : instrumentLines(state, setup);
   if (reading) {
     const [heard, target] = [reading.hz, reading.target.hz].map((hz) => formatFixed(hz, 2));
     lines.push(

@@ -1,8 +1,9 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { formatFixed } from '@/src/theory/format';
 import { parseInterval } from '@/src/theory/parse/interval';
 import { acceptedValue } from '@/src/theory/parse/parsed';
-import { frequencyToHz, type Pitch } from '@/src/theory/pitch/frequency';
+import { formatHz, frequencyToHz, type Pitch } from '@/src/theory/pitch/frequency';
 import { studyInterval } from '@/src/theory/pitch/intervalStudy';
 import { PRIME_LIMITS } from '@/src/theory/pitch/justRatios';
 import { centsOf } from '@/src/theory/pitch/ratio';
@@ -13,8 +14,11 @@ import { customField } from '../fields/customField';
 import { intervalFields } from '../fields/intervalFields';
 import { optionalField } from '../fields/optionalField';
 import { frequencyField } from '../fields/pitchFields';
+import { withOwnName } from '../fields/scaleFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
+import { degreesIn, describeDegrees, scaleTitle } from '../scaleSetup';
+import { intervalViewField, joinAdded, scaleViewFields, viewConsequences } from './intervalScale';
 
 /** A3. Intervals also sound from here while there is no root. */
 export const USUAL_ROOT: Pitch = { midi: 57, cents: 0, alteration: 0 };
@@ -37,17 +41,40 @@ export const intervalInputs = moduleInputs(
       write: (ratio) => ratio ?? 'none',
       read: (text) => (text === 'none' ? null : /^\d+\/\d+$/.exec(text)?.[0]),
     }),
+    view: intervalViewField,
+    ...scaleViewFields,
   },
   {
-    consequences: (change) =>
-      'interval' in change || 'primeLimit' in change ? { chosenRatio: null } : {},
-    summary: ({ root, chosenRatio }, shown) => [
-      shown('interval'),
-      chosenRatio !== null && `as ${chosenRatio}`,
-      `${shown('primeLimit')}-limit`,
-      root !== null && `from ${shown('root')}`,
-    ],
-    result({ interval, primeLimit, root, chosenRatio }, { a4Hz }) {
+    consequences(change, current) {
+      const { interval, primeLimit } = { ...current, ...change };
+      const hasSameLists = isEqual(interval, current.interval) && primeLimit === current.primeLimit;
+      return { ...viewConsequences(change), ...(!hasSameLists && { chosenRatio: null }) };
+    },
+    rewriteParams: (params, current) => joinAdded(withOwnName(params), current),
+    portable({ view, scaleName, degrees, scaleRoot, selectedDegree, ...ofInterval }) {
+      return view === 'scale' ? { view, scaleName, degrees, scaleRoot } : ofInterval;
+    },
+    suggestedName: (values) => (values.view === 'scale' ? scaleTitle(values) : 'Interval'),
+    summary(values, shown) {
+      const { view, degrees, root, chosenRatio } = values;
+      if (view === 'scale') {
+        return [
+          `${scaleTitle(values)} on ${shown('scaleRoot')}`,
+          describeDegrees(degreesIn(degrees)),
+        ];
+      }
+      return [
+        shown('interval'),
+        chosenRatio !== null && `as ${chosenRatio}`,
+        `${shown('primeLimit')}-limit`,
+        root !== null && `from ${shown('root')}`,
+      ];
+    },
+    result(values, { a4Hz }) {
+      const { view, scaleRoot, interval, primeLimit, root, chosenRatio } = values;
+      if (view === 'scale') {
+        return `${scaleTitle(values)}, from ${formatHz(frequencyToHz(scaleRoot, a4Hz))} Hz`;
+      }
       const { selected } = studyInterval(
         acceptedValue(parseInterval(interval)),
         primeLimit,
@@ -68,6 +95,8 @@ export const intervalGuide: Guide = {
     'Closest has the smallest errors. Simplest has the smallest numbers within 20 cents, which the ear can tune. Tap a ratio to select it.',
     'With a root, the note that each leads to is spelled by its interval: 6/5 over C is E♭. Settings has microtonal accidentals.',
     'In the ratio p/q, partial p of the root meets partial q of the other note. Tempering pulls them apart, and they beat.',
+    'Scale holds a root and its degrees, each a ratio, cents or steps such as 18\\31. The last is the period, where the scale repeats. Simpler ratios stand taller.',
+    'Import a Scala file, or share one with a keyboard map for a synthesizer. “Open in…” adds a ratio to the scale, and takes the scale to the Tuner.',
   ],
   example: {
     text: 'A piano tuner sets the fifth A3–E4 narrow, so that it beats three times in four seconds.',

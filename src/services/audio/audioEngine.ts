@@ -27,6 +27,8 @@ export interface AudioEngine {
   playTone(hz: number, soundId: string, timbre: Timbre): void;
   /** Plays a chord or a melody, which ends by itself. Tones beyond hearing are left out. */
   playTones(tones: Tone[], soundId: string, timbre: Timbre): void;
+  /** As `playTone` with a rich tone, but chords and melodies sound over it. */
+  playDrone(hz: number, soundId: string): void;
   /**
    * Stops all sound and the microphone, and sets the audio session to `mode` for another library,
    * which then counts as sounding. `reclaim` is called when that must end: on `stop`, `startMic`, an

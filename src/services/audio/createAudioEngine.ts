@@ -7,7 +7,7 @@ import { createChannel } from './channel';
 import { startClicks, type ClickScheduler } from './clickScheduler';
 import { createMicControl } from './micControl';
 import { createSessionLoan } from './sessionLoan';
-import { holdTone, startTones, type HeldTone } from './tonePlayer';
+import { HALF_PEAK, holdTone, startTones, type HeldTone } from './tonePlayer';
 
 /** An open device answers the next tap at once, but costs battery and keeps the app from sleeping. */
 const IDLE_MS = 20_000;
@@ -29,10 +29,11 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
   const session = createAudioSession(device);
   const clicks = createChannel<ClickScheduler>(session, handleChange, failures.emit);
   const heldTone = createChannel<HeldTone>(session, handleChange, failures.emit);
+  const drone = createChannel<HeldTone>(session, handleChange, failures.emit);
   const phrase = createChannel(session, handleChange, failures.emit);
   const loan = createSessionLoan(session, handleChange);
   const mic = createMicControl(microphone, session, handleChange, failures.emit);
-  const channels = [clicks, heldTone, phrase];
+  const channels = [clicks, heldTone, drone, phrase];
   const sounds = [...channels, loan];
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -63,7 +64,7 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
       });
     },
     playTone(hz, soundId, timbre) {
-      stopEach(loan, phrase);
+      stopEach(loan, drone, phrase);
       heldTone.play(soundId, {
         start: (context, output) => holdTone(context, output, hz, timbre),
         update: (tone) => tone.moveTo(hz),
@@ -73,8 +74,19 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
       stopEach(loan, heldTone);
       const tones = allTones.filter(({ hz }) => isAudible(hz));
       if (tones.length === 0) return phrase.stop();
+      const peak = drone.soundingId() === null ? undefined : HALF_PEAK;
       phrase.play(soundId, {
-        start: (context, output, onEnded) => startTones(context, output, tones, timbre, onEnded),
+        start: (context, output, onEnded) =>
+          startTones(context, output, tones, timbre, onEnded, peak),
+      });
+    },
+    playDrone(hz, soundId) {
+      stopEach(loan, heldTone);
+      // Tones that began without a drone leave it no room.
+      if (drone.soundingId() === null) phrase.stop();
+      drone.play(soundId, {
+        start: (context, output) => holdTone(context, output, hz, 'rich', HALF_PEAK),
+        update: (tone) => tone.moveTo(hz),
       });
     },
     lendSession(soundId, mode, reclaim) {

@@ -12,6 +12,8 @@ import type { Timbre } from './audioEngine';
 import type { Player } from './channel';
 
 const PEAK = 0.8;
+/** For a drone and for the tones over it, so that together they do not clip. */
+export const HALF_PEAK = PEAK / 2;
 /** Enough for every interval whose low partials coincide, and to carry B0 above 700 Hz. */
 const RICH_HARMONICS = 24;
 /** A tone is let go a little early, so that a repeated note is heard as two. */
@@ -56,6 +58,7 @@ export function holdTone(
   output: AudioNode,
   firstHz: number,
   timbre: Timbre,
+  peak = PEAK,
 ): HeldTone {
   const { oscillator, level } = createVoice(context, output, createWave(context, timbre));
   // A bass string tuned under 20 Hz is still heard by its harmonics.
@@ -64,7 +67,7 @@ export function holdTone(
   const startSeconds = frameSeconds(context, frameAhead(context, REACTION_SECONDS));
   if (isHeard(firstHz)) {
     oscillator.frequency.setValueAtTime(firstHz, 0);
-    ease(level, PEAK, startSeconds);
+    ease(level, peak, startSeconds);
   }
   oscillator.start(startSeconds);
 
@@ -73,7 +76,7 @@ export function holdTone(
       // Rounded up as the start was, so that an immediate move is never timed before it.
       const atSeconds = frameSeconds(context, frameAhead(context, REACTION_SECONDS));
       if (isHeard(hz)) ease(oscillator.frequency, hz, atSeconds);
-      ease(level, isHeard(hz) ? PEAK : 0, atSeconds);
+      ease(level, isHeard(hz) ? peak : 0, atSeconds);
     },
     stopAt: (frame) => oscillator.stop(frameSeconds(context, frame)),
   };
@@ -96,10 +99,11 @@ export function startTones(
   tones: Tone[],
   timbre: Timbre,
   onEnded: () => void,
+  peak = PEAK,
 ): Player {
   const sounding = tones.filter(({ hz }) => canSound(context, hz));
   // The partials of one series peak together, so nothing less than an equal share is safe.
-  const share = PEAK / mostAtOnce(sounding);
+  const share = peak / mostAtOnce(sounding);
   const wave = createWave(context, timbre);
   const leadSeconds = REACTION_SECONDS + sounding.length * BUILD_SECONDS;
   const originSeconds = frameSeconds(context, frameAhead(context, leadSeconds));

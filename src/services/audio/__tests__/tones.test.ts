@@ -116,3 +116,22 @@ describe('chords and melodies', () => {
     expect(contexts).toEqual([]);
   });
 });
+
+describe('a drone', () => {
+  it('outlasts a melody that is played over it', async () => {
+    const { engine, heard } = createRig();
+    engine.playDrone(100, 'drone');
+    engine.playTones(melody([150]), 'degree', 'rich');
+    await pass(2.5);
+    expect(cyclesIn(lastSecond(heard()))).toBe(100);
+  });
+
+  it('does not clip under its own pitch', async () => {
+    const { engine, heard } = createRig();
+    engine.playDrone(100, 'drone');
+    engine.playTones(chord([101]), 'degree', 'rich');
+    await pass(1.5);
+    expect(peakOf(heard())).toBeGreaterThan(0.7);
+    expect(peakOf(heard())).toBeLessThan(1);
+  });
+});

@@ -64,7 +64,21 @@ it.each([
 });
 
 it('also names the nearest note for a harmonic far from every string', () => {
-  expect(readTuner(440, setupWith(DROP_D)).nearestNote).toMatchObject({ name: 'A4', cents: 0 });
+  expect(readTuner(440, setupWith(DROP_D))).toMatchObject({
+    isFar: true,
+    note: { name: 'A4', cents: 0 },
+  });
+});
+
+it.each([
+  [{ instrumentId: 'custom', strings: [110, { midi: 65, cents: -23.354 }] }, 'F4 −23'],
+  [{ instrumentId: 'scale', degrees: '567/512,2/1' }, '567/512'],
+])('has 567/512 over E♭4 in tune with %j, whatever the temperament', (targets, name) => {
+  const setup = setupWith({ ...targets, temperamentId: 'vallotti', transpose: 2 });
+  expect(readTuner((440 / Math.SQRT2) * (567 / 512), setup)).toMatchObject({
+    target: { name },
+    cents: expect.closeTo(0, 2),
+  });
 });
 
 it.each([
