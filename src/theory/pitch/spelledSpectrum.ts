@@ -100,7 +100,7 @@ export function spellSpectrum(inputs: Frequency[], notation: Notation): SpelledS
 
   function spell<T extends { hz: number }>(item: T): Spelled<T> {
     const index = inputsHz.indexOf(item.hz);
-    const partial = root && spellAsPartial(item.hz, root, notation);
+    const partial = root && (hasNames || hasJustSigns) && spellAsPartial(item.hz, root, notation);
     const { nearest, written } =
       index >= 0
         ? noteAt(inputs[index], notation)
