@@ -115,7 +115,7 @@ describe('the editor', () => {
     expect(savedRhythm(store)).toBe('4:2(4 5:4(16 16 16 16 16) 4 4)');
   });
 
-  it('keeps the last good rhythm while a tuplet does not fit', async () => {
+  it('commits nothing while a tuplet does not fit', async () => {
     const { store } = await launch('/rhythm');
     await pressAll('Value', 'Half');
 

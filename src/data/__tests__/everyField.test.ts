@@ -1,8 +1,8 @@
 import { assert, constantFrom, json, jsonValue, oneof, property, string } from 'fast-check';
+import { REFERENCE } from '@/test/inputs';
 import { MODULES } from '../modules';
 import { appSettings } from '../settings';
 
-const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
 const SEEDED = { seed: 32, numRuns: 150 };
 
 const FIELDS = [appSettings, ...MODULES.map(({ inputs }) => inputs)].flatMap((inputs) =>

@@ -1,19 +1,14 @@
 import { array, assert, constantFrom, double, integer, oneof, property, tuple } from 'fast-check';
-import { portableValues } from '../inputs';
+import { readFileSync } from 'node:fs';
+import { afterEdits, afterLink, REFERENCE } from '@/test/inputs';
+import { portableValues, withChange } from '../inputs';
 import { readLink, splitLink, writeLink } from '../link';
 import { moduleById, MODULES } from '../modules';
-
-const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
 
 /** The inputs after a link with these parameters, or as they were if it is refused. */
 function follow(inputs, params, current = inputs.initial) {
   const { ok, value: change } = readLink(inputs, params, REFERENCE, current);
-  if (!ok || inputs.linkConflict?.(change, current)) return current;
-  return { ...current, ...inputs.consequences?.(change, current), ...change };
-}
-
-function paramsOf(link) {
-  return Object.fromEntries(new URL(link).searchParams);
+  return ok ? withChange(inputs, current, change) : current;
 }
 
 const count = (max) => integer({ min: 1, max });
@@ -65,7 +60,7 @@ describe.each(MODULES)('a link to $id', ({ inputs }) => {
   it('brings back exactly the inputs that were shared, whatever was there', () => {
     assert(
       property(anyValues, anyValues, (shared, before) => {
-        const after = follow(inputs, paramsOf(writeLink(inputs, shared, REFERENCE)), before);
+        const after = afterLink(writeLink(inputs, shared, REFERENCE), before);
         expect(after).toMatchObject(portableValues(inputs, shared));
       }),
       SEEDED,
@@ -104,6 +99,60 @@ it.each([
   ['3/2+%C3%B7+5', '3/2 ÷ 5'],
 ])('reads the pluses of %s as in %s', (text, expected) => {
   expect(splitLink(`/ratio?value=${text}`).params).toEqual({ value: expected });
+});
+
+it.each([
+  ...MODULES.map(({ id, guide }) => [id, guide.example.params]),
+  ['metronome', { bpm: '186 2/3', meter: '7/8 (7)', sound: 'hi-hat' }],
+  ['frequency-pitch', { frequency: 'F#4 +3.910002', a4Hz: '415.3' }],
+  ['spectral', { tones: '261.6255653005986,Bb3 -31.17,C#5' }],
+  ['polyrhythm', { streams: '7-hi-hat-muted:3-clap-solo' }],
+  ['interval', { interval: 'ratio:3', root: 'none' }],
+  ['ratio', { expression: '5/4 * (3/2)^-2 ÷ (7/4)' }],
+])('brings back %s with %j', (id, params) => {
+  const { inputs } = moduleById(id);
+  const shared = afterEdits(inputs, [params]);
+
+  expect(afterLink(writeLink(inputs, shared, REFERENCE))).toMatchObject(
+    portableValues(inputs, shared),
+  );
+});
+
+it.each([...readFileSync('docs/links.md', 'utf8').matchAll(/^sesqui:\/\/([\w-]+)\?.*$/gm)])(
+  'takes in the documented link %s',
+  (link, id) => {
+    expect(afterLink(link)).not.toEqual(moduleById(id).inputs.initial);
+  },
+);
+
+it.each([
+  ['135', 135],
+  ['560/3', 560 / 3],
+  ['186%202/3', 560 / 3],
+  ['186+2/3', 560 / 3],
+])('reads the tempo %s', (text, bpm) => {
+  expect(afterLink(`sesqui://metronome?bpm=${text}`).bpm).toBe(bpm);
+});
+
+it.each([
+  ['F#4', { midi: 66, cents: 0 }],
+  ['F%234', { midi: 66, cents: 0 }],
+  ['F%E2%99%AF4', { midi: 66, cents: 0 }],
+  ['D4+31', { midi: 62, cents: 31 }],
+  ['D4%2B31', { midi: 62, cents: 31 }],
+])('reads the pitch %s, and what follows it', (text, frequency) => {
+  expect(afterLink(`sesqui://frequency-pitch?frequency=${text}&a4Hz=415`)).toMatchObject({
+    frequency,
+    a4Hz: 415,
+  });
+});
+
+it.each([
+  ['bpm=fast', 'Start BPM: Type a number from 20 to 400 BPM.'],
+  ['bpm=60&bpm=90', 'Start BPM is given more than once.'],
+  ['bpm=60&speed=2', 'There is no input named “speed”.'],
+])('refuses %s', (query, reason) => {
+  expect(() => afterLink(`sesqui://tempo-modulation?${query}`)).toThrow(reason);
 });
 
 it('reads a pitch too low to hear, which Frequency & Pitch can share', () => {

@@ -1,16 +1,8 @@
+import { afterEdits, afterLink } from '@/test/inputs';
 import { withChange } from '../inputs';
-import { readLink } from '../link';
 import { metronomeInputs } from '../modules/metronome';
 
-const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
-
-/** The inputs after each edit in turn, written as a link would write it. */
-function after(edits, start = metronomeInputs.initial) {
-  return edits.reduce((values, edit) => {
-    const change = readLink(metronomeInputs, edit, REFERENCE, values).value;
-    return withChange(metronomeInputs, values, change);
-  }, start);
-}
+const after = (edits, start?) => afterEdits(metronomeInputs, edits, start);
 
 describe('the beat unit', () => {
   it('follows the meter until one is picked', () => {
@@ -27,6 +19,11 @@ describe('the beat unit', () => {
     expect(after(edits).beatUnit).toBe('dotted-quarter');
   });
 
+  it('outlasts a regrouping of the bar', () => {
+    const edits = [{ meter: '7/8', beatUnit: 'eighth' }, { groups: '3+2+2' }];
+    expect(after(edits).beatUnit).toBe('eighth');
+  });
+
   it('still follows the meter after a tempo is handed over', () => {
     const edits = [{ bpm: '135', beatUnit: 'quarter' }, { meter: '6/8' }];
     expect(after(edits).beatUnit).toBe('dotted-quarter');
@@ -37,6 +34,23 @@ describe('the beat unit', () => {
     const stored = metronomeInputs.fromStored({ params }, jest.fn());
     expect(after([{ meter: '6/8' }, { meter: '5/8' }], stored).beatUnit).toBe('dotted-quarter');
   });
+});
+
+it.each(['meter=3+2+2/8', 'meter=7/8&groups=3%2B2%2B2', 'meter=7/8&groups=3+2+2'])(
+  'reads the groups of %s',
+  (query) => {
+    expect(afterLink(`sesqui://metronome?${query}`).meter).toEqual({
+      meterGroups: [3, 2, 2],
+      denominator: 8,
+    });
+  },
+);
+
+it.each([
+  ['meter=7/8&groups=3,3', '3+3 makes 6, not 7'],
+  ['meter=3/4&accents=strong,off', 'The bar has 3, not 2'],
+])('refuses a link with %s', (query, cause) => {
+  expect(() => afterLink(`sesqui://metronome?${query}`)).toThrow(cause);
 });
 
 it('keeps the pulse value when a link gives only groups', () => {

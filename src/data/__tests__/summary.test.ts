@@ -1,15 +1,9 @@
-import { withChange } from '../inputs';
-import { readLink, splitLink } from '../link';
+import { afterLink, REFERENCE } from '@/test/inputs';
 import { moduleById } from '../modules';
 import { summarizeInputs } from '../summary';
 
-const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
-
 function summaryOf(id, query) {
-  const { inputs } = moduleById(id);
-  const change = readLink(inputs, splitLink(`/${id}?${query}`).params, REFERENCE, inputs.initial);
-  if (!change.ok) throw new Error(change.message);
-  return summarizeInputs(inputs, withChange(inputs, inputs.initial, change.value), REFERENCE);
+  return summarizeInputs(moduleById(id).inputs, afterLink(`sesqui://${id}?${query}`), REFERENCE);
 }
 
 it('gives a rhythm’s nesting, tempo, length and notes', () => {

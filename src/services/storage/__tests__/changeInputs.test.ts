@@ -1,5 +1,6 @@
 import { frequencyPitchInputs } from '@/src/data/modules/frequencyPitch';
 import { rhythmInputs } from '@/src/data/modules/rhythm';
+import { tunerInputs } from '@/src/data/modules/tuner';
 import { appSettings } from '@/src/data/settings';
 import { createFakeStorage } from '@/test/storage.fake';
 import { changeInputs, retraceInputs, undoBackTo } from '../changeInputs';
@@ -25,6 +26,11 @@ it.each([NaN, 401, undefined])('commits no part of a change whose tempo is %s', 
 it('sets a module’s own A4 when the default changes', () => {
   changeInputs(store, appSettings, { a4Hz: 415 });
   expect(store.get(frequencyPitchInputs).a4Hz).toBe(415);
+});
+
+it('gives the Tuner a new default temperament', () => {
+  changeInputs(store, appSettings, { defaultTemperamentId: 'vallotti' });
+  expect(store.get(tunerInputs).temperamentId).toBe('vallotti');
 });
 
 it('undoes fifty steps', () => {

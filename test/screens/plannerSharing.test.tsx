@@ -37,7 +37,7 @@ it('shares the inputs, the selected path and the others', async () => {
   ]);
 });
 
-it('exports each tempo to MIDI, with a marker at each change', async () => {
+it('shares each tempo as MIDI, with a marker at each change', async () => {
   const { sharing } = await launch(COMPOSER);
   await pressInBar('Share as MIDI');
   const events = readMidi(sharing.sharedFile.bytes);
@@ -51,7 +51,7 @@ it('exports each tempo to MIDI, with a marker at each change', async () => {
   ]);
 });
 
-it('exports the clicks that are heard, each within a millisecond', async () => {
+it('shares the clicks that are heard, each within a millisecond', async () => {
   const { audio, sharing } = await launch(DEEP);
   await press('Hear 6 steps to 137.00002');
   await pressInBar('Share as MIDI');
