@@ -34,6 +34,10 @@ export async function press(name, role = 'button') {
   await tap(screen.getByRole(role, { name }));
 }
 
+export async function pressEach(...names) {
+  for (const name of names) await press(name);
+}
+
 /** The second tap goes to whatever has that name by then. */
 export async function doubleTap(name, nameAfterFirstTap = name) {
   pause();
@@ -72,11 +76,16 @@ export async function choose(label, option) {
   await press('Done');
 }
 
-export async function leaveApp() {
+/** `state` is 'active', 'inactive' or 'background'. */
+export async function setAppState(state) {
   const { calls, results } = AppState.addEventListener.mock;
   const listening = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
-  act(() => listening.forEach(([, listener]) => listener('background')));
+  act(() => listening.forEach(([, listener]) => listener(state)));
   await settle();
+}
+
+export function leaveApp() {
+  return setAppState('background');
 }
 
 export async function goBack() {

@@ -1,21 +1,12 @@
 import { act } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 import { durationInputs } from '@/src/data/modules/duration';
 import { DAY_MS } from '@/src/theory/time/units';
-import { edit, followLink, press, pressInBar, settle } from '../actions';
+import { edit, followLink, press, pressInBar, setAppState, settle } from '../actions';
 import { launch } from '../launch';
 import { receiveLink, stack } from '../navigation';
 
 const TRIAL = 'Start 7-day free trial';
 const LAST_SECONDS = { install: { trialDaysUsed: 7 - 5000 / DAY_MS } };
-
-async function returnToForeground() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  act(() => listeners.forEach(([, listener]) => listener('active')));
-  await settle();
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 describe('a link into a locked module', () => {
   it('shows the paywall and leaves the saved inputs alone', async () => {
@@ -113,7 +104,7 @@ describe('when the trial ends', () => {
   it('with the app suspended, it locks on the return', async () => {
     await launch('/ratio', { install: { trialDaysUsed: 2 } });
     jest.setSystemTime(Date.now() + 6 * DAY_MS);
-    await returnToForeground();
+    await setAppState('active');
 
     expect(stack()).toEqual(['index', 'paywall']);
   });

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
+import { act } from '@testing-library/react-native';
 import { button, edit, press, settle } from '../actions';
 import { launch } from '../launch';
+import { lights } from '../lights';
 
 const SAMPLE_RATE = 48_000;
 /** Its paths have two, three and four steps. The first of them, 60 to 90 to 157.5, is selected. */
@@ -10,11 +10,6 @@ const PLAN = '/planner?startBpm=60&targetBpm=157&viaBpms=90&maxSteps=4&maxTuplet
 function secondsOf(audio, sound, withinSeconds = 60) {
   const clicks = audio.clicksIn(withinSeconds).filter(({ soundSetId }) => soundSetId === sound);
   return clicks.map(({ frame }) => frame / SAMPLE_RATE);
-}
-
-function lights(testID) {
-  const views = screen.getAllByTestId(testID, { includeHiddenElements: true });
-  return views.map((view) => getAnimatedStyle(view).opacity);
 }
 
 describe('a Tempo Modulation cell', () => {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
 import { button, choose, edit, press, settle, type } from '../actions';
 import { watchKeepAwake } from '../keepAwake';
 import { launch } from '../launch';
+import { litPulses } from '../lights';
 import { createFakeStorage } from '../storage.fake';
 
 const RAMP = '/metronome?rampStartBpm=60&rampEndBpm=120&rampBars=4';
@@ -15,12 +15,6 @@ const rolesIn = (audio, seconds) =>
     .clicksIn(seconds)
     .map(({ role }) => role)
     .join(' ');
-
-function litPulses() {
-  return screen
-    .getAllByTestId('pulse-light', { includeHiddenElements: true })
-    .flatMap((light, index) => (getAnimatedStyle(light).opacity === 1 ? [index + 1] : []));
-}
 
 describe('the tempo', () => {
   it('opens at 100 in 4/4', async () => {

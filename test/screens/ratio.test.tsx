@@ -1,19 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ratioInputs } from '@/src/data/modules/ratio';
-import { button, edit, followLink, keyIn, press, pressInBar, textBox, type } from '../actions';
+import {
+  button,
+  edit,
+  followLink,
+  keyIn,
+  press,
+  pressEach,
+  pressInBar,
+  textBox,
+  type,
+} from '../actions';
 import { launch } from '../launch';
 
 const result = (text) => screen.getByLabelText(new RegExp(`^Result: ${text}(,|$)`));
 const near = (...tonesHz) => tonesHz.map((hz) => expect.closeTo(hz, 6));
 
-async function pressKeys(...keys) {
-  for (const key of keys) await press(key);
-}
-
 describe.each(['ipad', 'iphone'])('on an %s', (device) => {
   it('works out what is typed on the keypad', async () => {
     await launch('/ratio', { device });
-    await pressKeys('Clear', '3/2', 'Power', '4', 'Divide', '5');
+    await pressEach('Clear', '3/2', 'Power', '4', 'Divide', '5');
 
     expect(textBox('Expression')).toHaveDisplayValue('(3/2)^4 ÷ 5');
     expect(result('81/80')).toBeOnTheScreen();
@@ -45,7 +51,7 @@ describe('typing', () => {
     fireEvent(textBox('Expression'), 'selectionChange', {
       nativeEvent: { selection: { start: 0, end: 0 } },
     });
-    await pressKeys('2', '4');
+    await pressEach('2', '4');
 
     expect(textBox('Expression')).toHaveDisplayValue('243/2 × 5/4');
   });
@@ -84,7 +90,7 @@ describe('typing', () => {
 
   it('keeps nothing in Recent but what the equals key put there', async () => {
     const { store } = await launch('/ratio?expression=7/4');
-    await pressKeys('Equals', 'Twelve fifths', 'Clear');
+    await pressEach('Equals', 'Twelve fifths', 'Clear');
 
     expect(store.get(ratioInputs).recent).toEqual(['7/4']);
   });
@@ -94,14 +100,14 @@ describe('typing', () => {
     ['Multiply', '3/2 × 5/4 × '],
   ])('answers %s after the equals key with “%s”', async (key, text) => {
     await launch('/ratio');
-    await pressKeys('Equals', key);
+    await pressEach('Equals', key);
 
     expect(textBox('Expression')).toHaveProp('value', text);
   });
 
   it('commits what is keyed when it is copied', async () => {
     const { sharing, store } = await launch('/ratio');
-    await pressKeys('Clear', '7', 'Over', '4');
+    await pressEach('Clear', '7', 'Over', '4');
     expect(store.get(ratioInputs).expression).toBe('3/2 × 5/4');
 
     await press('Copy');

@@ -8,6 +8,7 @@ import {
   edit,
   followLink,
   press,
+  pressEach,
   pressInBar,
   pressReturn,
   settle,
@@ -22,10 +23,6 @@ const FIRST_RHYTHM = '3:2(4 5:4(16 16 16 16 16) 4)';
 const linkTo = (rhythm) => `/rhythm?rhythm=${encodeURIComponent(JSON.stringify(rhythm))}`;
 const savedRhythm = (store) => written(store.get(rhythmInputs).rhythm);
 const framesOf = (clicks) => clicks.map(({ frame }) => frame);
-
-async function pressAll(...names) {
-  for (const name of names) await press(name);
-}
 
 describe('the results', () => {
   it('opens on 5:4 inside 3:2 at ♩ = 60', async () => {
@@ -47,7 +44,7 @@ describe('the results', () => {
 
   it('loads the example that its help describes', async () => {
     await launch('/rhythm');
-    await pressAll('Help', 'Load this example');
+    await pressEach('Help', 'Load this example');
 
     expect(button(/^7\. eighth of 3:2 inside 5:4 inside 3:2.* lasts 148.1 ms$/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/= 16th of 45:32$/)).toBeOnTheScreen();
@@ -85,17 +82,17 @@ describe('the editor', () => {
 
   it('builds three levels, each over several slots, by touch on a phone', async () => {
     const { store } = await launch(linkTo(tuplet(3, 2, 4)), { device: 'iphone' });
-    await pressAll(/^2\. quarter/, 'Edit tuplets', 'Longer', 'Longer', 'Nest');
+    await pressEach(/^2\. quarter/, 'Edit tuplets', 'Longer', 'Longer', 'Nest');
     await choose('Notes', '5:4');
-    await pressAll('Next note', 'Make rest', 'Next note', 'Next note', 'Longer', 'Longer', 'Nest');
+    await pressEach('Next note', 'Make rest', 'Next note', 'Next note', 'Longer', 'Longer', 'Nest');
 
     expect(savedRhythm(store)).toBe('3:2(4 5:4(8 8r 8 3:2(8 8 8)))');
   });
 
   it('builds 4:3 with a rest and a note two slots long', async () => {
     const { store } = await launch(linkTo(tuplet(3, 2, 4)));
-    await pressAll('Value', 'Eighth', 'Increase Notes', 'Increase In the time of', 'Done');
-    await pressAll(/^2\. eighth/, 'Make rest', /^3\. eighth/, 'Longer', 'Longer');
+    await pressEach('Value', 'Eighth', 'Increase Notes', 'Increase In the time of', 'Done');
+    await pressEach(/^2\. eighth/, 'Make rest', /^3\. eighth/, 'Longer', 'Longer');
 
     expect(savedRhythm(store)).toBe('4:3(8 8r 4)');
   });
@@ -110,14 +107,14 @@ describe('the editor', () => {
 
   it('changes a tuplet from its row in the outline', async () => {
     const { store } = await launch('/rhythm');
-    await pressAll('Change 3:2 quarters, over 2 beats', 'Increase Notes', 'Done');
+    await pressEach('Change 3:2 quarters, over 2 beats', 'Increase Notes', 'Done');
 
     expect(savedRhythm(store)).toBe('4:2(4 5:4(16 16 16 16 16) 4 4)');
   });
 
   it('commits nothing while a tuplet does not fit', async () => {
     const { store } = await launch('/rhythm');
-    await pressAll('Value', 'Half');
+    await pressEach('Value', 'Half');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/past the end of the 3:2/);
     expect(savedRhythm(store)).toBe(FIRST_RHYTHM);
@@ -126,8 +123,8 @@ describe('the editor', () => {
   it('leaves the rhythm whole when a tuplet is stepped to a refused 7:6', async () => {
     const nested = tuplet(3, 2, 4, [{ division: 4 }, tuplet(3, 2, 8), { division: 4 }]);
     const { store } = await launch(linkTo(nested));
-    await pressAll('Notes', ...Array(4).fill('Increase Notes'));
-    await pressAll(...Array(4).fill('Increase In the time of'), 'Done');
+    await pressEach('Notes', ...Array(4).fill('Increase Notes'));
+    await pressEach(...Array(4).fill('Increase In the time of'), 'Done');
 
     expect(savedRhythm(store)).toBe('3:2(4 3:2(8 8 8) 4)');
   });
@@ -151,21 +148,21 @@ describe('the editor', () => {
 
   it('leaves silence after a rest that is shortened', async () => {
     const { store } = await launch(linkTo(tuplet(3, 2, 4)));
-    await pressAll(/^1\. quarter/, 'Make rest', 'Shorter');
+    await pressEach(/^1\. quarter/, 'Make rest', 'Shorter');
 
     expect(savedRhythm(store)).toBe('3:2(8.r 16r 4 4)');
   });
 
   it('gives back a rest that a value on the way had overwritten', async () => {
     const { store } = await launch('/rhythm');
-    await pressAll(/^7\. quarter/, 'Make rest', 'Previous note', 'Value', 'Eighth', '16th');
+    await pressEach(/^7\. quarter/, 'Make rest', 'Previous note', 'Value', 'Eighth', '16th');
 
     expect(savedRhythm(store)).toBe('3:2(4 5:4(16 16 16 16 16) 4r)');
   });
 
   it('says why a seventh level is refused', async () => {
     await launch(linkTo(nestedTriplets(6)));
-    await pressAll(/^8\. quarter/, 'Nest');
+    await pressEach(/^8\. quarter/, 'Nest');
 
     expect(screen.getByText('Tuplets nest at most 6 deep.')).toBeOnTheScreen();
   });
@@ -203,7 +200,7 @@ describe('the loop', () => {
 
   it('follows edits while it plays', async () => {
     const { audio } = await launch('/rhythm');
-    await pressAll('Play loop', 'Remove 5:4');
+    await pressEach('Play loop', 'Remove 5:4');
     await choose('Ref. click', 'Off');
 
     expect(framesOf(audio.clicksIn(2))).toEqual([0, 32_000, 64_000]);

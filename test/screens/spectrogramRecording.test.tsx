@@ -1,19 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 import { savedAnalyses } from '@/src/data/analyses';
 import { durationMs } from '@/src/dsp/files/audioReader';
 import { fromPcmFile } from '@/src/dsp/files/pcmFile';
-import { button, doubleTap, goBack, press, settle } from '../actions';
+import { button, doubleTap, goBack, leaveApp, press, settle } from '../actions';
 import { createFakeAudioFiles } from '../audioFiles.fake';
 import { launch } from '../launch';
 import { catchUp, killAndRelaunch, tapPicture } from './spectrogramActions';
 
 const ABOUT_TWO_SECONDS_MS = expect.closeTo(2000, -2.5);
-
-function leaveApp() {
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
-}
 
 async function recordTwoSeconds() {
   const app = await launch('/spectrogram');
@@ -40,7 +35,7 @@ describe('recording', () => {
 
   it.each([
     ['on an interruption', ({ audio }) => act(async () => audio.interrupt())],
-    ['on leaving the app', () => act(async () => leaveApp())],
+    ['on leaving the app', leaveApp],
     ['on leaving the screen', goBack],
   ])('stops and is kept %s', async (_, end) => {
     const app = await recordTwoSeconds();

@@ -1,16 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 import { button, choose, edit, followLink, press, settle } from '../actions';
 import { launch } from '../launch';
+import { litPulses } from '../lights';
 import { clickSeconds, launchTrack } from './trackActions';
 
 const PIECE = '[A] q=60 2/4x2 [B] e=q 3/4 hold 1 1/4';
-
-function litPulses() {
-  return screen
-    .getAllByTestId('pulse-light', { includeHiddenElements: true })
-    .flatMap((light, index) => (getAnimatedStyle(light).opacity === 1 ? [index + 1] : []));
-}
 
 describe('the view', () => {
   it('opens on a worked example', async () => {
