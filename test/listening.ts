@@ -8,9 +8,9 @@ export const CHROMATIC = tunerSetup(tunerInputs.initial, 'sharps');
 const ATTACK_SECONDS = 0.5;
 const SETTLED_CENTS = 5;
 
-/** What the Tuner reports of a sound under its default settings, once the attack is over. */
-export function listenTo(samples: Float32Array, sampleRate: number): Heard[] {
-  const listener = createPitchListener({ isToneSounding: () => false }, CHROMATIC);
+/** What the Tuner reports of a sound, once the attack is over. */
+export function listenTo(samples: Float32Array, sampleRate: number, setup = CHROMATIC): Heard[] {
+  const listener = createPitchListener({ isToneSounding: () => false }, setup);
   const reports: Heard[] = [];
   listener.subscribe((heard) => reports.push(heard));
   listener.hear(samples, sampleRate);

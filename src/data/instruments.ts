@@ -8,6 +8,7 @@ export interface InstrumentTuning {
 
 export const INSTRUMENTS = [
   { id: 'chromatic', name: 'Chromatic' },
+  { id: 'custom', name: 'Custom', detail: 'Up to twelve strings, at any pitches' },
   { id: 'guitar', name: 'Guitar' },
   { id: 'bass', name: 'Bass' },
   { id: 'violin', name: 'Violin' },
@@ -17,7 +18,6 @@ export const INSTRUMENTS = [
   { id: 'ukulele', name: 'Ukulele' },
   { id: 'mandolin', name: 'Mandolin' },
   { id: 'banjo', name: 'Banjo' },
-  { id: 'custom', name: 'Custom', detail: 'Up to twelve strings, at any pitches' },
   { id: 'scale', name: 'Scale', detail: 'The last one brought from Interval & Tuning' },
 ];
 

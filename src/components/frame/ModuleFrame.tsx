@@ -9,7 +9,7 @@ import { TopBar, type Shares } from './TopBar';
 
 interface Props extends Shares {
   moduleId: ModuleId;
-  /** For a module with two views: above the panel, and above a stage that is over the panel. */
+  /** Stays above the panel, and above a stage that is over the panel. */
   viewSwitch?: ReactNode;
   /** The drawn result, on black. */
   stage: ReactNode;

@@ -2,29 +2,59 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/src/theme';
 import { STAFF_STEPS } from '@/src/theory/pitch/staff';
+import { integersFrom, type Range } from '@/src/theory/range';
 import { MusicGlyph } from './MusicGlyph';
 import { GLYPHS, SPACES_PER_EM } from './smufl';
 import { yOf, type StaffGeometry } from './staffGeometry';
 
-const LINE_STEPS = [-10, -8, -6, -4, -2, 2, 4, 6, 8, 10];
-const G4_STEP = 4;
-const F3_STEP = -4;
+interface Clef {
+  glyph: string;
+  /** The line that it sits on. */
+  step: number;
+  /** From the lowest line of its staff to the highest. */
+  steps: Range;
+}
 
+export const TREBLE: Clef = { glyph: GLYPHS.trebleClef, step: 4, steps: { min: 2, max: 10 } };
+export const BASS: Clef = { glyph: GLYPHS.bassClef, step: -4, steps: { min: -10, max: -2 } };
+
+const BRACE_SPACES = 1.2;
 /** How many staff spaces the brace and the clefs take up. */
 export const CLEF_SPACES = 5.2;
+
+/** One empty staff, behind whatever else its parent holds. */
+export function FiveLines({ staff, clef }: { staff: StaffGeometry; clef: Clef }): ReactNode {
+  const { space } = staff;
+  const left = space * BRACE_SPACES;
+  return (
+    <>
+      {integersFrom(0, 4).map((line) => (
+        <View
+          key={line}
+          style={[styles.line, { left, top: yOf(staff, clef.steps.min + 2 * line) - 0.5 }]}
+        />
+      ))}
+      <MusicGlyph
+        glyph={clef.glyph}
+        left={space * 1.9}
+        baseline={yOf(staff, clef.step)}
+        fontSize={space * SPACES_PER_EM}
+        color={colors.engraving}
+      />
+    </>
+  );
+}
 
 /** An empty grand staff, behind whatever else its parent holds. */
 export function StaffLines(staff: StaffGeometry): ReactNode {
   const { space } = staff;
   const top = yOf(staff, STAFF_STEPS.max);
   const bottom = yOf(staff, STAFF_STEPS.min);
-  const left = space * 1.2;
-  const clef = { left: space * 1.9, fontSize: space * SPACES_PER_EM, color: colors.engraving };
+  const left = space * BRACE_SPACES;
   return (
     <>
-      {LINE_STEPS.map((step) => (
-        <View key={step} style={[styles.line, { left, top: yOf(staff, step) - 0.5 }]} />
-      ))}
+      <FiveLines staff={staff} clef={TREBLE} />
+      <FiveLines staff={staff} clef={BASS} />
       <View style={[styles.barline, { left, top, height: bottom - top }]} />
       <MusicGlyph
         glyph={GLYPHS.brace}
@@ -33,8 +63,6 @@ export function StaffLines(staff: StaffGeometry): ReactNode {
         fontSize={bottom - top}
         color={colors.textSecondary}
       />
-      <MusicGlyph glyph={GLYPHS.trebleClef} baseline={yOf(staff, G4_STEP)} {...clef} />
-      <MusicGlyph glyph={GLYPHS.bassClef} baseline={yOf(staff, F3_STEP)} {...clef} />
     </>
   );
 }

@@ -45,15 +45,16 @@ export function ottavaY({ space, middleCY }: StaffGeometry, marks: Marks, ottava
   return middleCY - space * (ottava > 0 ? max : min - OTTAVA_HEIGHT);
 }
 
-/** The largest grand staff, up to `maxSpace`, that holds these notes within `height`, below `headroom`. */
+/** The largest staff, up to `maxSpace`, that holds these notes within `height`, below `headroom`. */
 export function fitStaff(
   notes: Marks[],
   height: number,
   maxSpace: number,
   headroom = 0,
+  lines = STAFF_STEPS,
 ): StaffGeometry {
-  let top = spacesAboveMiddleC(STAFF_STEPS.max) + ROOM_FOR_CLEF;
-  let bottom = spacesAboveMiddleC(STAFF_STEPS.min) - ROOM_FOR_CLEF;
+  let top = spacesAboveMiddleC(lines.max) + ROOM_FOR_CLEF;
+  let bottom = spacesAboveMiddleC(lines.min) - ROOM_FOR_CLEF;
   for (const marks of notes) {
     const { min, max } = reachOf(marks);
     const over = marks.places.some(({ ottava }) => ottava > 0) ? OTTAVA_HEIGHT + MARGIN : 0;

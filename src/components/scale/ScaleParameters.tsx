@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { intervalInputs } from '@/src/data/modules/interval';
-import { appSettings } from '@/src/data/settings';
+import { accidentalsField, appSettings } from '@/src/data/settings';
 import { useLayout } from '@/src/hooks/useLayout';
+import { useNotation } from '@/src/hooks/useNotation';
 import type { Sound } from '@/src/hooks/useSound';
 import { openEditor } from '@/src/services/navigation/routes';
-import { colors } from '@/src/theme';
+import { colors, spacing, typography } from '@/src/theme';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { degreeLabel, periodOf, type Degree } from '@/src/theory/scale/scale';
 import { FieldCell } from '../editor/FieldCell';
+import { FittedNumber } from '../ui/FittedNumber';
 import { SectionBar } from '../ui/SectionBar';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ValueCell, ValueGrid } from '../ui/ValueGrid';
@@ -21,7 +23,7 @@ interface Props {
 export function ScaleParameters({ degrees, rootHz, drone }: Props): ReactNode {
   const { wide } = useLayout();
   const root = <FieldCell inputs={intervalInputs} name="scaleRoot" />;
-  const accidentals = <FieldCell inputs={appSettings} name="accidentals" />;
+  const accidentals = <AccidentalsCell />;
 
   return wide ? (
     <>
@@ -53,5 +55,24 @@ export function ScaleParameters({ degrees, rootHz, drone }: Props): ReactNode {
         onPress={drone.toggle}
       />
     </ValueGrid>
+  );
+}
+
+/** “Helmholtz–Ellis” is too long for a third of the panel at the usual size. */
+function AccidentalsCell(): ReactNode {
+  const { accidentals } = useNotation();
+  const { panelWidth } = useLayout();
+  const name = accidentalsField.options.find(({ value }) => value === accidentals)?.label ?? '';
+  return (
+    <ValueCell
+      label={accidentalsField.label}
+      value={name}
+      picture={
+        <FittedNumber width={panelWidth / 3 - spacing.md} maxSize={typography.value.fontSize}>
+          {name}
+        </FittedNumber>
+      }
+      onPress={() => openEditor(appSettings, 'accidentals')}
+    />
   );
 }

@@ -37,7 +37,7 @@ export function ScaleStage({ title, ...graph }: Props): ReactNode {
             >
               {title}
             </Text>
-            <Icon name="pencil" size={14} color={colors.label} />
+            <Icon name="create-outline" size={16} color={colors.label} />
           </View>
           <Text variant="label">
             {compact ? 'Against 12-TET' : `${formatCount(degrees.length, 'degree')} against 12-TET`}

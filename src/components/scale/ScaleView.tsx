@@ -25,7 +25,7 @@ export function ScaleView(): ReactNode {
   const { title, degrees, root, rootHz, selectedNumber, select } = useScale();
   const { drone, wholeScale, reachedNumber, playDegree } = useScaleSounds(degrees, rootHz);
   const notation = useNotation();
-  const { wide, cramped, stageWidth } = useLayout();
+  const { wide, compact, cramped, stageWidth } = useLayout();
   const litNumber = reachedNumber ?? selectedNumber;
   const countAndPeriod = `${degrees.length} · repeats at ${degreeLabel(periodOf(degrees))}`;
 
@@ -60,7 +60,7 @@ export function ScaleView(): ReactNode {
       results={<SectionBar title="Degrees" note={wide ? 'Tap one to hear it' : countAndPeriod} />}
       rows={degreeRows({ degrees, root, notation, width: stageWidth, litNumber, onPick: pick })}
       details={
-        wide && (
+        !compact && (
           <>
             <ScaleSources />
             <SelectedDegree />

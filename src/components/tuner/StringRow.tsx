@@ -4,7 +4,7 @@ import { useHeard } from '@/src/hooks/tuner/useHeard';
 import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
-import { sizes, spacing, typography } from '@/src/theme';
+import { MIN_FONT_SIZE, sizes, spacing } from '@/src/theme';
 import type { Target } from '@/src/theory/pitch/tunerReading';
 import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { TargetKey, WIDEST_KEY } from './TargetKey';
@@ -24,7 +24,7 @@ export function StringRow({ width, listener, strings, tone }: Props): ReactNode 
 
   const gap = compact ? spacing.xs : spacing.md;
   const longestName = Math.max(...strings.map(({ name }) => name.length));
-  const nameWidth = longestName * MONO_ADVANCE * typography.value.fontSize;
+  const nameWidth = longestName * MONO_ADVANCE * MIN_FONT_SIZE + spacing.sm;
   const narrowest = Math.max(compact ? sizes.touchTarget : WIDEST_KEY / 2, nameWidth);
   const rowCount = Math.ceil(strings.length / Math.floor((width + gap) / (narrowest + gap)));
   const across = Math.ceil(strings.length / rowCount);
@@ -38,7 +38,7 @@ export function StringRow({ width, listener, strings, tone }: Props): ReactNode 
           <TargetKey
             key={stringIndex}
             title={`String ${strings.length - stringIndex}`}
-            hideTitle={compact}
+            hideTitle={compact || rowCount > 1}
             target={string}
             width={keyWidth}
             thickness={1 + (3 * lowestHz) / string.hz}

@@ -1,3 +1,5 @@
+import { tunerInputs } from '@/src/data/modules/tuner';
+import { tunerSetup } from '@/src/data/tunerState';
 import { verdict } from '@/src/theory/pitch/tunerReading';
 import {
   ARRIVAL_SECONDS,
@@ -144,3 +146,13 @@ describe('two strings', () => {
     expect(names(listenTo(tone(HZ.A3, span, { partials }), RATE))).toEqual(['A3']);
   });
 });
+
+it.each([0, 3, 15])(
+  'a note midway between degrees 20 cents apart keeps one name, wavering by %d cents',
+  (cents) => {
+    const scale = { instrumentId: 'scale', degrees: '20,40,2/1', scaleRoot: HZ.A3 };
+    const setup = tunerSetup({ ...tunerInputs.initial, ...scale }, 'sharps');
+    const note = tone(HZ.A3 * 2 ** (30 / 1200), seconds(2), { vibrato: { hz: 5.5, cents } });
+    expect(names(listenTo(note, RATE, setup))).toEqual([expect.stringMatching(/^[24]0¢$/)]);
+  },
+);
