@@ -1,6 +1,6 @@
 import type { TypedHit } from './hit';
 import { accept, refuse, type Parsed } from './parsed';
-import { GAP, nameIn, rowOf, titledTimecodeIndex } from './spottingRow';
+import { GAP, nameIn, rowOf, startsWithOutTime, titledTimecodeIndex } from './spottingRow';
 
 /** Its first two marks are alike, which tells it from a column's semicolon, as in 3;01:02:10:00. */
 const SEPARATED_TIMECODE = /(?<!\d[:.]?)\d\d?([:;.])\d\d?\1\d\d?[:;.]\d\d?(?![:.]?\w)/g;
@@ -43,19 +43,20 @@ export function readSpottingLine(line: string, header: string): Parsed<SpottingL
   }
 
   const gapped = line.replace(pattern, GAP);
-  const [beforeTimecodes] = gapped.replace(DATE, '').split(GAP);
-  const brokenInTime = BROKEN_IN_TIME.exec(beforeTimecodes);
-  if (brokenInTime) return accept(brokenHit(brokenInTime[1]));
-
-  const titledIndex = titledTimecodeIndex(rowOf(gapped, header));
+  const row = rowOf(gapped, header);
   const withoutOutTime = gapped.replace(IN_AND_OUT, GAP);
+  const name = nameIn(rowOf(withoutOutTime, header));
   const hasOtherTimecodes = new Set(timecodes).size > 1;
-  if (hasOtherTimecodes && titledIndex === null && !SIDE_BY_SIDE.test(withoutOutTime)) {
-    return refuse('It has more than one timecode. Leave only the hit’s, or its in and out.');
+
+  const titledIndex = titledTimecodeIndex(row);
+  if (titledIndex === null) {
+    const [beforeTimecodes] = gapped.replace(DATE, '').split(GAP);
+    const brokenInTime = BROKEN_IN_TIME.exec(beforeTimecodes);
+    if (brokenInTime) return accept(brokenHit(brokenInTime[1]));
+    if (startsWithOutTime(row)) return refuse('Its in time is missing or mistyped.');
+    if (hasOtherTimecodes && !SIDE_BY_SIDE.test(withoutOutTime)) {
+      return refuse('It has more than one timecode. Leave only the hit’s.');
+    }
   }
-  return accept({
-    timecode: timecodes[titledIndex ?? 0],
-    name: nameIn(rowOf(withoutOutTime, header)),
-    hasOtherTimecodes,
-  });
+  return accept({ timecode: timecodes[titledIndex ?? 0], name, hasOtherTimecodes });
 }

@@ -10,6 +10,7 @@ const FIGURE = /^[-+−]?[\d.,]+$/;
 // Each list has the likeliest title first. An edit list's source times are not the picture's.
 const NAME_TITLES = [/^((hit|marker) )?name$/, /^hit$/, /^event$/, /^action$/, /^description$/];
 const TIMECODE_TITLES = [/^rec(ord)? in$/, /\bhit\b/, /^(tc|time ?code)$/, /\b(in|start)\b/];
+const OUT_TITLE = /\b(out|end)\b/;
 
 interface Cell {
   text: string;
@@ -39,6 +40,12 @@ export function titledTimecodeIndex(row: Cell[]): number | null {
   if (!cell) return null;
   const textsBefore = row.slice(0, row.indexOf(cell)).map(({ text }) => text);
   return textsBefore.join().split(GAP).length - 1;
+}
+
+/** Whether the header calls the row's first timecode an out time. */
+export function startsWithOutTime(row: Cell[]): boolean {
+  const first = row.find(({ text }) => text.includes(GAP));
+  return OUT_TITLE.test(first?.title ?? '');
 }
 
 /**

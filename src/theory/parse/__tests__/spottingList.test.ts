@@ -97,6 +97,12 @@ it.each([
   expect(read(text).value.hits).toEqual([DOOR]);
 });
 
+it.each(['', '01:02:1O:12'])('does not take the out time for an in time of %j', (inTime) => {
+  expect(read(`In,Name,Out\n${inTime},Door opens,01:02:16:00`).message).toBe(
+    'Line 2: Its in time is missing or mistyped.',
+  );
+});
+
 it('does not name a hit after its row number', () => {
   expect(read('No,TC,Name\n1,01:02:14:12,').value.hits[0].name).toBe('');
 });
