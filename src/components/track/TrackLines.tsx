@@ -5,7 +5,6 @@ import { colors, sizes, spacing, typography } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { formatMeter, formatSignature } from '@/src/theory/time/meter';
 import { sameNote } from '@/src/theory/time/noteValue';
-import { formatBpm } from '@/src/theory/time/tempo';
 import type { TempoChange, TrackRow } from '@/src/theory/time/track/clickTrack';
 import { meterWord } from '@/src/theory/time/track/text';
 import type { TimedBar } from '@/src/theory/time/track/timing';
@@ -165,11 +164,10 @@ function TempoCell({
   color: string;
 }): ReactNode {
   if (tempo.kind !== 'modulation') {
+    const end = tempo.kind === 'ramp' ? `→${briefBpm(tempo.endBpm)}` : '';
     return (
       <TempoMark unit={tempo.unit} fontSize={FONT_SIZE} color={color}>
-        {tempo.kind === 'ramp'
-          ? `${briefBpm(tempo.bpm)}→${briefBpm(tempo.endBpm)}`
-          : formatBpm(tempo.bpm)}
+        {briefBpm(tempo.bpm) + end}
       </TempoMark>
     );
   }

@@ -5,9 +5,10 @@ import type { TempoChange } from '@/src/theory/time/track/clickTrack';
 import { formatBarRange } from '@/src/theory/time/track/outline';
 import type { TimedBar } from '@/src/theory/time/track/timing';
 
-/** For a glance, where a fourth or fifth digit has no room. @example '186.7' */
+/** For a glance: one decimal, or two where they are the whole tempo. @example '186.7', '121.08' */
 export function briefBpm(bpm: number): string {
-  return formatDecimal(bpm, 1);
+  const hundredths = formatDecimal(bpm, 2);
+  return Number(hundredths) === bpm ? hundredths : formatDecimal(bpm, 1);
 }
 
 /** @example 'Bars 21–24', 'Bar 45' */
