@@ -54,11 +54,14 @@ export function NoTempo({ progress, problem }: Props): ReactNode {
         <Text variant="title" style={styles.centered}>
           Timecode needs a frame rate
         </Text>
-        <Button
-          label="Choose a rate"
-          look="primary"
-          onPress={() => openEditor(durationInputs, 'frameRate')}
-        />
+        <View style={styles.row}>
+          <Button
+            label="Choose a rate"
+            look="primary"
+            flex={1}
+            onPress={() => openEditor(durationInputs, 'frameRate')}
+          />
+        </View>
       </View>
     );
   }

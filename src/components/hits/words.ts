@@ -7,7 +7,7 @@ import {
 } from '@/src/theory/time/cue/fit';
 import { formatTimecode } from '@/src/theory/time/timecode';
 
-export const MIDI_HINT = 'To take the cue to a DAW, choose Share as MIDI in the top bar.';
+export const MIDI_HINT = 'For a DAW, choose Share as MIDI in the top bar.';
 
 /** Always with its hundredths, as a DAW shows it. @example '135.50' */
 export function tempoFigure({ bpm }: CueFit): string {
