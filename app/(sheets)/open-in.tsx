@@ -5,7 +5,7 @@ import { Hint } from '@/src/components/ui/Hint';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { useServices } from '@/src/context/services';
 import { canOpen } from '@/src/data/entitlement';
-import { HANDOVERS } from '@/src/data/handovers';
+import { HANDOVERS, type HandoverKind } from '@/src/data/handovers';
 import { keepSpelling } from '@/src/data/keepSpelling';
 import { readLink, type LinkParams } from '@/src/data/link';
 import { moduleById, type ModuleId } from '@/src/data/modules';
@@ -26,10 +26,12 @@ export default function OpenInSheet(): ReactNode {
   );
   const origin = { meter, inputs: store.get(moduleById(from as ModuleId).inputs) };
 
-  /** A module may keep an A4 of its own. */
-  function spelledFor(to: ModuleId, text: string): string {
+  function valueFor(to: ModuleId, taken: HandoverKind): string {
+    // The names that come with a ratio are those of its two notes.
+    if (!names || taken === 'ratio') return offered[taken];
+    // A module may keep an A4 of its own.
     const receiver = { ...store.get(appSettings), ...store.get(moduleById(to).inputs) };
-    return names ? keepSpelling(text, names, receiver) : text;
+    return keepSpelling(offered[taken], names, receiver);
   }
 
   function handOver(to: ModuleId, params: LinkParams): void {
@@ -47,7 +49,7 @@ export default function OpenInSheet(): ReactNode {
           key={`${taken} ${to}`}
           module={{ ...moduleById(to), ...wording }}
           locked={!canOpen(moduleById(to), entitlement)}
-          onPress={() => handOver(to, params(spelledFor(to, offered[taken]), origin))}
+          onPress={() => handOver(to, params(valueFor(to, taken), origin))}
         />
       ))}
     </Sheet>

@@ -14,7 +14,7 @@ export interface ScaleTargets {
   pitches: { degree: Degree; number: number; cents: number }[];
 }
 
-export interface ScaleTarget {
+interface ScaleTarget {
   /** How many targets it lies above the root, or below if negative. */
   index: number;
   degreeNumber: number;
