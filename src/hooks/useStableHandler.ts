@@ -1,13 +1,13 @@
 import { useLayoutEffect, useRef } from 'react';
 
 /**
- * One lasting function that calls the latest `handler`. A handler changes with every value that it
- * reads, which is no reason to redraw the control that holds it.
+ * Gives one lasting function that calls the latest `handler`. It is for the top bar, whose native
+ * items are rebuilt whenever they get a new function.
  */
-export function useStableHandler<E>(handler?: ((event: E) => void) | null): (event: E) => void {
+export function useStableHandler<E>(handler: (event: E) => void): (event: E) => void {
   const latest = useRef(handler);
   useLayoutEffect(() => {
     latest.current = handler;
   });
-  return (event) => latest.current?.(event);
+  return (event) => latest.current(event);
 }

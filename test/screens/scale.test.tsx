@@ -102,8 +102,8 @@ describe('Scala files', () => {
   });
 
   it.each([
-    ['Scala scale', '5 4 triad.scl', '5/4 triad\n 3\n!\n 5/4\n 3/2\n 2/1\n'],
-    ['Scala keyboard map', '5 4 triad.kbm', '\n200.000000000\n'],
+    ['Scala scale', '5-4 triad.scl', '5/4 triad\n 3\n!\n 5/4\n 3/2\n 2/1\n'],
+    ['Scala keyboard map', '5-4 triad.kbm', '\n200.000000000\n'],
   ])('shares a %s', async (format, name, content) => {
     const { sharing } = await launch(`${TRIAD}&scaleName=5/4%20triad`);
     await pressInBar(`Share as ${format}`);

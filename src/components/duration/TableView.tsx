@@ -23,7 +23,7 @@ import { ValueGrid } from '../ui/ValueGrid';
 import { DurationTable } from './DurationTable';
 import { durationTableText, durationText } from './shareText';
 import { Solver } from './Solver';
-import { ViewSwitch } from './ViewSwitch';
+import { DurationViewSwitch } from './DurationViewSwitch';
 
 /** The table of note values and the solver: together in a wide window, and by turns in a narrow one. */
 export function TableView(): ReactNode {
@@ -50,7 +50,7 @@ export function TableView(): ReactNode {
     <ModuleFrame
       moduleId="duration"
       shareText={problem ? null : () => durationText(inputs, table)}
-      viewSwitch={<ViewSwitch />}
+      viewSwitch={<DurationViewSwitch />}
       stage={wide && tableView}
       controls={
         <>

@@ -16,7 +16,7 @@ import { TopBarItems, type FileFormat } from './TopBarItems';
  * write has a sheet of its own instead.
  */
 export type FileShare = { format: FileFormat } & (
-  { make(): SharedFile | null | Promise<SharedFile> } | { openSheet(): void }
+  { make(): SharedFile | null } | { openSheet(): void }
 );
 
 export interface Shares {
@@ -47,7 +47,7 @@ export function TopBar({ moduleId, shareText, shareFiles = [] }: Props): ReactNo
     commitDrafts();
     const share = shareFiles.find((each) => each.format === format);
     if (share && 'openSheet' in share) return share.openSheet();
-    const file = await share?.make();
+    const file = share?.make();
     if (file) await sharing.shareFile(file.name, file.bytes, anchor.current);
   }
 

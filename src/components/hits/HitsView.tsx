@@ -4,7 +4,7 @@ import { useCueSound } from '@/src/hooks/hits/useCueSound';
 import { useTempoSearch } from '@/src/hooks/hits/useTempoSearch';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useStored } from '@/src/hooks/useStored';
-import { ViewSwitch } from '../duration/ViewSwitch';
+import { DurationViewSwitch } from '../duration/DurationViewSwitch';
 import { ModuleFrame } from '../frame/ModuleFrame';
 import { Hint } from '../ui/Hint';
 import { CueActions } from './CueActions';
@@ -30,7 +30,7 @@ export function HitsView(): ReactNode {
       moduleId="duration"
       shareText={fit && (() => cueText(fit))}
       shareFiles={fit ? [{ format: 'MIDI', make: () => cueMidiFile(fit) }] : []}
-      viewSwitch={<ViewSwitch />}
+      viewSwitch={<DurationViewSwitch />}
       stage={<HitsStage search={search} playhead={sound.playhead} />}
       controls={
         <>

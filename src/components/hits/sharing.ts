@@ -1,3 +1,4 @@
+import { fileName } from '@/src/services/sharing/fileName';
 import type { SharedFile } from '@/src/services/sharing/sharing';
 import { columnsText } from '@/src/theory/columns';
 import { formatCount } from '@/src/theory/format';
@@ -43,5 +44,5 @@ export function hitColumns(fit: CueFit): string {
 export function cueMidiFile(fit: CueFit): SharedFile {
   // Files shows a colon in a name as a slash.
   const title = `Cue ${fit.start.replace(/:/g, '.')} at ${tempoFigure(fit)}`;
-  return { name: `${title}.mid`, bytes: cueMidi(title, fit) };
+  return { name: fileName(title, 'mid'), bytes: cueMidi(title, fit) };
 }

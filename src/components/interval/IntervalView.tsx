@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
+import { intervalInputs } from '@/src/data/modules/interval';
+import { intervalViewField } from '@/src/data/modules/intervalScale';
 import { useIntervalStudy } from '@/src/hooks/interval/useIntervalStudy';
 import { useLayout } from '@/src/hooks/useLayout';
 import { transposeHz } from '@/src/theory/pitch/ratio';
 import { DyadButtons } from '../frame/DyadButtons';
 import { ModuleFrame } from '../frame/ModuleFrame';
+import { ViewSwitch } from '../frame/ViewSwitch';
 import { BeatsSection } from './BeatsSection';
 import { CandidateLists } from './CandidateLists';
 import { IntervalControls } from './IntervalControls';
 import { IntervalStage } from './IntervalStage';
-import { IntervalViewSwitch } from './IntervalViewSwitch';
 import { RatioActions } from './RatioActions';
 import { intervalText } from './shareText';
 import { TemperedNeighbors } from './TemperedNeighbors';
@@ -25,7 +27,7 @@ export function IntervalView(): ReactNode {
     <ModuleFrame
       moduleId="interval"
       shareText={() => intervalText(study, notes, rootHz)}
-      viewSwitch={<IntervalViewSwitch />}
+      viewSwitch={<ViewSwitch inputs={intervalInputs} options={intervalViewField.options} />}
       stage={<IntervalStage study={study} notes={notes} rootHz={rootHz} />}
       controls={<IntervalControls form={form} label={interval.label} />}
       results={<CandidateLists study={study} rootHz={rootHz} onSelect={select} />}

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { metronomeViewField } from '@/src/data/fields/trackFields';
+import { metronomeInputs } from '@/src/data/modules/metronome';
 import { useMetronome } from '@/src/hooks/metronome/useMetronome';
 import { openNameSheet } from '@/src/services/navigation/routes';
 import { BPM_RANGE, inRange } from '@/src/theory/range';
@@ -6,6 +8,7 @@ import { quarterBpm } from '@/src/theory/time/metronome';
 import { ModuleFrame } from '../frame/ModuleFrame';
 import { OpenTempoButton } from '../frame/OpenTempoButton';
 import { StayAwake } from '../frame/StayAwake';
+import { ViewSwitch } from '../frame/ViewSwitch';
 import { SavedSection } from '../saved/SavedSection';
 import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
@@ -16,7 +19,6 @@ import { metronomeMidiFile } from './midiFile';
 import { RampSection } from './RampSection';
 import { metronomeText } from './shareText';
 import { Timing } from './Timing';
-import { ViewSwitch } from './ViewSwitch';
 
 /** The Metronome's view of one meter. */
 export function SteadyView(): ReactNode {
@@ -28,7 +30,7 @@ export function SteadyView(): ReactNode {
       moduleId="metronome"
       shareText={() => metronomeText(metronome.setup)}
       shareFiles={[{ format: 'MIDI', make: () => metronomeMidiFile(metronome.setup) }]}
-      viewSwitch={<ViewSwitch />}
+      viewSwitch={<ViewSwitch inputs={metronomeInputs} options={metronomeViewField.options} />}
       stage={<MetronomeStage metronome={metronome} />}
       controls={
         <>

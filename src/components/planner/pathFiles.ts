@@ -1,3 +1,4 @@
+import { fileName } from '@/src/services/sharing/fileName';
 import type { SharedFile } from '@/src/services/sharing/sharing';
 import type { Score } from '@/src/theory/musicxml/score';
 import { trackScore } from '@/src/theory/musicxml/trackScore';
@@ -13,7 +14,7 @@ function titleOf({ startBpm }: PlanQuery, { finalBpm }: Path): string {
 
 export function pathMidiFile(query: PlanQuery, path: Path): SharedFile {
   const title = titleOf(query, path);
-  return { name: `${title}.mid`, bytes: modulationMidi(title, path.steps) };
+  return { name: fileName(title, 'mid'), bytes: modulationMidi(title, path.steps) };
 }
 
 export function pathScore(query: PlanQuery, path: Path): Score {

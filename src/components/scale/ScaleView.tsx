@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { intervalInputs } from '@/src/data/modules/interval';
+import { intervalViewField } from '@/src/data/modules/intervalScale';
 import { useScale } from '@/src/hooks/scale/useScale';
 import { useScaleSounds } from '@/src/hooks/scale/useScaleSounds';
 import { useLayout } from '@/src/hooks/useLayout';
@@ -9,7 +11,7 @@ import { noteAt } from '@/src/theory/pitch/spelledNote';
 import { degreeLabel, periodOf } from '@/src/theory/scale/scale';
 import { ModuleFrame } from '../frame/ModuleFrame';
 import { OpenInButton } from '../frame/OpenInButton';
-import { IntervalViewSwitch } from '../interval/IntervalViewSwitch';
+import { ViewSwitch } from '../frame/ViewSwitch';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 import { SectionBar } from '../ui/SectionBar';
@@ -45,7 +47,7 @@ export function ScaleView(): ReactNode {
           make: () => keyboardMapFile(title, degrees, rootHz, notation.a4Hz),
         },
       ]}
-      viewSwitch={<IntervalViewSwitch />}
+      viewSwitch={<ViewSwitch inputs={intervalInputs} options={intervalViewField.options} />}
       stage={
         <ScaleStage
           title={title}

@@ -1,5 +1,6 @@
 import { fittedName } from '@/src/data/recordName';
 import { describeDegrees } from '@/src/data/scaleSetup';
+import { fileName } from '@/src/services/sharing/fileName';
 import type { SharedFile } from '@/src/services/sharing/sharing';
 import { formatFixed } from '@/src/theory/format';
 import type { Frequency } from '@/src/theory/pitch/frequency';
@@ -8,9 +9,6 @@ import type { Notation } from '@/src/theory/pitch/spelledNote';
 import { degreeNote } from '@/src/theory/scale/degreeNote';
 import { keyboardMapText, scalaText } from '@/src/theory/scale/scalaFiles';
 import type { Degree } from '@/src/theory/scale/scale';
-
-/** What some file system or share sheet would take for a folder, an extension or a command. */
-const UNSAFE_IN_FILE_NAME = /[\s/\\:*?"<>|#%.]+/g;
 
 export function scaleText(
   title: string,
@@ -31,12 +29,8 @@ export function scaleText(
   ].join('\n');
 }
 
-function fileName(title: string, extension: string): string {
-  return `${fittedName(title.replace(UNSAFE_IN_FILE_NAME, ' ').trim()) || 'Scale'}.${extension}`;
-}
-
 export function scalaFile(title: string, degrees: Degree[]): SharedFile {
-  const name = fileName(title, 'scl');
+  const name = fileName(fittedName(title), 'scl');
   return {
     name,
     bytes: new TextEncoder().encode(scalaText(name, { description: title, degrees })),
@@ -50,5 +44,5 @@ export function keyboardMapFile(
   a4Hz: number,
 ): SharedFile {
   const text = keyboardMapText(degrees.length, rootHz, a4Hz);
-  return { name: fileName(title, 'kbm'), bytes: new TextEncoder().encode(text) };
+  return { name: fileName(fittedName(title), 'kbm'), bytes: new TextEncoder().encode(text) };
 }

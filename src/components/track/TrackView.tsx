@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { metronomeViewField } from '@/src/data/fields/trackFields';
+import { metronomeInputs } from '@/src/data/modules/metronome';
 import { trackPlaythrough } from '@/src/dsp/trackPlaythrough';
 import { useMetronomeSound } from '@/src/hooks/metronome/usePlaythrough';
 import { useTrack } from '@/src/hooks/track/useTrack';
@@ -8,7 +10,7 @@ import { trackScore } from '@/src/theory/musicxml/trackScore';
 import { ModuleFrame } from '../frame/ModuleFrame';
 import { musicXmlShare } from '../frame/musicXmlShare';
 import { StayAwake } from '../frame/StayAwake';
-import { ViewSwitch } from '../metronome/ViewSwitch';
+import { ViewSwitch } from '../frame/ViewSwitch';
 import { Button } from '../ui/Button';
 import { PlayButton } from '../ui/PlayButton';
 import { openRowSheet } from './openRowSheet';
@@ -32,7 +34,7 @@ export function TrackView(): ReactNode {
         { format: 'MIDI', make: () => trackMidiFile(values) },
         musicXmlShare(() => trackScore('Click track', track)),
       ]}
-      viewSwitch={<ViewSwitch />}
+      viewSwitch={<ViewSwitch inputs={metronomeInputs} options={metronomeViewField.options} />}
       stage={<TrackStage progress={progress} />}
       pinStage
       controls={<PracticeGrid />}

@@ -1,5 +1,6 @@
 import type { MetronomeValues } from '@/src/data/metronomeSetup';
 import { timedTrack, wholeTrackPlan } from '@/src/data/trackSetup';
+import { fileName } from '@/src/services/sharing/fileName';
 import type { SharedFile } from '@/src/services/sharing/sharing';
 import { runToMidi } from '@/src/theory/time/midi/runToMidi';
 import { trackRun, type TrackRun } from '@/src/theory/time/track/run';
@@ -16,5 +17,5 @@ export function fileRun(values: MetronomeValues): TrackRun {
 
 export function trackMidiFile(values: MetronomeValues): SharedFile {
   const title = fileTitle(values);
-  return { name: `${title}.mid`, bytes: runToMidi(title, fileRun(values)) };
+  return { name: fileName(title, 'mid'), bytes: runToMidi(title, fileRun(values)) };
 }

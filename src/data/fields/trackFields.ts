@@ -106,7 +106,7 @@ export const clicksField: ChoiceField<ClickChoice> = choiceField({
   ],
 });
 
-export const viewField: ChoiceField<'steady' | 'track'> = {
+export const metronomeViewField: ChoiceField<'steady' | 'track'> = {
   ...choiceField({
     label: 'View',
     initial: 'steady',

@@ -18,7 +18,7 @@ import {
 } from '../fields/metronomeFields';
 import { numberField } from '../fields/numberField';
 import { beatTempoField, beatUnitField } from '../fields/timeFields';
-import { viewField } from '../fields/trackFields';
+import { metronomeViewField } from '../fields/trackFields';
 import type { Guide } from '../guide';
 import { moduleInputs, type Values } from '../inputs';
 import { valuesToSetup, type MetronomeValues } from '../metronomeSetup';
@@ -110,7 +110,7 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
         { value: 'exp', label: 'Exp.', detail: 'Exponential: the same percentage each bar' },
       ],
     }),
-    view: viewField,
+    view: metronomeViewField,
     ...trackFields,
   },
   {
