@@ -1,5 +1,6 @@
 import { formatCount } from '@/src/theory/format';
 import { parseDegrees } from '@/src/theory/parse/degrees';
+import { keepingLast } from '@/src/theory/parse/keepingLast';
 import { accept, acceptedValue, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import { parseScala } from '@/src/theory/parse/scala';
 import type { Frequency } from '@/src/theory/pitch/frequency';
@@ -26,13 +27,7 @@ export type ScaleValues = {
   scaleRoot: Frequency;
 };
 
-let lastRead: { text: string; degrees: Parsed<Degree[]> } | undefined;
-
-/** The store, the screen and its sheets each ask for the same text, so the last answer is kept. */
-export function readDegrees(text: string): Parsed<Degree[]> {
-  if (lastRead?.text !== text) lastRead = { text, degrees: parseDegrees(text) };
-  return lastRead.degrees;
-}
+export const readDegrees = keepingLast(parseDegrees);
 
 /** For a text that has been accepted. */
 export function degreesIn(text: string): Degree[] {

@@ -1,5 +1,6 @@
 import { formatGrouped } from '@/src/theory/format';
 import { parseClickTrack } from '@/src/theory/parse/clickTrack';
+import { keepingLast } from '@/src/theory/parse/keepingLast';
 import { accept, acceptedValue, type Parsed } from '@/src/theory/parse/parsed';
 import { formatClock } from '@/src/theory/time/clock';
 import { chosenPattern, type ClickChoice } from '@/src/theory/time/track/clicks';
@@ -17,16 +18,10 @@ export type TrackValues = {
   clicks: ClickChoice;
 };
 
-let lastRead: { text: string; track: Parsed<TimedTrack> } | undefined;
-
-/** The store, the player and the screen each ask for the same text, so the last answer is kept. */
-export function readTrack(text: string): Parsed<TimedTrack> {
-  if (lastRead?.text !== text) {
-    const rows = parseClickTrack(text);
-    lastRead = { text, track: rows.ok ? accept(timeClickTrack(rows.value)) : rows };
-  }
-  return lastRead.track;
-}
+export const readTrack = keepingLast((text): Parsed<TimedTrack> => {
+  const rows = parseClickTrack(text);
+  return rows.ok ? accept(timeClickTrack(rows.value)) : rows;
+});
 
 /** For a text that has been committed. */
 export function timedTrack(text: string): TimedTrack {

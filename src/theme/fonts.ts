@@ -12,3 +12,11 @@ export const fontFiles: Record<string, number> = {
   [fonts.monoBold]: JetBrainsMono_700Bold,
   [fonts.music]: require('@vexflow-fonts/bravura/bravura.otf'),
 };
+
+/** The width of every character of the mono font, as a share of its size. */
+export const MONO_ADVANCE = 0.6;
+
+/** The largest size, up to `maxSize`, at which that many mono characters fit the width. */
+export function fittedSize(characters: number, width: number, maxSize: number): number {
+  return Math.min(maxSize, Math.floor(width / (characters * MONO_ADVANCE)));
+}

@@ -4,6 +4,8 @@ export const sizes = {
   radius: 12,
   smallRadius: 6,
   touchTarget: 44,
+  /** A finger that moves farther than this is scrolling. */
+  tapSlop: 10,
   button: 50,
   panelWidth: 394,
 } as const;

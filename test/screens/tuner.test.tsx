@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { button, choose, edit, goBack, press, pressInBar } from '../actions';
+import { button, choose, edit, goBack, press, pressInBar, setAppState } from '../actions';
 import { watchKeepAwake } from '../keepAwake';
 import { launch } from '../launch';
 import { keepQuiet, playNote } from '../microphone';
@@ -11,10 +10,6 @@ async function listening(url = '/tuner') {
   const app = await launch(url);
   await press('Start listening');
   return app;
-}
-
-function moveApp(state) {
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 }
 
 describe('the reading', () => {
@@ -164,8 +159,8 @@ describe('the microphone', () => {
 
   it('goes off in the background, and stays off on return', async () => {
     const { audio } = await listening();
-    moveApp('background');
-    moveApp('active');
+    await setAppState('background');
+    await setAppState('active');
     expect(audio.micStatus()).toBe('off');
   });
 
@@ -179,7 +174,7 @@ describe('the microphone', () => {
 
   it('stays on under a system prompt', async () => {
     const { audio } = await listening();
-    moveApp('inactive');
+    await setAppState('inactive');
     expect(audio.micStatus()).toBe('on');
   });
 });

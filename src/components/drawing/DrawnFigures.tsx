@@ -1,7 +1,7 @@
 import { Glyphs, Skia, type Glyph } from '@shopify/react-native-skia';
 import { use, type ReactNode } from 'react';
 import { TypefacesContext } from '@/src/context/typefaces';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
+import { MONO_ADVANCE } from '@/src/theme';
 
 /** Centered on `x`. */
 export interface Figure {

@@ -70,7 +70,6 @@ export function HitSheet({ cue, index }: Props): ReactNode {
               refused={problem !== null && !hasTimecode}
               onChangeText={(timecode) => form.type({ ...typed, timecode })}
               onSubmitEditing={() => nameBox.current?.focus()}
-              onReturn={() => false}
               style={[typography.value, styles.box]}
             />
           </Labeled>

@@ -1,14 +1,13 @@
 import { Circle, Line, Path, Rect, vec } from '@shopify/react-native-skia';
 import type { Fraction } from 'fraction.js';
 import { Fragment, type ReactNode } from 'react';
-import { colors, drawnTextSizes } from '@/src/theme';
+import { colors, drawnTextSizes, MONO_ADVANCE } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { centsOf } from '@/src/theory/pitch/ratio';
 import { abridgeRatio } from '@/src/theory/pitch/ratioText';
 import type { Range } from '@/src/theory/range';
 import { DrawnText } from '../drawing/DrawnText';
 import { Ruler } from '../drawing/Ruler';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { placeLabels, roundTicks } from './rulerLayout';
 
 const LABEL_SIZE = drawnTextSizes.medium;

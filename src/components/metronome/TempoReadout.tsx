@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/src/theme';
+import { colors, fittedSize, spacing } from '@/src/theme';
 import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { NoteGlyph } from '../notation/NoteGlyph';
-import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -1,4 +1,5 @@
 import { integersFrom } from '@/src/theory/range';
+import { evenChunkSize } from '../ui/chunks';
 
 const NARROWEST_PULSE = 44;
 const WIDEST_PULSE = 140;
@@ -28,7 +29,7 @@ function pulseRuns(meterGroups: number[], longest: number): PulseRun[] {
   let groupStart = 0;
   for (const groupSize of meterGroups) {
     const groupEnd = groupStart + groupSize;
-    const length = Math.ceil(groupSize / Math.ceil(groupSize / longest));
+    const length = evenChunkSize(groupSize, longest);
     for (let start = groupStart; start < groupEnd; start += length) {
       const end = Math.min(start + length, groupEnd);
       runs.push({

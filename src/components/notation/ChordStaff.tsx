@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, spacing, typography } from '@/src/theme';
+import { colors, MONO_ADVANCE, spacing, typography } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { layOutChord } from './chordLayout';
 import { CHORD_MARGINS, ChordMeasure } from './ChordMeasure';

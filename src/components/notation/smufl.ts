@@ -9,9 +9,6 @@ export const GLYPHS = {
   dot: '\uE1E7',
   arrowLeft: '\uEC63',
   arrowRight: '\uEC64',
-  flat: '\uE260',
-  natural: '\uE261',
-  sharp: '\uE262',
 } as const;
 
 export const SPACES_PER_EM = 4;

@@ -1,4 +1,4 @@
-import { MONO_ADVANCE } from '../ui/FittedNumber';
+import { MONO_ADVANCE } from '@/src/theme';
 
 const LABEL_MARGIN = 4;
 

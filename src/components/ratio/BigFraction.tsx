@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import type { Fraction } from 'fraction.js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing, stageTextSizes } from '@/src/theme';
+import { colors, fittedSize, spacing, stageTextSizes } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import { abridgeTerm, ratioName } from '@/src/theory/pitch/ratioText';
-import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
-import { typography } from '@/src/theme';
+import { fittedSize, typography } from '@/src/theme';
 import type { PrimePower } from '@/src/theory/pitch/factors';
 import { formatPrimeFactors, SUPERSCRIPT_DIGITS } from '@/src/theory/pitch/ratioText';
-import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 
 /** These are set tighter, since the mono font gives each small digit a whole cell. */

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, typography } from '@/src/theme';
+import { colors, MONO_ADVANCE, typography } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import type { TimedNote } from '@/src/theory/time/rhythm/timing';
 import { NoteGlyph } from '../notation/NoteGlyph';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { levelColor } from './levelColor';
 import type { Timeline } from './timeline';

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, spacing } from '@/src/theme';
+import { colors, sizes, spacing } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import { soundingNotes, type TimedNote, type TimedRhythm } from '@/src/theory/time/rhythm/timing';
 import { countLevels } from '@/src/theory/time/rhythm/tree';
@@ -17,9 +17,6 @@ import { NoteLabels } from './NoteLabels';
 import { SoundingLight } from './SoundingLight';
 import { layOutTimeline } from './timeline';
 import { TupletBracket } from './TupletBracket';
-
-/** A finger that moves farther than this is scrolling. */
-const TAP_SLOP = 10;
 
 interface Props {
   timed: TimedRhythm;
@@ -43,7 +40,7 @@ export function RhythmStage({ timed, selected, onSelect, playing, playhead }: Pr
 
   const tap = Gesture.Tap()
     .withTestId('rhythm-tap')
-    .maxDistance(TAP_SLOP)
+    .maxDistance(sizes.tapSlop)
     .onEnd(({ x }, isTap) => {
       'worklet';
       if (isTap) scheduleOnRN(selectAt, x);

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { describeDegrees } from '@/src/data/scaleSetup';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, drawnTextSizes } from '@/src/theme';
+import { colors, drawnTextSizes, MONO_ADVANCE, sizes } from '@/src/theme';
 import type { Frequency } from '@/src/theory/pitch/frequency';
 import { clamp } from '@/src/theory/range';
 import { degreeLabel, ROOT, type Degree } from '@/src/theory/scale/scale';
 import { Drawing } from '../drawing/Drawing';
 import { DrawnFigures } from '../drawing/DrawnFigures';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
 import {
   centsRange,
   nearestHead,
@@ -40,8 +39,6 @@ const MEASURES = {
   },
 };
 const HEAD_WIDTH_IN_STEMS = 4.5;
-/** A finger that moves further is scrolling. */
-const TAP_SLOP = 10;
 
 interface Props {
   degrees: Degree[];
@@ -73,7 +70,7 @@ export function ScaleGraph({ degrees, root, litNumber, onPick }: Props): ReactNo
 
   const tap = Gesture.Tap()
     .withTestId('scale-tap')
-    .maxDistance(TAP_SLOP)
+    .maxDistance(sizes.tapSlop)
     .runOnJS(true)
     .onEnd(({ x }, isTap) => isTap && onPick(nearestHead(heads, x)));
 

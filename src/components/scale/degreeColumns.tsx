@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, typography, type TextVariant } from '@/src/theme';
+import { colors, MONO_ADVANCE, typography, type TextVariant } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
 import { frequencyToHz, isAudible, type Frequency } from '@/src/theory/pitch/frequency';
 import type { Notation, SpelledNote } from '@/src/theory/pitch/spelledNote';
@@ -8,7 +8,6 @@ import { degreeNote } from '@/src/theory/scale/degreeNote';
 import { degreeHz, degreeLabel, type Degree } from '@/src/theory/scale/scale';
 import { sum } from '@/src/theory/sum';
 import { PitchLabel } from '../notation/PitchLabel';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 

@@ -5,20 +5,19 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { toneLetter } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
+import { evenChunkSize } from '../ui/chunks';
 import { Icon } from '../ui/Icon';
 import { ValueCell, ValueGrid } from '../ui/ValueGrid';
 
 const MIN_CELL_WIDTH = 80;
 const CHARACTER_WIDTH = 10.5;
 
-/** As few rows as hold these values, evenly filled. */
 function cellsAcross(cellCount: number, values: string[], width: number): number {
   const cellWidth = Math.max(
     MIN_CELL_WIDTH,
     ...values.map((value) => value.length * CHARACTER_WIDTH),
   );
-  const rowCount = Math.ceil(cellCount / Math.floor(width / cellWidth));
-  return Math.ceil(cellCount / rowCount);
+  return evenChunkSize(cellCount, Math.floor(width / cellWidth));
 }
 
 /** The inputs under the stage, in a narrow window. A tone's edit sheet removes it. */

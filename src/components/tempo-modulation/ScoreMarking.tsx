@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
-import { colors, MIN_FONT_SIZE, spacing } from '@/src/theme';
+import { colors, fittedSize, MIN_FONT_SIZE, spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import { integersFrom } from '@/src/theory/range';
 import { BEAT_UNITS } from '@/src/theory/time/noteValue';
@@ -11,7 +11,6 @@ import type { MatrixCell } from '@/src/theory/time/tempoMatrix';
 import { BRACKET_HEIGHT } from '../notation/BracketedNote';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { PivotMarking } from '../notation/PivotMarking';
-import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 
 const MAX_NOTE_SIZE = 56;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@/src/theme';
+import { colors, fittedSize } from '@/src/theme';
 import { pulseCount, summarizeGroups } from '@/src/theory/time/meter';
 import type { TimedBar } from '@/src/theory/time/track/timing';
-import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Numeral } from './Numeral';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTrackTime } from '@/src/data/trackSetup';
-import { colors, MIN_FONT_SIZE, sizes, spacing } from '@/src/theme';
+import { colors, MIN_FONT_SIZE, MONO_ADVANCE, sizes, spacing } from '@/src/theme';
 import { clamp } from '@/src/theory/range';
 import { formatBarRange } from '@/src/theory/time/track/outline';
 import type { BarRange } from '@/src/theory/time/track/run';
@@ -11,7 +11,6 @@ import {
   type TimedBar,
   type TimedTrack,
 } from '@/src/theory/time/track/timing';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Fermata } from './Fermata';
 import { MarkBox } from './MarkBox';

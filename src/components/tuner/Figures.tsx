@@ -6,15 +6,13 @@ import { TypefacesContext } from '@/src/context/typefaces';
 import { useSharedHeard } from '@/src/hooks/tuner/useSharedHeard';
 import { useSpokenReading } from '@/src/hooks/tuner/useSpokenReading';
 import type { Heard, PitchListener } from '@/src/services/audio/pitchListener';
-import { colors, textScaleLimit, typography } from '@/src/theme';
+import { colors, MONO_ADVANCE, textScaleLimit, typography } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
 import type { TunerReading } from '@/src/theory/pitch/tunerReading';
 import { Drawing } from '../drawing/Drawing';
 import { Text } from '../ui/Text';
 
 const LABELS = ['Heard Hz', 'Cents', 'Target Hz'];
-/** Every character of the mono font is this wide, as a share of its size. */
-const CHARACTER_WIDTH = 0.6;
 
 function figuresOf({ reading }: Pick<Heard, 'reading'>): string[] {
   if (!reading) return LABELS.map(() => '–');
@@ -86,7 +84,7 @@ interface FigureProps {
 
 function Figure({ figures, column, centerX, font, size, color }: FigureProps): ReactNode {
   const text = useDerivedValue(() => figures.get()[column]);
-  const x = useDerivedValue(() => centerX - (text.get().length * size * CHARACTER_WIDTH) / 2);
+  const x = useDerivedValue(() => centerX - (text.get().length * size * MONO_ADVANCE) / 2);
   return <SkiaText text={text} x={x} y={size} font={font} color={color} />;
 }
 

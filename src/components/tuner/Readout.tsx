@@ -4,10 +4,9 @@ import Animated from 'react-native-reanimated';
 import { useHeard } from '@/src/hooks/tuner/useHeard';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { Heard, PitchListener } from '@/src/services/audio/pitchListener';
-import { colors, spacing } from '@/src/theme';
+import { colors, fittedSize, spacing, stageTextSizes } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { verdict } from '@/src/theory/pitch/tunerReading';
-import { fittedSize } from '../ui/FittedNumber';
 import { Text } from '../ui/Text';
 import { Figures } from './Figures';
 
@@ -40,7 +39,7 @@ export function Readout({ listener, prompt }: Props): ReactNode {
   const lastVerdict = useHeard(listener, ({ reading }) => reading && verdict(reading));
   const description = useHeard(listener, describe);
   const { compact, stageWidth } = useLayout();
-  const fullSize = compact ? 60 : 104;
+  const fullSize = stageTextSizes.heardNote[compact ? 'compact' : 'regular'];
   const [, large = name ?? '–', small = ''] = LETTER_AND_REST.exec(name ?? '') ?? [];
   const room = Math.min(MAX_WIDTH, stageWidth - 2 * spacing.lg) - 2 * SIDE_WIDTH;
   const nameSize = fittedSize(large.length + small.length * SMALL_SHARE, room, fullSize);

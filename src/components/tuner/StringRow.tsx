@@ -4,9 +4,9 @@ import { useHeard } from '@/src/hooks/tuner/useHeard';
 import type { ReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { PitchListener } from '@/src/services/audio/pitchListener';
-import { MIN_FONT_SIZE, sizes, spacing } from '@/src/theme';
+import { MIN_FONT_SIZE, MONO_ADVANCE, sizes, spacing } from '@/src/theme';
 import type { Target } from '@/src/theory/pitch/tunerReading';
-import { MONO_ADVANCE } from '../ui/FittedNumber';
+import { evenChunkSize } from '../ui/chunks';
 import { TargetKey, WIDEST_KEY } from './TargetKey';
 
 interface Props {
@@ -26,8 +26,7 @@ export function StringRow({ width, listener, strings, tone }: Props): ReactNode 
   const longestName = Math.max(...strings.map(({ name }) => name.length));
   const nameWidth = longestName * MONO_ADVANCE * MIN_FONT_SIZE + spacing.sm;
   const narrowest = Math.max(compact ? sizes.touchTarget : WIDEST_KEY / 2, nameWidth);
-  const rowCount = Math.ceil(strings.length / Math.floor((width + gap) / (narrowest + gap)));
-  const across = Math.ceil(strings.length / rowCount);
+  const across = evenChunkSize(strings.length, Math.floor((width + gap) / (narrowest + gap)));
   const keyWidth = Math.min(WIDEST_KEY, Math.floor((width + gap) / across - gap));
 
   return (
@@ -38,7 +37,7 @@ export function StringRow({ width, listener, strings, tone }: Props): ReactNode 
           <TargetKey
             key={stringIndex}
             title={`String ${strings.length - stringIndex}`}
-            hideTitle={compact || rowCount > 1}
+            hideTitle={compact || strings.length > across}
             target={string}
             width={keyWidth}
             thickness={1 + (3 * lowestHz) / string.hz}

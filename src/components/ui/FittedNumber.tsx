@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
+import { fittedSize } from '@/src/theme';
 import { Text } from './Text';
-
-/** The width of every character of the mono font, as a share of its size. */
-export const MONO_ADVANCE = 0.6;
-
-/** The largest size, up to `maxSize`, at which that many mono characters fit the width. */
-export function fittedSize(characters: number, width: number, maxSize: number): number {
-  return Math.min(maxSize, Math.floor(width / (characters * MONO_ADVANCE)));
-}
 
 interface Props {
   children: string;
