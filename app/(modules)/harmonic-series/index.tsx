@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { OpenTonesButton } from '@/src/components/frame/OpenTonesButton';
-import { PartialsBar, Selection } from '@/src/components/harmonic-series/Selection';
+import { ChordSection } from '@/src/components/harmonic-series/ChordSection';
+import { PartialsBar } from '@/src/components/harmonic-series/PartialsBar';
 import { SeriesControls } from '@/src/components/harmonic-series/SeriesControls';
 import { SeriesStaff } from '@/src/components/harmonic-series/SeriesStaff';
 import { harmonicSeriesText } from '@/src/components/harmonic-series/shareText';
@@ -39,7 +40,7 @@ export default function HarmonicSeriesScreen(): ReactNode {
       results={!wide && <PartialsBar selection={selection} mode={mode} />}
       rows={partialsTable}
       details={
-        <Selection
+        <ChordSection
           series={series}
           selection={selection}
           mode={mode}

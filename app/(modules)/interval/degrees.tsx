@@ -12,11 +12,11 @@ const HINT =
   'Give each degree as a ratio (7/4), cents (968.8) or steps (25\\31), with lines, commas or spaces between them. The last is the period, where the scale repeats. You can also paste a whole Scala file.';
 
 export default function DegreesSheet(): ReactNode {
-  const [{ scaleName, degrees }, commit] = useInputs(intervalInputs);
+  const [{ scaleName, degrees }, change] = useInputs(intervalInputs);
   const form = useSheetForm({
     initial: degreesText(degreesIn(degrees), '\n'),
     parse: (text: string) => readPastedScale(text, scaleName),
-    onCommit: (scale) => commit(scaleValues(scale)),
+    onCommit: (scale) => change(scaleValues(scale)),
   });
 
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/src/theme';
 import { capitalize, formatDecimal, formatSigned } from '@/src/theory/format';
-import { beatsIn, byCloseness, type TimedNote } from '@/src/theory/time/duration';
+import { beatsIn, byCloseness, type NoteLength } from '@/src/theory/time/duration';
 import { noteName } from '@/src/theory/time/noteValue';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { NoteGlyph } from '../notation/NoteGlyph';
@@ -16,7 +16,7 @@ const NOTES_DRAWN = 4;
 interface Props {
   durationMs: number;
   bpm: number;
-  table: TimedNote[];
+  table: NoteLength[];
 }
 
 export function ClosestNote({ durationMs, bpm, table }: Props): ReactNode {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '@/src/theme';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
-import type { TimedNote } from '@/src/theory/time/duration';
+import type { NoteLength } from '@/src/theory/time/duration';
 import { noteName } from '@/src/theory/time/noteValue';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface Props extends TimedNote {
+interface Props extends NoteLength {
   longestMs: number;
   /** Leaves out the glyph and the bar. */
   compact: boolean;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
-import { STANDARD_DIVISIONS, type TimedNote } from '@/src/theory/time/duration';
+import { STANDARD_DIVISIONS, type NoteLength } from '@/src/theory/time/duration';
 import { noteBeats, noteName, sameNote, type NoteValue } from '@/src/theory/time/noteValue';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Hint } from '../ui/Hint';
@@ -14,7 +14,7 @@ import { DurationCell } from './DurationCell';
 const COLUMN_TITLES = ['Plain', 'Dotted', 'Triplet'];
 
 interface Props {
-  table: TimedNote[];
+  table: NoteLength[];
   /** Its timecodes count frames. */
   inFrames: boolean;
   selected: NoteValue;

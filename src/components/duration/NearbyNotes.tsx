@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
 import { clamp } from '@/src/theory/range';
-import type { TimedNote } from '@/src/theory/time/duration';
+import type { NoteLength } from '@/src/theory/time/duration';
 import { noteName } from '@/src/theory/time/noteValue';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Icon } from '../ui/Icon';
@@ -17,7 +17,7 @@ const DRAWN_SHARES = { min: -0.06, max: 1.06 };
 interface Props {
   durationMs: number;
   /** Nearest first. */
-  notes: TimedNote[];
+  notes: NoteLength[];
 }
 
 /** The duration on a line, among the note values nearest to it. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { durationInputs, NOTES_BY_ID } from '@/src/data/modules/duration';
 import { useInputs } from '@/src/hooks/useInputs';
-import type { TimedNote } from '@/src/theory/time/duration';
+import type { NoteLength } from '@/src/theory/time/duration';
 import { noteBeats } from '@/src/theory/time/noteValue';
 import { FieldCell } from '../editor/FieldCell';
 import { Inset } from '../ui/Inset';
@@ -11,7 +11,7 @@ import { ClosestNote } from './ClosestNote';
 import { FittingTempo } from './FittingTempo';
 
 interface Props {
-  table: TimedNote[];
+  table: NoteLength[];
 }
 
 export function Solver({ table }: Props): ReactNode {

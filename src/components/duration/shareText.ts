@@ -3,7 +3,7 @@ import { offsetMs } from '@/src/data/fields/timecodeFields';
 import { NOTES_BY_ID, rateOf, type DurationValues } from '@/src/data/modules/duration';
 import { columnsText } from '@/src/theory/columns';
 import { capitalize, formatDecimal, formatSigned } from '@/src/theory/format';
-import { byCloseness, solveTempo, type TimedNote } from '@/src/theory/time/duration';
+import { byCloseness, solveTempo, type NoteLength } from '@/src/theory/time/duration';
 import { noteBeats, noteName } from '@/src/theory/time/noteValue';
 import { formatBpm, formatFineBpm } from '@/src/theory/time/tempo';
 import { formatMoment, msToFrames, rateName, type RateId } from '@/src/theory/time/timecode';
@@ -14,7 +14,7 @@ export function solverWorking(durationMs: number, beats: Fraction): string {
 }
 
 /** Beats are decimals, as a spreadsheet takes 1/3 for a date. */
-export function durationTableText(table: TimedNote[], rateId?: RateId): string {
+export function durationTableText(table: NoteLength[], rateId?: RateId): string {
   const rows = table.map(({ note, ms, timecode }) => [
     capitalize(noteName(note)),
     formatDecimal(noteBeats(note).valueOf(), 6),
@@ -26,7 +26,7 @@ export function durationTableText(table: TimedNote[], rateId?: RateId): string {
   return columnsText([titles, ...rows]);
 }
 
-export function durationText(inputs: DurationValues, table: TimedNote[]): string {
+export function durationText(inputs: DurationValues, table: NoteLength[]): string {
   const { bpm, offset, duration, count } = inputs;
   const rateId = rateOf(inputs);
   const from = formatMoment(offsetMs(offset, rateId), rateId);

@@ -10,7 +10,7 @@ import { StepButton } from '../ui/StepButton';
 import { Text } from '../ui/Text';
 import { PresetChips } from './PresetChips';
 import { ResultLine } from './ResultLine';
-import { ScaleSlider } from './ScaleSlider';
+import { FieldSlider } from './FieldSlider';
 import { SheetBox } from './SheetBox';
 import { TapTempoButton } from './TapTempoButton';
 
@@ -31,7 +31,7 @@ interface Props<T> {
 /** Edits one value by typing, stepper, slider or preset, as far as its field offers them. */
 export function TypedEditor<T>({ field, value, onChange, preview }: Props<T>): ReactNode {
   const reference = usePitchReference();
-  const { label, step, scale } = field;
+  const { label, step, slider } = field;
   const draft = useDraft({
     value,
     parse: (typed: string) => field.parse(typed, reference),
@@ -86,7 +86,9 @@ export function TypedEditor<T>({ field, value, onChange, preview }: Props<T>): R
         <Problem message={draft.message} style={styles.centered} />
       )}
 
-      {scale && <ScaleSlider field={field} scale={scale} value={draft.value} onChange={onChange} />}
+      {slider && (
+        <FieldSlider field={field} slider={slider} value={draft.value} onChange={onChange} />
+      )}
       {field.presets.length > 0 && (
         <PresetChips field={field} value={draft.value} onChange={onChange} />
       )}

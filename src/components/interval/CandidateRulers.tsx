@@ -12,7 +12,7 @@ import { abridgeRatio } from '@/src/theory/pitch/ratioText';
 import { clamp, inRange } from '@/src/theory/range';
 import { Drawing, type Size } from '../drawing/Drawing';
 import { DrawnText } from '../drawing/DrawnText';
-import { RatioRuler, type CentsScale } from './RatioRuler';
+import { RatioRuler, type CentsAxis } from './RatioRuler';
 
 /** Room for half of a tick's label at each end. */
 const MARGIN = 24;
@@ -22,7 +22,7 @@ const PINS_TOP = 18;
 const UNDER_RULER = 26;
 const FUNNEL_HEIGHT = 20;
 
-function centsScale(center: number, reach: number, width: number, margin: number): CentsScale {
+function centsAxis(center: number, reach: number, width: number, margin: number): CentsAxis {
   return {
     range: { min: center - reach, max: center + reach },
     xOf: (cents) => width / 2 + ((cents - center) / reach) * (width / 2 - margin),
@@ -68,8 +68,8 @@ function Rulers({ study, size: { width, height }, zoomed }: RulersProps): ReactN
 
   const closestReach =
     1.2 * Math.max(...study.closest.map(({ errorCents }) => Math.abs(errorCents)));
-  const overview = centsScale(cents, Math.max(SIMPLEST_WITHIN_CENTS, closestReach), width, MARGIN);
-  const zoom = centsScale(cents, closestReach, width, ZOOM_MARGIN);
+  const overview = centsAxis(cents, Math.max(SIMPLEST_WITHIN_CENTS, closestReach), width, MARGIN);
+  const zoom = centsAxis(cents, closestReach, width, ZOOM_MARGIN);
   const y = zoomed ? (height - FUNNEL_HEIGHT) / 2 - UNDER_RULER + 5 : height - UNDER_RULER;
   const zoomTop = y + UNDER_RULER + FUNNEL_HEIGHT;
   const [neckLeft, neckRight] = [
@@ -91,7 +91,7 @@ function Rulers({ study, size: { width, height }, zoomed }: RulersProps): ReactN
           />
           <RatioRuler
             {...shared}
-            scale={zoom}
+            axis={zoom}
             ratios={closest}
             top={zoomTop + 4}
             y={height - UNDER_RULER}
@@ -106,7 +106,7 @@ function Rulers({ study, size: { width, height }, zoomed }: RulersProps): ReactN
       ))}
       <RatioRuler
         {...shared}
-        scale={overview}
+        axis={overview}
         ratios={[selected, ...simplest]}
         top={PINS_TOP}
         y={y}

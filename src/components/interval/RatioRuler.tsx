@@ -18,13 +18,13 @@ const TALLEST_ROW = 34;
 const LABEL_LIFT = 9;
 const TICK_LABEL = { characterWidth: 7, gap: 22 };
 
-export interface CentsScale {
+export interface CentsAxis {
   range: Range;
   xOf(cents: number): number;
 }
 
 interface Props {
-  scale: CentsScale;
+  axis: CentsAxis;
   ratios: Fraction[];
   selected: Fraction;
   /** Where the pointer stands. */
@@ -41,8 +41,8 @@ interface Props {
 
 /** Part of a `Drawing`: a cents ruler with a labeled pin for each ratio, the selected one tallest. */
 export function RatioRuler(props: Props): ReactNode {
-  const { scale, ratios, selected, cents, width, top, y, posts, color, background } = props;
-  const { range, xOf } = scale;
+  const { axis, ratios, selected, cents, width, top, y, posts, color, background } = props;
+  const { range, xOf } = axis;
 
   const pins = ratios.map((ratio) => {
     const text = abridgeRatio(ratio, 6);
@@ -91,7 +91,7 @@ export function RatioRuler(props: Props): ReactNode {
         color={colors.line}
         strokeWidth={1}
       />
-      <Ruler {...scale} {...ticks} y={y} format={(value) => formatFixed(value, decimals)} />
+      <Ruler {...axis} {...ticks} y={y} format={(value) => formatFixed(value, decimals)} />
       <Path path={`M ${xOf(cents)} ${y} l 5 8 h -10 z`} color={colors.text} />
       {placed.map(({ text, x, headY, isSelected }) => (
         <Fragment key={text}>

@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Says that the targets are the user's own, and leads back to the usual ones. */
 export function AimBanner(): ReactNode {
-  const [state, commit] = useInputs(tunerInputs);
+  const [state, change] = useInputs(tunerInputs);
   const { spelling } = usePitchReference();
   return (
     <View style={styles.banner}>
@@ -26,7 +26,7 @@ export function AimBanner(): ReactNode {
       <Touchable
         accessibilityLabel="Return to Chromatic"
         once="chromatic"
-        onPress={() => commit({ instrumentId: 'chromatic' })}
+        onPress={() => change({ instrumentId: 'chromatic' })}
         style={styles.button}
       >
         <Icon name="close" size={16} color={colors.teal} />

@@ -10,11 +10,11 @@ import { ValueCell, ValueGrid } from '../ui/ValueGrid';
 
 /** The Custom instrument's strings, each as it was typed. */
 export function CustomStrings(): ReactNode {
-  const [{ strings }, commit] = useInputs(tunerInputs);
+  const [{ strings }, change] = useInputs(tunerInputs);
   const reference = usePitchReference();
 
   function add(): void {
-    commit({ strings: [...strings, strings[strings.length - 1]] });
+    change({ strings: [...strings, strings[strings.length - 1]] });
     openEditor(tunerInputs, 'strings', strings.length);
   }
 

@@ -25,7 +25,7 @@ interface FieldBase<T> {
 }
 
 /** A slider moves over whole positions, from 0 to `lastPosition`. */
-export interface Scale<T> {
+export interface SliderPositions<T> {
   lastPosition: number;
   positionOf(value: T, reference: PitchReference): number;
   valueAt(position: number): T;
@@ -45,7 +45,7 @@ export interface TypedField<T> extends FieldBase<T> {
   /** As it stands in the value grid. */
   format(value: T, reference: PitchReference): string;
   step?(value: T, direction: 1 | -1, reference: PitchReference): T;
-  scale?: Scale<T>;
+  slider?: SliderPositions<T>;
   tapTempo?: boolean;
   /** So what it holds depends on A4, and a shared link says what that was. */
   takesPitchNames?: boolean;

@@ -81,7 +81,7 @@ export const intervalFields: Record<IntervalForm, IntervalField> = {
       const wholeCents = direction > 0 ? Math.floor(centsIn(written)) : Math.ceil(centsIn(written));
       return writeCents(clamp(wholeCents + direction, INTERVAL_CENTS));
     },
-    scale: {
+    slider: {
       lastPosition: SLIDER_CENTS.max,
       positionOf: (written) => clamp(Math.round(centsIn(written)), SLIDER_CENTS),
       valueAt: writeCents,

@@ -44,7 +44,7 @@ export function numberField(options: NumberOptions): TypedField<number> {
       const next = direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1;
       return clamp(withoutNoise(next * stepSize), options);
     },
-    scale: {
+    slider: {
       lastPosition: Math.round((max - min) / stepSize),
       positionOf: (value) => Math.round((value - min) / stepSize),
       valueAt: (position) => withoutNoise(min + position * stepSize),

@@ -6,7 +6,7 @@ const NONE = 'None';
 
 /** Lets a field be left empty. The stepper and the slider then start from its own initial value. */
 export function optionalField<T>(field: TypedField<T>, initial: T | null): TypedField<T | null> {
-  const { step, scale } = field;
+  const { step, slider } = field;
   return {
     ...field,
     initial,
@@ -22,9 +22,9 @@ export function optionalField<T>(field: TypedField<T>, initial: T | null): Typed
       step &&
       ((value, direction, reference) =>
         value === null ? field.initial : step(value, direction, reference)),
-    scale: scale && {
-      ...scale,
-      positionOf: (value, reference) => scale.positionOf(value ?? field.initial, reference),
+    slider: slider && {
+      ...slider,
+      positionOf: (value, reference) => slider.positionOf(value ?? field.initial, reference),
     },
   };
 }

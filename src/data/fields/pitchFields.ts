@@ -97,7 +97,7 @@ export function frequencyField(label: string, initial: Frequency): TypedField<Fr
       const nearestLiesThatWay = cents * direction < 0;
       return { midi: clamp(nearestLiesThatWay ? midi : midi + direction, STEPPED_MIDI), cents: 0 };
     },
-    scale: {
+    slider: {
       lastPosition: STEPPED_MIDI.max - STEPPED_MIDI.min,
       positionOf: (frequency, reference) =>
         clamp(readFrequency(frequency, reference.a4Hz).midi, STEPPED_MIDI) - STEPPED_MIDI.min,

@@ -93,7 +93,7 @@ function timeField(
     unit: rule.bareUnit,
     parse: (text) => (countsFrames(text) ? refuse(NEEDS_RATE) : parseTime(text, rule)),
     toLink: (ms) => `${ms}ms`,
-    scale: undefined,
+    slider: undefined,
   };
 }
 

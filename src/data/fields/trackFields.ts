@@ -54,7 +54,7 @@ export function startBarField(outline = ANY_TRACK): TypedField<number> {
     hint: `A bar from 1 to ${formatGrouped(barCount)}, or a mark.`,
     cursor: true,
     presets: markPresets(outline),
-    scale: barCount > 1 ? field.scale : undefined,
+    slider: barCount > 1 ? field.slider : undefined,
     parse: (text) => parseBar(text, outline),
     format: (bar) => `Bar ${bar}`,
   };

@@ -20,7 +20,7 @@ interface OpenScale {
 
 /** The scale of Interval & Tuning. */
 export function useScale(): OpenScale {
-  const [{ scaleName, degrees: text, scaleRoot, selectedDegree }, commit] =
+  const [{ scaleName, degrees: text, scaleRoot, selectedDegree }, change] =
     useInputs(intervalInputs);
   const { a4Hz } = usePitchReference();
   const degrees = degreesIn(text);
@@ -28,7 +28,7 @@ export function useScale(): OpenScale {
 
   function putInPlaceOfSelected(replacement: Degree[]): void {
     const before = degrees.slice(0, selectedNumber - 1);
-    commit({ degrees: degreesText([...before, ...replacement, ...degrees.slice(selectedNumber)]) });
+    change({ degrees: degreesText([...before, ...replacement, ...degrees.slice(selectedNumber)]) });
   }
 
   return {
@@ -37,7 +37,7 @@ export function useScale(): OpenScale {
     root: scaleRoot,
     rootHz: frequencyToHz(scaleRoot, a4Hz),
     selectedNumber,
-    select: (number) => commit({ selectedDegree: number }),
+    select: (number) => change({ selectedDegree: number }),
     replaceSelected: (degree) => putInPlaceOfSelected([degree]),
     removeSelected: degrees.length > 1 ? () => putInPlaceOfSelected([]) : undefined,
   };

@@ -13,7 +13,7 @@ export const STANDARD_NOTES: NoteValue[] = STANDARD_DIVISIONS.flatMap((division)
   { division, tuplet: 3 },
 ]);
 
-export interface TimedNote {
+export interface NoteLength {
   note: NoteValue;
   ms: number;
   /** Of the offset plus the length. */
@@ -30,7 +30,7 @@ export function timeNote(
   bpm: number,
   offsetMs: number,
   rateId?: RateId,
-): TimedNote {
+): NoteLength {
   const ms = lengthMs(noteBeats(note), bpm);
   return {
     note,
@@ -39,7 +39,7 @@ export function timeNote(
   };
 }
 
-export function durationTable(bpm: number, offsetMs: number, rateId?: RateId): TimedNote[] {
+export function durationTable(bpm: number, offsetMs: number, rateId?: RateId): NoteLength[] {
   return STANDARD_NOTES.map((note) => timeNote(note, bpm, offsetMs, rateId));
 }
 
@@ -53,6 +53,6 @@ export function beatsIn(durationMs: number, bpm: number): number {
 }
 
 /** The table's notes, nearest to `durationMs` first. */
-export function byCloseness(table: TimedNote[], durationMs: number): TimedNote[] {
+export function byCloseness(table: NoteLength[], durationMs: number): NoteLength[] {
   return [...table].sort((a, b) => Math.abs(a.ms - durationMs) - Math.abs(b.ms - durationMs));
 }

@@ -7,43 +7,21 @@ import {
   type SeriesMode,
   type SeriesPartial,
 } from '@/src/theory/pitch/harmonicSeries';
-import { seriesChord } from '@/src/theory/pitch/seriesChord';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Hint';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
 import { SelectedChord } from './SelectedChord';
 
-const MOST_IN_A_BAR = 5;
-
-interface BarProps {
+interface Props {
+  series: SeriesPartial[];
   selection: SeriesPartial[];
   mode: SeriesMode;
-}
-
-/** Over the table in a narrow window, where the selection's own section lies far below. */
-export function PartialsBar({ selection, mode }: BarProps): ReactNode {
-  if (selection.length === 0) return <SectionBar title="Partials" note="Tap rows to select" />;
-  const { proportion } = seriesChord(
-    selection.map(({ number }) => number),
-    mode,
-  );
-  const count = `${selection.length} selected`;
-  return (
-    <SectionBar
-      title="Partials"
-      note={selection.length > MOST_IN_A_BAR ? count : `${count} · ${proportion}`}
-    />
-  );
-}
-
-interface Props extends BarProps {
-  series: SeriesPartial[];
   family: Family;
   onSelect(numbers: number[]): void;
 }
 
-export function Selection({ series, selection, mode, family, onSelect }: Props): ReactNode {
+export function ChordSection({ series, selection, mode, family, onSelect }: Props): ReactNode {
   const numbers = series.map(({ number }) => number);
   const highlighted = numbers.filter((number) => isInFamily(number, family));
   return (

@@ -1,33 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Scale, TypedField } from '@/src/data/fields/field';
+import type { SliderPositions, TypedField } from '@/src/data/fields/field';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
 
 interface Props<T> {
   field: TypedField<T>;
-  scale: Scale<T>;
+  slider: SliderPositions<T>;
   value: T;
   onChange(value: T): void;
 }
 
 /** A field's slider, over the values at its two ends. */
-export function ScaleSlider<T>({ field, scale, value, onChange }: Props<T>): ReactNode {
+export function FieldSlider<T>({ field, slider, value, onChange }: Props<T>): ReactNode {
   const reference = usePitchReference();
   return (
     <View>
       <Slider
         label={`${field.label} slider`}
         valueText={field.format(value, reference)}
-        position={scale.positionOf(value, reference)}
-        lastPosition={scale.lastPosition}
-        onChange={(position) => onChange(scale.valueAt(position))}
+        position={slider.positionOf(value, reference)}
+        lastPosition={slider.lastPosition}
+        onChange={(position) => onChange(slider.valueAt(position))}
       />
       <View aria-hidden style={styles.ends}>
-        <Text variant="smallNumber">{field.toText(scale.valueAt(0), reference)}</Text>
+        <Text variant="smallNumber">{field.toText(slider.valueAt(0), reference)}</Text>
         <Text variant="smallNumber">
-          {field.toText(scale.valueAt(scale.lastPosition), reference)}
+          {field.toText(slider.valueAt(slider.lastPosition), reference)}
         </Text>
       </View>
     </View>
