@@ -1,7 +1,7 @@
 import { intervalFromVersion1 } from './intervalFromVersion1';
 import { presetsFromVersion1 } from './presetsFromVersion1';
 
-/** For each key whose shape changed in a version: from the data of the version before, to its own. */
+/** Converts the data of each key whose shape changed from one version to the next. */
 type Migration = Record<string, (data: unknown) => unknown>;
 
 /** The first leads from format version 1 to 2, and so on. None may throw, whatever it is given. */

@@ -44,7 +44,7 @@ export function useCheckout(): Checkout {
     );
   }, [access, entitlement]);
 
-  /** An owner has nothing to be warned of, and the entitlement itself tells of an approval. */
+  /** Shows nothing to an owner. A pending approval is read from the entitlement instead. */
   function show(state: CheckoutState): void {
     setRequestState(access.entitlement().fullUnlock || state === 'pending' ? 'idle' : state);
   }

@@ -19,7 +19,7 @@ export interface SheetForm<T, Typed> {
   cancel(): void;
 }
 
-/** A draft whose text stays as it was typed until its sheet closes, even after leaving the app commits it. */
+/** A sheet's draft. Unlike `useDraft`, it goes on showing what was typed after a commit. */
 export function useSheetForm<T, Typed>({
   initial,
   parse,

@@ -9,7 +9,7 @@ import { TopBar, type Shares } from './TopBar';
 
 interface Props extends Shares {
   moduleId: ModuleId;
-  /** Stays above the panel, and above a stage that is over the panel. */
+  /** Stays at the top: of the panel in a wide window, and of the screen in a narrow one. */
   viewSwitch?: ReactNode;
   /** The drawn result, on black. */
   stage: ReactNode;

@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 interface Props {
   title: string;
   choices: Meter[];
-  /** The choice that has the same label as `meter` is selected, and stands for `meter` itself. */
+  /** The chip with `meter`'s label is selected, and a tap on it leaves `meter` as it is. */
   labelOf(meter: Meter): string;
   meter: Meter;
   onChoose(meter: Meter): void;

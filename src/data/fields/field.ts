@@ -47,7 +47,7 @@ export interface TypedField<T> extends FieldBase<T> {
   step?(value: T, direction: 1 | -1, reference: PitchReference): T;
   slider?: SliderPositions<T>;
   tapTempo?: boolean;
-  /** So what it holds depends on A4, and a shared link says what that was. */
+  /** A pitch name's Hz depends on A4, so a shared link then gives the sender's. */
   takesPitchNames?: boolean;
 }
 

@@ -66,7 +66,7 @@ export const degreeField: TypedField<Degree> = {
   format: degreeLabel,
 };
 
-/** A link's degrees do not take over the name of the scale that was there. */
+/** A link that gives degrees but no name clears the old name. */
 export function withOwnName(params: Record<string, unknown>): Record<string, unknown> {
   return 'degrees' in params ? { scaleName: '', ...params } : params;
 }

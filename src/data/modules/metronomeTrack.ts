@@ -47,7 +47,7 @@ export function loopConsequences({ loop, startBar }: Change, current: MetronomeV
   return startBar && current.loop && startBar > current.loop.lastBar ? { loop: null } : {};
 }
 
-/** A linked track does not take over how the last one was being practiced. */
+/** Unless its link says otherwise, a track starts at bar 1, at full speed and with no loop. */
 export function withFreshPractice(params: Values): Values {
   return 'track' in params ? { startBar: '1', loop: 'none', speed: '100', ...params } : params;
 }

@@ -14,7 +14,7 @@ import { moduleInputs } from '../inputs';
 
 const TRIPLET_PIVOT = { row: { division: 4 }, column: { division: 4, tuplet: 3 } };
 
-/** The selected cell's, which is another while the stored one needs a larger tuplet. */
+/** The selected cell's pivot. A note whose tuplet is not in the matrix falls back to the quarter. */
 function shownPivot(pivot: Pivot, maxTuplet: number): Pivot {
   const notes = pivotNotes(maxTuplet);
   const { rowIndex, columnIndex } = locatePivot(pivot, maxTuplet);

@@ -12,7 +12,7 @@ interface PlanState {
   select(path: Path): void;
 }
 
-/** It has a plan from its first slice on, so the previous query's never lingers. */
+/** Starts with an empty plan, so that the previous query's plan is never shown. */
 function* search(query: PlanQuery): Generator<Plan | undefined, Plan> {
   yield emptyPlan(query);
   return yield* planModulationInSlices(query);

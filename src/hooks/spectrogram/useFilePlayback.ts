@@ -14,7 +14,7 @@ import { borrowSession, PLAYBACK, POLL_MS } from '@/src/services/analyses/borrow
 import { showError } from '@/src/services/toasts';
 import { useLiveSound, type Sound } from '../useSound';
 
-/** Skipped under Reduce Motion, it would leave the playhead jerking along ahead of the sound. */
+/** It runs under Reduce Motion too. Without it, the playhead would jump ahead of the sound. */
 const GLIDE = { duration: POLL_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 interface FilePlayback extends Sound {

@@ -10,12 +10,12 @@ export const MAX_SCALE_LENGTH = 1e6;
 export const TOO_MANY_DEGREES = `A scale has at most ${formatGrouped(MAX_DEGREES)} degrees.`;
 /** Twice the span of hearing, since a few published scales reach past it. */
 const DEGREE_CENTS: Range = { min: -24_000, max: 24_000 };
-/** A number holds no more. */
+/** A double overflows at about 308. */
 const MAX_TERM_DIGITS = 300;
 const QUOTED_LENGTH = 20;
 
 const PLAIN_RATIO = /^([1-9]\d*)[/:]([1-9]\d*)$/;
-/** But for the likes of 1.200, which may be thousands. */
+/** Leaves out the likes of 1.200, which may mean 1200. */
 const PLAIN_CENTS = /^-?\d{1,5}(\.(?!\d\d0\b)\d*)?¢?$/;
 /** From 1 to 16. To a user of Scala these are harmonics, and in a field of ours they are cents. */
 const SMALL_WHOLE_NUMBER = /^([1-9]|1[0-6])$/;

@@ -23,7 +23,7 @@ const OTHER_SPELLINGS: Record<string, string[] | undefined> = {
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?$/;
 const FRACTION = /^(?:(\d+)[ +])?(\d+) ?\/ ?(\d+)$/;
 const COMMA_OR_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
-/** Sesqui prints decimals such as 1.955, which must read back, but none that ends in a zero. */
+/** 1.200 may mean 1200. But 1.955 is a decimal: Sesqui prints those, and must read them back. */
 const POINT_OR_THOUSANDS = /^[1-9]\d{0,2}\.\d\d0$/;
 const KILOHERTZ = /^(\d+[.,]?\d*|[.,]\d+) ?k$/;
 /** 1,234.5, 1.234,5 or 1 234: the decimal mark, if any, differs from the grouping mark. */

@@ -90,8 +90,8 @@ function candidateTempos(quarters: number, seconds: number, usualUnit: NoteValue
 }
 
 /**
- * The roundest tempo that fills `seconds`. MIDI's 90 is 89.99996, so the tempo that the score must
- * have had may run up nearly a millisecond of error. Any other must bring the error back down.
+ * The roundest tempo that fills `seconds`. MIDI stores 90 as 89.99996, so a tempo that matches the
+ * file's may end nearly a millisecond out. Any other must end ten times closer.
  */
 function fitTempo(passage: Passage, quarters: number, seconds: number): Tempo | undefined {
   const usualUnit = BEAT_UNITS[usualBeatUnit(passage.bars[0].meter)];

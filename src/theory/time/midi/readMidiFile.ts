@@ -23,7 +23,7 @@ const SEPARATE_SONGS_FORMAT = 2;
 
 /**
  * `midi-file` believes every length in a file: it reads one that was cut off as if it were whole,
- * and a negative length sends it round forever. It gets its bytes by `slice`, so that refuses both.
+ * and a negative length sends it round forever. It reads by `slice`, and this one throws on either.
  */
 function withCheckedSlices(bytes: Uint8Array): ArrayLike<number> {
   return Object.assign(bytes.subarray(), {
