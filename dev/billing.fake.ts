@@ -28,7 +28,7 @@ export function createFakeBilling(state: Partial<BillingState> = {}): FakeBillin
   }
 
   async function answer<T>(reply: () => T): Promise<T> {
-    if (billing.mode === 'offline') throw new Error('The store is offline.');
+    if (billing.mode === 'offline') throw new Error('The App Store is offline.');
     if (billing.mode === 'slow') await new Promise((wake) => setTimeout(wake, billing.delayMs));
     return reply();
   }

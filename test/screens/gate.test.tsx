@@ -110,7 +110,7 @@ describe('when the trial ends', () => {
   });
 });
 
-it('locks an open module when the store reports a refund', async () => {
+it('locks an open module when the App Store reports a refund', async () => {
   const { billing } = await launch('/ratio');
   act(billing.refund);
   await settle();

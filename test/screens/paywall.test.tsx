@@ -8,9 +8,9 @@ const BUY = /^Unlock forever/;
 const RESTORE = 'Restore purchases';
 const UNAVAILABLE = 'Store unavailable, try again';
 
-async function openPaywall(store = {}) {
+async function openPaywall(billing = {}) {
   const services = await launch('/', { install: 'fresh' });
-  Object.assign(services.billing, store);
+  Object.assign(services.billing, billing);
   await press('Ratio, locked');
   return services;
 }
@@ -21,7 +21,7 @@ it('marks the module that was asked for', async () => {
   expect(screen.getByLabelText('Ratio')).toBeSelected();
 });
 
-it('shows the price that the store gives', async () => {
+it('shows the price that the App Store gives', async () => {
   await openPaywall({ price: '17,99 €' });
 
   expect(button('Unlock forever · 17,99 €')).toBeEnabled();
@@ -59,14 +59,17 @@ it.each([
   ['cancel', BUY, /Canceled/],
   ['pending', BUY, /Approval pending/],
   ['ok', RESTORE, /No purchase to restore/],
-])('with the store in mode %s, %s says %s and changes nothing', async (mode, label, message) => {
-  const { access, billing } = await openPaywall();
-  billing.mode = mode;
-  await press(label);
+])(
+  'with the App Store in mode %s, %s says %s and changes nothing',
+  async (mode, label, message) => {
+    const { access, billing } = await openPaywall();
+    billing.mode = mode;
+    await press(label);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(message);
-  expect(access.entitlement().status).toBe('free');
-});
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(access.entitlement().status).toBe('free');
+  },
+);
 
 it('opens the module when a pending purchase is approved', async () => {
   const { billing } = await openPaywall({ mode: 'pending' });
@@ -125,7 +128,7 @@ it('starts the trial when the price did not load', async () => {
   expect(screen).toHavePathname('/ratio');
 });
 
-it('sells the unlock once an offline store is back', async () => {
+it('sells the unlock once an offline App Store is back', async () => {
   const { billing } = await openPaywall({ mode: 'offline' });
   billing.mode = 'ok';
   await press(BUY);
@@ -133,7 +136,7 @@ it('sells the unlock once an offline store is back', async () => {
   expect(screen).toHavePathname('/ratio');
 });
 
-it('asks the store once for two quick taps', async () => {
+it('asks the App Store once for two quick taps', async () => {
   const { billing } = await openPaywall();
   const purchase = jest.spyOn(billing, 'purchaseUnlock');
   const buy = button(BUY);
@@ -152,7 +155,7 @@ it('says so when the keychain can’t record the trial', async () => {
   expect(screen).toHavePathname('/paywall');
 });
 
-describe('a slow store', () => {
+describe('a slow App Store', () => {
   async function buySlowly() {
     const { billing } = await openPaywall();
     billing.mode = 'slow';

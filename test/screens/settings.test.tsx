@@ -121,7 +121,7 @@ describe('your access', () => {
     expect(screen.getByText('Unlocked')).toBeOnTheScreen();
   });
 
-  it('says that the store is unavailable on an offline restore', async () => {
+  it('says that the App Store is unavailable on an offline restore', async () => {
     const { billing } = await launch('/settings', { install: 'fresh' });
     billing.mode = 'offline';
     await press('Restore purchases');
@@ -130,7 +130,7 @@ describe('your access', () => {
   });
 
   it.each(['offline', 'cancel'])(
-    'drops what a store in mode %s said once it unlocks',
+    'drops what the App Store in mode %s said once it unlocks',
     async (mode) => {
       const { access, billing } = await launch('/settings', { install: 'fresh' });
       Object.assign(billing, { mode, unlocked: true });

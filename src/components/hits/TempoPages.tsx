@@ -11,7 +11,7 @@ import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { TempoNotes } from './TempoNotes';
-import { describeTempo, summarizeCatch, tempoFigure } from './words';
+import { describeFit, summarizeCatch, tempoFigure } from './words';
 
 const GAP = 6;
 const NARROWEST_CHIP = 80;
@@ -59,7 +59,7 @@ export function TempoPages({
             {chips.map((fit, position) => (
               <Touchable
                 key={position}
-                accessibilityLabel={describeTempo(fit)}
+                accessibilityLabel={describeFit(fit)}
                 accessibilityState={{ selected: fit === selected }}
                 onPress={() => select(fit)}
                 style={[

@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { SectionBar } from '../ui/SectionBar';
 import { Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
-import { describeCatch, describeTempo, tempoFigure, worstFigure } from './words';
+import { describeCatch, describeFit, tempoFigure, worstFigure } from './words';
 
 const ROOM_FOR_NAMES = 28;
 
@@ -73,7 +73,7 @@ export function TempoTable({
           <Table
             columns={startMoves ? [BPM, START, CAUGHT, WORST] : [BPM, CAUGHT, WORST]}
             items={fits}
-            describe={describeTempo}
+            describe={describeFit}
             isSelected={(fit) => fit === selected}
             onPress={select}
           />

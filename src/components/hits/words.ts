@@ -75,7 +75,7 @@ export function describeStart({ start, rateId, startShiftFrames: shift }: CueFit
 }
 
 /** A line of the list of tempos, for VoiceOver. */
-export function describeTempo(fit: CueFit): string {
+export function describeFit(fit: CueFit): string {
   const start = fit.startShiftFrames === 0 ? '' : `. ${describeStart(fit)}`;
   return `${tempoFigure(fit)} BPM. ${describeCatch(fit)}. At worst ${worstFigure(fit)} frames off${start}`;
 }

@@ -14,9 +14,9 @@ import {
   centsRange,
   nearestHead,
   placeHeads,
-  placeLabels,
+  labelStems,
   type Head,
-  type Plot,
+  type StemPlot,
 } from './stemLayout';
 import { TemperedAxis } from './TemperedAxis';
 
@@ -60,7 +60,7 @@ export function ScaleGraph({ degrees, root, litNumber, onPick }: Props): ReactNo
     bottom: height - below,
   };
   const heads = placeHeads(degrees, plot);
-  const labels = placeLabels(heads, {
+  const labels = labelStems(heads, {
     textOf: (number) => (compact ? String(number) : degreeLabel(degrees[number - 1] ?? ROOT)),
     characterWidth: textSize * MONO_ADVANCE,
     lineHeight: textSize * 1.25,
@@ -119,7 +119,7 @@ export function ScaleGraph({ degrees, root, litNumber, onPick }: Props): ReactNo
 
 interface StemsProps {
   heads: Head[];
-  plot: Plot;
+  plot: StemPlot;
   maxWidth: number;
 }
 

@@ -4,26 +4,20 @@ import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
 import type { Frequency } from '@/src/theory/pitch/frequency';
-import { pitchClassName, type Spelling } from '@/src/theory/pitch/names';
-import { midiOf, spellFrequency, type SpelledPitch } from '@/src/theory/pitch/spelledPitch';
+import { pitchClassName } from '@/src/theory/pitch/names';
+import { midiOf, spellFrequency, spellingAmong } from '@/src/theory/pitch/spelledPitch';
 import { integersFrom } from '@/src/theory/range';
 import { Text } from '../ui/Text';
-import { xAt, type Plot } from './stemLayout';
+import { xAt, type StemPlot } from './stemLayout';
 
 /** In semitones. The closest at which the names have room is used. */
 const SPACINGS = [1, 2, 3, 4, 6, 12, 24, 48];
 const WIDEST_SPACING = 96;
 const TICK_HEIGHT = 4;
 
-/** The other notes take the root's kind of sign. */
-function spellingBeside({ alteration }: SpelledPitch, usual: Spelling): Spelling {
-  if (alteration === 0) return usual;
-  return alteration > 0 ? 'sharps' : 'flats';
-}
-
 interface Props {
   root: Frequency;
-  plot: Plot;
+  plot: StemPlot;
   withCents: boolean;
 }
 
@@ -31,7 +25,7 @@ interface Props {
 export function TemperedAxis({ root, plot, withCents }: Props): ReactNode {
   const reference = usePitchReference();
   const rootPitch = spellFrequency(root, reference);
-  const spelling = spellingBeside(rootPitch, reference.spelling);
+  const spelling = spellingAmong([rootPitch.alteration], reference.spelling);
   const width = withCents ? 44 : 22;
   const semitoneWidth = xAt(plot, 100) - xAt(plot, 0);
   const spacing = SPACINGS.find((each) => each * semitoneWidth >= width) ?? WIDEST_SPACING;

@@ -14,7 +14,7 @@ const CLEARANCE = 7;
 const MOST_LABELED = 72;
 
 /** Where cents and heights fall in the drawing. */
-export interface Plot {
+export interface StemPlot {
   cents: Range;
   left: number;
   right: number;
@@ -42,7 +42,7 @@ export function centsRange(degrees: Degree[]): Range {
   return { min, max: Math.max(0, min + 100, ...cents) };
 }
 
-export function xAt({ cents: { min, max }, left, right }: Plot, cents: number): number {
+export function xAt({ cents: { min, max }, left, right }: StemPlot, cents: number): number {
   return left + ((cents - min) / (max - min)) * (right - left);
 }
 
@@ -55,7 +55,7 @@ function shareOfHeight({ form, text }: Degree): number {
 }
 
 /** By degree number, so the root's is first. */
-export function placeHeads(degrees: Degree[], plot: Plot): Head[] {
+export function placeHeads(degrees: Degree[], plot: StemPlot): Head[] {
   return [ROOT, ...degrees].map((degree) => ({
     x: xAt(plot, degree.cents),
     y: plot.bottom - shareOfHeight(degree) * (plot.bottom - plot.top),
@@ -88,7 +88,7 @@ interface Lettering {
 }
 
 /** The tallest stems choose first. A label that would touch a stem or another label is left out. */
-export function placeLabels(heads: Head[], lettering: Lettering): (Figure & { number: number })[] {
+export function labelStems(heads: Head[], lettering: Lettering): (Figure & { number: number })[] {
   if (heads.length > MOST_LABELED) return [];
   const { textOf, characterWidth, lineHeight, drawingWidth } = lettering;
   const reach = CLEARANCE / 2;

@@ -1,10 +1,10 @@
 import { parseDegrees } from '@/src/theory/parse/degrees';
-import { centsRange, placeHeads, placeLabels } from '../stemLayout';
+import { centsRange, placeHeads, labelStems } from '../stemLayout';
 
 const LETTERING = { textOf: () => '9/8', characterWidth: 8, lineHeight: 16, drawingWidth: 400 };
 
 function labeled(heads) {
-  return placeLabels(heads, LETTERING).map(({ number }) => number);
+  return labelStems(heads, LETTERING).map(({ number }) => number);
 }
 
 it('spans degrees below the root and above the period', () => {
@@ -18,7 +18,7 @@ it('stands a simpler ratio taller, however it is written', () => {
 });
 
 it('moves a label aside from a taller stem', () => {
-  const [, low] = placeLabels(
+  const [, low] = labelStems(
     [
       { x: 110, y: 20 },
       { x: 100, y: 80 },

@@ -86,7 +86,7 @@ describe('a failing keychain', () => {
     expect(trialDaysLeft(access.entitlement())).toBe(4);
   });
 
-  it('does not lock out someone whom the store knows as a buyer', async () => {
+  it('does not lock out someone whom the App Store knows as a buyer', async () => {
     const keychain = createFakeKeychain('unlocked');
     keychain.failing = 'read';
 
@@ -134,7 +134,7 @@ describe('the unlock', () => {
     expect(await statusAtLaunch(keychain, createFakeBilling({ mode: 'offline' }))).toBe('unlocked');
   });
 
-  it('holds when the store knows of no purchase, as when it is signed out', async () => {
+  it('holds when the App Store knows of no purchase, as when it is signed out', async () => {
     const billing = createFakeBilling({ unlocked: false });
 
     expect(await statusAtLaunch(createFakeKeychain('unlocked'), billing)).toBe('unlocked');

@@ -48,11 +48,14 @@ it.each([
   expect(await storeKitBilling.purchaseUnlock()).toBe(outcome);
 });
 
-it.each(['purchaseUnlock', 'restore'])('rejects %s when the store is unreachable', async (call) => {
-  storeKitSays({ result: 'unreachable' });
+it.each(['purchaseUnlock', 'restore'])(
+  'rejects %s when the App Store is unreachable',
+  async (call) => {
+    storeKitSays({ result: 'unreachable' });
 
-  await expect(storeKitBilling[call]()).rejects.toThrow('could not be reached');
-});
+    await expect(storeKitBilling[call]()).rejects.toThrow('could not be reached');
+  },
+);
 
 it.each([
   ['success', [UNLOCK], 'unlocked'],
