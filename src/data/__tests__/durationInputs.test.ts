@@ -1,17 +1,12 @@
-import { currentField, withChange } from '../inputs';
+import { afterEdits } from '@/test/inputs';
+import { currentField } from '../inputs';
 import { readLink } from '../link';
 import { durationInputs, EXAMPLE_CUE } from '../modules/duration';
 
 const read = (params, current = durationInputs.initial) =>
   readLink(durationInputs, params, {}, current);
 
-/** The inputs after each of the links in turn. */
-function after(...links) {
-  return links.reduce(
-    (values, params) => withChange(durationInputs, values, read(params, values).value),
-    durationInputs.initial,
-  );
-}
+const after = (...edits) => afterEdits(durationInputs, edits);
 
 const shownOffset = (values) =>
   currentField(durationInputs, 'offset', values).format(values.offset);

@@ -148,11 +148,15 @@ it.each([
 });
 
 it.each([
-  ['bpm=fast', 'Start BPM: Type a number from 20 to 400 BPM.'],
-  ['bpm=60&bpm=90', 'Start BPM is given more than once.'],
-  ['bpm=60&speed=2', 'There is no input named “speed”.'],
-])('refuses %s', (query, reason) => {
-  expect(() => afterLink(`sesqui://tempo-modulation?${query}`)).toThrow(reason);
+  ['tempo-modulation?bpm=fast', 'Start BPM: Type a number from 20 to 400 BPM.'],
+  ['tempo-modulation?bpm=60&bpm=90', 'Start BPM is given more than once.'],
+  ['tempo-modulation?bpm=60&speed=2', 'There is no input named “speed”.'],
+  ['tuner?instrumentId=cello&tuningId=guitar-drop-d', 'guitar-drop-d is not one for cello'],
+  ['spectral?tones=220', 'Tones: Give 2 to 6 values'],
+  ['harmonic-series?selected=65', 'Out of range. Use 1 to 64.'],
+  ['ratio?expression=3/0', 'Expression: Invalid ratio'],
+])('refuses %s', (link, reason) => {
+  expect(() => afterLink(`sesqui://${link}`)).toThrow(reason);
 });
 
 it('reads a pitch too low to hear, which Frequency & Pitch can share', () => {
