@@ -21,7 +21,9 @@ it('shares what is being typed, in the text and in its link', async () => {
   await press('Share as text');
 
   expect(sharing.sharedText).toContain('968.8');
-  expect(sharing.sharedText).toMatch(/\n\nsesqui:\/\/ratio\?expression=7\/4&form=full&root=A3$/);
+  expect(sharing.sharedText).toMatch(
+    /\n\nsesqui:\/\/ratio\?expression=7\/4&form=full&root=A3&a4Hz=440$/,
+  );
 });
 
 it('says so when sharing fails', async () => {
