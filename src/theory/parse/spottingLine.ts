@@ -17,7 +17,7 @@ const IN_AND_OUT = /(\bfrom \uFFFC to|\bin:? *\uFFFC[ ,]*out:?|\uFFFC *([-–—
 /** In columns: an in time, an out time and perhaps a length. */
 const SIDE_BY_SIDE = /^[^\uFFFC]*(\uFFFC[\s,;|"(]*){1,3}[^\uFFFC]*$/;
 
-export interface SpottingLine extends TypedHit {
+interface SpottingLine extends TypedHit {
   /** Such as an out time, which is left out. */
   hasOtherTimecodes: boolean;
 }
