@@ -15,6 +15,7 @@ import { hasOwnTargets, tunerSetup } from '@/src/data/tunerState';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { useReferenceTone } from '@/src/hooks/tuner/useReferenceTone';
 import { useStored } from '@/src/hooks/useStored';
+import { useTrace } from '@/src/hooks/tuner/useTrace';
 import { useTunerMic } from '@/src/hooks/tuner/useTunerMic';
 
 export default function TunerScreen(): ReactNode {
@@ -22,6 +23,7 @@ export default function TunerScreen(): ReactNode {
   const { spelling } = usePitchReference();
   const setup = tunerSetup(state, spelling);
   const { status, inUse, listener, toggle } = useTunerMic(setup);
+  const recent = useTrace(listener);
   const tone = useReferenceTone();
 
   return (
@@ -31,7 +33,7 @@ export default function TunerScreen(): ReactNode {
       viewSwitch={hasOwnTargets(state) && <AimBanner />}
       stage={<TunerStage status={status} listener={listener} setup={setup} tone={tone} />}
       controls={hasOwnTargets(state) ? <OwnTargetControls /> : <TunerControls setup={setup} />}
-      details={<Trace toleranceCents={state.toleranceCents} listener={listener} />}
+      details={<Trace toleranceCents={state.toleranceCents} recent={recent} />}
       notice={status === 'denied' && <MicNotice meanwhile="Reference tones still play." />}
       actions={
         <>

@@ -1,51 +1,30 @@
 import { Group, Line, Points, Rect, vec, type SkPoint } from '@shopify/react-native-skia';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { clamp, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { PitchListener } from '@/src/services/audio/pitchListener';
+import { clamp, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { TRACE_SECONDS, type TracePoint } from '@/src/hooks/tuner/useTrace';
 import { colors, spacing } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { Drawing, type Size } from '../drawing/Drawing';
 import { DrawnText } from '../drawing/DrawnText';
 import { SectionBar } from '../ui/SectionBar';
 
-const SECONDS_SHOWN = 8;
 const REACH_CENTS = 50;
 const GRID_CENTS = [-50, -25, 0, 25, 50];
 const MARGIN = { left: 30, top: 8, bottom: 24 };
 
-interface TracePoint {
-  seconds: number;
-  /** Null where no pitch was heard. */
-  cents: number | null;
-}
-
 interface Props {
   toleranceCents: number;
-  listener: PitchListener;
+  recent: SharedValue<TracePoint[]>;
 }
 
 /** Each frame's own pitch, so that a player sees the vibrato that the needle leaves out. */
-export function Trace({ toleranceCents, listener }: Props): ReactNode {
-  const recent = useSharedValue<TracePoint[]>([]);
-  useEffect(
-    () =>
-      listener.subscribe(({ seconds, rawCents }) =>
-        recent.modify((points) => {
-          'worklet';
-          points.push({ seconds, cents: rawCents });
-          while (seconds - points[0].seconds > SECONDS_SHOWN) points.shift();
-          return points;
-        }),
-      ),
-    [listener, recent],
-  );
-
+export function Trace({ toleranceCents, recent }: Props): ReactNode {
   return (
     <>
       <SectionBar title="Recent readings" note="cents" />
       <Drawing
-        label={`The last ${SECONDS_SHOWN} seconds of readings, in cents`}
+        label={`The last ${TRACE_SECONDS} seconds of readings, in cents`}
         style={styles.trace}
       >
         {(size) => <Plot {...size} toleranceCents={toleranceCents} recent={recent} />}
@@ -54,14 +33,9 @@ export function Trace({ toleranceCents, listener }: Props): ReactNode {
   );
 }
 
-interface PlotProps extends Size {
-  toleranceCents: number;
-  recent: SharedValue<TracePoint[]>;
-}
-
-function Plot({ width, height, toleranceCents, recent }: PlotProps): ReactNode {
+function Plot({ width, height, toleranceCents, recent }: Props & Size): ReactNode {
   const pointsPerCent = (height - MARGIN.top - MARGIN.bottom) / (2 * REACH_CENTS);
-  const pointsPerSecond = (width - MARGIN.left) / SECONDS_SHOWN;
+  const pointsPerSecond = (width - MARGIN.left) / TRACE_SECONDS;
 
   const segments = useDerivedValue(() => {
     const points = recent.get();
@@ -110,7 +84,7 @@ function Plot({ width, height, toleranceCents, recent }: PlotProps): ReactNode {
           strokeCap="round"
         />
       </Group>
-      <DrawnText text={`−${SECONDS_SHOWN} s`} x={MARGIN.left} baseline={height - 2} align="left" />
+      <DrawnText text={`−${TRACE_SECONDS} s`} x={MARGIN.left} baseline={height - 2} align="left" />
       <DrawnText text="now" x={width} baseline={height - 2} align="right" />
     </>
   );
