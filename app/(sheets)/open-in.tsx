@@ -22,7 +22,7 @@ export default function OpenInSheet(): ReactNode {
   const openModule = useOpenModule();
   const offered: Record<string, string> = { track, strings, [kind]: value };
   const handovers = HANDOVERS.filter(
-    ({ kind: taken, to, wording }) => offered[taken] && (to !== from || wording !== undefined),
+    ({ kind: taken, to, viewTitle }) => offered[taken] && (to !== from || viewTitle !== undefined),
   );
   const origin = { meter, inputs: store.get(moduleById(from as ModuleId).inputs) };
 
@@ -44,10 +44,10 @@ export default function OpenInSheet(): ReactNode {
   return (
     <Sheet title="Open in…">
       <Hint>{summary}</Hint>
-      {handovers.map(({ kind: taken, to, wording, params }) => (
+      {handovers.map(({ kind: taken, to, viewTitle, blurb, params }) => (
         <ModuleRow
           key={`${taken} ${to}`}
-          module={{ ...moduleById(to), ...wording }}
+          module={{ ...moduleById(to), title: viewTitle ?? moduleById(to).title, blurb }}
           locked={!canOpen(moduleById(to), entitlement)}
           onPress={() => handOver(to, params(valueFor(to, taken), origin))}
         />

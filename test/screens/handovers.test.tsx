@@ -5,6 +5,7 @@ import { durationInputs } from '@/src/data/modules/duration';
 import { harmonicSeriesInputs } from '@/src/data/modules/harmonicSeries';
 import { intervalInputs } from '@/src/data/modules/interval';
 import { metronomeInputs } from '@/src/data/modules/metronome';
+import { tunerInputs } from '@/src/data/modules/tuner';
 import { followLink, goBack, press } from '../actions';
 import { launch } from '../launch';
 
@@ -25,6 +26,8 @@ const ROUTES = [
   { from: MATRIX, to: 'duration', arrives: { bpm: 400 / 3 } },
   { from: DOTTED_BEAT, to: 'tempo-modulation', arrives: { bpm: 400 / 3 } },
   { from: MATRIX, to: 'planner', arrives: { startBpm: 400 / 3 } },
+  { from: DOTTED_BEAT, to: 'rhythm', arrives: { bpm: 400 / 3, beatUnit: 'quarter' } },
+  { from: MATRIX, to: 'polyrhythm', arrives: { baseBpm: 400 / 3 } },
   { from: `${SUBHARMONICS}7`, to: 'frequency-pitch', arrives: { frequency: 1000 / 7 } },
   { from: MIDDLE_C, to: 'harmonic-series', arrives: { fundamental: 440 * 2 ** (-9 / 12) } },
   {
@@ -111,4 +114,11 @@ it('opens a fundamental’s harmonic series, whichever mode was used last', asyn
   await openIn('Harmonic Series');
 
   expect(store.get(harmonicSeriesInputs).mode).toBe('harmonic');
+});
+
+it('takes Spectral’s chord to the Tuner', async () => {
+  const { store } = await launch('/spectral?tones=400,700&chord=all');
+  await openIn('Tuner');
+
+  expect(store.get(tunerInputs).strings).toEqual([100, 300, 400, 700, 1000, 1100]);
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { plannerInputs } from '@/src/data/modules/planner';
 import { tempoModulationInputs } from '@/src/data/modules/tempoModulation';
 import { button, doubleTap, edit, press, pressInBar, pressReturn, textBox } from '../actions';
 import { launch } from '../launch';
@@ -84,6 +85,17 @@ it('rings and lists the cells that reach the target', async () => {
 it('says what would help when no cell reaches the target', async () => {
   await launch('/tempo-modulation?bpm=60&targetBpm=97');
   expect(screen.getByText(/No single pivot gets there/)).toBeOnTheScreen();
+});
+
+it('asks the Planner for a target that no cell reaches', async () => {
+  const { store } = await launch('/tempo-modulation?bpm=200/3&targetBpm=97&maxTuplet=7');
+  await press('Open in the Planner');
+  expect(store.get(plannerInputs)).toMatchObject({
+    startBpm: 200 / 3,
+    targetBpm: 97,
+    maxTuplet: 7,
+    tolerance: 0.05,
+  });
 });
 
 it('falls back to the quarter when the selected tuplet leaves the matrix', async () => {

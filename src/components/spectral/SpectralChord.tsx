@@ -4,6 +4,7 @@ import { useInputs } from '@/src/hooks/useInputs';
 import { formatCount } from '@/src/theory/format';
 import { mainSourceOf, type SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import type { Spelled } from '@/src/theory/pitch/spelledNote';
+import { OpenTonesButton } from '../frame/OpenTonesButton';
 import { ChordStaff } from '../notation/ChordStaff';
 import { Card } from '../ui/Card';
 import { Inset } from '../ui/Inset';
@@ -34,9 +35,12 @@ export function SpectralChord({ chord }: Props): ReactNode {
           </Text>
         )}
         {notes.length > 0 && (
-          <Card>
-            <ChordStaff notes={notes} />
-          </Card>
+          <>
+            <Card>
+              <ChordStaff notes={notes} />
+            </Card>
+            <OpenTonesButton from="spectral" tones={chord} />
+          </>
         )}
       </Inset>
     </>

@@ -5,9 +5,9 @@ import { describeMarking, pivotWorking } from '@/src/theory/time/pivot';
 import { formatBpm } from '@/src/theory/time/tempo';
 import type { MatrixCell } from '@/src/theory/time/tempoMatrix';
 import { PivotMarking } from '../notation/PivotMarking';
-import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
 import { Table, type Column } from '../ui/Table';
+import { OutOfReach } from './OutOfReach';
 
 interface Props {
   startBpm: number;
@@ -37,10 +37,7 @@ export function TargetCells({ startBpm, cells, selected, onSelect }: Props): Rea
     <>
       <SectionBar title="Reaches the target" note={formatCount(cells.length, 'cell')} />
       {cells.length === 0 ? (
-        <Hint>
-          No single pivot gets there. Allow larger tuplets or a wider tolerance, or take several
-          steps in the Modulation Planner.
-        </Hint>
+        <OutOfReach />
       ) : (
         <Table
           columns={columns}
