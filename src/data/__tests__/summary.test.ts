@@ -36,3 +36,10 @@ it('names no pivot whose tuplet the matrix lacks', () => {
     '♪ becomes ♩ (×0.5)',
   );
 });
+
+it.each([
+  ['q=60,4/4x2,3/4', '3 bars · 0:11.0 · from ♩ = 60 · 4/4 and 3/4'],
+  ['q=60,1/4,2/4,1/4,3/4,4/4,5/4', '6 bars · 0:16.0 · from ♩ = 60 · 1/4, 2/4, 3/4 and 2 more'],
+])('words the track %s as a score would', (track, summary) => {
+  expect(summaryOf('metronome', `track=${track}`)).toBe(summary);
+});

@@ -1,3 +1,8 @@
+import { formatList } from '@/src/theory/format';
+import { formatSignature } from '@/src/theory/time/meter';
+import { noteText } from '@/src/theory/time/noteValue';
+import { formatBpm } from '@/src/theory/time/tempo';
+import type { ClickTrack } from '@/src/theory/time/track/clickTrack';
 import { formatBarRange } from '@/src/theory/time/track/outline';
 import {
   clicksField,
@@ -18,7 +23,7 @@ import {
 
 type Change = Partial<MetronomeValues>;
 
-const SUMMARY_LENGTH = 48;
+const METERS_LISTED = 3;
 const OF_BOTH_VIEWS = ['view', 'sound', 'countInBars'];
 
 export const trackFields = {
@@ -57,14 +62,21 @@ export function portableTrack(values: MetronomeValues): Change {
   return { view, track, ...practiceRange(values), speed, clicks, sound, countInBars };
 }
 
+/** @example '4/4, 3/4, 7/8 and 3 more' */
+function listMeters(rows: ClickTrack): string {
+  const meters = [...new Set(rows.map(({ meter }) => formatSignature(meter)))];
+  const others = meters.length - METERS_LISTED;
+  return formatList(others > 1 ? [...meters.slice(0, METERS_LISTED), `${others} more`] : meters);
+}
+
 export function trackSummary(values: MetronomeValues): (string | false)[] {
   const { loop } = practiceRange(values);
-  const words = values.track.replace(/\n/g, ' ');
+  const track = timedTrack(values.track);
+  const [{ unit, bpm }] = track.bars;
   return [
-    describeLength(timedTrack(values.track)),
-    words.length > SUMMARY_LENGTH
-      ? `${words.slice(0, words.lastIndexOf(' ', SUMMARY_LENGTH))}…`
-      : words,
+    describeLength(track),
+    `from ${noteText(unit)} = ${formatBpm(bpm)}`,
+    listMeters(track.rows),
     loop !== null && `loop ${formatBarRange(loop)}`,
     values.speed !== 100 && `${values.speed}%`,
   ];
