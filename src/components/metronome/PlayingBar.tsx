@@ -57,7 +57,7 @@ export function PlayingBar({ onOpen }: Props): ReactNode {
         <View style={styles.lines}>
           {readout && (
             <View style={styles.line}>
-              <NoteGlyph note={readout.beat} size={20} />
+              <NoteGlyph note={readout.beat} size={18} />
               <Text variant="value">= {formatBpm(readout.bpm)}</Text>
             </View>
           )}
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     backgroundColor: withOpacity(colors.accent, 0.5),
   },
   dot: { flex: 1, borderRadius: LIGHT, backgroundColor: colors.accent },
-  lines: { flex: 1 },
+  lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stop: { width: 2 * sizes.button },
 });
