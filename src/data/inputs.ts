@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import type { PitchReference } from '@/src/theory/pitch/names';
 import type { Field } from './fields/field';
@@ -44,6 +45,11 @@ export function currentField<V extends Values, Name extends keyof V>(
 /** What a shared link or a saved item holds. Loading it leaves the other inputs alone. */
 export function portableValues(inputs: Inputs, values: Values): Values {
   return inputs.portable?.(values) ?? values;
+}
+
+/** Whether `current` agrees with every one of `values`. */
+export function hasValues(current: Values, values: Values): boolean {
+  return Object.keys(values).every((name) => isEqual(values[name], current[name]));
 }
 
 /** The values after a change, and all that follows from it. */

@@ -39,6 +39,13 @@ describe('saved work and links', () => {
     expect(button(/^Bar 2, 3\/4/)).toBeOnTheScreen();
   });
 
+  it('names a file after the saved track', async () => {
+    const { sharing } = await launchTrack(PIECE);
+    await saveAs('Quartet');
+    await pressInBar('Share as MIDI');
+    expect(sharing.sharedFile.name).toBe('Quartet - Click track.mid');
+  });
+
   it('leaves the track alone when a steady preset is loaded', async () => {
     const { trackText } = await launchTrack('q=90 4/4', '&view=steady');
     await saveAs('Etude');
@@ -92,7 +99,7 @@ describe('WAV', () => {
     const { sharing } = await launchTrack(track);
     prepare?.(sharing);
     await pressInBar('Share as WAV');
-    await press('Export WAV');
+    await press('Share the file');
     return sharing;
   }
 
@@ -124,6 +131,6 @@ describe('WAV', () => {
     await launchTrack('q=60 4/4x451');
     await pressInBar('Share as WAV');
     expect(screen.getByText(/up to 30 minutes/)).toBeOnTheScreen();
-    expect(button('Export WAV')).toBeDisabled();
+    expect(button('Share the file')).toBeDisabled();
   });
 });

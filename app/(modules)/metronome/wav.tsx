@@ -8,18 +8,21 @@ import { Problem } from '@/src/components/ui/Problem';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Stat, StatRow } from '@/src/components/ui/Stat';
 import { Text } from '@/src/components/ui/Text';
+import { useServices } from '@/src/context/services';
 import { metronomeInputs } from '@/src/data/modules/metronome';
 import { formatTrackTime } from '@/src/data/trackSetup';
 import { clickWav, MAX_WAV_SECONDS } from '@/src/dsp/clickWav';
 import { trackSequence } from '@/src/dsp/trackSequence';
 import { useSlicedShare } from '@/src/hooks/track/useSlicedShare';
 import { useStored } from '@/src/hooks/useStored';
+import { fileName, withSavedName } from '@/src/services/sharing/fileName';
 import { colors, spacing } from '@/src/theme';
 import { formatCount, formatFixed } from '@/src/theory/format';
 
 const TOO_LONG = `A WAV file holds up to ${MAX_WAV_SECONDS / 60} minutes. Shorten the track, or share it as MIDI.`;
 
 export default function WavSheet(): ReactNode {
+  const { store } = useServices();
   const values = useStored(metronomeInputs);
   const { sound, speed, countInBars } = values;
   const { percent, problem, start, cancel } = useSlicedShare();
@@ -27,6 +30,11 @@ export default function WavSheet(): ReactNode {
   const sequence = trackSequence(fileRun(values), sound === 'silent' ? 'wood' : sound);
   const isTooLong = Math.round(1000 * sequence.durationSeconds) > 1000 * MAX_WAV_SECONDS;
   const message = isTooLong ? TOO_LONG : problem;
+
+  function share(): void {
+    const name = withSavedName(store, 'metronome', fileName(fileTitle(values), 'wav'));
+    start(name, clickWav(sequence), anchor.current);
+  }
 
   return (
     <Sheet title="Share as WAV">
@@ -64,15 +72,15 @@ export default function WavSheet(): ReactNode {
         <View ref={anchor} collapsable={false}>
           {percent === null ? (
             <Button
-              label="Export WAV"
+              label="Share the file"
               icon="share-outline"
               look="primary"
-              once="export"
+              once="share"
               disabled={isTooLong}
-              onPress={() => start(`${fileTitle(values)}.wav`, clickWav(sequence), anchor.current)}
+              onPress={share}
             />
           ) : (
-            <Button label="Cancel" once="export" onPress={cancel} />
+            <Button label="Cancel" once="share" onPress={cancel} />
           )}
         </View>
       </Inset>

@@ -6,6 +6,7 @@ import { moduleById, type ModuleId } from '@/src/data/modules';
 import { appSettings } from '@/src/data/settings';
 import { commitDrafts } from '@/src/hooks/openDrafts';
 import { useStableHandler } from '@/src/hooks/useStableHandler';
+import { withSavedName } from '@/src/services/sharing/fileName';
 import type { SharedFile } from '@/src/services/sharing/sharing';
 import { showError } from '@/src/services/toasts';
 import { sizes, spacing } from '@/src/theme';
@@ -48,7 +49,8 @@ export function TopBar({ moduleId, shareText, shareFiles = [] }: Props): ReactNo
     const share = shareFiles.find((each) => each.format === format);
     if (share && 'openSheet' in share) return share.openSheet();
     const file = share?.make();
-    if (file) await sharing.shareFile(file.name, file.bytes, anchor.current);
+    if (!file) return;
+    await sharing.shareFile(withSavedName(store, moduleId, file.name), file.bytes, anchor.current);
   }
 
   const onShare = useStableHandler((format: FileFormat | 'text') => {
