@@ -42,13 +42,13 @@ export function TunerStage({ status, listener, setup, tone }: Props): ReactNode 
   const [{ view, toleranceCents }, change] = useInputs(tunerInputs);
   const warnings = tuningWarnings(setup.intonation, useStored(appSettings));
   const motion = useTunerMotion(listener);
-  const { compact, stageWidth } = useLayout();
+  const { compact, wide, stageWidth } = useLayout();
   const margin = compact ? spacing.lg : spacing.xl;
   const levelDb = useDerivedValue(() => motion.get().levelDb);
   const listening = status === 'on';
 
   return (
-    <View style={[styles.stage, !compact && styles.roomy, { paddingHorizontal: margin }]}>
+    <View style={[styles.stage, !compact && !wide && styles.roomy, { paddingHorizontal: margin }]}>
       <View style={styles.top}>
         <View
           accessible
