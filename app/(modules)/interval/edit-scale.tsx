@@ -6,7 +6,7 @@ import { Sheet } from '@/src/components/ui/Sheet';
 /** In a narrow window, what a wide one has in its panel. */
 export default function EditScaleSheet(): ReactNode {
   return (
-    <Sheet title="Edit Scale">
+    <Sheet title="Edit scale">
       <ScaleSources />
       <SelectedDegree />
     </Sheet>

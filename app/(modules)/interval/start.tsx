@@ -14,7 +14,7 @@ import { degreesText } from '@/src/theory/scale/scale';
 
 export default function StartSheet(): ReactNode {
   const { degrees: current } = useStored(intervalInputs);
-  const replaceInputs = useReplaceInputs();
+  const replaceInputs = useReplaceInputs('Scale replaced');
   const close = useCloseSheet();
 
   function startFrom(degrees: string): void {
@@ -23,7 +23,7 @@ export default function StartSheet(): ReactNode {
   }
 
   return (
-    <Sheet title="Start From" trailing={{ label: 'Cancel', onPress: close }}>
+    <Sheet title="Start from" trailing={{ label: 'Cancel', onPress: close }}>
       <GeneratorForm
         title="Equal division"
         boxes={[

@@ -17,7 +17,7 @@ export default function TextSheet(): ReactNode {
   });
 
   return (
-    <FormSheet title="Track as Text" form={form}>
+    <FormSheet title="Track as text" form={form}>
       <PageBox label="Track" form={form} describe={describeLength} />
       <WordGuide />
       <Inset>

@@ -53,7 +53,7 @@ export function HitSheet({ cue, index }: Props): ReactNode {
   }
 
   return (
-    <FormSheet title={hit ? `Hit ${index + 1}` : 'New Hit'} form={form}>
+    <FormSheet title={hit ? `Hit ${index + 1}` : 'New hit'} form={form}>
       <Inset>
         <ResultLine
           text={preview(parsed.ok ? { hits: parsed.value } : {}) ?? ''}

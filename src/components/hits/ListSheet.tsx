@@ -51,7 +51,7 @@ export function ListSheet({ cue }: { cue: Cue }): ReactNode {
   const { start, list } = form.typed;
 
   return (
-    <FormSheet title={isNewCue ? 'New Cue' : 'Add Hits'} form={form}>
+    <FormSheet title={isNewCue ? 'New cue' : 'Add hits'} form={form}>
       {isNewCue && (
         <View style={styles.start}>
           <Text variant="label" aria-hidden fit>

@@ -82,7 +82,7 @@ export function NoTempo({ progress, problem }: Props): ReactNode {
           onPress={() => router.navigate('/duration/list')}
         />
         <Button
-          label="Try an example"
+          label="Open the example"
           flex={1}
           once="example"
           onPress={() => openModule('duration', EXAMPLE_CUE)}

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   beside: { flex: 1, maxWidth: 240 },
-  note: { textAlign: 'right' },
+  note: { paddingRight: spacing.sm, textAlign: 'right' },
 });

@@ -27,7 +27,7 @@ export function SaveSheet({ moduleId }: Props): ReactNode {
 
   return (
     <NameSheet
-      title="Save As"
+      title="Save as"
       initialName={unusedName(inputs.suggestedName?.(values) ?? moduleName, items)}
       summary={summarizeInputs(inputs, values, reference)}
       onSave={saveAs}

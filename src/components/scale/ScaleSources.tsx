@@ -17,7 +17,7 @@ const MAX_MEGABYTES = 1;
 /** The three ways to come by a scale. */
 export function ScaleSources(): ReactNode {
   const { sharing } = useServices();
-  const replaceInputs = useReplaceInputs();
+  const replaceInputs = useReplaceInputs('Scale replaced');
 
   async function importScala(): Promise<void> {
     const file = await sharing.pickFile(MAX_MEGABYTES);

@@ -18,7 +18,7 @@ interface Props {
 
 export function ImportMidiButton({ onImported }: Props): ReactNode {
   const { metronome, sharing } = useServices();
-  const replaceInputs = useReplaceInputs();
+  const replaceInputs = useReplaceInputs('Track replaced');
 
   async function importMidi(): Promise<void> {
     const file = await sharing.pickFile(MAX_MEGABYTES);
