@@ -15,7 +15,7 @@ interface Props extends Shares {
   stage: ReactNode;
   /** For a stage whose content has `flex: 1`. Beside the panel it grows to fill the window. */
   stageHeight?: number;
-  /** In a narrow window the stage stays in view, and only the panel scrolls. */
+  /** The stage stays in view, and what is under it scrolls by itself. */
   pinStage?: boolean;
   /** The inputs: the top of the panel. */
   controls?: ReactNode;
@@ -54,7 +54,9 @@ export function ModuleFrame(props: Props): ReactNode {
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
 
-  const isPinned = pinStage && !wide;
+  const pinnedOverPanel = pinStage && !wide;
+  const pinnedOverRows = pinStage && wide && rows !== undefined;
+  const isPinned = pinnedOverPanel || pinnedOverRows;
   const panelTop = (
     <>
       {controls}
@@ -90,9 +92,11 @@ export function ModuleFrame(props: Props): ReactNode {
         <Pane
           style={[
             isPinned && styles.pinned,
+            pinnedOverPanel && styles.fitting,
+            pinnedOverRows && styles.unshrinking,
             wide && results === undefined && !rows && styles.stage,
           ]}
-          contentStyle={wide && [styles.growing, { paddingBottom: bottom }]}
+          contentStyle={wide && [styles.growing, !isPinned && { paddingBottom: bottom }]}
           childrenStyle={wide && styles.growing}
           rows={isPinned ? undefined : rows}
           footer={!wide && !isPinned && details}
@@ -100,9 +104,14 @@ export function ModuleFrame(props: Props): ReactNode {
           <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>
             {stage}
           </View>
-          {wide ? results : !isPinned && panelTop}
+          {!isPinned && (wide ? results : panelTop)}
         </Pane>
-        {isPinned && <View style={styles.filling}>{separatePanel}</View>}
+        {pinnedOverPanel && <View style={styles.filling}>{separatePanel}</View>}
+        {pinnedOverRows && (
+          <Pane style={styles.fitting} contentStyle={{ paddingBottom: bottom }} rows={rows}>
+            {results}
+          </Pane>
+        )}
         {!wide && foot}
       </View>
 
@@ -121,7 +130,9 @@ const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   filling: { flex: 1 },
   growing: { flexGrow: 1 },
-  pinned: { flexGrow: 0, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  fitting: { flexGrow: 0 },
+  unshrinking: { flexShrink: 0 },
+  pinned: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   stage: { backgroundColor: colors.stage },
   panel: {
     width: sizes.panelWidth,
