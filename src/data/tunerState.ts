@@ -1,15 +1,22 @@
-import { formatCount, formatFixed } from '@/src/theory/format';
+import { formatCount, formatFixed, formatSigned } from '@/src/theory/format';
 import { A4_MIDI, frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
-import { describeFrequency, detunedName, type Spelling } from '@/src/theory/pitch/names';
+import {
+  describeFrequency,
+  detunedName,
+  type PitchReference,
+  type Spelling,
+} from '@/src/theory/pitch/names';
 import { temperedNote, type Intonation } from '@/src/theory/pitch/temperament';
 import type { Target, TunerSetup } from '@/src/theory/pitch/tunerReading';
 import type { Range } from '@/src/theory/range';
 import { scaleTargets } from '@/src/theory/scale/scaleTargets';
-import { tuningsOf, type InstrumentTuning } from './instruments';
+import { INSTRUMENTS, tuningsOf, type InstrumentTuning } from './instruments';
 import { degreesIn, titleAndRoot, type ScaleValues } from './scaleSetup';
 import { TEMPERAMENTS } from './temperaments';
 
 export const STRING_COUNT: Range = { min: 1, max: 12 };
+/** As many as fit on one line of a phone. */
+const MOST_STRINGS_NAMED = 3;
 
 export type TunerState = ScaleValues & {
   instrumentId: string;
@@ -30,17 +37,26 @@ export function hasOwnTargets({ instrumentId }: TunerState): boolean {
   return instrumentId === 'custom' || instrumentId === 'scale';
 }
 
-export function describeOwnTargets(state: TunerState, spelling: Spelling): string {
-  const { instrumentId, strings, a4Hz } = state;
-  if (instrumentId === 'scale') return titleAndRoot(state, { a4Hz, spelling });
-  return strings.length === 1
-    ? describeFrequency(strings[0], { a4Hz, spelling })
-    : formatCount(strings.length, 'custom string');
-}
-
 export function chosenTuning({ instrumentId, tuningId }: TunerState): InstrumentTuning {
   const tunings = tuningsOf(instrumentId);
   return tunings.find(({ id }) => id === tuningId) ?? tunings[0];
+}
+
+function describeStrings(strings: Frequency[], reference: PitchReference): string {
+  if (strings.length === 1) return describeFrequency(strings[0], reference);
+  return strings.length <= MOST_STRINGS_NAMED
+    ? strings.map((string) => detunedName(string, reference, 1)).join(', ')
+    : formatCount(strings.length, 'custom string');
+}
+
+/** For any instrument but Chromatic. @example 'Guitar, Drop D, transposed −1' */
+export function describeTargets(state: TunerState, spelling: Spelling): string {
+  const { instrumentId, transpose, strings, a4Hz } = state;
+  if (instrumentId === 'scale') return titleAndRoot(state, { a4Hz, spelling });
+  if (instrumentId === 'custom') return describeStrings(strings, { a4Hz, spelling });
+  const instrument = INSTRUMENTS.find(({ id }) => id === instrumentId);
+  const tuning = `${instrument?.name}, ${chosenTuning(state).name}`;
+  return transpose === 0 ? tuning : `${tuning}, transposed ${formatSigned(transpose, 0)}`;
 }
 
 function stringsOf(state: TunerState, intonation: Intonation): Target[] {

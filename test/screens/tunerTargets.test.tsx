@@ -33,6 +33,12 @@ describe('a scale', () => {
   });
 });
 
+it('returns from an instrument to Chromatic in one tap', async () => {
+  await launch('/tuner?tuningId=guitar-drop-d');
+  await press('Return to Chromatic');
+  expect(screen.queryByRole('button', { name: /^String/ })).toBeNull();
+});
+
 describe('custom strings', () => {
   it('take a pitch with cents', async () => {
     await launch('/tuner');

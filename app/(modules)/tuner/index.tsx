@@ -30,7 +30,7 @@ export default function TunerScreen(): ReactNode {
     <ModuleFrame
       moduleId="tuner"
       shareText={() => tunerText(state, setup, listener.latest().reading)}
-      viewSwitch={hasOwnTargets(state) && <AimBanner />}
+      viewSwitch={state.instrumentId !== 'chromatic' && <AimBanner />}
       stage={<TunerStage status={status} listener={listener} setup={setup} tone={tone} />}
       controls={hasOwnTargets(state) ? <OwnTargetControls /> : <TunerControls setup={setup} />}
       details={<Trace toleranceCents={state.toleranceCents} recent={recent} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tunerInputs } from '@/src/data/modules/tuner';
-import { describeOwnTargets } from '@/src/data/tunerState';
+import { describeTargets } from '@/src/data/tunerState';
 import { useInputs } from '@/src/hooks/useInputs';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** Says that the targets are the user's own, and leads back to the usual ones. */
+/** Says which strings or scale the Tuner aims at, and leads back to Chromatic. */
 export function AimBanner(): ReactNode {
   const [state, change] = useInputs(tunerInputs);
   const { spelling } = usePitchReference();
@@ -20,7 +20,7 @@ export function AimBanner(): ReactNode {
           Aiming at
         </Text>
         <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
-          {describeOwnTargets(state, spelling)}
+          {describeTargets(state, spelling)}
         </Text>
       </View>
       <Touchable

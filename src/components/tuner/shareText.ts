@@ -2,7 +2,7 @@ import { INSTRUMENTS } from '@/src/data/instruments';
 import { degreesIn } from '@/src/data/scaleSetup';
 import {
   chosenTuning,
-  describeOwnTargets,
+  describeTargets,
   hasOwnTargets,
   whereA4Lands,
   type TunerState,
@@ -41,7 +41,7 @@ function ownTargetLines(state: TunerState, { intonation, strings, scale }: Tuner
       }))
     : strings;
   return [
-    `Tuner: ${describeOwnTargets(state, intonation.spelling)}`,
+    `Tuner: ${describeTargets(state, intonation.spelling)}`,
     `Reference ${state.a4Hz} Hz, ±${state.toleranceCents}¢`,
     '',
     ...targets.map(targetLine),

@@ -3,6 +3,7 @@ import { readLink, splitLink, writeLink } from '../link';
 import { intervalInputs } from '../modules/interval';
 import { tunerInputs } from '../modules/tuner';
 import { readPastedScale, scaleTitle } from '../scaleSetup';
+import { describeTargets } from '../tunerState';
 
 const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
 
@@ -45,6 +46,15 @@ it.each([
 ])('has the Tuner aim at the %j of a link', (params, instrumentId) => {
   const guitar = follow(tunerInputs, { tuningId: 'guitar-drop-d' });
   expect(follow(tunerInputs, params, guitar).instrumentId).toBe(instrumentId);
+});
+
+it.each([
+  [{ tuningId: 'guitar-drop-d' }, 'Guitar, Drop D'],
+  [{ instrumentId: 'cello', transpose: '-1' }, 'Cello, Standard, transposed −1'],
+  [{ strings: 'Eb4,344.549' }, 'E♭4, F4 −23.4'],
+  [{ instrumentId: 'custom' }, '6 custom strings'],
+])('describes the targets %j as “%s”', (params, description) => {
+  expect(describeTargets(follow(tunerInputs, params), 'sharps')).toBe(description);
 });
 
 it('refuses a thirteenth string', () => {
