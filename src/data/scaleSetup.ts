@@ -2,7 +2,9 @@ import { formatCount } from '@/src/theory/format';
 import { parseDegrees } from '@/src/theory/parse/degrees';
 import { keepingLast } from '@/src/theory/parse/keepingLast';
 import { accept, acceptedValue, refuse, type Parsed } from '@/src/theory/parse/parsed';
+import { parsePastedDegrees } from '@/src/theory/parse/pastedDegrees';
 import { parseScala } from '@/src/theory/parse/scala';
+import { tidyName } from '@/src/theory/parse/tidy';
 import type { Frequency } from '@/src/theory/pitch/frequency';
 import { detunedName, type PitchReference } from '@/src/theory/pitch/names';
 import {
@@ -45,12 +47,12 @@ export function readScalaFile(text: string): Parsed<Scale> {
 /** A Scala file, which its comments give away, or else a list of degrees, which keeps the name. */
 export function readPastedScale(text: string, name: string): Parsed<Scale> {
   if (/^!/m.test(text)) return readScalaFile(text.trimStart());
-  const degrees = readDegrees(text);
+  const degrees = parsePastedDegrees(text);
   return degrees.ok ? accept({ description: name, degrees: degrees.value }) : degrees;
 }
 
 export function scaleValues({ description, degrees }: Scale): Omit<ScaleValues, 'scaleRoot'> {
-  const letters = Array.from(description.replace(/\s+/g, ' ')).slice(0, MAX_SCALE_NAME_LENGTH);
+  const letters = Array.from(tidyName(description)).slice(0, MAX_SCALE_NAME_LENGTH);
   return { scaleName: letters.join('').trim(), degrees: degreesText(degrees) };
 }
 

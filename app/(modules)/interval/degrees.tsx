@@ -9,7 +9,7 @@ import { useSheetForm } from '@/src/hooks/useSheetForm';
 import { degreesText } from '@/src/theory/scale/scale';
 
 const HINT =
-  'Give each degree as a ratio (7/4), cents (968.8) or steps (25\\31), with lines, commas or spaces between them. The last is the period, where the scale repeats. You can also paste a whole Scala file.';
+  'Give each degree as a ratio (7/4), cents (968.8) or steps (25\\31), with lines, commas or spaces between them. The last is the period, where the scale repeats. You can also give harmonics (4:5:6:7:8), or paste a whole Scala file.';
 
 export default function DegreesSheet(): ReactNode {
   const [{ scaleName, degrees }, change] = useInputs(intervalInputs);

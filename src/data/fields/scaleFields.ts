@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { parseDegree } from '@/src/theory/parse/degrees';
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
+import { tidyName } from '@/src/theory/parse/tidy';
 import { degreeLabel, degreesText, ROOT, type Degree } from '@/src/theory/scale/scale';
 import { JUST_SCALES } from '../knownScales';
 import { MAX_SCALE_NAME_LENGTH, readDegrees } from '../scaleSetup';
@@ -8,7 +9,7 @@ import type { CustomField, TypedField } from './field';
 import { frequencyField } from './pitchFields';
 
 function parseScaleName(text: string): Parsed<string> {
-  const name = text.replace(/\s+/g, ' ').trim();
+  const name = tidyName(text);
   return Array.from(name).length > MAX_SCALE_NAME_LENGTH
     ? refuse(`Use at most ${MAX_SCALE_NAME_LENGTH} characters.`)
     : accept(name);

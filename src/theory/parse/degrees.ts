@@ -60,16 +60,16 @@ export function parseDegree(text: string): Parsed<Degree> {
   return parseTidyDegree(tidy(text));
 }
 
-/** A comma is a decimal mark only in a list that something else divides, as in 203,9; 386,3. */
+/** A comma is a decimal mark only where no comma divides the list, as in 203,9; 386,3. */
 function splitList(text: string): string[] {
   const parts = tidy(text.replace(/,?[\n\r\t]|, /g, ';'))
     .replace(SPACE_BETWEEN_VALUES, '$1;')
     .split(';')
     .map((part) => part.trim())
     .filter(Boolean);
-  return parts
-    .flatMap((part) => (parts.length > 1 && DECIMAL_COMMA.test(part) ? part : part.split(',')))
-    .filter(Boolean);
+  const commasDivide =
+    parts.length === 1 || parts.some((part) => part.includes(',') && !DECIMAL_COMMA.test(part));
+  return commasDivide ? parts.flatMap((part) => part.split(',')).filter(Boolean) : parts;
 }
 
 /**

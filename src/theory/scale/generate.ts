@@ -18,12 +18,16 @@ export function equalDivision(count: number, period: Degree): Degree[] {
   return [...inner, period];
 }
 
-/** The first harmonic is the root. @example harmonicRun(4, 8) // 5/4, 3/2, 7/4, 2/1 */
-export function harmonicRun(first: number, last: number): Degree[] {
-  return integersFrom(first + 1, last).map((harmonic) => {
-    const { n, d } = new Fraction(harmonic, first);
+/** The first harmonic is the root. @example chordDegrees([4, 5, 7, 8]) // 5/4, 7/4, 2/1 */
+export function chordDegrees([root, ...harmonics]: number[]): Degree[] {
+  return harmonics.map((harmonic) => {
+    const { n, d } = new Fraction(harmonic, root);
     return ratioDegree(String(n), String(d));
   });
+}
+
+export function harmonicRun(first: number, last: number): Degree[] {
+  return chordDegrees(integersFrom(first, last));
 }
 
 export function temperamentDegrees({ centsOffsets }: Temperament): Degree[] {

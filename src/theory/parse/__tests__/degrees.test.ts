@@ -43,6 +43,10 @@ it.each([
   expect(textsIn(list)).toEqual(['9/8', '386.3', '18\\31', '2/1']);
 });
 
+it('does not take the last two values of a wrapped list for one decimal', () => {
+  expect(textsIn('200,400,500\n700,1200')).toEqual(['200.0', '400.0', '500.0', '700.0', '1200.0']);
+});
+
 it.each([
   ['9/8 5//4 2/1', /^Degree 2, “5\/\/4”: /],
   ['1/1', /^Give at least one degree/],
