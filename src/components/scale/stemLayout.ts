@@ -80,6 +80,11 @@ function placesBy({ x, y }: Head, width: number, height: number): Box[] {
   ].map(({ left, top }) => ({ left, top, right: left + width, bottom: top + height }));
 }
 
+/** A label that sits just over a head reads as that head's. */
+function crowns(box: Box, { x, y }: Head): boolean {
+  return box.left < x && x < box.right && y - box.bottom < box.bottom - box.top;
+}
+
 interface Lettering {
   textOf(number: number): string;
   characterWidth: number;
@@ -105,7 +110,13 @@ export function labelStems(heads: Head[], lettering: Lettering): (Figure & { num
   return tallestFirst.flatMap((number) => {
     const text = textOf(number);
     // Half a character to spare at each end keeps two labels from reading as one.
-    const place = placesBy(heads[number], (text.length + 1) * characterWidth, lineHeight).find(
+    const [above, ...sides] = placesBy(
+      heads[number],
+      (text.length + 1) * characterWidth,
+      lineHeight,
+    );
+    const clearSides = sides.filter((box) => !heads.some((head) => crowns(box, head)));
+    const place = [above, ...clearSides].find(
       (box) =>
         box.left >= 0 && box.right <= drawingWidth && !taken.some((other) => overlap(box, other)),
     );

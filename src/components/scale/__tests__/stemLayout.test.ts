@@ -37,3 +37,13 @@ it('leaves out the label of a stem between two taller ones', () => {
     ]),
   ).toEqual([0, 2]);
 });
+
+it('leaves out a label that would sit over the next stem’s head', () => {
+  expect(
+    labeled([
+      { x: 88, y: 20 },
+      { x: 100, y: 60 },
+      { x: 120, y: 78 },
+    ]),
+  ).not.toContain(1);
+});
