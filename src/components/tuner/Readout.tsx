@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useHeard } from '@/src/hooks/tuner/useHeard';
+import { useHeardDegree } from '@/src/hooks/tuner/useHeardDegree';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { Heard, PitchListener } from '@/src/services/audio/pitchListener';
 import { colors, fittedSize, spacing, stageTextSizes } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import { verdict } from '@/src/theory/pitch/tunerReading';
+import type { ScaleTargets } from '@/src/theory/scale/scaleTargets';
 import { Text } from '../ui/Text';
 import { Figures } from './Figures';
 
@@ -18,26 +20,25 @@ const SMALL_SHARE = 0.55;
 
 interface Props {
   listener: PitchListener;
+  scale: ScaleTargets | null;
   /** Stands in for the verdict while no note sounds. */
   prompt: string;
 }
 
-function describe({ reading, live }: Heard): string | null {
+function describe({ reading, live }: Heard, degree: string | null): string | null {
   if (!reading || !live) return null;
-  const { degreeNumber, note, isFar } = reading;
-  if (degreeNumber !== null) {
-    const degree = degreeNumber === 0 ? 'Root' : `Degree ${degreeNumber}`;
-    return `${degree}, near ${note.name} · ${verdict(reading)}`;
-  }
+  if (degree) return `${degree} · ${verdict(reading)}`;
+  const { note, isFar } = reading;
   if (!isFar) return verdict(reading);
   return `${verdict(reading)}. Nearest note: ${note.name} ${formatSigned(note.cents, 0)}¢`;
 }
 
-export function Readout({ listener, prompt }: Props): ReactNode {
+export function Readout({ listener, scale, prompt }: Props): ReactNode {
   const live = useHeard(listener, (heard) => heard.live);
   const name = useHeard(listener, ({ reading }) => reading?.target.name);
   const lastVerdict = useHeard(listener, ({ reading }) => reading && verdict(reading));
-  const description = useHeard(listener, describe);
+  const degree = useHeardDegree(listener, scale);
+  const description = useHeard(listener, (heard) => describe(heard, degree));
   const { compact, stageWidth } = useLayout();
   const fullSize = stageTextSizes.heardNote[compact ? 'compact' : 'regular'];
   const [, large = name ?? '–', small = ''] = LETTER_AND_REST.exec(name ?? '') ?? [];

@@ -97,6 +97,7 @@ export function TunerStage({ status, listener, setup, tone }: Props): ReactNode 
 
       <Readout
         listener={listener}
+        scale={setup.scale}
         prompt={
           listening && tone.sounding ? 'Waiting for the reference tone to stop' : PROMPTS[status]
         }

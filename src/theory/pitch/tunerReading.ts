@@ -23,7 +23,6 @@ export interface TunerReading {
   inTune: boolean;
   stringIndex: number | null;
   scaleIndex: number | null;
-  degreeNumber: number | null;
   /** The nearest note of the temperament, whatever the targets are. */
   note: TemperedNote & { cents: number };
   /** No target is near, as with a harmonic of a string. */
@@ -66,7 +65,6 @@ export function readTuner(
     inTune: Math.abs(cents) <= toleranceCents,
     stringIndex: string && strings.indexOf(string),
     scaleIndex: degree && degree.index,
-    degreeNumber: degree && degree.degreeNumber,
     note: { ...note, cents: centsBetween(note.hz, hz) },
     isFar: Math.abs(cents) > FAR_CENTS,
   };

@@ -17,6 +17,7 @@ export interface ScaleTargets {
 interface ScaleTarget {
   /** How many targets it lies above the root, or below if negative. */
   index: number;
+  degree: Degree;
   degreeNumber: number;
   name: string;
   hz: number;
@@ -42,7 +43,7 @@ export function scaleTarget(targets: ScaleTargets, index: number): ScaleTarget {
   const periods = Math.floor(index / pitches.length);
   const { degree, number, cents } = pitches[index - periods * pitches.length];
   const hz = rootHz * centsToRatio(periods * periodCents + cents);
-  return { index, degreeNumber: number, name: degreeLabel(degree), hz };
+  return { index, degree, degreeNumber: number, name: degreeLabel(degree), hz };
 }
 
 /** The last one chosen, at `heldHz`, is kept a little past halfway to the next. */

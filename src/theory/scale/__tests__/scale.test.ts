@@ -1,10 +1,11 @@
 import { TEMPERAMENTS } from '@/src/data/temperaments';
 import { parseDegree, parseDegrees } from '../../parse/degrees';
 import { nameAndCents } from '../../pitch/names';
-import { degreeNote } from '../degreeNote';
+import { degreeNote, spellRepeat } from '../degreeNote';
 import { equalDivision, harmonicRun, temperamentDegrees } from '../generate';
 import { degreeLabel, degreesText, withDegree } from '../scale';
 
+const E_FLAT = { midi: 63, cents: 0, alteration: -1 };
 const degree = (text) => parseDegree(text).value;
 
 it.each([
@@ -45,7 +46,16 @@ it.each([
   ['7/4', 'semitone', 'D♭5 −31.2'],
   ['7\\24', 'quarter', 'G quarter-flat 4'],
 ])('writes %s over E♭4 in %s accidentals as %s', (text, accidentals, name) => {
-  const eFlat = { midi: 63, cents: 0, alteration: -1 };
-  const note = degreeNote(eFlat, degree(text), { a4Hz: 440, spelling: 'sharps', accidentals });
+  const note = degreeNote(E_FLAT, degree(text), { a4Hz: 440, spelling: 'sharps', accidentals });
   expect(nameAndCents(note.written, 1)).toBe(name);
+});
+
+it.each([
+  ['21/16', 1, 'A♭4 −29.2'],
+  ['7/4', 1 / 4, 'D♭3 −31.2'],
+  ['5/3', 3, 'G6 −13.7'],
+])('spells %s over E♭4, repeated at %d times its Hz, as %s', (text, times, name) => {
+  const hz = (440 / Math.SQRT2) * 2 ** (degree(text).cents / 1200) * times;
+  const notation = { a4Hz: 440, spelling: 'sharps', accidentals: 'semitone' };
+  expect(nameAndCents(spellRepeat(E_FLAT, degree(text), hz, notation), 1)).toBe(name);
 });
