@@ -33,6 +33,26 @@ describe('a scale', () => {
   });
 });
 
+describe('an interval', () => {
+  it('is in tune at its own pitch', async () => {
+    const { audio } = await launch('/interval?interval=567/512&root=Eb4');
+    await press('Open in…');
+    await press('Tuner');
+    await press('Start listening');
+    playNote(audio, FIRST_DEGREE_HZ);
+    expect(screen.getByText('E♭4, F4 −23.4')).toBeOnTheScreen();
+    expect(screen.getByText('In tune')).toBeOnTheScreen();
+  });
+
+  it('arrives as it was typed, beside its just ratio', async () => {
+    await launch('/interval?interval=18%5C31&root=A3');
+    await press('Open in…');
+    await press('Tuner');
+    expect(button('String 2, E4 +2, 330.00 Hz')).toBeOnTheScreen();
+    expect(button('String 1, E4 −3, 329.01 Hz')).toBeOnTheScreen();
+  });
+});
+
 it('returns from an instrument to Chromatic in one tap', async () => {
   await launch('/tuner?tuningId=guitar-drop-d');
   await press('Return to Chromatic');

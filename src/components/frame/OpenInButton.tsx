@@ -22,7 +22,7 @@ interface Result {
   track?: string;
   /** The meter that a tempo is in. */
   meter?: string;
-  /** The Hz of a ratio's two notes, which are offered too. */
+  /** The Hz of an interval's notes, which are offered too. */
   strings?: string;
 }
 

@@ -35,7 +35,7 @@ export function IntervalView(): ReactNode {
         <>
           {wide && neighbors}
           <BeatsSection ratio={selected} rootHz={beatingRootHz} />
-          <RatioActions ratio={selected} rootHz={rootHz} notes={notes} />
+          <RatioActions study={study} rootHz={rootHz} notes={notes} />
           {!wide && neighbors}
         </>
       }
