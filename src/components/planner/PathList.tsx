@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import type { ModulationSound } from '@/src/hooks/useModulationSound';
-import { formatCount } from '@/src/theory/format';
 import type { Path, Plan } from '@/src/theory/time/planner/plan';
 import { Inset } from '../ui/Inset';
 import { SectionBar } from '../ui/SectionBar';
@@ -9,12 +8,12 @@ import { Text } from '../ui/Text';
 import { ObstacleNotice } from './ObstacleNotice';
 import { PathCard } from './PathCard';
 
-function heading({ complete, matched, obstacle, bestBySteps }: Plan): {
+function heading({ complete, matched, obstacle }: Plan): {
   title: string;
   note?: string;
 } {
   if (!complete) {
-    return { title: 'Paths', note: `Searching ${formatCount(bestBySteps.length + 1, 'step')}…` };
+    return { title: 'Paths', note: 'Searching…' };
   }
   if (obstacle) return { title: 'No path' };
   if (matched) return { title: 'Paths', note: 'Best for each number of steps' };

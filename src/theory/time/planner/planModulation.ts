@@ -15,6 +15,7 @@ interface Candidate {
 }
 
 const ALTERNATIVE_COUNT = 5;
+const QUICK_STEPS = 4;
 
 /**
  * The best chains of metric modulations from one tempo to another.
@@ -39,7 +40,7 @@ export function planModulation(query: PlanQuery): Plan {
   return runToEnd(planModulationInSlices(query));
 }
 
-/** Yields `undefined` to pause, and the plan so far before it starts on a longer path length. */
+/** Yields `undefined` to pause, and once the plan so far, before the long paths that take time. */
 export function* planModulationInSlices(query: PlanQuery): Generator<Plan | undefined, Plan> {
   const { targetBpm, viaBpms, maxSteps } = query;
   if (viaBpms.length > maxSteps) {
@@ -59,7 +60,8 @@ export function* planModulationInSlices(query: PlanQuery): Generator<Plan | unde
       candidates.push({ path: pathOf(search, route), effort: route });
       yield;
     }
-    if (stepCount < maxSteps) yield planOf(query, candidates, stepCount);
+    if (stepCount === QUICK_STEPS && stepCount < maxSteps)
+      yield planOf(query, candidates, stepCount);
   }
 
   const obstacle = candidates.length === 0 ? yield* unreachableVia(search) : null;

@@ -18,7 +18,7 @@ export interface Reach {
 }
 
 /** Leaves out the doublings, as a pitch class leaves out octaves. 282 moves fold into 51. */
-function fold(rise: number): number {
+export function fold(rise: number): number {
   return rise - Math.floor(rise);
 }
 

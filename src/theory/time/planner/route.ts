@@ -2,7 +2,7 @@ import { inRange } from '../../range';
 import { forEachSliced, type Sliced } from '../../sliced';
 import { compareEffort, type Effort } from './effort';
 import type { Move } from './moves';
-import { leastCost } from './reach';
+import { fold, leastCost } from './reach';
 import type { Search } from './search';
 import type { Stop } from './stops';
 
@@ -36,6 +36,19 @@ export function* bestRoute(search: Search, end: Stop, rival?: Route): Sliced<Rou
   return best;
 }
 
+/** The moves after which the other steps can still make up `rise`. Many routes ask the same. */
+function* firstMoves(search: Search, stepCount: number, rise: number): Sliced<Move[]> {
+  const known = search.firstMoves[stepCount].get(fold(rise));
+  if (known) return known;
+
+  const found: Move[] = [];
+  yield* forEachSliced(search.moves.values(), (move) => {
+    if (leastCost(search.reach, stepCount - 1, rise - move.rise) < Infinity) found.push(move);
+  });
+  search.firstMoves[stepCount].set(fold(rise), found);
+  return found;
+}
+
 /** Each way on that can still reach the next stop in time and beat `best`, most promising first. */
 function* oneStepLonger(
   search: Search,
@@ -43,7 +56,7 @@ function* oneStepLonger(
   route: Route,
   best?: Route,
 ): Sliced<Route[]> {
-  const { moves, reach, allowed, viaWindows } = search;
+  const { reach, allowed, viaWindows } = search;
   const stepsTaken = route.moves.length;
   const stopIndex = stops.findIndex(({ step }) => step > stepsTaken);
   const stop = stops[stopIndex];
@@ -60,21 +73,17 @@ function* oneStepLonger(
     inRange(next, allowed) && !inRange(next, stopWindow) && !sinceLastStop.includes(next);
 
   const routes: Route[] = [];
-  function consider(move: Move): void {
+  for (const move of yield* firstMoves(search, stepsLeft, gap)) {
     const { rise } = move;
     const change = otherChange + Math.abs(rise) + Math.abs(gap - rise);
-    if (best && change > best.change) return;
+    if (best && change > best.change) continue;
     const cost = otherCost + move.cost + leastCost(reach, stepsLeft - 1, gap - rise);
-    if (cost === Infinity || (best && compareEffort({ change, cost }, best) >= 0)) return;
+    if (best && compareEffort({ change, cost }, best) >= 0) continue;
     if (stepsLeft === 1 ? rise === gap : mayPass(height + rise)) {
       const heights = [...route.heights, height + rise];
       routes.push({ moves: [...route.moves, move], heights, change, cost });
     }
   }
-
-  // Only a look beyond the tables takes long enough to be worth pauses.
-  if (stepsLeft > reach.tables.length) yield* forEachSliced(moves.values(), consider);
-  else moves.forEach(consider);
   return routes.sort(
     (a, b) => compareEffort(a, b) || a.moves[stepsTaken].rise - b.moves[stepsTaken].rise,
   );

@@ -10,6 +10,8 @@ export interface Search {
   query: PlanQuery;
   moves: Map<number, Move>;
   reach: Reach;
+  /** What `route.ts` has worked out, by number of steps and then by folded rise. */
+  firstMoves: Map<number, Move[]>[];
   /** The heights of 20 to 400 BPM. */
   allowed: Range;
   /** The heights that visit each intermediate tempo. */
@@ -23,6 +25,7 @@ export function* createSearch(query: PlanQuery): Sliced<Search> {
     query,
     moves,
     reach: yield* createReach(moves, maxSteps),
+    firstMoves: Array.from({ length: maxSteps + 1 }, () => new Map()),
     allowed: heightsNear(startBpm, startBpm, Infinity),
     viaWindows: viaBpms.map((bpm) => heightsNear(startBpm, bpm, tolerance)),
   };
