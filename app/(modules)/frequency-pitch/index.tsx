@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { FieldCell } from '@/src/components/editor/FieldCell';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { OpenInButton } from '@/src/components/frame/OpenInButton';
@@ -31,7 +31,9 @@ export default function FrequencyPitchScreen(): ReactNode {
   const copy = useCopy();
   const tick = useHapticTick();
   const note = noteAt(draft.value, notation);
-  const { hz, nearest } = note;
+  const { hz } = note;
+  // The fields are typed in on this screen, so the drawings and the table yield to them.
+  const drawn = useDeferredValue(note);
   const refused = draft.message !== null;
 
   function pressKey(key: number): void {
@@ -46,7 +48,12 @@ export default function FrequencyPitchScreen(): ReactNode {
       shareText={refused ? null : () => frequencyPitchText(note, a4Hz)}
       stage={
         <Outdated when={refused} grows>
-          <PitchStage note={note} reference={notation} onPressNote={strike} onPressKey={pressKey} />
+          <PitchStage
+            note={drawn}
+            reference={notation}
+            onPressNote={strike}
+            onPressKey={pressKey}
+          />
         </Outdated>
       }
       controls={
@@ -61,7 +68,7 @@ export default function FrequencyPitchScreen(): ReactNode {
       }
       details={
         <Outdated when={refused}>
-          <Neighbors nearest={nearest} reference={notation} />
+          <Neighbors nearest={drawn.nearest} reference={notation} />
         </Outdated>
       }
       actions={

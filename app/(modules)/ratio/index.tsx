@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { DyadButtons } from '@/src/components/frame/DyadButtons';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { ExpressionBox } from '@/src/components/ratio/ExpressionBox';
@@ -23,12 +23,14 @@ export default function RatioScreen(): ReactNode {
   const [{ recent }, change] = useInputs(ratioInputs);
   const entry = useRatioEntry();
   const result = useRatioResult(entry.expression);
+  // The expression is typed on this screen, so the drawings yield to it.
+  const drawn = useDeferredValue(result);
   const refused = entry.trouble !== null;
   const { wide, compact } = useLayout();
   const { keyHeight, recentHeight, formsAboveKeys } = useKeypadLayout();
   const forms = (
     <Outdated when={refused}>
-      <ResultForms result={result} onSelect={(form) => change({ form })} />
+      <ResultForms result={drawn} onSelect={(form) => change({ form })} />
     </Outdated>
   );
 
@@ -40,7 +42,7 @@ export default function RatioScreen(): ReactNode {
         <>
           <ExpressionBox entry={entry} />
           <Outdated when={refused} grows>
-            <RatioStage result={result} />
+            <RatioStage result={drawn} />
           </Outdated>
         </>
       }
@@ -64,7 +66,7 @@ export default function RatioScreen(): ReactNode {
         <>
           {compact && (
             <Outdated when={refused}>
-              <RatioStructure result={result} />
+              <RatioStructure result={drawn} />
             </Outdated>
           )}
           {!wide && <RecentList expressions={recent} entry={entry} />}

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { ChordButtons } from '@/src/components/spectral/ChordButtons';
-import { CombinationTables } from '@/src/components/spectral/CombinationTables';
+import { combinationRows } from '@/src/components/spectral/combinationRows';
 import { Fundamentals } from '@/src/components/spectral/Fundamentals';
 import { spectralText } from '@/src/components/spectral/shareText';
 import { SpectralChord } from '@/src/components/spectral/SpectralChord';
 import { SpectralStage } from '@/src/components/spectral/SpectralStage';
-import { SpectrumTable } from '@/src/components/spectral/SpectrumTable';
+import { spectrumRows } from '@/src/components/spectral/spectrumRows';
 import { ToneGrid } from '@/src/components/spectral/ToneGrid';
 import { ToneList } from '@/src/components/spectral/ToneList';
 import { spectralInputs } from '@/src/data/modules/spectral';
@@ -23,7 +23,7 @@ export default function SpectralScreen(): ReactNode {
   const { wide, compact } = useLayout();
   const spectrum = spellSpectrum(inputs.tones, notation);
   const chord = chordOf(spectrum, inputs.chord, inputs.selected);
-  const { tones, fundamentals } = spectrum;
+  const tableOf = compact ? spectrumRows : combinationRows;
 
   return (
     <ModuleFrame
@@ -34,12 +34,10 @@ export default function SpectralScreen(): ReactNode {
       controls={
         <>
           {wide ? <ToneList /> : <ToneGrid />}
-          <Fundamentals fundamentals={fundamentals} />
+          <Fundamentals fundamentals={spectrum.fundamentals} />
         </>
       }
-      results={
-        compact ? <SpectrumTable spectrum={spectrum} /> : <CombinationTables tones={tones} />
-      }
+      rows={tableOf(spectrum, notation.accidentals !== 'semitone')}
       details={<SpectralChord chord={chord} />}
       actions={<ChordButtons spectrum={spectrum} chord={chord} />}
     />

@@ -25,7 +25,7 @@ export function Pane(props: Props): ReactNode {
       renderItem={({ item }) => item}
       ListFooterComponent={<>{footer}</>}
       initialNumToRender={FIRST_ROWS}
-      windowSize={3}
+      windowSize={2}
       alwaysBounceVertical={false}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ import { isInFamily, type SeriesPartial } from '@/src/theory/pitch/harmonicSerie
 import { spelledName } from '@/src/theory/pitch/names';
 import { PitchLabel } from '../notation/PitchLabel';
 import { NARROW_WRITTEN_COLUMN, WRITTEN_COLUMN } from '../notation/writtenColumn';
-import { SideBySide } from '../ui/SideBySide';
+import { rowsSideBySide } from '../ui/SideBySide';
 import { CHECKS, GUTTER, tableRows, type Column } from '../ui/Table';
 import { CentsBar } from './CentsBar';
 import { centsColor, describePartial } from './partialLook';
@@ -93,7 +93,7 @@ function usePartialRows(series: SeriesPartial[]): PartialRow[] {
   }));
 }
 
-/** The table of partials, as rows for `ModuleFrame`. Where there is room, its halves make one row. */
+/** The table of partials, as rows for `ModuleFrame`. Where there is room, its halves stand side by side. */
 export function usePartialsTable(
   series: SeriesPartial[],
   selected: number[],
@@ -118,11 +118,5 @@ export function usePartialsTable(
   }
 
   if (compact || rows.length === 1) return tableOf(rows);
-  return [
-    <SideBySide
-      key="halves"
-      left={tableOf(rows.slice(0, half))}
-      right={tableOf(rows.slice(half))}
-    />,
-  ];
+  return rowsSideBySide(tableOf(rows.slice(0, half)), tableOf(rows.slice(half)));
 }

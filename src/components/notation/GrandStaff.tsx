@@ -13,7 +13,7 @@ import { fitStaff, type Notehead, type StaffGeometry } from './staffGeometry';
 import { CLEF_SPACES, ClosingBarline, StaffLines } from './StaffLines';
 import { StaffMarks } from './StaffMarks';
 
-const SCREENS_DRAWN = 3;
+const SCREENS_DRAWN = 2;
 const TAG_HEIGHT = 20;
 
 export interface StaffNote {

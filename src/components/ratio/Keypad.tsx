@@ -4,6 +4,7 @@ import { TWELVE_FIFTHS } from '@/src/data/modules/ratio';
 import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
+import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
 import { deleteBackward, entryBetween, typeRatio, typeSign } from '@/src/theory/parse/keypad';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -52,7 +53,8 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
   const tick = useHapticTick();
   const { stageWidth } = useLayout();
 
-  function press(key: string): void {
+  // The entry changes at every key, which is no reason to redraw the keys.
+  const press = useStableHandler((key: string) => {
     tick();
     if (key === '=') entry.submit();
     else if (key === 'AC') entry.edit(entryBetween(''));
@@ -60,8 +62,7 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
     else if (key === '⌫') entry.edit(deleteBackward(entry));
     else if (COMMON_RATIOS.includes(key)) entry.edit(typeRatio(entry, key));
     else entry.edit(typeSign(entry, key));
-  }
-
+  });
   const chips = stageWidth < ALL_CHIPS_FROM ? COMMON_RATIOS.slice(0, -1) : COMMON_RATIOS;
 
   return (

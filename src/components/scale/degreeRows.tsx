@@ -5,7 +5,7 @@ import { describeWritten } from '@/src/theory/pitch/names';
 import type { Notation } from '@/src/theory/pitch/spelledNote';
 import { degreeNote } from '@/src/theory/scale/degreeNote';
 import { degreeLabel, type Degree } from '@/src/theory/scale/scale';
-import { SideBySide } from '../ui/SideBySide';
+import { rowsSideBySide } from '../ui/SideBySide';
 import { tableRows } from '../ui/Table';
 import { degreeColumns, type NumberedDegree } from './degreeColumns';
 
@@ -39,8 +39,8 @@ export function degreeRows(options: Options): ReactElement[] {
   if (!isHalved) return tableRows({ ...table, items });
 
   const half = Math.ceil(items.length / 2);
-  const second = tableRows({ ...table, items: items.slice(half) });
-  return tableRows({ ...table, items: items.slice(0, half) }).map((row, index) => (
-    <SideBySide key={index} left={row} right={second[index]} />
-  ));
+  return rowsSideBySide(
+    tableRows({ ...table, items: items.slice(0, half) }),
+    tableRows({ ...table, items: items.slice(half) }),
+  );
 }

@@ -18,7 +18,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FundamentalsTable } from './FundamentalsTable';
 import { PlayToneButton } from './PlayToneButton';
-import { offerFrequency } from './ToneTable';
+import { offerFrequency } from './toneRows';
 import { describeFundamental } from './toneText';
 
 const NONE = `None: no fundamental from ${HZ_RANGE.min} Hz up has a partial that close to every input. Try the chord an octave higher.`;

@@ -8,7 +8,7 @@ import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { PitchLabel } from '../notation/PitchLabel';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
-import { ToneTable } from './ToneTable';
+import { toneRows } from './toneRows';
 import { describeFundamental } from './toneText';
 
 const COLUMNS: Column<Spelled<ImpliedFundamental>>[] = [
@@ -30,14 +30,12 @@ interface Props {
 }
 
 export function FundamentalsTable({ fundamentals }: Props): ReactNode {
-  return (
-    <ToneTable
-      columns={COLUMNS}
-      items={fundamentals}
-      describe={(fundamental) => `Fundamental ${describeFundamental(fundamental)}`}
-      nameOf={({ hz }) => `fundamental ${formatHz(hz)} Hz`}
-    />
-  );
+  return toneRows({
+    columns: COLUMNS,
+    items: fundamentals,
+    describe: (fundamental) => `Fundamental ${describeFundamental(fundamental)}`,
+    nameOf: ({ hz }) => `fundamental ${formatHz(hz)} Hz`,
+  });
 }
 
 const styles = StyleSheet.create({

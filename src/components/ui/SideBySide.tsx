@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/src/theme';
 
@@ -15,6 +15,13 @@ export function SideBySide({ left, right }: Props): ReactNode {
       <View style={[styles.half, styles.divided]}>{right}</View>
     </View>
   );
+}
+
+/** The same for two long tables, as rows for `ModuleFrame`. */
+export function rowsSideBySide(left: ReactElement[], right: ReactElement[]): ReactElement[] {
+  return Array.from({ length: Math.max(left.length, right.length) }, (_, index) => (
+    <SideBySide key={index} left={left[index]} right={right[index]} />
+  ));
 }
 
 const styles = StyleSheet.create({

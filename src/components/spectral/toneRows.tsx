@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { showError } from '@/src/services/toasts';
 import { formatRange } from '@/src/theory/format';
 import { formatHz, isAudible } from '@/src/theory/pitch/frequency';
 import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { offerHandovers } from '../frame/OpenInButton';
-import { Table, type Column } from '../ui/Table';
+import { tableRows, type Column } from '../ui/Table';
 import { PlayToneButton } from './PlayToneButton';
 
 export function offerFrequency({ hz, nearest }: SpelledNote): void {
@@ -21,7 +21,7 @@ export function offerFrequency({ hz, nearest }: SpelledNote): void {
   else showError(`${summary} lies outside ${formatRange(HZ_RANGE)} Hz.`);
 }
 
-interface Props<T> {
+interface ToneTable<T> {
   columns: Column<T>[];
   items: T[];
   describe(item: T): string;
@@ -31,13 +31,14 @@ interface Props<T> {
 }
 
 /** A table of frequencies. Each has a play button, and a tap offers it to other modules. */
-export function ToneTable<T extends SpelledNote>({ nameOf, ...table }: Props<T>): ReactNode {
-  return (
-    <Table<T>
-      {...table}
-      isDimmed={({ hz }) => !isAudible(hz)}
-      onPress={offerFrequency}
-      accessory={(item) => <PlayToneButton hz={item.hz} subject={nameOf(item)} />}
-    />
-  );
+export function toneRows<T extends SpelledNote>({
+  nameOf,
+  ...table
+}: ToneTable<T>): ReactElement[] {
+  return tableRows<T>({
+    ...table,
+    isDimmed: ({ hz }) => !isAudible(hz),
+    onPress: offerFrequency,
+    accessory: (item) => <PlayToneButton hz={item.hz} subject={nameOf(item)} />,
+  });
 }

@@ -1,16 +1,16 @@
-import type { ReactNode } from 'react';
-import { useNotation } from '@/src/hooks/useNotation';
+import type { ReactElement } from 'react';
 import { colors } from '@/src/theme';
 import type { CombinationKind, CombinationTone } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import type { Spelled } from '@/src/theory/pitch/spelledNote';
+import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
-import { SideBySide } from '../ui/SideBySide';
+import { rowsSideBySide } from '../ui/SideBySide';
 import { GUTTER, type Column } from '../ui/Table';
 import { NearestPitch } from './NearestPitch';
-import { ToneTable } from './ToneTable';
+import { toneRows } from './toneRows';
 import { describeTone, KIND_TITLES, TABLE_FOOTNOTE } from './toneText';
 import { WithReinforcedBadge } from './WithReinforcedBadge';
 
@@ -36,48 +36,27 @@ const COLUMNS: Column<Spelled<CombinationTone>>[] = [
 
 const MICROTONE_COLUMNS: typeof COLUMNS = [...COLUMNS, WRITTEN_COLUMN];
 
-interface Props {
-  tones: Spelled<CombinationTone>[];
-}
-
 /** Every combination tone under its kind, where there is room for two columns. */
-export function CombinationTables({ tones }: Props): ReactNode {
-  return (
-    <SideBySide
-      left={
-        <>
-          <KindTable kind="difference" tones={tones} />
-          <KindTable kind="sum" tones={tones} />
-        </>
-      }
-      right={
-        <>
-          <KindTable kind="secondOrder" tones={tones} />
-          <Hint>{TABLE_FOOTNOTE}</Hint>
-        </>
-      }
-    />
-  );
-}
+export function combinationRows(
+  { tones }: SpelledSpectrum,
+  hasMicrotones: boolean,
+): ReactElement[] {
+  function rowsOf(kind: CombinationKind): ReactElement[] {
+    const items = tones.filter((tone) => tone.kind === kind);
+    const bar = <SectionBar key={kind} title={KIND_TITLES[kind]} note="Hz" />;
+    if (items.length === 0) return [bar, <Hint key="none">None: the inputs are in unison.</Hint>];
+    const rows = toneRows({
+      hideHeader: !hasMicrotones,
+      columns: hasMicrotones ? MICROTONE_COLUMNS : COLUMNS,
+      items,
+      describe: describeTone,
+      nameOf: ({ source }) => source,
+    });
+    return [bar, ...rows];
+  }
 
-interface KindProps extends Props {
-  kind: CombinationKind;
-}
-
-function KindTable({ kind, tones }: KindProps): ReactNode {
-  const { accidentals } = useNotation();
-  const ofKind = tones.filter((tone) => tone.kind === kind);
-  return (
-    <>
-      <SectionBar title={KIND_TITLES[kind]} note="Hz" />
-      <ToneTable
-        hideHeader={accidentals === 'semitone'}
-        columns={accidentals === 'semitone' ? COLUMNS : MICROTONE_COLUMNS}
-        items={ofKind}
-        describe={describeTone}
-        nameOf={({ source }) => source}
-      />
-      {ofKind.length === 0 && <Hint>None: the inputs are in unison.</Hint>}
-    </>
-  );
+  return [
+    ...rowsSideBySide([...rowsOf('difference'), ...rowsOf('sum')], rowsOf('secondOrder')),
+    <Hint key="footnote">{TABLE_FOOTNOTE}</Hint>,
+  ];
 }

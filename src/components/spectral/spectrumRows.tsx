@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNotation } from '@/src/hooks/useNotation';
 import { colors } from '@/src/theme';
 import type { CombinationKind, SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
@@ -12,7 +11,7 @@ import { SectionBar } from '../ui/SectionBar';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { NearestPitch } from './NearestPitch';
-import { ToneTable } from './ToneTable';
+import { toneRows } from './toneRows';
 import { describePitch, describeSources, TABLE_FOOTNOTE } from './toneText';
 import { WithReinforcedBadge } from './WithReinforcedBadge';
 
@@ -57,26 +56,22 @@ const MICROTONE_COLUMNS: PitchColumn[] = [
   SOURCES,
 ];
 
-interface Props {
-  spectrum: SpelledSpectrum;
-}
-
 /** The combination tones on a phone: a row for each pitch, from the lowest up. */
-export function SpectrumTable({ spectrum: { pitches, noteheads } }: Props): ReactNode {
-  const { accidentals } = useNotation();
+export function spectrumRows(
+  { pitches, noteheads }: SpelledSpectrum,
+  hasMicrotones: boolean,
+): ReactElement[] {
   const reinforcedCount = noteheads.filter((pitch) => pitch.reinforced).length;
-  return (
-    <>
-      <SectionBar title="Combination tones" note={`${reinforcedCount} reinforced`} />
-      <ToneTable<Spelled<SpectrumPitch>>
-        columns={accidentals === 'semitone' ? SEMITONE_COLUMNS : MICROTONE_COLUMNS}
-        items={pitches.filter((pitch) => pitch.tones.length > 0)}
-        describe={describePitch}
-        nameOf={describeSources}
-      />
-      <Hint>{TABLE_FOOTNOTE}</Hint>
-    </>
-  );
+  return [
+    <SectionBar key="title" title="Combination tones" note={`${reinforcedCount} reinforced`} />,
+    ...toneRows<Spelled<SpectrumPitch>>({
+      columns: hasMicrotones ? MICROTONE_COLUMNS : SEMITONE_COLUMNS,
+      items: pitches.filter((pitch) => pitch.tones.length > 0),
+      describe: describePitch,
+      nameOf: describeSources,
+    }),
+    <Hint key="footnote">{TABLE_FOOTNOTE}</Hint>,
+  ];
 }
 
 const styles = StyleSheet.create({
