@@ -92,7 +92,7 @@ export const harmonicSeriesGuide: Guide = {
   tips: [
     'Tap a note on the staff to hear it. Tap rows to select a chord, and play it exact or as written.',
     'The button over the staff writes the notes in quarter, sixth or eighth tones, or exactly, in Helmholtz–Ellis signs. Type the fundamental as Bb1 or A#1, and its partials are spelled to match.',
-    '“Open in…” takes two to six selected partials to Spectral, and a single one to Frequency & Pitch.',
+    '“Open in…” takes one selected partial to Frequency & Pitch, two to six to Spectral, and up to twelve to the Tuner.',
     'Partials outside 20 to 20,000 Hz stay in the table, dimmed, and do not sound.',
     '“Share as MusicXML” takes the chord and the series to a notation program, with the cents as text.',
   ],

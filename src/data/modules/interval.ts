@@ -93,10 +93,10 @@ export const intervalGuide: Guide = {
   tips: [
     'A name is tempered unless it says otherwise: “major third” and M3 are 400 cents, and “just major third” is 5/4.',
     'Closest has the smallest errors. Simplest has the smallest numbers within 20 cents, which the ear can tune. Tap a ratio to select it.',
-    'With a root, the note that each leads to is spelled by its interval: 6/5 over C is E♭. Settings has microtonal accidentals.',
+    'With a root, you see the note that the interval leads to: 6/5 over C is E♭. To write it in microtones, choose Accidentals in Settings.',
     'In the ratio p/q, partial p of the root meets partial q of the other note. Tempering pulls them apart, and they beat.',
-    'Scale holds a root and its degrees, each a ratio, cents or steps such as 18\\31. The last is the period, where the scale repeats. Simpler ratios stand taller.',
-    'Import a Scala file, or share one with a keyboard map for a synthesizer. “Open in…” adds a ratio to the scale, and takes the scale to the Tuner.',
+    'The Scale view holds a root and its degrees, each a ratio, cents or steps such as 18\\31. The last is the period, where the scale repeats. Simpler ratios stand taller.',
+    'You can import a scale as a Scala file, or share it with a keyboard map for a synthesizer. “Open in…” adds a ratio to the scale, and takes the scale to the Tuner.',
   ],
   example: {
     text: 'A piano tuner sets the fifth A3–E4 narrow, so that it beats three times in four seconds.',

@@ -170,9 +170,9 @@ export const metronomeGuide: Guide = {
   tips: [
     'Drag the knob, tap the beat, or tap the number to type. Setting a tempo switches the ramp off.',
     'Tap a pulse to raise its accent: off, medium, strong, then mute. “Off” still clicks.',
-    'Track clicks through a whole piece. Add its rows, type them as Text, or import the score’s MIDI file. Tap a row to start from it. “Share as MusicXML” makes it an empty score to write in.',
     'The click goes on when you leave, so you can tune or look something up over it.',
-    '“Share as MIDI” takes the meter, accents, count-in and ramp to a DAW or a notation program.',
+    'The Track view clicks through a whole piece. Add its rows, type them under “Text”, or import the score’s MIDI file. Tap a row to start from it.',
+    '“Share as MIDI” takes the meters, tempos and clicks to a DAW. You can also share a track as WAV, or as MusicXML for an empty score to write in.',
   ],
   example: {
     text: 'Practice 7/8 as 2+2+3: one bar of count-in, then from ♩ = 96 up to 132 in 16 bars.',

@@ -84,8 +84,9 @@ export const plannerGuide: Guide = {
   formula: 'final BPM = start × each step’s ratio',
   tips: [
     'The closest path comes first, but the match with the fewest steps is selected: it is often the better music.',
+    'To pass through a tempo on the way, add it under Via.',
     'Under each step is its marking for the score. Its arrows point to the tempo that each note belongs to.',
-    '“Hear path” plays the beat on wood and each pivot on a bell. The MIDI file holds the same bars, and “Share as MusicXML” leaves them empty to write in.',
+    '“Hear path” plays the beat on wood and each pivot on a bell. “Share as MIDI” writes the same bars, and “Share as MusicXML” leaves them empty to write in.',
   ],
   example: {
     text: 'From ♩ = 72 through 96 to 126, exactly, in two steps.',

@@ -71,7 +71,7 @@ export const ratioGuide: Guide = {
   tips: [
     'Multiply to go up by an interval, and divide to go down. A power, from −24 to 24, stacks it.',
     'A power binds first: 3/2^2 is 3/4, and (3/2)^2 is 9/4.',
-    'The note beside the root is where the ratio leads. Settings has microtonal accidentals for it.',
+    'The note beside the root is where the ratio leads. To write it in microtones, choose Accidentals in Settings.',
     'Tap Full register or Octave-reduced to choose which one you hear and copy. The = key keeps an expression in Recent.',
   ],
   example: {

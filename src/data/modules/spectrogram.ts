@@ -47,10 +47,11 @@ export const spectrogramGuide: Guide = {
   answers: 'Which partials sound at this moment of a recording, and what is their fundamental?',
   formula: 'FFT of 4,096 samples, every 512',
   tips: [
-    'Pinch sideways to zoom in time, and up and down to zoom in pitch. Tap a note on the staff to hear it, and select rows to hear them together or open them in Spectral.',
+    'Pinch sideways to zoom in time, and up and down to zoom in pitch. Tap a moment to list its partials.',
+    'Tap a note on the staff to hear it, and select rows to hear them together or open them in Spectral.',
     'Under one note, the fundamental is the note that you hear. A string’s partials run sharp, and are numbered as a stretched series. Under a chord, it is the highest pitch whose harmonics lie within 10 cents of most peaks, and often there is none.',
     'Steady partials are told apart down to 16 Hz, so tap a little after the attack. Attacks, fast notes and vibrato are read over a tenth of a second, where partials under 45 Hz apart blur.',
-    'A compressed stereo file over 12 minutes long loses its top, down to 8 kHz at half an hour. For high partials, import a WAV or a shorter excerpt.',
+    'A compressed stereo file over 12½ minutes long loses the top of the audible range, down to 8 kHz at half an hour. For high partials, import a WAV or a shorter excerpt.',
     '“Share as MusicXML” takes the partials at the cursor to a notation program, with the selected ones as a chord.',
   ],
   example: {

@@ -54,7 +54,8 @@ export const tempoModulationGuide: Guide = {
   answers: 'Which tempos lie one metric modulation away, and how is each one marked?',
   formula: 'new BPM = old BPM × row ÷ column',
   tips: [
-    'Each cell is a pivot: the beat moves from the row’s value to the column’s. Write the marking as it stands above the staff.',
+    'Each cell is a pivot: the beat moves from the row’s value to the column’s.',
+    '“Write this in the score” shows the selected cell’s marking. Its arrows point to the tempo that each note belongs to.',
     'Tap a cell to copy its BPM. “Continue from here” makes its exact tempo the start.',
   ],
   example: {

@@ -144,11 +144,11 @@ export const tunerGuide: Guide = {
   answers: 'How far is the note that I am playing from where it should be?',
   formula: 'cents = 1200 × log₂(heard ÷ target)',
   tips: [
-    'The needle shows the center of a vibrato, and the trace below shows its swing.',
-    'If two strings ring, the tuner reads the louder.',
+    'The needle shows the center of a vibrato, and “Recent readings” draws its swing.',
+    'If two strings ring, the Tuner reads the louder.',
     'A historical temperament moves A. Turn on “Hold A4” to keep it at the reference.',
     'Choose Custom for strings of your own, or bring a pitch, a chord or a scale with “Open in…”. No temperament moves those.',
-    'Tap a string to hear it, and again to stop. The tuner does not read while it sounds.',
+    'Tap a string to hear it, and again to stop. The Tuner does not read while its own tone sounds.',
     'The strobe drifts left when flat, right when sharp, and stands still in tune.',
   ],
   example: {
