@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useRoute, type RouteProp } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { PaidModules } from '@/src/components/paywall/PaidModules';
@@ -28,7 +28,8 @@ export default function PaywallSheet(): ReactNode {
 
   const leave = useEffectEvent(() => {
     if (requested) openModule(requested.id, values);
-    else close();
+    // The router waits its turn. The stack is gaining the unlocked routes, and would undo `close`.
+    else router.back();
   });
 
   // Access can come with no tap here, as when a parent approves the purchase.

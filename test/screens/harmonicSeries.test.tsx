@@ -10,7 +10,8 @@ const note = (number) => new RegExp(`^Play partial ${number},`);
 function numbersOfRows(query) {
   return screen
     .queryAllByRole('button', query)
-    .map(({ props }) => Number(props.accessibilityLabel.match(/\d+/)[0]));
+    .map(({ props }) => Number(props.accessibilityLabel.match(/\d+/)[0]))
+    .sort((a, b) => a - b);
 }
 
 const selectedNumbers = () => numbersOfRows({ name: /^Partial \d/, selected: true });
