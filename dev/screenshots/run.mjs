@@ -33,23 +33,19 @@ async function loadScenes() {
 const url = options.url ?? (await startDevServer());
 const browser = await launchChromium();
 
-for (const scene of await loadScenes()) {
-  for (const size of options.sizes.split(',')) {
-    const { page, errors } = await openApp(
-      browser,
-      url + scene.path,
-      SIZES[size],
-      scene.install,
-      scene.stored,
-    );
-    await scene.act?.(page).catch((error) => errors.push(error.message));
-    await page.waitForTimeout(SETTLE_MS);
-    const path = `${OUTPUT}/${scene.name}-${size}.png`;
-    await page.screenshot({ path });
-    await page.close();
+async function shoot({ name, path, install, stored, act }, size) {
+  const { page, errors } = await openApp(browser, url + path, SIZES[size], install, stored);
+  await act?.(page).catch((error) => errors.push(error.message));
+  await page.waitForTimeout(SETTLE_MS);
+  const file = `${OUTPUT}/${name}-${size}.png`;
+  await page.screenshot({ path: file });
+  await page.close();
 
-    console.log([path, ...errors].join('\n  '));
-    if (errors.length > 0) process.exitCode = 1;
-  }
+  console.log([file, ...errors].join('\n  '));
+  if (errors.length > 0) process.exitCode = 1;
+}
+
+for (const scene of await loadScenes()) {
+  await Promise.all(options.sizes.split(',').map((size) => shoot(scene, size)));
 }
 await browser.close();
