@@ -44,6 +44,14 @@ describe('a typed spelling', () => {
     expect(button(/^Implied fundamental 58.27 Hz, B♭1/)).toBeOnTheScreen();
   });
 
+  it('keeps the letter of a quarter sharp that lies as near the next key', async () => {
+    await launch('/spectral?tones=E4%2B50,A4&chord=selected&selected=a');
+    await press('Open in…');
+    await press(/^Harmonic Series/);
+
+    expect(button('Fundamental')).toHaveAccessibilityValue({ text: 'E4 +50.0' });
+  });
+
   it('travels with its Hz between modules whose A4s differ', async () => {
     await launch('/frequency-pitch?frequency=Bb1&a4Hz=442');
     await press('Open in…');

@@ -43,7 +43,7 @@ export function OpenTonesButton({ from, tones, ...layout }: Props): ReactNode {
       from={from}
       kind={kindOf(tonesHz.length)}
       value={tonesHz.join(',')}
-      pitches={tones.map(({ nearest }) => nearest)}
+      pitches={tones.map(({ unrounded }) => unrounded)}
       summary={`${tonesHz.map(formatHz).join(', ')} Hz`}
       {...layout}
     />

@@ -42,7 +42,7 @@ export function RatioActions({ study, rootHz, notes }: Props): ReactNode {
         kind="ratio"
         value={() => formatRatio(ratio)}
         strings={stringsHz.join(',')}
-        pitches={notes ? [notes.root, notes.selected.nearest, notes.typed.nearest] : []}
+        pitches={notes ? [notes.root, notes.selected.unrounded, notes.typed.unrounded] : []}
         summary={abridgeRatio(ratio)}
         flex={1}
       />

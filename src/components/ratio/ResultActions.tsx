@@ -50,7 +50,7 @@ export function ResultActions({ result }: Props): ReactNode {
           kind="ratio"
           value={allDigits}
           strings={`${result.rootHz},${result.note.hz}`}
-          pitches={[result.root, result.note.nearest]}
+          pitches={[result.root, result.note.unrounded]}
           summary={summary}
           flex={1}
         />

@@ -84,7 +84,7 @@ export function ScaleView(): ReactNode {
             from="interval"
             kind="scale"
             value={String(rootHz)}
-            pitches={[noteAt(root, notation).nearest]}
+            pitches={[noteAt(root, notation).unrounded]}
             summary={`${title}, from ${formatHz(rootHz)} Hz`}
             iconOnly={cramped}
             flex={1}

@@ -8,14 +8,14 @@ import { offerHandovers } from '../frame/OpenInButton';
 import { tableRows, type Column } from '../ui/Table';
 import { PlayToneButton } from './PlayToneButton';
 
-export function offerFrequency({ hz, nearest }: SpelledNote): void {
+export function offerFrequency({ hz, unrounded }: SpelledNote): void {
   const summary = `${formatHz(hz)} Hz`;
   if (isAudible(hz))
     offerHandovers({
       from: 'spectral',
       kind: 'frequency',
       value: String(hz),
-      pitches: [nearest],
+      pitches: [unrounded],
       summary,
     });
   else showError(`${summary} lies outside ${formatRange(HZ_RANGE)} Hz.`);

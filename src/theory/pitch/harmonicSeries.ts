@@ -38,10 +38,11 @@ export function seriesPartial(
   number: number,
   notation: Notation,
 ): SeriesPartial {
-  const { nearest, written } = noteFrom(fundamental, partialInterval(mode, number), notation);
+  const interval = partialInterval(mode, number);
+  const { nearest, unrounded, written } = noteFrom(fundamental, interval, notation);
   const fundamentalHz = frequencyToHz(fundamental, notation.a4Hz);
   const hz = mode === 'harmonic' ? fundamentalHz * number : fundamentalHz / number;
-  return { number, hz, nearest, written };
+  return { number, hz, nearest, unrounded, written };
 }
 
 export function harmonicSeries(

@@ -18,6 +18,8 @@ export interface SpelledNote {
   hz: number;
   /** The nearest semitone, whatever the accidentals. */
   nearest: SpelledPitch;
+  /** As it was typed, or spelled from a typed root, with any microtone left in the cents. */
+  unrounded: SpelledPitch;
   written: SpelledPitch;
 }
 
@@ -42,6 +44,7 @@ export function noteAt(frequency: Frequency, notation: Notation): SpelledNote {
   return {
     hz: frequencyToHz(frequency, a4Hz),
     nearest: nearestSpelling(pitch, spelling),
+    unrounded: pitch,
     written: isFraction(accidentals) ? round(pitch, accidentals, spelling) : pitch,
   };
 }
@@ -59,9 +62,12 @@ export function noteFrom(
   const pitch = spellInterval(rootPitch, interval, spelling);
   const just =
     accidentals === 'just' && factors ? spellJustInterval(rootPitch, factors, cents) : null;
+  const nearest = nearestSpelling(pitch, spelling);
   return {
     hz: frequencyToHz(root, a4Hz) * centsToRatio(cents),
-    nearest: nearestSpelling(pitch, spelling),
+    nearest,
+    // A root in Hz has no spelling to keep.
+    unrounded: typeof root === 'number' ? nearest : pitch,
     written: isFraction(accidentals) ? roundPitch(pitch, accidentals, spelling) : (just ?? pitch),
   };
 }

@@ -101,11 +101,16 @@ export function spellSpectrum(inputs: Frequency[], notation: Notation): SpelledS
   function spell<T extends { hz: number }>(item: T): Spelled<T> {
     const index = inputsHz.indexOf(item.hz);
     const partial = root && (hasNames || hasJustSigns) && spellAsPartial(item.hz, root, notation);
-    const { nearest, written } =
+    const { nearest, unrounded, written } =
       index >= 0
         ? noteAt(inputs[index], notation)
         : (hasNames && partial) || noteAt(item.hz, { ...notation, spelling });
-    return { ...item, nearest, written: hasJustSigns && partial ? partial.written : written };
+    return {
+      ...item,
+      nearest,
+      unrounded,
+      written: hasJustSigns && partial ? partial.written : written,
+    };
   }
 
   return {
