@@ -10,6 +10,8 @@ const FIGURE = /^[-+−]?[\d.,]+$/;
 // Each list has the likeliest title first. An edit list's source times are not the picture's.
 const NAME_TITLES = [/^((hit|marker) )?name$/, /^hit$/, /^event$/, /^action$/, /^description$/];
 const TIMECODE_TITLES = [/^rec(ord)? in$/, /\bhit\b/, /^(tc|time ?code)$/, /\b(in|start)\b/];
+/** Over figures, these titles count the rows. */
+const COUNTING_TITLE = /^(hit|event)$/;
 const OUT_TITLE = /\b(out|end)\b/;
 
 interface Cell {
@@ -55,12 +57,21 @@ export function startsWithOutTime(row: Cell[]): boolean {
 export function nameIn(row: Cell[]): string {
   const texts = row.flatMap(({ text }) => text.split(GAP_AND_MARKS)).filter((text) => text.trim());
   const words = texts.filter((text) => !FIGURE.test(text.trim()));
-  if (words.length === 0) {
-    const plainCells = row.filter(({ text }) => !text.includes(GAP));
-    return likeliestCell(plainCells, NAME_TITLES)?.text ?? texts.join(', ');
-  }
+  if (words.length === 0) return figureAsName(row);
   const cellsOfWords = row.filter(({ text }) => words.includes(text));
   return likeliestCell(cellsOfWords, NAME_TITLES)?.text ?? words.join(', ');
+}
+
+/** In a row with no words, a figure is a name by its title or, without one, after the timecode. */
+function figureAsName(row: Cell[]): string {
+  if (row.some(({ title }) => title)) {
+    const cells = row.filter(
+      ({ text, title }) => !text.includes(GAP) && !COUNTING_TITLE.test(title),
+    );
+    return likeliestCell(cells, NAME_TITLES)?.text ?? '';
+  }
+  const texts = row.map(({ text }) => text).filter(Boolean);
+  return texts.join(', ').split(GAP_AND_MARKS).at(-1) ?? '';
 }
 
 /** A comma or semicolon with a space after it belongs to a sentence. */

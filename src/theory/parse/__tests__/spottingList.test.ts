@@ -103,8 +103,19 @@ it.each(['', '01:02:1O:12'])('does not take the out time for an in time of %j', 
   );
 });
 
-it('does not name a hit after its row number', () => {
-  expect(read('No,TC,Name\n1,01:02:14:12,').value.hits[0].name).toBe('');
+it.each([
+  'No,TC,Name\n1,01:02:14:12,',
+  'No,TC\n1,01:02:14:12',
+  'Hit\tTimecode\n1\t01:02:14:12',
+  'TC,No,Reel\n01:02:14:12,1,2',
+  '1\t01:02:14:12\t\t',
+  '1 01:02:14:12',
+])('does not name a hit after its row number in %j', (text) => {
+  expect(read(text).value.hits[0].name).toBe('');
+});
+
+it('keeps a figure that the header calls a name', () => {
+  expect(read('No,Name,TC\n1,42,01:02:14:12').value.hits[0].name).toBe('42');
 });
 
 it('puts new hits in order among the cue’s, and adds none twice', () => {
