@@ -1,10 +1,16 @@
 import { formatRange } from '../format';
-import { formatHz, frequencyToHz, type Frequency, type Pitch } from '../pitch/frequency';
+import {
+  formatHz,
+  frequencyToHz,
+  nearestKey,
+  type Frequency,
+  type Pitch,
+} from '../pitch/frequency';
 import { HZ_RANGE, inRange, type Range } from '../range';
 import { splitMicrotone } from './microtone';
 import { parseNumber } from './number';
 import { accept, refuse, type Parsed } from './parsed';
-import { parsePitch } from './pitch';
+import { checkPitchRange, parsePitch } from './pitch';
 import { tidy } from './tidy';
 
 /** How far a typed pitch may lie from its name. */
@@ -26,12 +32,12 @@ export function parseDetunedPitch(text: string, highestMidi = HIGHEST_AUDIBLE_MI
   const [, name = plain, offset = '0'] = NAME_AND_CENTS.exec(plain) ?? [];
   const pitch = parsePitch(name, highestMidi);
   if (!pitch.ok) return pitch;
-  const cents = parseNumber(offset, {
-    unit: '¢',
-    min: DETUNING_CENTS.min - microtone.cents,
-    max: DETUNING_CENTS.max - microtone.cents,
-  });
-  return cents.ok ? accept({ ...pitch.value, cents: microtone.cents + cents.value }) : cents;
+  const cents = parseNumber(offset, { unit: '¢', ...DETUNING_CENTS });
+  if (!cents.ok) return cents;
+  const detuned = { ...pitch.value, cents: microtone.cents + cents.value };
+  // Signs can add up to more than a semitone, which is further than a name is kept.
+  const keepsName = inRange(detuned.cents, DETUNING_CENTS);
+  return keepsName ? accept(detuned) : checkPitchRange(nearestKey(detuned), highestMidi);
 }
 
 /** @example parseHz('A = 440', HZ_RANGE), parseHz('0,44 kHz', HZ_RANGE) // 440 */

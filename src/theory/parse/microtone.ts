@@ -12,12 +12,12 @@ const SIGNS = [
   { words: / down 1 eighth tone/i, accidental: '', cents: -25 },
 ];
 /** A name with commas ends with the same pitch in cents: D4 down 1 syntonic comma (D4 -13.7). */
-const RESTATED = / (?:up|down) \d[^()]*\(([a-g][^()]*)\)$/i;
+const RESTATED = / (?:up|down) \d[^()]*\(([a-g]\S*) ([+-]?\d{1,3}(?:\.\d+)?)¢?\)$/i;
 
 /** @example splitMicrotone('E quarter-flat 5 +1.3') // { rest: 'E 5 +1.3', cents: -50 } */
 export function splitMicrotone(text: string): { rest: string; cents: number } {
   const sign = SIGNS.find(({ words }) => words.test(text));
-  return sign
-    ? { rest: text.replace(sign.words, sign.accidental), cents: sign.cents }
-    : { rest: RESTATED.exec(text)?.[1] ?? text, cents: 0 };
+  if (sign) return { rest: text.replace(sign.words, sign.accidental), cents: sign.cents };
+  const [, name = text, cents = '0'] = RESTATED.exec(text) ?? [];
+  return { rest: name, cents: Number(cents) };
 }

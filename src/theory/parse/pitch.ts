@@ -29,7 +29,11 @@ export function parsePitch(text: string, highestMidi = MIDI_RANGE.max): Parsed<P
   }
   const [, letter, , octave] = match;
   const midi = (Number(octave) + 1) * 12 + LETTER_SEMITONES[letter] + alteration;
-  return inRange(midi, { ...MIDI_RANGE, max: highestMidi })
-    ? accept({ midi, cents: 0, alteration })
+  return checkPitchRange({ midi, cents: 0, alteration }, highestMidi);
+}
+
+export function checkPitchRange(pitch: Pitch, highestMidi: number): Parsed<Pitch> {
+  return inRange(pitch.midi, { ...MIDI_RANGE, max: highestMidi })
+    ? accept(pitch)
     : refuse(`Out of range. Use C-1 to ${pitchName(highestMidi, 'sharps')}.`);
 }

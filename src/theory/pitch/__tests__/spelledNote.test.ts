@@ -173,6 +173,13 @@ describe('in Helmholtz–Ellis', () => {
     expect(playedHz(above('A3', '7/4', 'just'), 'written')).toBeCloseTo(385, 9);
   });
 
+  it('reads back a name whose signs add up to over a semitone', () => {
+    const name = nameAndCents(above('C4', '121/64', 'just').written, 1);
+
+    // 121/64 is 1102.6 cents, and is written on B♭.
+    expect(typed(name)).toEqual({ midi: 71, cents: expect.closeTo(2.6, 6) });
+  });
+
   it('names each sign in words, the highest prime first', () => {
     expect(describeNote(above('C4', '35/32', 'just'))).toBe(
       '286.15 Hz, D4 −44.9¢, written D4 down 1 septimal comma down 1 syntonic comma (D4 −44.9)',
