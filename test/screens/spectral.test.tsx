@@ -182,6 +182,15 @@ it('shares the inputs and every result as text', async () => {
   ]);
 });
 
+it('lists the selection in shared text', async () => {
+  const { sharing } = await launch('/spectral?tones=110,165&chord=selected&selected=a,a+b');
+  await pressInBar('Share as text');
+
+  expect(sharing.sharedText?.split('\n\n')).toContain(
+    'Selected\na = 110 Hz, A2 0.0¢\na+b = 275 Hz, C♯4 −13.7¢',
+  );
+});
+
 it('leaves a tone playing after a double tap on its button', async () => {
   await launch('/spectral?tones=400,500');
   await doubleTap('Play a+b', 'Stop a+b');

@@ -23,12 +23,13 @@ export default function SpectralScreen(): ReactNode {
   const { wide, compact } = useLayout();
   const spectrum = spellSpectrum(inputs.tones, notation);
   const chord = chordOf(spectrum, inputs.chord, inputs.selected);
+  const selection = inputs.chord === 'selected' ? chord : [];
   const tableOf = compact ? spectrumRows : combinationRows;
 
   return (
     <ModuleFrame
       moduleId="spectral"
-      shareText={() => spectralText(spectrum, notation)}
+      shareText={() => spectralText(spectrum, selection, notation)}
       shareFiles={[musicXmlShare(() => spectrumScore(spectrum, chord, notation))]}
       stage={<SpectralStage spectrum={spectrum} chord={chord} />}
       controls={

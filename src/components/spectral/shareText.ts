@@ -1,8 +1,9 @@
-import { toneLetter } from '@/src/theory/pitch/combinationTones';
+import { toneLetter, type SpectrumPitch } from '@/src/theory/pitch/combinationTones';
 import { FIT_CENTS } from '@/src/theory/pitch/impliedFundamental';
 import { describeNote, type PitchReference } from '@/src/theory/pitch/names';
+import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
-import { describeFundamental, describeTone, KIND_TITLES } from './toneText';
+import { describeFundamental, describePitch, describeTone, KIND_TITLES } from './toneText';
 
 function section(title: string, lines: string[]): string {
   return [title, ...(lines.length > 0 ? lines : ['None'])].join('\n');
@@ -10,6 +11,7 @@ function section(title: string, lines: string[]): string {
 
 export function spectralText(
   { inputs, tones, fundamentals }: SpelledSpectrum,
+  selection: Spelled<SpectrumPitch>[],
   reference: PitchReference,
 ): string {
   return [
@@ -17,6 +19,7 @@ export function spectralText(
       `Spectral, at A4 = ${reference.a4Hz} Hz`,
       inputs.map((input, index) => `${toneLetter(index)} = ${describeNote(input)}`),
     ),
+    ...(selection.length > 0 ? [section('Selected', selection.map(describePitch))] : []),
     section(
       `Implied fundamentals, within ${FIT_CENTS} cents`,
       fundamentals.map(describeFundamental),
