@@ -35,6 +35,14 @@ describe('a row', () => {
     expect(screen.getByText('Starts at 0:05.3 and lasts 3 s')).toBeOnTheScreen();
   });
 
+  it('cannot be swiped away while it is refused', async () => {
+    await launchTrack(PIECE);
+    await press('Edit bar 3');
+    await type('Meter', '3/65');
+    const [sheet] = screen.UNSAFE_getAllByProps({ stackPresentation: 'formSheet' });
+    expect(sheet.props.gestureEnabled).toBe(false);
+  });
+
   it('stays open, with the cause, while it is refused', async () => {
     const { trackText } = await launchTrack(PIECE);
     await press('Edit bar 3');

@@ -4,9 +4,9 @@ import { useRowEditor } from '@/src/hooks/track/useRowEditor';
 import { spacing } from '@/src/theme';
 import { barsOfRow } from '@/src/theory/time/track/timing';
 import { FormRow } from '../editor/FormRow';
+import { FormSheet } from '../editor/FormSheet';
 import { Button } from '../ui/Button';
 import { Inset } from '../ui/Inset';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { FormBox, LabeledBox } from './FormParts';
 import { RowPreview } from './RowPreview';
@@ -26,9 +26,9 @@ export function RowSheet({ openedIndex }: Props): ReactNode {
   const rowCount = preview.rows.length;
 
   return (
-    <Sheet
+    <FormSheet
       title={nameBars(firstBar, preview.rows[index].barCount)}
-      leading={{ label: 'Cancel', onPress: editor.cancel }}
+      form={editor}
       trailing={{ label: isNew ? 'Add' : 'Done', onPress: editor.finish }}
     >
       <Inset>
@@ -84,7 +84,7 @@ export function RowSheet({ openedIndex }: Props): ReactNode {
           </FormRow>
         )}
       </Inset>
-    </Sheet>
+    </FormSheet>
   );
 }
 

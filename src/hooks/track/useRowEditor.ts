@@ -21,6 +21,9 @@ interface RowEditor {
   form: RowForm;
   /** The track as the form would leave it or, while that is refused, as it stands. */
   preview: TimedTrack;
+  /** Why the form is refused. */
+  problem: string | null;
+  /** That, or why the last action was. */
   message: string | null;
   change(change: Partial<RowForm>): void;
   /** Commits the form, unless it is refused. Returns whether it did. */
@@ -80,6 +83,7 @@ export function useRowEditor(openedIndex: number): RowEditor {
     isNew,
     form,
     preview,
+    problem: draft.message,
     message: draft.message ?? actionMessage,
     change(change) {
       setActionMessage(null);
