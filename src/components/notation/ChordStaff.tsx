@@ -4,11 +4,11 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { colors, MONO_ADVANCE, spacing, typography } from '@/src/theme';
 import { formatSigned } from '@/src/theory/format';
 import type { SpelledNote } from '@/src/theory/pitch/spelledNote';
+import { spreadLabels } from '../drawing/spreadLabels';
 import { Text } from '../ui/Text';
 import { layOutChord } from './chordLayout';
 import { CHORD_MARGINS, ChordMeasure } from './ChordMeasure';
 import { PitchName } from './PitchName';
-import { spreadLabels } from './spreadLabels';
 import { fitStaff, yOf } from './staffGeometry';
 import { CLEF_SPACES, StaffLines } from './StaffLines';
 

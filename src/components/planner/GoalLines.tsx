@@ -5,8 +5,9 @@ import { colors, spacing, withOpacity } from '@/src/theme';
 import type { PlanQuery } from '@/src/theory/time/planner/plan';
 import { formatBpm } from '@/src/theory/time/tempo';
 import { Drawing } from '../drawing/Drawing';
+import { spreadLabels } from '../drawing/spreadLabels';
 import { Text } from '../ui/Text';
-import { spreadApart, type TempoAxis } from './staircaseGeometry';
+import type { TempoAxis } from './staircaseGeometry';
 
 const NAME_HEIGHT = 16;
 
@@ -28,7 +29,7 @@ export function GoalLines({ label, query, heightOf, bounds, named }: Props): Rea
     { name: 'Start', bpm: query.startBpm, color: colors.label },
   ].sort((a, b) => b.bpm - a.bpm);
   const heights = goals.map(({ bpm }) => heightOf(bpm));
-  const nameHeights = spreadApart(heights, NAME_HEIGHT, bounds.bottom);
+  const nameHeights = spreadLabels(heights, NAME_HEIGHT, bounds.bottom);
 
   return (
     <>

@@ -17,14 +17,3 @@ export function treadLabel(tempo: string, treadWidth: number, fontSize: number):
   const room = Math.floor((treadWidth - LABEL_MARGIN) / (fontSize * MONO_ADVANCE));
   return tempo.length <= room ? tempo : `${tempo.slice(0, room - 1).replace(/\.$/, '')}…`;
 }
-
-/** Moves heights, given from the top down, until they are `gap` apart and none is past `bottom`. */
-export function spreadApart(heights: number[], gap: number, bottom: number): number[] {
-  const pushedDown: number[] = [];
-  for (const height of heights) {
-    pushedDown.push(Math.max(height, (pushedDown.at(-1) ?? -Infinity) + gap));
-  }
-  return pushedDown.map((height, index) =>
-    Math.min(height, bottom - gap * (heights.length - 1 - index)),
-  );
-}
