@@ -4,11 +4,13 @@ import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { StayAwake } from '@/src/components/frame/StayAwake';
 import { MicNotice } from '@/src/components/microphone/MicNotice';
 import { SavedSection } from '@/src/components/saved/SavedSection';
+import { AnalysisHeading } from '@/src/components/spectrogram/AnalysisHeading';
 import { AnalysisPanel } from '@/src/components/spectrogram/AnalysisPanel';
 import { AnalysisStage } from '@/src/components/spectrogram/AnalysisStage';
 import { EmptyStage } from '@/src/components/spectrogram/EmptyStage';
 import { IntakeStage } from '@/src/components/spectrogram/IntakeStage';
 import { momentScore } from '@/src/components/spectrogram/momentScore';
+import { PartialButtons } from '@/src/components/spectrogram/PartialButtons';
 import { spectrogramText } from '@/src/components/spectrogram/shareText';
 import { SpectrogramActions } from '@/src/components/spectrogram/SpectrogramActions';
 import { SpectrogramBar } from '@/src/components/spectrogram/SpectrogramBar';
@@ -29,6 +31,7 @@ export default function SpectrogramScreen(): ReactNode {
   const cursor = useCursor(audio?.samples);
   const playback = useFilePlayback(analysis);
   const { moment } = cursor;
+  const partials = moment?.partials ?? [];
 
   function renderStage(): ReactNode {
     if (state.phase !== 'idle') return <IntakeStage state={state} />;
@@ -60,13 +63,19 @@ export default function SpectrogramScreen(): ReactNode {
             : []
         }
         stage={renderStage()}
-        stageHeight={compact ? 330 : 560}
+        stageHeight={compact ? 306 : 560}
         notice={micDenied && <MicNotice meanwhile="You can still import a file." />}
+        results={analysis && audio && !compact && <AnalysisHeading analysis={analysis} />}
         details={
           analysis && audio ? (
-            <AnalysisPanel analysis={analysis} cursor={cursor} />
+            <AnalysisPanel cursor={cursor} />
           ) : (
             <SavedSection moduleId="spectrogram" />
+          )
+        }
+        selectionActions={
+          partials.length > 0 && (
+            <PartialButtons partials={partials} selectedHz={cursor.selectedHz} />
           )
         }
         actions={

@@ -63,6 +63,16 @@ export const scenes = [
     act: (page) => importPhrase(page, 'Cello phrase.wav'),
   },
   {
+    name: 'spectrogram-chord',
+    path: '/spectrogram',
+    async act(page) {
+      await importPhrase(page, 'Cello phrase.wav');
+      const partials = page.getByRole('button', { name: / dB/ });
+      for (const index of [0, 2, 4]) await partials.nth(index).click();
+      await page.getByLabel(/^Chord:/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'spectrogram-stretched',
     path: '/spectrogram',
     act: (page) => importAndTap(page, 'Bass E1.wav', wavFile(pluckedNote(41.2), SAMPLE_RATE)),

@@ -31,6 +31,8 @@ interface Props extends Shares {
   notice?: ReactNode;
   /** Buttons that stay at the foot. */
   actions: ReactNode;
+  /** Plain buttons for what is selected, in a row above those. */
+  selectionActions?: ReactNode;
 }
 
 /** What every module's screen is laid out in. */
@@ -50,6 +52,7 @@ export function ModuleFrame(props: Props): ReactNode {
     list,
     notice,
     actions,
+    selectionActions,
   } = props;
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
@@ -75,6 +78,7 @@ export function ModuleFrame(props: Props): ReactNode {
   );
   const foot = (
     <>
+      {selectionActions && <View style={styles.selectionActions}>{selectionActions}</View>}
       {notice}
       <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
         {actions}
@@ -137,6 +141,11 @@ const styles = StyleSheet.create({
   panel: {
     width: sizes.panelWidth,
     borderLeftWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  selectionActions: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
   actions: {

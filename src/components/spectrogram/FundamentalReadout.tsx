@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 78,
+    minHeight: 56,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.stage,
   },

@@ -1,24 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TONE_COUNT } from '@/src/data/modules/spectral';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
-import { strongest } from '@/src/dsp/spectrum/peaks';
 import type { Moment } from '@/src/dsp/spectrum/moment';
-import { useChordSound } from '@/src/hooks/useChordSound';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useNotation } from '@/src/hooks/useNotation';
 import { useStrike } from '@/src/hooks/useStrike';
 import { colors, spacing } from '@/src/theme';
 import { describeNote } from '@/src/theory/pitch/names';
-import { noteAt, playedHz, type SpelledNote } from '@/src/theory/pitch/spelledNote';
+import { noteAt, playedHz } from '@/src/theory/pitch/spelledNote';
 import { formatTime } from '@/src/theory/time/clock';
-import { OpenTonesButton } from '../frame/OpenTonesButton';
 import { GrandStaff } from '../notation/GrandStaff';
 import { PlaybackSegments } from '../notation/PlaybackSegments';
 import { StaffBar } from '../notation/StaffBar';
 import { Hint } from '../ui/Hint';
-import { PlayButton } from '../ui/PlayButton';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 import { FUNDAMENTAL_REMARKS, listingRule } from './analysisText';
@@ -34,18 +29,12 @@ interface Props {
 /** The fundamental and the partials at the cursor. */
 export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode {
   const { timeMs, fundamental } = moment;
-  const { wide, compact } = useLayout();
+  const { wide } = useLayout();
   const [{ playback }, change] = useInputs(spectrogramInputs);
   const notation = useNotation();
   const strike = useStrike();
   const partials = moment.partials.map((peak) => ({ ...peak, ...noteAt(peak.hz, notation) }));
   const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
-
-  /** The selection, or without one the `count` strongest. */
-  function chosen(count: number): SpelledNote[] {
-    return selection.length > 0 ? selection : strongest(partials, count);
-  }
-  const together = useChordSound('spectrogram/partials', chosen(partials.length), playback);
 
   const partialsBar = <SectionBar title="Partials" note={`at ${formatTime(timeMs)}`} />;
   if (partials.length === 0) {
@@ -82,16 +71,7 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
         <StaffBar>
           <PlaybackSegments value={playback} onChange={(next) => change({ playback: next })} />
         </StaffBar>
-        <GrandStaff notes={notes} chord={selection} height={compact ? 140 : 156} space={8} />
-      </View>
-      <View style={styles.buttons}>
-        <PlayButton
-          sound={together}
-          label={selectedHz.length > 0 ? 'Play selected' : 'Play together'}
-          look="plain"
-          flex={1}
-        />
-        <OpenTonesButton from="spectrogram" tones={chosen(TONE_COUNT.max)} look="plain" flex={1} />
+        <GrandStaff notes={notes} chord={selection} height={140} space={8} />
       </View>
       <PartialsTable partials={partials} selectedHz={selectedHz} onToggle={onToggle} />
       <Hint>
@@ -102,11 +82,10 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  notation: { padding: spacing.sm, backgroundColor: colors.stage },
+  notation: { padding: spacing.sm, paddingBottom: 0, backgroundColor: colors.stage },
   remark: {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
     backgroundColor: colors.stage,
   },
-  buttons: { flexDirection: 'row', marginTop: -spacing.sm, backgroundColor: colors.stage },
 });
