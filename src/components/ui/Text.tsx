@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { textScaleLimit, typography, type TextVariant } from '@/src/theme';
 
 const PROSE: TextVariant[] = ['listItem', 'body', 'caption', 'footnote', 'strong', 'section'];
@@ -7,7 +7,7 @@ const PROSE: TextVariant[] = ['listItem', 'body', 'caption', 'footnote', 'strong
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: string;
-  /** Keeps to one line, shrinking to fit it. */
+  /** Keeps to one line, shrinking to fit it. A label at the smallest size is cut short instead. */
   fit?: boolean;
 }
 
@@ -15,6 +15,8 @@ interface Props extends TextProps {
 export const Text = memo(function Text(props: Props): ReactNode {
   const { variant = 'body', color, fit, style, ...rest } = props;
   const isProse = !fit && PROSE.includes(variant);
+  // iOS ignores `minimumFontScale`, and `minimumFontSize` never reaches it, so shrinking has no floor.
+  const isSmallest = variant === 'label' && PixelRatio.getFontScale() <= 1;
   return (
     <NativeText
       style={[
@@ -26,7 +28,7 @@ export const Text = memo(function Text(props: Props): ReactNode {
       ]}
       maxFontSizeMultiplier={isProse ? textScaleLimit.prose : textScaleLimit.fitted}
       numberOfLines={fit ? 1 : undefined}
-      adjustsFontSizeToFit={fit}
+      adjustsFontSizeToFit={fit && !isSmallest}
       {...rest}
     />
   );
