@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '@/src/hooks/useLayout';
 import type { LiveMoment } from '@/src/hooks/useModulationSound';
-import { spacing } from '@/src/theme';
+import { colors, spacing } from '@/src/theme';
 import { formatPathTempos, pathTempos } from '@/src/theory/time/planner/describe';
 import type { Path, PlanQuery } from '@/src/theory/time/planner/plan';
 import { Text } from '../ui/Text';
@@ -62,6 +62,7 @@ export function PathStage({ query, path, moment }: Props): ReactNode {
             width={width}
             height={floor}
             heightOf={heightOf}
+            labelBackground={colors.stage}
             moment={moment}
           />
         </View>

@@ -21,12 +21,15 @@ interface Props {
   /** Of the stairs alone. The markings hang below. */
   height: number;
   heightOf: TempoAxis;
+  /** Behind each tempo, to hide a line that would run through it. */
+  labelBackground?: string;
   /** Given for the selected path, which is lit and follows the sound. */
   moment: LiveMoment | null;
 }
 
 /** A tread for each tempo, and a marking under each change. Whatever holds it puts it in words. */
-export function Staircase({ path, size, width, height, heightOf, moment }: Props): ReactNode {
+export function Staircase(props: Props): ReactNode {
+  const { path, size, width, height, heightOf, labelBackground, moment } = props;
   const { stroke, fontSize, labelHeight } = SIZES[size];
   const tempos = pathTempos(path);
   const tops = tempos.map(heightOf);
@@ -48,14 +51,16 @@ export function Staircase({ path, size, width, height, heightOf, moment }: Props
           return (
             <Fragment key={index}>
               <View style={[styles.tread, tread, column, { top: top - stroke / 2 }]} />
-              <Text
-                variant="value"
-                color={isTarget ? colors.teal : colors.text}
-                allowFontScaling={false}
-                style={[column, styles.tempo, { top: top - labelHeight, fontSize }]}
-              >
-                {treadLabel(tempo, treadWidth, fontSize)}
-              </Text>
+              <View style={[column, styles.tempo, { top: top - labelHeight }]}>
+                <Text
+                  variant="value"
+                  color={isTarget ? colors.teal : colors.text}
+                  allowFontScaling={false}
+                  style={[styles.figure, { fontSize, backgroundColor: labelBackground }]}
+                >
+                  {treadLabel(tempo, treadWidth, fontSize)}
+                </Text>
+              </View>
             </Fragment>
           );
         })}
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
   staircase: { pointerEvents: 'none' },
   riser: { position: 'absolute' },
   tread: { position: 'absolute', bottom: 0 },
-  tempo: { position: 'absolute', textAlign: 'center' },
+  tempo: { position: 'absolute', alignItems: 'center' },
+  figure: { paddingHorizontal: 1.5 },
   leader: { position: 'absolute', bottom: -4, width: 1, marginLeft: -0.5 },
 });

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlayingBarHeightContext } from '@/src/context/playingBarHeight';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, spacing, typography } from '@/src/theme';
 import { formatFixed } from '@/src/theory/format';
@@ -23,7 +24,10 @@ interface Props {
 }
 
 export function RatioStage({ result }: Props): ReactNode {
-  const { compact, stageWidth } = useLayout();
+  const { wide, compact, stageWidth } = useLayout();
+  const playingBarHeight = use(PlayingBarHeightContext);
+  // The wheel makes room for the playing bar, so that the buttons under the stage stay in view.
+  const wheelSize = Math.round(stageWidth * 0.42 - (wide ? playingBarHeight : 0));
   const decimal = formatRatioDecimal(result.ratio, 6);
   const cents = formatFixed(result.cents, 2);
 
@@ -51,7 +55,7 @@ export function RatioStage({ result }: Props): ReactNode {
         <View style={styles.fraction}>
           <BigFraction ratio={result.ratio} width={stageWidth * 0.45} large />
         </View>
-        <RatioWheel result={result} size={Math.round(stageWidth * 0.42)} />
+        <RatioWheel result={result} size={wheelSize} />
       </View>
       <StatRow>
         <Stat label="Decimal" value={decimal} />

@@ -8,7 +8,7 @@ import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { NARROW_WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
-import type { Column } from '../ui/Table';
+import { GUTTER, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { NearestPitch } from './NearestPitch';
 import { toneRows } from './toneRows';
@@ -47,10 +47,11 @@ const SOURCES: PitchColumn = {
 const SEMITONE_COLUMNS: PitchColumn[] = [
   HZ,
   { title: 'Pitch', width: 68, cell: (pitch) => <NearestPitch tone={pitch} /> },
+  GUTTER,
   SOURCES,
 ];
 const MICROTONE_COLUMNS: PitchColumn[] = [
-  { ...HZ, width: 60 },
+  HZ,
   { title: 'Pitch', width: 40, cell: (pitch) => <NearestPitch tone={pitch} stacked /> },
   NARROW_WRITTEN_COLUMN,
   SOURCES,

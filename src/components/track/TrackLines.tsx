@@ -24,6 +24,8 @@ const FONT_SIZE = typography.caption.fontSize;
 const NOTE_SIZE = 20;
 /** In characters. A longer one is shown without its groups. */
 const LONGEST_METER = 9;
+/** In characters. A longer one has a line of its own, under the bar and the meter. */
+const LONGEST_INLINE_MARK = 3;
 
 export function ColumnHeadings(): ReactNode {
   return (
@@ -69,6 +71,8 @@ export const RowLine = memo(function RowLine({
   const time = formatTrackTime(bar.startSeconds);
   const spelled = meterWord(meter);
   const ink = current ? colors.accent : colors.text;
+  const markBox = mark && <MarkBox mark={mark} size={18} color={ink} />;
+  const hasLongMark = (mark?.length ?? 0) > LONGEST_INLINE_MARK;
 
   return (
     <View style={styles.line}>
@@ -89,21 +93,26 @@ export const RowLine = memo(function RowLine({
           />
         }
       >
-        <View style={[styles.cell, styles.wrapping, styles.bar]}>
-          <Text
-            variant="number"
-            color={current ? colors.accent : colors.textSecondary}
-            allowFontScaling={false}
-            style={styles.figure}
-          >
-            {bar.number}
-          </Text>
-          {mark && <MarkBox mark={mark} size={18} color={ink} />}
+        <View style={styles.barAndMeter}>
+          <View style={styles.columns}>
+            <View style={[styles.cell, styles.wrapping, styles.bar]}>
+              <Text
+                variant="number"
+                color={current ? colors.accent : colors.textSecondary}
+                allowFontScaling={false}
+                style={styles.figure}
+              >
+                {bar.number}
+              </Text>
+              {!hasLongMark && markBox}
+            </View>
+            <Text variant="value" color={ink} fit style={[styles.meter, styles.figure]}>
+              {spelled.length > LONGEST_METER ? formatSignature(meter) : spelled}
+              <Text variant="smallNumber"> ×{barCount}</Text>
+            </Text>
+          </View>
+          {hasLongMark && <View style={styles.cell}>{markBox}</View>}
         </View>
-        <Text variant="value" color={ink} fit style={[styles.meter, styles.figure]}>
-          {spelled.length > LONGEST_METER ? formatSignature(meter) : spelled}
-          <Text variant="smallNumber"> ×{barCount}</Text>
-        </Text>
         <View style={[styles.cell, styles.wrapping, styles.tempo]}>
           {tempo && <TempoCell tempo={tempo} bar={bar} color={ink} />}
         </View>
@@ -209,6 +218,8 @@ const styles = StyleSheet.create({
   figure: { fontSize: FONT_SIZE },
   bar: { flex: 5.5 },
   meter: { flex: 9 },
+  barAndMeter: { flexGrow: 5.5 + 9, flexBasis: spacing.sm },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tempo: { flex: 9.5 },
   time: { width: 56, textAlign: 'right' },
   loop: { position: 'absolute', top: 0, bottom: 0, width: 3, backgroundColor: colors.teal },
