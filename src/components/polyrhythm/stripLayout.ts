@@ -1,4 +1,4 @@
-import { drawnTextSizes } from '@/src/theme';
+import { drawnTextSizes } from '@/src/theme/textSizes';
 import { formatPosition, type AttackPoint } from '@/src/theory/time/polyrhythm';
 
 const FULL = { laneHeight: 24, dotSize: 12, numberSize: drawnTextSizes.large, positionLines: 1 };
