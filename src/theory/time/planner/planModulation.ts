@@ -15,7 +15,7 @@ interface Candidate {
 }
 
 const ALTERNATIVE_COUNT = 5;
-const QUICK_STEPS = 4;
+const QUICK_STEPS = 3;
 
 /**
  * The best chains of metric modulations from one tempo to another.

@@ -2,6 +2,7 @@ import { firstIndexWhere } from '../../bisect';
 import type { Range } from '../../range';
 import { forEachSliced, type Sliced } from '../../sliced';
 import type { Move } from './moves';
+import type { PlanQuery } from './plan';
 
 /** Every folded rise that some number of steps can make. */
 interface Table {
@@ -31,21 +32,30 @@ function tableOf(costs: Map<number, number>): Table {
   return { ascending: [...costs.keys()].sort((a, b) => a - b), costs };
 }
 
+/** They hold for any tempo, so each is made once. */
+const tablesByTuplet = new Map<number, Table[]>();
+
 /** Tables for half the steps are enough, since a longer run of steps is two halves. */
-export function* createReach(moves: Map<number, Move>, maxSteps: number): Sliced<Reach> {
+export function* createReach(
+  moves: Map<number, Move>,
+  { maxSteps, maxTuplet }: PlanQuery,
+): Sliced<Reach> {
   const oneStep = new Map<number, number>();
   moves.forEach(({ rise, cost }) => keepCheapest(oneStep, rise, cost));
-  const tables = [tableOf(new Map([[0, 0]])), tableOf(oneStep)];
+  const made = tablesByTuplet.get(maxTuplet) ?? [tableOf(new Map([[0, 0]]))];
+  tablesByTuplet.set(maxTuplet, made);
 
-  while (tables.length <= Math.ceil(maxSteps / 2)) {
+  const halfSteps = Math.ceil(maxSteps / 2);
+  for (let stepCount = made.length; stepCount <= halfSteps; stepCount += 1) {
     const costs = new Map<number, number>();
-    yield* forEachSliced(tables[tables.length - 1].costs, ([rise, cost]) =>
+    yield* forEachSliced(made[stepCount - 1].costs, ([rise, cost]) =>
       oneStep.forEach((stepCost, stepRise) =>
         keepCheapest(costs, rise + stepRise, cost + stepCost),
       ),
     );
-    tables.push(tableOf(costs));
+    made[stepCount] = tableOf(costs);
   }
+  const tables = made.slice(0, halfSteps + 1);
   return { tables, longerCosts: Array.from({ length: maxSteps + 1 }, () => new Map()) };
 }
 

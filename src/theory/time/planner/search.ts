@@ -24,7 +24,7 @@ export function* createSearch(query: PlanQuery): Sliced<Search> {
   return {
     query,
     moves,
-    reach: yield* createReach(moves, maxSteps),
+    reach: yield* createReach(moves, query),
     firstMoves: Array.from({ length: maxSteps + 1 }, () => new Map()),
     allowed: heightsNear(startBpm, startBpm, Infinity),
     viaWindows: viaBpms.map((bpm) => heightsNear(startBpm, bpm, tolerance)),
