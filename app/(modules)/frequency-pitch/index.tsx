@@ -26,7 +26,7 @@ import { spellFrequency } from '@/src/theory/pitch/spelledPitch';
 export default function FrequencyPitchScreen(): ReactNode {
   const [{ a4Hz }, change] = useInputs(frequencyPitchInputs);
   const draft = useLinkedDraft();
-  const notation = { ...useNotation(), a4Hz };
+  const notation = useNotation(a4Hz);
   const { heldTone, strike } = usePitchSound();
   const copy = useCopy();
   const tick = useHapticTick();
