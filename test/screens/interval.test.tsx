@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, edit, followLink, press, pressInBar, textBox, type } from '../actions';
+import { button, edit, press, pressInBar, type } from '../actions';
 import { launch } from '../launch';
 
 const selected = (ratio) => screen.getByLabelText(new RegExp(`^Selected: ${ratio},`));

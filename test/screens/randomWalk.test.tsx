@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { TextInput } from 'react-native';
 import { MODULES } from '@/src/data/modules';
 import { createStore } from '@/src/services/storage/store';
