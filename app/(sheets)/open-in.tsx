@@ -46,7 +46,7 @@ export default function OpenInSheet(): ReactNode {
       <Hint>{summary}</Hint>
       {handovers.map(({ kind: taken, to, viewTitle, blurb, params }) => (
         <ModuleRow
-          key={`${taken} ${to}`}
+          key={`${to} ${blurb}`}
           module={{ ...moduleById(to), title: viewTitle ?? moduleById(to).title, blurb }}
           locked={!canOpen(moduleById(to), entitlement)}
           onPress={() => handOver(to, params(valueFor(to, taken), origin))}
