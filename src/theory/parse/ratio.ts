@@ -53,6 +53,7 @@ interface Reader extends TokenReader {
 
 const POWERS: Range = { min: -24, max: 24 };
 const MAX_DIGITS = 4000;
+const MAX_TERM = 10n ** BigInt(MAX_DIGITS) - 1n;
 const TOO_LARGE = `Too large: over ${formatGrouped(MAX_DIGITS)} digits.`;
 const BAD_POWER = `A power is a whole number from ${formatRange(POWERS)}.`;
 
@@ -134,8 +135,7 @@ function calculate(tokens: string[]): Calculation {
   if (peek(reader) !== undefined) throw unexpected(reader);
 
   const ratio = factorsToRatio(withinSize(product));
-  const tooLarge = 10n ** BigInt(MAX_DIGITS);
-  if (ratio.n >= tooLarge || ratio.d >= tooLarge) throw new Refusal(TOO_LARGE);
+  if (ratio.n > MAX_TERM || ratio.d > MAX_TERM) throw new Refusal(TOO_LARGE);
   // Numbers too large to factor may have canceled to ones that are not.
   const primeFactors = primePowers(product) ?? primePowersOf(ratio);
   return { ratio, primeFactors, stack: reader.stack };

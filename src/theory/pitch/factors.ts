@@ -1,4 +1,5 @@
 import { Fraction } from 'fraction.js';
+import { integersFrom } from '../range';
 import { coprimeRatio, log2 } from './ratio';
 
 /**
@@ -14,11 +15,23 @@ export interface PrimePower {
 }
 
 /** These bound the time that one number can take. */
-const LAST_DIVISOR = 1024n;
+const LAST_DIVISOR = 1024;
 const LARGEST_TO_SPLIT = 10n ** 60n;
+/** Reducing a fraction with terms this long takes Hermes a few milliseconds. */
+const QUICKLY_REDUCED_DIGITS = 600;
+
+function primesUpTo(last: number): number[] {
+  const primes: number[] = [];
+  for (const number of integersFrom(2, last)) {
+    if (primes.every((prime) => number % prime > 0)) primes.push(number);
+  }
+  return primes;
+}
+
+const DIVISORS = primesUpTo(LAST_DIVISOR).map(BigInt);
 
 function isPrimeBase(base: bigint): boolean {
-  return base < LAST_DIVISOR * LAST_DIVISOR;
+  return base < BigInt(LAST_DIVISOR ** 2);
 }
 
 /** Takes a positive integer. */
@@ -27,17 +40,14 @@ export function factorize(value: bigint): Factors {
 
   const factors = new Map<bigint, number>();
   let rest = value;
-  let divisor = 2n;
-  while (rest > 1n) {
-    if (divisor > LAST_DIVISOR || divisor * divisor > rest) divisor = rest;
-    if (rest % divisor === 0n) {
-      factors.set(divisor, (factors.get(divisor) ?? 0) + 1);
-      rest /= divisor;
-    } else {
-      divisor += divisor === 2n ? 1n : 2n;
+  for (const prime of DIVISORS) {
+    while (rest % prime === 0n) {
+      factors.set(prime, (factors.get(prime) ?? 0) + 1);
+      rest /= prime;
     }
+    if (rest === 1n) return factors;
   }
-  return factors;
+  return factors.set(rest, 1);
 }
 
 export function multiply(left: Factors, right: Factors): Factors {
@@ -59,6 +69,10 @@ function numeratorOf(factors: Factors): bigint {
     (term, [base, power]) => term * base ** BigInt(Math.max(0, power)),
     1n,
   );
+}
+
+function termsOf(factors: Factors): [numerator: bigint, denominator: bigint] {
+  return [numeratorOf(factors), numeratorOf(raise(factors, -1))];
 }
 
 function numeratorBits(factors: Factors): number {
@@ -87,13 +101,18 @@ export function primePowersOf({ n, d }: Fraction): PrimePower[] | null {
   return primePowers(divide(factorize(n), factorize(d)));
 }
 
+/** Two terms share a factor only if their bases do, and without their powers those are often short. */
+function isSurelyReduced(factors: Factors): boolean {
+  if (primePowers(factors) !== null) return true;
+  const bases = new Map([...factors].map(([base, power]) => [base, Math.sign(power)]));
+  if (estimateDigits(bases) > QUICKLY_REDUCED_DIGITS) return false;
+  const [above, below] = termsOf(bases);
+  return new Fraction(above, below).n === above;
+}
+
 export function factorsToRatio(factors: Factors): Fraction {
-  const numerator = numeratorOf(factors);
-  const denominator = numeratorOf(raise(factors, -1));
-  const mayShareFactor = primePowers(factors) === null;
-  return mayShareFactor
-    ? new Fraction(numerator, denominator)
-    : coprimeRatio(numerator, denominator);
+  const terms = termsOf(factors);
+  return isSurelyReduced(factors) ? coprimeRatio(...terms) : new Fraction(...terms);
 }
 
 export function lowerByOctaves(powers: PrimePower[], octaves: number): PrimePower[] {

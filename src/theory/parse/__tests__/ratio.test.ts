@@ -100,6 +100,10 @@ describe('size', () => {
     const prime = 2n ** 521n - 1n;
     expect(answer(`${3n * prime}/${2n * prime}`)).toBe('3/2');
   });
+
+  it('cancels a large prime that two bases share, whatever their powers', () => {
+    expect(answer(`${1031 * 1033}^3/${1031 * 1039}^2`)).toBe(`${1031 * 1033 ** 3}/${1039 ** 2}`);
+  });
 });
 
 describe('prime factors', () => {
