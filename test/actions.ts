@@ -47,7 +47,8 @@ export async function doubleTap(name, nameAfterFirstTap = name) {
 }
 
 export async function pressReturn(label) {
-  fireEvent(textBox(label), 'submitEditing');
+  const box = textBox(label);
+  fireEvent(box, 'submitEditing', { nativeEvent: { text: box.props.value } });
   await settle();
 }
 

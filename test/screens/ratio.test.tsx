@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ratioInputs } from '@/src/data/modules/ratio';
 import {
   button,
@@ -103,6 +103,17 @@ describe('typing', () => {
     await pressEach('Equals', key);
 
     expect(textBox('Expression')).toHaveProp('value', text);
+  });
+
+  it('commits a last keystroke that arrives together with Return', async () => {
+    const { store } = await launch('/ratio');
+    const box = textBox('Expression');
+    await act(async () => {
+      fireEvent.changeText(box, '7/4');
+      fireEvent(box, 'submitEditing', { nativeEvent: { text: '7/4' } });
+    });
+
+    expect(store.get(ratioInputs)).toMatchObject({ expression: '7/4', recent: ['7/4'] });
   });
 
   it('commits what is keyed when it is copied', async () => {

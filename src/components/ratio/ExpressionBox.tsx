@@ -42,9 +42,10 @@ export function ExpressionBox({ entry }: Props): ReactNode {
           showSoftInputOnFocus={false}
           smartInsertDelete={false}
           disableKeyboardShortcuts
-          onChangeText={entry.type}
+          onChangeText={(typed) => entry.edit(({ selection }) => ({ text: typed, selection }))}
           onSelectionChange={({ nativeEvent }) => entry.select(nativeEvent.selection)}
-          onSubmitEditing={entry.submit}
+          // A last keystroke and Return can both arrive before the next render.
+          onSubmitEditing={({ nativeEvent }) => entry.submit(nativeEvent.text)}
           style={[styles.text, { fontSize: Math.max(SMALLEST_SIZE, size) }]}
         />
         {!trouble && <Badge label="Exact" color={colors.green} />}

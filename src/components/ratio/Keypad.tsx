@@ -4,9 +4,8 @@ import { TWELVE_FIFTHS } from '@/src/data/modules/ratio';
 import type { RatioEntry } from '@/src/hooks/ratio/useRatioEntry';
 import { useHapticTick } from '@/src/hooks/useHapticTick';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useStableHandler } from '@/src/hooks/useStableHandler';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
-import { deleteBackward, entryBetween, typeRatio, typeSign } from '@/src/theory/parse/keypad';
+import { pressKey, typeRatio } from '@/src/theory/parse/keypad';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -49,40 +48,15 @@ interface Props {
   keyHeight: number;
 }
 
-export function Keypad({ entry, keyHeight }: Props): ReactNode {
-  const tick = useHapticTick();
-  const { stageWidth } = useLayout();
-
-  // The entry changes at every key, which is no reason to redraw the keys.
-  const press = useStableHandler((key: string) => {
-    tick();
-    if (key === '=') entry.submit();
-    else if (key === 'AC') entry.edit(entryBetween(''));
-    else if (key === TWELVE_FIFTHS) entry.load(key);
-    else if (key === '⌫') entry.edit(deleteBackward(entry));
-    else if (COMMON_RATIOS.includes(key)) entry.edit(typeRatio(entry, key));
-    else entry.edit(typeSign(entry, key));
-  });
-  const chips = stageWidth < ALL_CHIPS_FROM ? COMMON_RATIOS.slice(0, -1) : COMMON_RATIOS;
-
+export function Keypad({ entry: { text, edit, load, submit }, keyHeight }: Props): ReactNode {
+  const press = (sign: string): void => edit((entry) => pressKey(entry, sign));
   return (
     <View style={styles.keypad}>
-      <View style={styles.chips}>
-        <ChipRow>
-          <Chip
-            label="Twelve fifths"
-            selected={entry.text === TWELVE_FIFTHS}
-            onPress={() => press(TWELVE_FIFTHS)}
-          />
-          {chips.map((ratio) => (
-            <Chip key={ratio} label={ratio} numeric onPress={() => press(ratio)} />
-          ))}
-        </ChipRow>
-      </View>
+      <Shortcuts isTwelveFifths={text === TWELVE_FIFTHS} edit={edit} load={load} />
       {ROWS.map((row) => (
         <View key={row[0]} style={[styles.row, { height: keyHeight }]}>
           {row.map((sign) => (
-            <Key key={sign} sign={sign} onPress={() => press(sign)} />
+            <Key key={sign} sign={sign} onPress={sign === '=' ? () => submit(text) : press} />
           ))}
         </View>
       ))}
@@ -90,17 +64,52 @@ export function Keypad({ entry, keyHeight }: Props): ReactNode {
   );
 }
 
+interface ShortcutsProps extends Pick<RatioEntry, 'edit' | 'load'> {
+  isTwelveFifths: boolean;
+}
+
+function Shortcuts({ isTwelveFifths, edit, load }: ShortcutsProps): ReactNode {
+  const tick = useHapticTick();
+  const { stageWidth } = useLayout();
+  const ratios = stageWidth < ALL_CHIPS_FROM ? COMMON_RATIOS.slice(0, -1) : COMMON_RATIOS;
+
+  function loadTwelveFifths(): void {
+    tick();
+    load(TWELVE_FIFTHS);
+  }
+
+  function add(ratio: string): void {
+    tick();
+    edit((entry) => typeRatio(entry, ratio));
+  }
+
+  return (
+    <View style={styles.chips}>
+      <ChipRow>
+        <Chip label="Twelve fifths" selected={isTwelveFifths} onPress={loadTwelveFifths} />
+        {ratios.map((ratio) => (
+          <Chip key={ratio} label={ratio} numeric onPress={() => add(ratio)} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
 interface KeyProps {
   sign: string;
-  onPress(): void;
+  onPress(sign: string): void;
 }
 
 function Key({ sign, onPress }: KeyProps): ReactNode {
+  const tick = useHapticTick();
   const { backgroundColor, ink } = lookOf(sign);
   return (
     <Touchable
       accessibilityLabel={SPOKEN[sign] ?? sign}
-      onPress={onPress}
+      onPress={() => {
+        tick();
+        onPress(sign);
+      }}
       style={[styles.key, { backgroundColor }]}
     >
       {sign === '⌫' ? (

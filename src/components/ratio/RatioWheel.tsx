@@ -102,23 +102,34 @@ export function RatioWheel({ result, size }: Props): ReactNode {
         <Text variant="label" style={[styles.caption, { maxWidth: startRadius * 1.5 }]}>
           {wheel.caption}
         </Text>
-        {spokes.map(({ turn, name }) => {
-          const { x, y } = pointOnCircle(center, nameRadius, turn);
-          const place = { left: x - NAME_BOX.width / 2, top: y - NAME_BOX.height / 2 };
-          return (
-            <Text
-              key={turn}
-              variant="caption"
-              color={turn === 0 ? colors.text : undefined}
-              allowFontScaling={false}
-              style={[styles.name, place]}
-            >
-              {name}
-            </Text>
-          );
-        })}
+        {spokes.map(({ turn, name }) => (
+          <SpokeName
+            key={turn}
+            {...pointOnCircle(center, nameRadius, turn)}
+            name={name}
+            isRoot={turn === 0}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+interface SpokeNameProps extends Point {
+  name: string;
+  isRoot: boolean;
+}
+
+function SpokeName({ x, y, name, isRoot }: SpokeNameProps): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      color={isRoot ? colors.text : undefined}
+      allowFontScaling={false}
+      style={[styles.name, { left: x - NAME_BOX.width / 2, top: y - NAME_BOX.height / 2 }]}
+    >
+      {name}
+    </Text>
   );
 }
 

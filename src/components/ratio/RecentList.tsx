@@ -32,7 +32,7 @@ export function RecentList({ expressions, entry, height }: Props): ReactNode {
             key={expression}
             expression={expression}
             selected={expression === entry.text}
-            onPress={() => entry.load(expression)}
+            onPress={entry.load}
           />
         ))}
       </ScrollView>
@@ -43,13 +43,17 @@ export function RecentList({ expressions, entry, height }: Props): ReactNode {
 interface RowProps {
   expression: string;
   selected: boolean;
-  onPress(): void;
+  onPress(expression: string): void;
 }
 
 function RecentRow({ expression, selected, onPress }: RowProps): ReactNode {
   const result = abridgeRatio(acceptedValue(evaluateRatio(expression)), 7);
   return (
-    <Row label={`${expression} = ${result}`} selected={selected} onPress={onPress}>
+    <Row
+      label={`${expression} = ${result}`}
+      selected={selected}
+      onPress={() => onPress(expression)}
+    >
       <Text
         variant="number"
         color={colors.textSecondary}

@@ -15,7 +15,7 @@ function around({ text, selection }: Entry): [before: string, after: string] {
   return [text.slice(0, selection.start), text.slice(selection.end)];
 }
 
-export function typeSign(entry: Entry, sign: string): Entry {
+function typeSign(entry: Entry, sign: string): Entry {
   const [before, after] = around(entry);
   return sign === '×' || sign === '÷'
     ? entryBetween(`${before.trimEnd()} ${sign} `, after.trimStart())
@@ -44,10 +44,16 @@ export function typeRatio(entry: Entry, ratio: string): Entry {
 }
 
 /** Deletes the selection, or else the sign before the cursor with the spaces around it. */
-export function deleteBackward(entry: Entry): Entry {
+function deleteBackward(entry: Entry): Entry {
   const [before, after] = around(entry);
   if (entry.selection.end > entry.selection.start) return entryBetween(before, after);
   const shortened = [...before.trimEnd()].slice(0, -1).join('');
   // Only × and ÷ keep the space after them.
   return entryBetween(shortened.replace(/([^×÷]) $/, '$1'), after);
+}
+
+/** Any key but =. */
+export function pressKey(entry: Entry, sign: string): Entry {
+  if (sign === 'AC') return entryBetween('');
+  return sign === '⌫' ? deleteBackward(entry) : typeSign(entry, sign);
 }

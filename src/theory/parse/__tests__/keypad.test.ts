@@ -1,4 +1,4 @@
-import { deleteBackward, typeRatio, typeSign } from '../keypad';
+import { pressKey, typeRatio } from '../keypad';
 
 /** One bar marks the cursor, and two mark a selection. */
 function entry(marked) {
@@ -18,7 +18,7 @@ it.each([
   ['×', '3/2|', '3/2 × |'],
   ['÷', '3/2 | 5/4', '3/2 ÷ |5/4'],
 ])('types %s into %s to make %s', (sign, before, after) => {
-  expect(marked(typeSign(entry(before), sign))).toBe(after);
+  expect(marked(pressKey(entry(before), sign))).toBe(after);
 });
 
 it.each([
@@ -41,5 +41,5 @@ it.each([
   ['3🎵|', '3|'],
   ['|3', '|3'],
 ])('deletes from %s to leave %s', (before, after) => {
-  expect(marked(deleteBackward(entry(before)))).toBe(after);
+  expect(marked(pressKey(entry(before), '⌫'))).toBe(after);
 });
