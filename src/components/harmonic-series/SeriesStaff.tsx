@@ -94,7 +94,7 @@ interface CaptionProps {
 
 function Caption({ partial: { number, written }, color }: CaptionProps): ReactNode {
   return (
-    <View style={styles.caption}>
+    <>
       <Text variant="number" color={color}>
         {number}
       </Text>
@@ -102,12 +102,11 @@ function Caption({ partial: { number, written }, color }: CaptionProps): ReactNo
       <Text variant="smallNumber" color={centsColor(written.cents)}>
         {formatSigned(written.cents, 0)}
       </Text>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   stage: { justifyContent: 'center', padding: spacing.sm },
-  caption: { alignItems: 'center', gap: 3 },
 });

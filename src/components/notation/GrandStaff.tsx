@@ -118,14 +118,13 @@ const Column = memo(function Column(props: ColumnProps): ReactNode {
       style={[styles.column, { width }]}
     >
       {selected && <View style={styles.band} />}
-      <View style={{ height }}>
-        <StaffMarks
-          marks={layOutNote({ pitch, step, ottava, showsSign }, head)}
-          staff={{ space, middleCY }}
-          head={head}
-          color={color}
-        />
-      </View>
+      <StaffMarks
+        marks={layOutNote({ pitch, step, ottava, showsSign }, head)}
+        staff={{ space, middleCY }}
+        head={head}
+        color={color}
+        height={height}
+      />
       {tag !== undefined && (
         <Text variant="number" color={color} style={styles.tag}>
           {tag}
@@ -145,6 +144,7 @@ const styles = StyleSheet.create({
   column: {
     flexGrow: 1,
     alignItems: 'center',
+    gap: 2,
     paddingBottom: spacing.xs,
   },
   band: {

@@ -45,31 +45,28 @@ export function FiveLines({ staff, clef }: { staff: StaffGeometry; clef: Clef })
   );
 }
 
+function spanOfBarline(staff: StaffGeometry): { top: number; height: number } {
+  const top = yOf(staff, STAFF_STEPS.max);
+  return { top, height: yOf(staff, STAFF_STEPS.min) - top };
+}
+
 /** An empty grand staff, behind whatever else its parent holds. */
 export function StaffLines(staff: StaffGeometry): ReactNode {
-  const { space } = staff;
-  const top = yOf(staff, STAFF_STEPS.max);
-  const bottom = yOf(staff, STAFF_STEPS.min);
-  const left = space * BRACE_SPACES;
+  const { top, height } = spanOfBarline(staff);
   return (
     <>
       <FiveLines staff={staff} clef={TREBLE} />
       <FiveLines staff={staff} clef={BASS} />
-      <View style={[styles.barline, { left, top, height: bottom - top }]} />
+      <View style={[styles.barline, { left: staff.space * BRACE_SPACES, top, height }]} />
       <MusicGlyph
         glyph={GLYPHS.brace}
         left={0}
-        baseline={bottom}
-        fontSize={bottom - top}
+        baseline={top + height}
+        fontSize={height}
         color={colors.textSecondary}
       />
     </>
   );
-}
-
-function spanOfBarline(staff: StaffGeometry): { top: number; height: number } {
-  const top = yOf(staff, STAFF_STEPS.max);
-  return { top, height: yOf(staff, STAFF_STEPS.min) - top };
 }
 
 /** Ends the staff at its parent's right edge. */

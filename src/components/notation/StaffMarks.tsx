@@ -21,17 +21,19 @@ interface Props {
   staff: StaffGeometry;
   head: Notehead;
   color: string;
+  /** The staff's, where something stands under it. */
+  height?: number;
 }
 
 /** A note or a chord, with its signs and ledger lines. It starts at the staff's top edge. */
-export function StaffMarks({ marks, staff, head, color }: Props): ReactNode {
+export function StaffMarks({ marks, staff, head, color, height }: Props): ReactNode {
   const { space } = staff;
   const ledgerWidth = (HEAD_WIDTHS[head] + 2 * LEDGER_OVERHANG) * space;
   const ottavas = new Set(
     marks.places.map(({ ottava }) => ottava).filter((ottava) => ottava !== 0),
   );
   return (
-    <View style={{ width: marks.width * space }}>
+    <View style={{ width: marks.width * space, height }}>
       {marks.ledgers.map(({ step, x }, index) => (
         <View
           key={index}

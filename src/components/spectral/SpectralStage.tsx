@@ -97,20 +97,19 @@ interface CaptionProps {
 
 function Caption({ pitch }: CaptionProps): ReactNode {
   return (
-    <View style={styles.caption}>
+    <>
       <Text variant="smallNumber" color={colorOf(pitch)}>
         {formatDecimal(pitch.hz, pitch.hz < 1000 ? 1 : 0)}
       </Text>
       <PitchName pitch={pitch.written} variant="smallNumber" />
       <Text variant="smallNumber">{formatSigned(pitch.written.cents, 0)}</Text>
       <View style={[styles.dot, pitch.reinforced && styles.reinforced]} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'space-evenly', padding: spacing.sm },
-  caption: { maxWidth: '100%', alignItems: 'center', gap: 3 },
   dot: { width: 5, height: 5, borderRadius: 2.5 },
   reinforced: { backgroundColor: colors.teal },
 });
