@@ -8,15 +8,10 @@ import { Text } from '../ui/Text';
 import { ObstacleNotice } from './ObstacleNotice';
 import { PathCard } from './PathCard';
 
-function heading({ complete, matched, obstacle }: Plan): {
-  title: string;
-  note?: string;
-} {
-  if (!complete) {
-    return { title: 'Paths', note: 'Searching…' };
-  }
+function heading({ complete, fewestSteps, obstacle }: Plan): { title: string; note?: string } {
+  if (!complete) return { title: 'Paths', note: 'Searching…' };
   if (obstacle) return { title: 'No path' };
-  if (matched) return { title: 'Paths', note: 'Best for each number of steps' };
+  if (fewestSteps) return { title: 'Paths', note: 'Best for each number of steps' };
   return { title: 'Closest alternatives', note: 'No match' };
 }
 

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { plannerInputs } from '@/src/data/modules/planner';
 import type { Path, Plan, PlanQuery } from '@/src/theory/time/planner/plan';
-import { emptyPlan, planModulationInSlices } from '@/src/theory/time/planner/planModulation';
+import { planModulationInSlices, planSoFar } from '@/src/theory/time/planner/planModulation';
 import { useInputs } from '../useInputs';
 import { useSlicedJob } from '../useSlicedJob';
 
@@ -14,7 +14,7 @@ interface PlanState {
 
 /** Starts with an empty plan, so that the previous query's plan is never shown. */
 function* search(query: PlanQuery): Generator<Plan | undefined, Plan> {
-  yield emptyPlan(query);
+  yield planSoFar(query, []);
   return yield* planModulationInSlices(query);
 }
 
@@ -24,7 +24,7 @@ export function usePlan(): PlanState {
   const { result } = useSlicedJob(JSON.stringify(query), () => search(query));
 
   // The cards take longer to draw than their paths to find, so they too yield to typing.
-  const plan = useDeferredValue(result) ?? result ?? emptyPlan(query);
+  const plan = useDeferredValue(result) ?? result ?? planSoFar(query, []);
   const chosen = plan.paths.find(({ id }) => id === chosenId);
   return {
     plan,

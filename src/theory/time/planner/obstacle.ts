@@ -2,91 +2,54 @@ import { exactFraction } from '../../exact';
 import { formatCount } from '../../format';
 import type { Sliced } from '../../sliced';
 import { formatFineBpm } from '../tempo';
-import { nearestRoutes } from './nearest';
-import { pathOf } from './path';
-import { PLAN_LIMITS, type Obstacle, type PlanQuery } from './plan';
-import type { Search } from './search';
-import { viaStops } from './stops';
+import { PLAN_LIMITS, type Obstacle, type Path, type PlanQuery } from './plan';
+import type { Reach } from './reach';
+import { closestPaths } from './search';
 
-/** The closest that any path comes to an intermediate tempo. */
-interface Miss {
-  bpm: number;
-  byBpm: number;
-}
+/** Makes each intermediate tempo the target in turn, until one can't be reached in time. */
+export function* findObstacle(reach: Reach, query: PlanQuery): Sliced<Obstacle | null> {
+  const { viaBpms, maxSteps } = query;
+  const needed = viaBpms.length;
+  if (needed > maxSteps) {
+    const problem = `${needed} intermediate tempos need at least ${needed} steps, and the maximum is ${maxSteps}.`;
+    const remedy = `Allow more steps or remove ${formatCount(needed - maxSteps, 'tempo')}.`;
+    return { viaIndex: maxSteps, nearestBpm: null, message: `${problem} ${remedy}` };
+  }
 
-export function tooManyVias({ viaBpms, maxSteps }: PlanQuery): Obstacle {
-  const count = viaBpms.length;
-  const surplus = formatCount(count - maxSteps, 'tempo');
-  const advice =
-    count <= PLAN_LIMITS.maxSteps ? `Allow more steps or remove ${surplus}.` : `Remove ${surplus}.`;
-  return {
-    viaIndex: maxSteps,
-    nearestBpm: null,
-    message: `${count} intermediate tempos need at least ${count} steps, and the maximum is ${maxSteps}. ${advice}`,
-  };
-}
-
-/** The first intermediate tempo that no path visits in time. */
-export function* unreachableVia(search: Search): Sliced<Obstacle | null> {
-  const { query } = search;
-  for (const viaIndex of query.viaBpms.keys()) {
-    const miss = yield* closestApproach(search, viaIndex);
-    if (miss.byBpm <= query.tolerance) continue;
-
-    const sentences = [
-      describeProblem(query, viaIndex),
-      describeRemedy(miss),
-      describeWiderSearch(query, viaIndex),
-    ];
-    return { viaIndex, nearestBpm: miss.bpm, message: sentences.filter(Boolean).join(' ') };
+  for (const [viaIndex, targetBpm] of viaBpms.entries()) {
+    const toVia = { ...query, targetBpm, viaBpms: viaBpms.slice(0, viaIndex) };
+    const lastStep = maxSteps - (needed - 1 - viaIndex);
+    let closest: Path | undefined;
+    for (let steps = 1; steps <= lastStep && !closest?.matches; steps += 1) {
+      const paths = yield* closestPaths(reach, toVia, { steps, count: 1, viasBy: steps - 1 });
+      for (const path of paths) if (!closest || path.deviation < closest.deviation) closest = path;
+    }
+    if (closest && !closest.matches) {
+      const message = `${describeProblem(query, viaIndex, lastStep)} ${describeRemedy(query, closest)}`;
+      return { viaIndex, nearestBpm: closest.finalBpm, message };
+    }
   }
   return null;
 }
 
-function* closestApproach(search: Search, viaIndex: number): Sliced<Miss> {
-  const { query } = search;
-  const bpm = query.viaBpms[viaIndex];
-  let closest: Miss = { bpm: query.startBpm, byBpm: Infinity };
-
-  for (let stepCount = 1; stepCount <= lastStepFor(query, viaIndex); stepCount += 1) {
-    const origins = yield* viaStops(search, viaIndex, stepCount - 1);
-    for (const route of yield* nearestRoutes(search, { origins, bpm, stepCount, count: 1 })) {
-      const reached = pathOf(search, route).ratio.mul(exactFraction(query.startBpm));
-      const byBpm = reached.sub(exactFraction(bpm)).abs().valueOf();
-      if (byBpm < closest.byBpm) closest = { bpm: reached.valueOf(), byBpm };
-    }
-    if (closest.byBpm <= query.tolerance) break;
-  }
-  return closest;
-}
-
-/** The last step that can visit an intermediate tempo and leave one for each after it. */
-function lastStepFor({ maxSteps, viaBpms }: PlanQuery, viaIndex: number): number {
-  return maxSteps - (viaBpms.length - 1 - viaIndex);
-}
-
-function describeProblem(query: PlanQuery, viaIndex: number): string {
+function describeProblem(query: PlanQuery, index: number, lastStep: number): string {
   const { viaBpms, maxSteps } = query;
-  const lastStep = lastStepFor(query, viaIndex);
-  const via = `Intermediate tempo ${viaIndex + 1} (${formatFineBpm(viaBpms[viaIndex])} BPM)`;
-  const after = viaIndex > 0 ? ` after ${formatFineBpm(viaBpms[viaIndex - 1])} BPM` : '';
+  const via = `Intermediate tempo ${index + 1} (${formatFineBpm(viaBpms[index])} BPM)`;
+  const after = index > 0 ? ` after ${formatFineBpm(viaBpms[index - 1])} BPM` : '';
   const reason = lastStep < maxSteps ? ', and each tempo after it needs a step' : '';
   return `${via} can’t be reached${after} by step ${lastStep}${reason}.`;
 }
 
-/** What is certain to reach it. */
-function describeRemedy({ bpm, byBpm }: Miss): string {
-  const tolerance = exactFraction(byBpm).ceil(2).valueOf();
-  return tolerance <= PLAN_LIMITS.tolerance
-    ? `A tolerance of ±${tolerance} would reach it.`
-    : `Try ${formatFineBpm(bpm)} BPM, the nearest tempo in reach.`;
-}
-
-/** What might reach it. Finding out would take a longer search than the one that was asked for. */
-function describeWiderSearch(query: PlanQuery, viaIndex: number): string | null {
-  const options = [
+/** What is certain to reach it, then what only a longer search could tell. */
+function describeRemedy(query: PlanQuery, closest: Path): string {
+  const tolerance = exactFraction(closest.deviation).ceil(2).valueOf();
+  const certain =
+    tolerance <= PLAN_LIMITS.tolerance
+      ? `A tolerance of ±${tolerance} would reach it.`
+      : `Try ${formatFineBpm(closest.finalBpm)} BPM, the nearest tempo in reach.`;
+  const wider = [
     query.maxSteps < PLAN_LIMITS.maxSteps && 'more steps',
     query.maxTuplet < PLAN_LIMITS.maxTuplet && 'a higher tuplet',
   ].filter(Boolean);
-  return options.length > 0 ? `Allowing ${options.join(' or ')} may also help.` : null;
+  return wider.length > 0 ? `${certain} Allowing ${wider.join(' or ')} may also help.` : certain;
 }

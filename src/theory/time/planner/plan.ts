@@ -1,5 +1,7 @@
 import type { Fraction } from 'fraction.js';
-import type { Pivot } from '../pivot';
+import { exactFraction } from '../../exact';
+import { pivotRatio, type Pivot } from '../pivot';
+import { BPM_DECIMALS } from '../tempo';
 
 /** The highest value of each setting. The search stays exact up to these. */
 export const PLAN_LIMITS = { maxSteps: 6, maxTuplet: 13, tolerance: 0.5 };
@@ -30,6 +32,8 @@ export interface Path {
   /** Its steps' ratios, so that a selection outlasts the search. @example '3/2,7/4' */
   id: string;
   steps: Step[];
+  /** How far the tempo moves, up and down, plus the pivots' costs. Less ranks higher. */
+  effort: number;
   /** The product of the steps' ratios. */
   ratio: Fraction;
   finalBpm: number;
@@ -53,21 +57,47 @@ export interface Obstacle {
 }
 
 export interface Plan {
-  /** What it answers. */
   query: PlanQuery;
-  matched: boolean;
   /**
    * Best first. With a match, the best path for each number of steps. With none, the best path to
    * each of the five closest final tempos.
    */
   paths: Path[];
-  /** The shortest of `paths` that matches. */
+  /** The shortest of `paths` that matches, if any does. */
   fewestSteps: Path | null;
-  /** The best path of one step, of two steps and so on, as far as the search has come. */
-  bestBySteps: (Path | null)[];
   /** False while longer paths are still being searched. */
   complete: boolean;
   /** The start is already within tolerance. Paths still leave it. */
   startsOnTarget: boolean;
   obstacle: Obstacle | null;
+}
+
+/** A path whose tempos are not yet worked out. */
+export type Route = { steps: Pick<Step, 'pivot' | 'viaIndex'>[]; effort: number };
+
+/** Works a route out in exact fractions, rounding each figure once. */
+export function pathOf(query: PlanQuery, route: Route): Path {
+  let bpm = exactFraction(query.startBpm);
+  const steps = route.steps.map((step) => {
+    const ratio = pivotRatio(step.pivot);
+    const fromBpm = bpm.valueOf();
+    bpm = bpm.mul(ratio);
+    return { ...step, ratio, fromBpm, toBpm: bpm.valueOf(), exactToBpm: bpm };
+  });
+
+  const errorBpm = bpm.sub(exactFraction(query.targetBpm)).valueOf();
+  const deviation = Math.abs(errorBpm);
+  const matches = deviation <= query.tolerance;
+  const miss = matches ? deviation : deviation - query.tolerance;
+  return {
+    id: steps.map(({ ratio }) => ratio.toFraction()).join(),
+    steps,
+    effort: route.effort,
+    ratio: bpm.div(exactFraction(query.startBpm)),
+    finalBpm: bpm.valueOf(),
+    errorBpm,
+    deviation,
+    decimals: Math.max(BPM_DECIMALS, miss === 0 ? 0 : Math.ceil(-Math.log10(miss))),
+    matches,
+  };
 }

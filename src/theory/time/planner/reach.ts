@@ -1,25 +1,23 @@
 import { firstIndexWhere } from '../../bisect';
-import type { Range } from '../../range';
+import { integersFrom, type Range } from '../../range';
 import { forEachSliced, type Sliced } from '../../sliced';
-import type { Move } from './moves';
-import type { PlanQuery } from './plan';
+import { allMoves, type Move } from './moves';
 
-/** Every folded rise that some number of steps can make. */
-interface Table {
-  ascending: number[];
-  /** The least that the pivots of each can cost. */
-  costs: Map<number, number>;
-}
+type FirstMove = { move: Move; leastEffort: number };
 
-/** What steps can do, whatever the tempo. Both lists go by number of steps. */
+/** What steps can do from any tempo. Each list but `moves` goes by the number of steps. */
 export interface Reach {
-  tables: Table[];
-  /** What `leastCost` has worked out for more steps than have a table. */
-  longerCosts: Map<number, number>[];
+  moves: Move[];
+  /** Every folded rise, in order, for up to half the steps. A longer run is two shorter ones. */
+  rises: number[][];
+  /** The least cost of each of those, and of the longer ones that were asked for. */
+  costs: Map<number, number>[];
+  /** What `firstMoves` has answered, by rise. */
+  firstMoves: Map<number, FirstMove[]>[];
 }
 
 /** Leaves out the doublings, as a pitch class leaves out octaves. 282 moves fold into 51. */
-export function fold(rise: number): number {
+function fold(rise: number): number {
   return rise - Math.floor(rise);
 }
 
@@ -28,80 +26,64 @@ function keepCheapest(costs: Map<number, number>, rise: number, cost: number): v
   if (cost < (costs.get(folded) ?? Infinity)) costs.set(folded, cost);
 }
 
-function tableOf(costs: Map<number, number>): Table {
-  return { ascending: [...costs.keys()].sort((a, b) => a - b), costs };
-}
+export function* createReach(maxSteps: number, maxTuplet: number): Sliced<Reach> {
+  const moves = allMoves(maxTuplet);
+  const costs = integersFrom(0, maxSteps).map(() => new Map<number, number>());
+  const rises = [[0]];
+  costs[0].set(0, 0);
+  moves.forEach(({ rise, cost }) => keepCheapest(costs[1], rise, cost));
 
-/** They hold for any tempo, so each is made once. */
-const tablesByTuplet = new Map<number, Table[]>();
-
-/** Tables for half the steps are enough, since a longer run of steps is two halves. */
-export function* createReach(
-  moves: Map<number, Move>,
-  { maxSteps, maxTuplet }: PlanQuery,
-): Sliced<Reach> {
-  const oneStep = new Map<number, number>();
-  moves.forEach(({ rise, cost }) => keepCheapest(oneStep, rise, cost));
-  const made = tablesByTuplet.get(maxTuplet) ?? [tableOf(new Map([[0, 0]]))];
-  tablesByTuplet.set(maxTuplet, made);
-
-  const halfSteps = Math.ceil(maxSteps / 2);
-  for (let stepCount = made.length; stepCount <= halfSteps; stepCount += 1) {
-    const costs = new Map<number, number>();
-    yield* forEachSliced(made[stepCount - 1].costs, ([rise, cost]) =>
-      oneStep.forEach((stepCost, stepRise) =>
-        keepCheapest(costs, rise + stepRise, cost + stepCost),
-      ),
+  for (const steps of integersFrom(1, Math.ceil(maxSteps / 2))) {
+    yield* forEachSliced(costs[steps - 1], ([head, headCost]) =>
+      costs[1].forEach((cost, rise) => keepCheapest(costs[steps], head + rise, headCost + cost)),
     );
-    made[stepCount] = tableOf(costs);
+    rises.push([...Float64Array.from(costs[steps].keys()).sort()]);
   }
-  const tables = made.slice(0, halfSteps + 1);
-  return { tables, longerCosts: Array.from({ length: maxSteps + 1 }, () => new Map()) };
+  return { moves, rises, costs, firstMoves: costs.map(() => new Map()) };
 }
 
-function halves(tables: Table[], stepCount: number): { heads: Table; tails: Table } {
-  const tailSteps = Math.min(stepCount, tables.length - 1);
-  return { heads: tables[stepCount - tailSteps], tails: tables[tailSteps] };
-}
+/** The rises in a range that so many steps can make. Folding lets in a few that are too steep. */
+export function* risesIn(reach: Reach, steps: number, { min, max }: Range): Sliced<number[]> {
+  const tailSteps = Math.min(steps, reach.rises.length - 1);
+  const tails = reach.rises[tailSteps];
+  const found = new Set<number>();
 
-/**
- * The rises in a range that `stepCount` steps can make, each with its least cost. Folding forgets
- * how many doublings the steps can supply, so a few very steep ones turn out to have no route.
- */
-export function* risesWithin(
-  { tables }: Reach,
-  stepCount: number,
-  { min, max }: Range,
-): Sliced<Map<number, number>> {
-  const { heads, tails } = halves(tables, stepCount);
-  const rises = new Map<number, number>();
-
-  yield* forEachSliced(heads.costs, ([head, headCost]) => {
-    for (let base = head + Math.floor(min - head); base <= max; base += 1) {
-      let index = firstIndexWhere(tails.ascending, (tail) => base + tail >= min);
-      for (; index < tails.ascending.length && base + tails.ascending[index] <= max; index += 1) {
-        const tail = tails.ascending[index];
-        const cost = headCost + (tails.costs.get(tail) ?? Infinity);
-        if (cost < (rises.get(base + tail) ?? Infinity)) rises.set(base + tail, cost);
-      }
+  yield* forEachSliced(reach.costs[steps - tailSteps].keys(), (foldedHead) => {
+    for (let head = foldedHead + Math.floor(min - foldedHead); head <= max; head += 1) {
+      let index = firstIndexWhere(tails, (tail) => head + tail >= min);
+      for (; head + tails[index] <= max; index += 1) found.add(head + tails[index]);
     }
   });
-  return rises;
+  return [...found];
 }
 
-/** No `stepCount` steps make the rise for less. Infinity if none make it at all. */
-export function leastCost({ tables, longerCosts }: Reach, stepCount: number, rise: number): number {
+/** So many steps can't make the rise for less. Infinity if they can't make it at all. */
+function leastCost({ rises, costs }: Reach, steps: number, rise: number): number {
   const folded = fold(rise);
-  if (stepCount < tables.length) return tables[stepCount].costs.get(folded) ?? Infinity;
+  const tailSteps = rises.length - 1;
+  if (steps > tailSteps && !costs[steps].has(folded)) {
+    let least = Infinity;
+    costs[steps - tailSteps].forEach((headCost, head) => {
+      least = Math.min(least, headCost + (costs[tailSteps].get(fold(rise - head)) ?? Infinity));
+    });
+    costs[steps].set(folded, least);
+  }
+  return costs[steps].get(folded) ?? Infinity;
+}
 
-  const known = longerCosts[stepCount].get(folded);
-  if (known !== undefined) return known;
+/** The moves after which the other steps can still make up the rise, most promising first. */
+export function* firstMoves(reach: Reach, steps: number, rise: number): Sliced<FirstMove[]> {
+  const known = reach.firstMoves[steps].get(rise);
+  if (known) return known;
 
-  const { heads, tails } = halves(tables, stepCount);
-  let least = Infinity;
-  heads.costs.forEach((headCost, head) => {
-    least = Math.min(least, headCost + (tails.costs.get(fold(rise - head)) ?? Infinity));
+  const found: FirstMove[] = [];
+  yield* forEachSliced(reach.moves, (move) => {
+    const rest = rise - move.rise;
+    const cost = move.cost + leastCost(reach, steps - 1, rest);
+    if (cost === Infinity) return;
+    found.push({ move, leastEffort: Math.abs(move.rise) + Math.abs(rest) + cost });
   });
-  longerCosts[stepCount].set(folded, least);
-  return least;
+  found.sort((a, b) => a.leastEffort - b.leastEffort || a.move.rise - b.move.rise);
+  reach.firstMoves[steps].set(rise, found);
+  return found;
 }

@@ -33,8 +33,7 @@ describe('the order of paths', () => {
   });
 
   it('offers the five closest final tempos when nothing matches', () => {
-    const { matched, fewestSteps, paths } = plan(60, 97, { maxSteps: 1, maxTuplet: 3 });
-    expect(matched).toBe(false);
+    const { fewestSteps, paths } = plan(60, 97, { maxSteps: 1, maxTuplet: 3 });
     expect(fewestSteps).toBeNull();
     expect(paths.map((path) => path.finalBpm)).toEqual([90, 320 / 3, 80, 120, 67.5]);
   });
@@ -60,7 +59,7 @@ it.each([
 
 describe('edges', () => {
   it('matches a target exactly on the edge of the tolerance', () => {
-    expect(plan(90, 135.3, { maxSteps: 1, tolerance: 0.3 }).matched).toBe(true);
+    expect(plan(90, 135.3, { maxSteps: 1, tolerance: 0.3 }).paths[0].matches).toBe(true);
   });
 
   it('reads a start of 560/3 as that fraction', () => {
@@ -75,7 +74,7 @@ describe('edges', () => {
   });
 
   it('does not step past 400 BPM to come within tolerance', () => {
-    expect(plan(200.1, 400, { maxSteps: 1, tolerance: 0.5 }).matched).toBe(false);
+    expect(plan(200.1, 400, { maxSteps: 1, tolerance: 0.5 }).paths[0].matches).toBe(false);
   });
 
   it('takes two steps from 20 to 400, as no pivot multiplies by more than 16', () => {
@@ -124,6 +123,11 @@ describe('intermediate tempos', () => {
     expect(tempos(plan(60, 120, { viaBpms: [100, 80] }).paths[0])).toEqual([100, 80, 120]);
   });
 
+  it('visits one early when that is smoother than ending on it', () => {
+    const { paths } = plan(90, 90, { viaBpms: [90], maxSteps: 4, maxTuplet: 2 });
+    expect(tempos(paths.at(-1))).toEqual([67.5, 90, 67.5, 90]);
+  });
+
   it('lets the last step visit one that equals the target', () => {
     const { steps } = plan(60, 90, { viaBpms: [90] }).paths[0];
     expect(steps).toMatchObject([{ toBpm: 90, viaIndex: 0 }]);
@@ -165,7 +169,7 @@ describe('with no path', () => {
 it('yields the shorter paths, under their final ids, before a long search is complete', () => {
   const long = { ...query(90, 135), maxSteps: 6 };
   const [early] = [...planModulationInSlices(long)].filter(Boolean);
-  const idsOf = ({ bestBySteps }) => bestBySteps.map(({ id }) => id);
+  const idsOf = ({ paths }) => paths.map(({ id }) => id);
   expect(early.complete).toBe(false);
   expect(idsOf(early)).toEqual(idsOf(planModulation(long)).slice(0, 3));
 });

@@ -1,6 +1,11 @@
 import { Fraction } from 'fraction.js';
-import { movesByRise } from '../moves';
+import { integersFrom } from '../../../range';
+import { runToEnd } from '../../../sliced';
+import { allMoves } from '../moves';
+import { PLAN_LIMITS } from '../plan';
 import { planModulation } from '../planModulation';
+import { createReach, risesIn } from '../reach';
+import { closestPaths } from '../search';
 
 describe.each`
   startBpm | targetBpm | viaBpms      | maxSteps | maxTuplet | tolerance | matched  | deviation     | steps        | bySteps
@@ -15,22 +20,20 @@ describe.each`
 `(
   '$startBpm to $targetBpm via $viaBpms in $maxSteps steps at tuplet $maxTuplet',
   ({ matched, deviation, steps, bySteps, ...query }) => {
-    let plan;
-    beforeAll(() => {
-      plan = planModulation(query);
-    });
-
     it('puts the closest, shortest path first', () => {
-      expect(plan.matched).toBe(matched);
+      const plan = planModulation(query);
+      expect(plan.fewestSteps !== null).toBe(matched);
       expect(plan.paths[0]?.deviation).toBe(deviation);
       expect(plan.paths[0]?.steps.length).toBe(steps);
     });
 
     it('finds the smallest deviation for each number of steps', () => {
       const start = new Fraction(String(query.startBpm));
-      const deviations = plan.bestBySteps.map((path) =>
-        path ? start.mul(path.ratio).sub(query.targetBpm).abs().toFraction() : 'none',
-      );
+      const reach = runToEnd(createReach(query.maxSteps, query.maxTuplet));
+      const deviations = integersFrom(1, query.maxSteps).map((steps) => {
+        const [path] = runToEnd(closestPaths(reach, query, { steps, count: 1, viasBy: steps }));
+        return path ? start.mul(path.ratio).sub(query.targetBpm).abs().toFraction() : 'none';
+      });
       expect(deviations.join(' ')).toBe(bySteps);
     });
   },
@@ -41,5 +44,14 @@ it.each([
   [66, 6],
   [282, 13],
 ])('can step by %i different ratios at tuplet %i', (ratioCount, maxTuplet) => {
-  expect(movesByRise(maxTuplet).size).toBe(ratioCount);
+  expect(allMoves(maxTuplet)).toHaveLength(ratioCount);
+});
+
+it('keeps the cost of the longest path too small to outweigh a smaller change of tempo', () => {
+  const { maxSteps, maxTuplet } = PLAN_LIMITS;
+  const reach = runToEnd(createReach(maxSteps, maxTuplet));
+  const rises = runToEnd(risesIn(reach, maxSteps, { min: 0, max: 0.5 })).sort((a, b) => a - b);
+  const greatestCost = maxSteps * Math.max(...reach.moves.map(({ cost }) => cost));
+
+  expect(rises.filter((rise, index) => rise - rises[index - 1] <= greatestCost)).toEqual([]);
 });
