@@ -37,7 +37,8 @@ export function* createReach(maxSteps: number, maxTuplet: number): Sliced<Reach>
     yield* forEachSliced(costs[steps - 1], ([head, headCost]) =>
       costs[1].forEach((cost, rise) => keepCheapest(costs[steps], head + rise, headCost + cost)),
     );
-    rises.push([...Float64Array.from(costs[steps].keys()).sort()]);
+    // A typed array sorts faster, but Hermes can't make one from an iterator.
+    rises.push([...new Float64Array([...costs[steps].keys()]).sort()]);
   }
   return { moves, rises, costs, firstMoves: costs.map(() => new Map()) };
 }
