@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { ModuleFrame } from '@/src/components/frame/ModuleFrame';
 import { musicXmlShare } from '@/src/components/frame/musicXmlShare';
 import { StayAwake } from '@/src/components/frame/StayAwake';
@@ -62,9 +63,7 @@ export default function SpectrogramScreen(): ReactNode {
             ? [musicXmlShare(() => momentScore(analysis, moment, cursor.selectedHz, notation))]
             : []
         }
-        stage={renderStage()}
-        stageHeight={compact ? 306 : 560}
-        notice={micDenied && <MicNotice meanwhile="You can still import a file." />}
+        stage={<View style={{ height: compact ? 306 : 560, flexGrow: 1 }}>{renderStage()}</View>}
         results={analysis && audio && !compact && <AnalysisHeading analysis={analysis} />}
         details={
           analysis && audio ? (
@@ -73,10 +72,13 @@ export default function SpectrogramScreen(): ReactNode {
             <SavedSection moduleId="spectrogram" />
           )
         }
-        selectionActions={
-          partials.length > 0 && (
-            <PartialButtons partials={partials} selectedHz={cursor.selectedHz} />
-          )
+        aboveActions={
+          <>
+            {partials.length > 0 && (
+              <PartialButtons partials={partials} selectedHz={cursor.selectedHz} />
+            )}
+            {micDenied && <MicNotice meanwhile="You can still import a file." />}
+          </>
         }
         actions={
           <SpectrogramActions

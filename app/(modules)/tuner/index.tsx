@@ -34,7 +34,7 @@ export default function TunerScreen(): ReactNode {
       stage={<TunerStage status={status} listener={listener} setup={setup} tone={tone} />}
       controls={hasOwnTargets(state) ? <OwnTargetControls /> : <TunerControls setup={setup} />}
       details={<Trace toleranceCents={state.toleranceCents} recent={recent} />}
-      notice={status === 'denied' && <MicNotice meanwhile="Reference tones still play." />}
+      aboveActions={status === 'denied' && <MicNotice meanwhile="Reference tones still play." />}
       actions={
         <>
           {(inUse || tone.sounding) && <StayAwake />}

@@ -1,128 +1,51 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ModuleId } from '@/src/data/modules';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, sizes, spacing } from '@/src/theme';
-import { Pane } from './Pane';
+import { besidePanel, oneColumn, panel, type Content } from './columns';
 import { TopBar, type Shares } from './TopBar';
 
-interface Props extends Shares {
+interface Props extends Shares, Content {
   moduleId: ModuleId;
   /** Stays at the top: of the panel in a wide window, and of the screen in a narrow one. */
   viewSwitch?: ReactNode;
-  /** The drawn result, on black. */
-  stage: ReactNode;
-  /** For a stage whose content has `flex: 1`. Beside the panel it grows to fill the window. */
-  stageHeight?: number;
-  /** The stage stays in view, and what is under it scrolls by itself. */
-  pinStage?: boolean;
-  /** The inputs: the top of the panel. */
-  controls?: ReactNode;
-  /** Tables: under the stage in a wide window, and after the controls in a narrow one. */
-  results?: ReactNode;
-  /** A long table, which ends the results. Only the rows near the window are drawn. */
-  rows?: ReactElement[];
-  /** The rest of the panel. */
-  details?: ReactNode;
-  /** In place of `details`, a list that scrolls by itself, under a pinned stage and its controls. */
-  list?: ReactNode;
-  /** Why an action can't be done. It stays in view, above the buttons. */
-  notice?: ReactNode;
+  /** Stays over the actions, such as the reason that one can't be done. */
+  aboveActions?: ReactNode;
   /** Buttons that stay at the foot. */
   actions: ReactNode;
-  /** Plain buttons for what is selected, in a row above those. */
-  selectionActions?: ReactNode;
 }
 
 /** What every module's screen is laid out in. */
 export function ModuleFrame(props: Props): ReactNode {
-  const {
-    moduleId,
-    shareText,
-    shareFiles,
-    viewSwitch,
-    stage,
-    stageHeight,
-    pinStage,
-    controls,
-    results,
-    rows,
-    details,
-    list,
-    notice,
-    actions,
-    selectionActions,
-  } = props;
+  const { moduleId, shareText, shareFiles, viewSwitch, aboveActions, actions, ...content } = props;
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
 
-  const pinnedOverPanel = pinStage && !wide;
-  const pinnedOverRows = pinStage && wide && rows !== undefined;
-  const isPinned = pinnedOverPanel || pinnedOverRows;
-  const panelTop = (
-    <>
-      {controls}
-      {!wide && results}
-    </>
-  );
-  const separatePanel = list ? (
-    <>
-      {panelTop}
-      {list}
-    </>
-  ) : (
-    <Pane rows={wide ? undefined : rows} footer={details}>
-      {panelTop}
-    </Pane>
-  );
   const foot = (
     <>
-      {selectionActions && <View style={styles.selectionActions}>{selectionActions}</View>}
-      {notice}
+      {aboveActions}
       <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
         {actions}
       </View>
     </>
   );
 
-  // The stage has one place in this tree, so that turning the iPad does not remount it.
   return (
     <View style={styles.frame}>
       <TopBar moduleId={moduleId} shareText={shareText} shareFiles={shareFiles} />
 
-      <View style={styles.filling}>
+      <View style={styles.main}>
         {!wide && viewSwitch}
-        <Pane
-          style={[
-            isPinned && styles.pinned,
-            pinnedOverPanel && styles.fitting,
-            pinnedOverRows && styles.unshrinking,
-            wide && results === undefined && !rows && styles.stage,
-          ]}
-          contentStyle={wide && [styles.growing, !isPinned && { paddingBottom: bottom }]}
-          childrenStyle={wide && styles.growing}
-          rows={isPinned ? undefined : rows}
-          footer={!wide && !isPinned && details}
-        >
-          <View style={[styles.stage, wide && styles.growing, { height: stageHeight }]}>
-            {stage}
-          </View>
-          {!isPinned && (wide ? results : panelTop)}
-        </Pane>
-        {pinnedOverPanel && <View style={styles.filling}>{separatePanel}</View>}
-        {pinnedOverRows && (
-          <Pane style={styles.fitting} contentStyle={{ paddingBottom: bottom }} rows={rows}>
-            {results}
-          </Pane>
-        )}
+        {wide ? besidePanel(content, bottom) : oneColumn(content)}
         {!wide && foot}
       </View>
 
       {wide && (
         <View style={styles.panel}>
           {viewSwitch}
-          {separatePanel}
+          {panel(content)}
           {foot}
         </View>
       )}
@@ -132,20 +55,10 @@ export function ModuleFrame(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  filling: { flex: 1 },
-  growing: { flexGrow: 1 },
-  fitting: { flexGrow: 0 },
-  unshrinking: { flexShrink: 0 },
-  pinned: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
-  stage: { backgroundColor: colors.stage },
+  main: { flex: 1 },
   panel: {
     width: sizes.panelWidth,
     borderLeftWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-  },
-  selectionActions: {
-    flexDirection: 'row',
-    borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
   actions: {

@@ -1,26 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
+import { FlatList, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 /** About as many as the tallest window shows under a stage. */
 const FIRST_ROWS = 17;
 
 interface Props {
-  style?: StyleProp<ViewStyle>;
-  contentStyle?: StyleProp<ViewStyle>;
-  childrenStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
+  /** The children take whatever height is spare. */
+  grows?: boolean;
   /** They follow the children, and only those near the window are drawn. */
   rows?: ReactElement[];
   footer?: ReactNode;
+  paddingBottom?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A scrolling part of a module's screen. */
-export function Pane(props: Props): ReactNode {
-  const { style, contentStyle, childrenStyle, children, rows, footer } = props;
+export function Pane({ children, grows, rows, footer, paddingBottom, style }: Props): ReactNode {
   return (
     <FlatList
       ListHeaderComponent={<>{children}</>}
-      ListHeaderComponentStyle={childrenStyle}
+      ListHeaderComponentStyle={grows && styles.growing}
       data={rows}
       renderItem={({ item }) => item}
       ListFooterComponent={<>{footer}</>}
@@ -30,7 +30,11 @@ export function Pane(props: Props): ReactNode {
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       style={style}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[grows && styles.growing, { paddingBottom }]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TONE_COUNT } from '@/src/data/modules/spectral';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import type { PartialPeak } from '@/src/dsp/spectrum/moment';
@@ -6,6 +7,7 @@ import { strongest } from '@/src/dsp/spectrum/peaks';
 import { useChordSound } from '@/src/hooks/useChordSound';
 import { useNotation } from '@/src/hooks/useNotation';
 import { useStored } from '@/src/hooks/useStored';
+import { colors } from '@/src/theme';
 import { noteAt, type SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { OpenTonesButton } from '../frame/OpenTonesButton';
 import { PlayButton } from '../ui/PlayButton';
@@ -29,7 +31,7 @@ export function PartialButtons({ partials, selectedHz }: Props): ReactNode {
   const together = useChordSound('spectrogram/partials', chosen(partials.length), playback);
 
   return (
-    <>
+    <View style={styles.row}>
       <PlayButton
         sound={together}
         label={selection.length > 0 ? 'Play selected' : 'Play together'}
@@ -37,6 +39,14 @@ export function PartialButtons({ partials, selectedHz }: Props): ReactNode {
         flex={1}
       />
       <OpenTonesButton from="spectrogram" tones={chosen(TONE_COUNT.max)} look="plain" flex={1} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+});
