@@ -29,6 +29,7 @@ export default function PolyrhythmScreen(): ReactNode {
   );
   const playhead = usePlayhead(CYCLE);
   const composite = compositePattern(pulsesOf(streams));
+  const cycle = { streams, composite, playing: sound.playing, playhead };
 
   return (
     <ModuleFrame
@@ -37,14 +38,14 @@ export default function PolyrhythmScreen(): ReactNode {
       shareFiles={[musicXmlShare(() => polyrhythmScore(baseBpm, pulsesOf(streams)))]}
       stage={
         <>
-          <CycleStage streams={streams} composite={composite} view={view} playhead={playhead} />
-          <CompositeStrip streams={streams} composite={composite} playhead={playhead} />
+          <CycleStage {...cycle} view={view} />
+          <CompositeStrip {...cycle} />
         </>
       }
       controls={
         <>
           <PolyrhythmParameters />
-          <StreamList baseBpm={baseBpm} />
+          <StreamList baseBpm={baseBpm} streams={streams} />
         </>
       }
       details={

@@ -28,11 +28,12 @@ const CURSOR_WIDTH = 2;
 interface Props {
   streams: Stream[];
   composite: Composite;
+  playing: boolean;
   playhead: SharedValue<number | null>;
 }
 
 /** The cycle unrolled: a lane for each stream, and every attack numbered. A long one scrolls. */
-export function CompositeStrip({ streams, composite, playhead }: Props): ReactNode {
+export function CompositeStrip({ streams, composite, playing, playhead }: Props): ReactNode {
   const { stageWidth, compact } = useLayout();
   const { attacks } = composite;
   const pulses = pulsesOf(streams);
@@ -48,7 +49,6 @@ export function CompositeStrip({ streams, composite, playhead }: Props): ReactNo
   const cursorX = useDerivedValue(
     () => interpolate((playhead.get() ?? 0) % 1, phases, xs) - CURSOR_WIDTH / 2,
   );
-  const cursorOpacity = useDerivedValue(() => (playhead.get() === null ? 0 : 1));
   useAnimatedReaction(
     () => Math.floor(cursorX.get() / viewWidth),
     (page, pageBefore) => {
@@ -82,14 +82,15 @@ export function CompositeStrip({ streams, composite, playhead }: Props): ReactNo
           {() => (
             <Group transform={shift}>
               <StripMarks strip={strip} streams={streams} composite={composite} />
-              <Rect
-                x={cursorX}
-                y={0}
-                width={CURSOR_WIDTH}
-                height={strip.lanesHeight}
-                color={colors.text}
-                opacity={cursorOpacity}
-              />
+              {playing && (
+                <Rect
+                  x={cursorX}
+                  y={0}
+                  width={CURSOR_WIDTH}
+                  height={strip.lanesHeight}
+                  color={colors.text}
+                />
+              )}
             </Group>
           )}
         </Drawing>

@@ -1,3 +1,4 @@
+import { Circle } from '@shopify/react-native-skia';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { formatPulses } from '@/src/data/fields/streamFields';
 import type { PolyrhythmSetup } from '@/src/data/modules/polyrhythm';
 import { pulsesOf, type Stream } from '@/src/data/streams';
 import { useLayout } from '@/src/hooks/useLayout';
-import { sizes, spacing } from '@/src/theme';
+import { colors, sizes, spacing } from '@/src/theme';
 import { describeComposite, type Composite } from '@/src/theory/time/polyrhythm';
 import { Drawing } from '../drawing/Drawing';
 import { Text } from '../ui/Text';
@@ -25,10 +26,11 @@ interface Props {
   streams: Stream[];
   composite: Composite;
   view: PolyrhythmSetup['view'];
+  playing: boolean;
   playhead: SharedValue<number | null>;
 }
 
-export function CycleStage({ streams, composite, view, playhead }: Props): ReactNode {
+export function CycleStage({ streams, composite, view, playing, playhead }: Props): ReactNode {
   const { wide, compact } = useLayout();
   const pulses = pulsesOf(streams);
   const title = formatPulses(streams);
@@ -55,7 +57,8 @@ export function CycleStage({ streams, composite, view, playhead }: Props): React
           return (
             <>
               <GuideCircles wheel={wheel} />
-              <Hand wheel={wheel} streams={streams} playhead={playhead} />
+              {playing && <Hand wheel={wheel} streams={streams} playhead={playhead} />}
+              <Circle c={center} r={4} color={colors.text} />
               <StreamShapes wheel={wheel} streams={streams} asRings={view === 'rings'} />
               <CoincidenceMarks wheel={wheel} composite={composite} />
               {!compact && <AttackNumbers wheel={wheel} composite={composite} />}

@@ -1,4 +1,4 @@
-import { Circle, Group, Line, Path } from '@shopify/react-native-skia';
+import { Circle, Line, Path } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import {
   useDerivedValue,
@@ -25,25 +25,21 @@ export function Hand({ wheel, streams, playhead }: Props): ReactNode {
   const { center, radius } = wheel;
   const reducedMotion = useReducedMotion();
   const phase = useDerivedValue(() => (playhead.get() ?? 0) % 1);
-  const opacity = useDerivedValue(() => (playhead.get() === null ? 0 : 1));
   const tip = useDerivedValue(() => pointOnCircle(center, radius, phase.get()));
   const halfTurn = `a${radius} ${radius} 0 0 1 0`;
   const rim = `M${center.x} ${center.y - radius}${halfTurn} ${2 * radius}${halfTurn} ${-2 * radius}`;
 
   return (
     <>
-      <Group opacity={opacity}>
-        <Path path={rim} end={phase} color={colors.label} style="stroke" strokeWidth={2} />
-        <Line p1={center} p2={tip} color={colors.text} strokeWidth={1.5} />
-        {streams.map(
-          (stream, index) =>
-            !reducedMotion &&
-            isHeard(stream, streams) && (
-              <Glow key={index} wheel={wheel} index={index} pulses={stream.pulses} phase={phase} />
-            ),
-        )}
-      </Group>
-      <Circle c={center} r={4} color={colors.text} />
+      <Path path={rim} end={phase} color={colors.label} style="stroke" strokeWidth={2} />
+      <Line p1={center} p2={tip} color={colors.text} strokeWidth={1.5} />
+      {streams.map(
+        (stream, index) =>
+          !reducedMotion &&
+          isHeard(stream, streams) && (
+            <Glow key={index} wheel={wheel} index={index} pulses={stream.pulses} phase={phase} />
+          ),
+      )}
     </>
   );
 }

@@ -1,27 +1,29 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeStream, pulsesOf, STREAM_COUNT_RANGE, timbreName } from '@/src/data/streams';
-import { useLayout } from '@/src/hooks/useLayout';
-import { useStreams } from '@/src/hooks/polyrhythm/useStreams';
+import {
+  describeStream,
+  pulsesOf,
+  STREAM_COUNT_RANGE,
+  timbreName,
+  type Stream,
+} from '@/src/data/streams';
 import { colors, spacing } from '@/src/theme';
 import { describeSpacing, isHeard } from '@/src/theory/time/polyrhythm';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
-import { MixerKey } from './MixerKey';
+import { MixerKeys } from './MixerKeys';
 import { PolygonIcon } from './PolygonIcon';
 import { streamInk } from './streamLook';
 
 interface Props {
   baseBpm: number;
+  streams: Stream[];
 }
 
-export function StreamList({ baseBpm }: Props): ReactNode {
-  const { streams, changeStream } = useStreams();
-  const { compact } = useLayout();
-
+export function StreamList({ baseBpm, streams }: Props): ReactNode {
   return (
     <>
       <SectionBar title="Streams" note={`${streams.length} of ${STREAM_COUNT_RANGE.max}`} />
@@ -32,24 +34,7 @@ export function StreamList({ baseBpm }: Props): ReactNode {
             key={index}
             label={`${describeStream(streams, index)}, ${apart}`}
             onPress={() => router.navigate({ pathname: '/polyrhythm/stream', params: { index } })}
-            accessory={
-              <View style={[styles.keys, !compact && styles.roomy]}>
-                <MixerKey
-                  letter="M"
-                  label={`Mute stream ${index + 1}`}
-                  color={colors.warning}
-                  on={stream.muted}
-                  onChange={(muted) => changeStream(index, { muted })}
-                />
-                <MixerKey
-                  letter="S"
-                  label={`Solo stream ${index + 1}`}
-                  color={colors.green}
-                  on={stream.solo}
-                  onChange={(solo) => changeStream(index, { solo })}
-                />
-              </View>
-            }
+            accessory={<MixerKeys stream={stream} index={index} />}
           >
             <PolygonIcon corners={stream.pulses} color={streamInk(streams, index)} />
             <Text variant="figure" color={streamInk(streams, index)} style={styles.count}>
@@ -75,11 +60,4 @@ const styles = StyleSheet.create({
   count: { minWidth: 28, textAlign: 'center' },
   words: { flex: 1, gap: 2 },
   timbre: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  keys: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingRight: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
-  roomy: { paddingVertical: spacing.md },
 });
