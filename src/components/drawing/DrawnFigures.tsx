@@ -14,14 +14,15 @@ interface Props {
   figures: Figure[];
   size: number;
   color: string;
+  face?: 'mono' | 'monoBold';
 }
 
 /** Numbers by the hundred inside a `Drawing`, as one run of glyphs in the mono font. */
-export function DrawnFigures({ figures, size, color }: Props): ReactNode {
-  const { mono } = use(TypefacesContext);
-  if (!mono || figures.length === 0) return null;
+export function DrawnFigures({ figures, size, color, face = 'mono' }: Props): ReactNode {
+  const typeface = use(TypefacesContext)[face];
+  if (!typeface || figures.length === 0) return null;
 
-  const font = Skia.Font(mono, size);
+  const font = Skia.Font(typeface, size);
   const ids = font.getGlyphIDs(figures.map(({ text }) => text).join(''));
   const glyphs: Glyph[] = [];
   for (const { text, x, baseline } of figures) {

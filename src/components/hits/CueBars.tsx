@@ -12,7 +12,7 @@ import { Drawing } from '../drawing/Drawing';
 import { Text } from '../ui/Text';
 import { HEADROOM, layOutBars, layOutNames, layOutPins, pointAt } from './barsLayout';
 import { BarStrips } from './BarStrips';
-import { HitPin } from './HitPin';
+import { HitPins } from './HitPins';
 
 interface Props {
   fit: CueFit;
@@ -46,9 +46,8 @@ export function CueBars({ fit, playhead }: Props): ReactNode {
         {() => (
           <Group transform={[{ translateX: margin }]}>
             <BarStrips fit={fit} layout={layout} />
-            {pins.map((pin) => (
-              <HitPin key={pin.hit.number} {...pin} stripHeight={layout.stripHeight} />
-            ))}
+            <HitPins pins={pins} caught={false} stripHeight={layout.stripHeight} />
+            <HitPins pins={pins} caught stripHeight={layout.stripHeight} />
           </Group>
         )}
       </Drawing>

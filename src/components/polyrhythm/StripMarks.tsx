@@ -1,8 +1,9 @@
-import { Path, Points, Skia } from '@shopify/react-native-skia';
+import { Path, Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { Stream } from '@/src/data/streams';
 import { colors, drawnTextSizes, sizes } from '@/src/theme';
 import { isCoincidence, type AttackPoint, type Composite } from '@/src/theory/time/polyrhythm';
+import { boxesPath } from '../drawing/boxesPath';
 import { DrawnFigures, type Figure } from '../drawing/DrawnFigures';
 import { streamColor, streamInk } from './streamLook';
 import { POSITION_LINE_HEIGHT, positionTexts, type Strip } from './stripLayout';
@@ -69,12 +70,14 @@ interface PartProps {
 
 function Shading({ attacks, strip }: PartProps): ReactNode {
   const width = strip.columnWidth - 2;
-  const pills = Skia.PathBuilder.Make();
-  for (const attack of attacks) {
-    const rect = { x: xOf(attack, strip) - width / 2, y: 0, width, height: strip.numbersBottom };
-    pills.addRRect({ rect, rx: sizes.smallRadius, ry: sizes.smallRadius });
-  }
-  return <Path path={pills.detach()} color={colors.border} />;
+  const height = strip.numbersBottom;
+  const pills = attacks.map((attack) => ({
+    x: xOf(attack, strip) - width / 2,
+    y: 0,
+    width,
+    height,
+  }));
+  return <Path path={boxesPath(pills, sizes.smallRadius)} color={colors.border} />;
 }
 
 interface LaneProps extends PartProps {

@@ -1,19 +1,18 @@
-import { DashPathEffect, Group, Path, Skia, type SkPath } from '@shopify/react-native-skia';
+import { DashPathEffect, Group, Path, type SkPath } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { colors, seriesColors, withOpacity } from '@/src/theme';
 import type { TimedNote, TimedRhythm } from '@/src/theory/time/rhythm/timing';
+import { boxesPath } from '../drawing/boxesPath';
 import { levelColor } from './levelColor';
 import type { Timeline } from './timeline';
 
 const FULL_OUTLINE_ROOM = 8;
 
 function boxesOf(notes: TimedNote[], { extentOf, boxTop, boxHeight, boxRadius }: Timeline): SkPath {
-  const boxes = Skia.PathBuilder.Make();
-  for (const { left, width } of notes.map(extentOf)) {
-    const rect = { x: left, y: boxTop, width, height: boxHeight };
-    boxes.addRRect({ rect, rx: boxRadius, ry: boxRadius });
-  }
-  return boxes.detach();
+  const boxes = notes
+    .map(extentOf)
+    .map(({ left, width }) => ({ x: left, y: boxTop, width, height: boxHeight }));
+  return boxesPath(boxes, boxRadius);
 }
 
 interface Props {
