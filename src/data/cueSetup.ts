@@ -4,12 +4,14 @@ import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import { parseTimecode } from '@/src/theory/parse/timecode';
 import type { Range } from '@/src/theory/range';
 import type { Cue, Hit } from '@/src/theory/time/cue/cue';
-import { findTempos, isQuickSearch, type TempoQuery } from '@/src/theory/time/cue/findTempos';
+import { estimatedSearchMs, findTempos, type TempoQuery } from '@/src/theory/time/cue/findTempos';
 import type { Meter } from '@/src/theory/time/meter';
 import { noteBeats } from '@/src/theory/time/noteValue';
 import type { RateId, Timecode } from '@/src/theory/time/timecode';
 import { quartersIn } from '@/src/theory/time/track/timing';
 import { GRID_NOTES, type GridId } from './fields/cueFields';
+
+const LONGEST_PREVIEW_MS = 16;
 
 /** The inputs of Duration that a search for tempos depends on. */
 export type CueValues = {
@@ -75,7 +77,7 @@ export function cueResult(values: CueValues): string {
   if (!search.value) return values.frameRate === 'none' ? 'No frame rate yet' : 'No hits yet';
 
   const { query } = search.value;
-  const [best] = isQuickSearch(query) ? findTempos(query) : [];
+  const [best] = estimatedSearchMs(query) <= LONGEST_PREVIEW_MS ? findTempos(query) : [];
   if (!best) return 'Tap Done to find the best tempo';
   return `Best: ♩ = ${formatFixed(best.bpm, 2)}, with ${best.caught} of ${formatCount(query.hitFrames.length, 'hit')}`;
 }

@@ -2,15 +2,18 @@ import { useMemo } from 'react';
 import { cueSearch, type CueSearch } from '@/src/data/cueSetup';
 import { durationInputs } from '@/src/data/modules/duration';
 import {
+  estimatedSearchMs,
   findTempos,
   findTemposInSlices,
-  isQuickSearch,
   type TempoAnswer,
   type TempoQuery,
 } from '@/src/theory/time/cue/findTempos';
 import { fitCue, type CueFit } from '@/src/theory/time/cue/fit';
 import { useInputs } from '../useInputs';
 import { useSlicedJob } from '../useSlicedJob';
+
+/** Clearing the screen for a progress bar, and filling it again, takes longer than this. */
+const QUICK_SEARCH_MS = 50;
 
 export interface TempoSearch {
   /** The best first. There are none while the search runs. */
@@ -32,7 +35,8 @@ function* longSearch(
 
 /** A quick search is answered in the render itself, so the screen never shows it as pending. */
 function useAnswers(search: CueSearch | null): TempoAnswer[] | number {
-  const longQuery = search && !isQuickSearch(search.query) ? search.query : null;
+  const longQuery =
+    search && estimatedSearchMs(search.query) > QUICK_SEARCH_MS ? search.query : null;
   const { result, stale } = useSlicedJob(JSON.stringify(longQuery), () => longSearch(longQuery));
   const quickAnswers = useMemo(
     () => (search && !longQuery ? findTempos(search.query) : []),

@@ -10,7 +10,8 @@ const TIE_MARGIN = 1 + 1e-12;
 const PROGRESS_REPORTS = 20;
 /** A trial is one hit at one tempo and start. */
 const TRIALS_BETWEEN_PAUSES = 2000;
-const MOST_IN_A_FRAME = { candidates: 15_000, trials: 70_000 };
+/** On Hermes, as `npm run bench` measures it. */
+const MICROSECONDS = { perCandidate: 0.5, perTrial: 0.13 };
 
 export interface TempoQuery {
   rateId: RateId;
@@ -48,7 +49,7 @@ interface Candidate {
   shift: number;
   caught: number;
   squaredErrors: number;
-  /** Of the numbers of its hits' grid lines. */
+  /** The numbers of its hits' grid lines, added up. */
   lineSum: number;
 }
 
@@ -73,7 +74,7 @@ function errorOf(frames: number, { frameUnits, stepUnits }: Grid): number {
   return (2 * past < stepUnits ? past : past - stepUnits) / frameUnits;
 }
 
-/** Null as soon as a hit puts it behind `rival`, which nearly always happens within a few hits. */
+/** Null as soon as a hit puts it behind `rival`. */
 function tryTempo(
   query: TempoQuery,
   grid: Grid,
@@ -187,11 +188,8 @@ function candidateCount({ minBpm, maxBpm, startPlayFrames }: TempoQuery): number
   return (Math.round((maxBpm - minBpm) * STEPS_PER_BPM) + 1) * (2 * startPlayFrames + 1);
 }
 
-/** Whether `findTempos` can answer between two keystrokes. */
-export function isQuickSearch(query: TempoQuery): boolean {
-  const candidates = candidateCount(query);
-  return (
-    candidates <= MOST_IN_A_FRAME.candidates &&
-    candidates * query.hitFrames.length <= MOST_IN_A_FRAME.trials
-  );
+/** Roughly how long `findTempos` takes. */
+export function estimatedSearchMs(query: TempoQuery): number {
+  const { perCandidate, perTrial } = MICROSECONDS;
+  return (candidateCount(query) * (perCandidate + perTrial * query.hitFrames.length)) / 1000;
 }
