@@ -5,10 +5,9 @@ import { parseTimecode } from '@/src/theory/parse/timecode';
 import type { Range } from '@/src/theory/range';
 import type { Cue, Hit } from '@/src/theory/time/cue/cue';
 import { estimatedSearchMs, findTempos, type TempoQuery } from '@/src/theory/time/cue/findTempos';
-import type { Meter } from '@/src/theory/time/meter';
+import { quartersIn, type Meter } from '@/src/theory/time/meter';
 import { noteBeats } from '@/src/theory/time/noteValue';
 import type { RateId, Timecode } from '@/src/theory/time/timecode';
-import { quartersIn } from '@/src/theory/time/track/timing';
 import { GRID_NOTES, type GridId } from './fields/cueFields';
 
 const LONGEST_PREVIEW_MS = 16;

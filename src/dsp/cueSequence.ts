@@ -1,6 +1,6 @@
 import { cueRun } from '@/src/theory/time/cue/cueTrack';
 import type { CueFit } from '@/src/theory/time/cue/fit';
-import { quartersIn } from '@/src/theory/time/track/timing';
+import { quartersIn } from '@/src/theory/time/meter';
 import type { Click, ClickSequence } from './clickSequence';
 import { trackSequence } from './trackSequence';
 

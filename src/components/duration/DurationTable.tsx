@@ -4,7 +4,13 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { colors, spacing } from '@/src/theme';
 import { capitalize } from '@/src/theory/format';
 import { STANDARD_DIVISIONS, type NoteLength } from '@/src/theory/time/duration';
-import { noteBeats, noteName, sameNote, type NoteValue } from '@/src/theory/time/noteValue';
+import {
+  describeBeats,
+  noteBeats,
+  noteName,
+  sameNote,
+  type NoteValue,
+} from '@/src/theory/time/noteValue';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
@@ -64,12 +70,11 @@ export function DurationTable({ table, inFrames, selected, onSelect }: Props): R
 }
 
 function DivisionName({ division }: NoteValue): ReactNode {
-  const beats = noteBeats({ division });
   return (
     <>
       <Text variant="strong">{capitalize(noteName({ division }))}</Text>
       <Text variant="caption" fit>
-        {beats.toFraction()} {beats.gt(1) ? 'beats' : 'beat'}
+        {describeBeats(noteBeats({ division }))}
       </Text>
     </>
   );

@@ -20,7 +20,7 @@ import { Text } from '../ui/Text';
 
 interface Props {
   cue: Cue;
-  /** Of the hit to change. With none there, the sheet adds one. */
+  /** Which hit to change. If the cue has no such hit, the sheet adds one. */
   index: number;
 }
 

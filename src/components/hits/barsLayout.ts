@@ -10,8 +10,7 @@ const LINE_GAP = 14;
 const MOST_LINES = 3;
 const FEWEST_BARS_IN_A_LINE = 8;
 const NAME_GAP = 6;
-/** Of an average letter of a name. */
-const LETTER_WIDTH = 8;
+const AVERAGE_LETTER_WIDTH = 8;
 const NUMBER_ROOM = 44;
 /** A name cut shorter than this says nothing. */
 const NARROWEST_CUT_NAME = 72;
@@ -91,7 +90,7 @@ export function layOutNames(pins: Pin[], lineWidth: number): NameBox[] {
     const next: Pin | undefined = heads[index + 1];
     const roomAfter = (next?.top === top ? next.x - clearance : lineWidth) - (x + clearance);
     const roomBefore = x - clearance - freeFrom;
-    const wanted = (hit.title.length + 2) * LETTER_WIDTH;
+    const wanted = (hit.title.length + 2) * AVERAGE_LETTER_WIDTH;
 
     const goesAfter = roomAfter >= Math.min(wanted, roomBefore);
     const width = clamp(goesAfter ? roomAfter : roomBefore, { min: 0, max: wanted });

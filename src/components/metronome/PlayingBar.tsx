@@ -7,8 +7,7 @@ import type { BarReadout } from '@/src/dsp/playthrough';
 import { usePlaythrough } from '@/src/hooks/metronome/usePlaythrough';
 import { useLayout } from '@/src/hooks/useLayout';
 import { colors, sizes, spacing, withOpacity } from '@/src/theme';
-import { noteName } from '@/src/theory/time/noteValue';
-import { formatBpm } from '@/src/theory/time/tempo';
+import { formatBpm, spokenTempo } from '@/src/theory/time/tempo';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -22,8 +21,7 @@ function describeBar({ barNumber }: BarReadout): string {
 }
 
 function speak(readout: BarReadout): string {
-  const { bpm, beat } = readout;
-  return `${formatBpm(bpm)} ${noteName(beat)} notes per minute, ${describeBar(readout)}`;
+  return `${spokenTempo(readout.beat, readout.bpm)}, ${describeBar(readout)}`;
 }
 
 interface Props {

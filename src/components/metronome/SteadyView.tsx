@@ -15,9 +15,8 @@ import { Inset } from '../ui/Inset';
 import { PlayButton } from '../ui/PlayButton';
 import { MetronomeParameters } from './MetronomeParameters';
 import { MetronomeStage } from './MetronomeStage';
-import { metronomeMidiFile } from './midiFile';
 import { RampSection } from './RampSection';
-import { metronomeText } from './shareText';
+import { metronomeMidiFile, metronomeText } from './sharing';
 import { Timing } from './Timing';
 
 /** The Metronome's view of one meter. */

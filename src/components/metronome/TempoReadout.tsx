@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fittedSize, spacing } from '@/src/theme';
-import { BEAT_UNITS, noteName, type BeatUnit } from '@/src/theory/time/noteValue';
-import { formatBpm } from '@/src/theory/time/tempo';
+import { BEAT_UNITS, type BeatUnit } from '@/src/theory/time/noteValue';
+import { formatBpm, spokenTempo } from '@/src/theory/time/tempo';
 import { NoteGlyph } from '../notation/NoteGlyph';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -31,7 +31,7 @@ export function TempoReadout({ width, caption, bpm, beatUnit, onPress }: Props):
   return (
     <Touchable
       accessibilityLabel="Tempo"
-      accessibilityValue={{ text: `${formatBpm(bpm)} ${noteName(note)} notes per minute` }}
+      accessibilityValue={{ text: spokenTempo(note, bpm) }}
       onPress={onPress}
       style={[styles.readout, { width }]}
     >

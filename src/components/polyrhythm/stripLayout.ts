@@ -1,4 +1,5 @@
 import { drawnTextSizes } from '@/src/theme/textSizes';
+import { runningTotals } from '@/src/theory/sum';
 import { formatPosition, type AttackPoint } from '@/src/theory/time/polyrhythm';
 
 const FULL = { laneHeight: 24, dotSize: 12, numberSize: drawnTextSizes.large, positionLines: 1 };
@@ -49,9 +50,7 @@ export function spreadAttacks(phases: number[], width: number, minGap: number): 
     freePhase -= gap;
   }
 
-  const offsets = [0];
-  gaps.forEach((gap, index) => offsets.push(offsets[index] + Math.max(minGap, gap * scale)));
-  return offsets;
+  return runningTotals(gaps.map((gap) => Math.max(minGap, gap * scale)));
 }
 
 export function layOutStrip(

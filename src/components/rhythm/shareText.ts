@@ -1,6 +1,6 @@
 import { columnsText } from '@/src/theory/columns';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
-import { BEAT_UNITS, noteText } from '@/src/theory/time/noteValue';
+import { BEAT_UNITS } from '@/src/theory/time/noteValue';
 import { equivalentGroupings } from '@/src/theory/time/rhythm/groupings';
 import type { TimedRhythm } from '@/src/theory/time/rhythm/timing';
 import {
@@ -11,15 +11,14 @@ import {
   describeTuplet,
   describeValue,
 } from '@/src/theory/time/rhythm/words';
-import { formatBpm } from '@/src/theory/time/tempo';
+import { tempoText } from '@/src/theory/time/tempo';
 import { MINUTE_MS } from '@/src/theory/time/units';
 
 export function rhythmText(timed: TimedRhythm): string {
   const { bpm, beatUnit } = timed;
-  const beat = noteText(BEAT_UNITS[beatUnit]);
   return [
     'Rhythm & Subdivision',
-    `${beat} = ${formatBpm(bpm)}, so a beat lasts ${formatFixed(MINUTE_MS / bpm, 1)} ms`,
+    `${tempoText(BEAT_UNITS[beatUnit], bpm)}, so a beat lasts ${formatFixed(MINUTE_MS / bpm, 1)} ms`,
     ...timed.tuplets.map((tuplet) => '  '.repeat(tuplet.inside.length) + describeTuplet(tuplet)),
     describeTotal(timed),
     '',
@@ -34,7 +33,7 @@ export function rhythmText(timed: TimedRhythm): string {
 export function noteTableText({ notes }: TimedRhythm): string {
   const rows = notes.map((note) => [
     note.number,
-    `${describeValue(note)} of ${describeNesting(note.inside)}`,
+    `${describeValue(note.item)} of ${describeNesting(note.inside)}`,
     formatFixed(note.beats.valueOf(), 6),
     formatDecimal(note.startMs, 3),
     formatDecimal(note.durationMs, 3),

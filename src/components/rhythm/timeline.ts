@@ -12,7 +12,7 @@ interface Stretch {
   durationMs: number;
 }
 
-export interface Extent {
+interface Extent {
   left: number;
   width: number;
 }

@@ -11,7 +11,7 @@ const LARGE_CAPTIONS_FROM = 100;
 
 interface Props {
   bar: TimedBar;
-  /** Of the figures, without the caption under them. */
+  /** The caption under the figures adds to this. */
   height: number;
   color: string;
 }

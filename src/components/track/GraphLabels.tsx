@@ -3,14 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatTrackTime } from '@/src/data/trackSetup';
 import { colors, MIN_FONT_SIZE, MONO_ADVANCE, sizes, spacing } from '@/src/theme';
 import { clamp } from '@/src/theory/range';
+import { inQuarters } from '@/src/theory/time/noteValue';
 import { formatBarRange } from '@/src/theory/time/track/outline';
 import type { BarRange } from '@/src/theory/time/track/run';
-import {
-  endSecondsOf,
-  inQuarters,
-  type TimedBar,
-  type TimedTrack,
-} from '@/src/theory/time/track/timing';
+import { endSecondsOf, type TimedBar, type TimedTrack } from '@/src/theory/time/track/timing';
 import { Text } from '../ui/Text';
 import { Fermata } from './Fermata';
 import { MarkBox } from './MarkBox';

@@ -10,7 +10,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { formatTrackTime } from '@/src/data/trackSetup';
 import type { TrackProgress } from '@/src/hooks/track/useTrackProgress';
 import { colors, spacing } from '@/src/theme';
-import { inQuarters, positionAt } from '@/src/theory/time/track/timing';
+import { inQuarters } from '@/src/theory/time/noteValue';
+import { positionAt } from '@/src/theory/time/track/timing';
 import { Text } from '../ui/Text';
 import type { GraphAxes } from './GraphLabels';
 

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing, stageTextSizes, typography } from '@/src/theme';
 import { formatDecimal } from '@/src/theory/format';
-import { noteName } from '@/src/theory/time/noteValue';
-import { formatBpm } from '@/src/theory/time/tempo';
+import { formatBpm, spokenTempo } from '@/src/theory/time/tempo';
 import type { TempoChange } from '@/src/theory/time/track/clickTrack';
 import type { TimedBar } from '@/src/theory/time/track/timing';
 import { Text } from '../ui/Text';
@@ -13,7 +12,7 @@ import { briefBpm, sentence } from './words';
 
 interface Props {
   bar: TimedBar;
-  /** That of the bar's row. */
+  /** What the bar's row does to the tempo. */
   tempo: TempoChange | undefined;
   speedPercent: number;
   mark: string | undefined;
@@ -24,9 +23,9 @@ interface Props {
 export function TempoLine({ bar, tempo, speedPercent, mark, scale }: Props): ReactNode {
   const ramp = tempo?.kind === 'ramp' && tempo.bpm !== tempo.endBpm ? tempo : undefined;
   const format = ramp ? briefBpm : formatBpm;
-  const heard = (bpm: number): string => format((bpm * speedPercent) / 100);
+  const atSpeed = (bpm: number): number => (bpm * speedPercent) / 100;
   const note = sentence(
-    ramp && `${ramp.endBpm > ramp.bpm ? 'accel.' : 'rit.'} to ${heard(ramp.endBpm)}`,
+    ramp && `${ramp.endBpm > ramp.bpm ? 'accel.' : 'rit.'} to ${format(atSpeed(ramp.endBpm))}`,
     speedPercent !== 100 && `${formatDecimal(speedPercent, 2)}% of the written ${format(bar.bpm)}`,
   );
   const fontSize = Math.max(typography.caption.fontSize, scale * stageTextSizes.track.tempoNote);
@@ -34,11 +33,7 @@ export function TempoLine({ bar, tempo, speedPercent, mark, scale }: Props): Rea
   return (
     <View
       accessible
-      accessibilityLabel={sentence(
-        `${heard(bar.bpm)} ${noteName(bar.unit)} notes per minute`,
-        note,
-        mark,
-      )}
+      accessibilityLabel={sentence(spokenTempo(bar.unit, atSpeed(bar.bpm), format), note, mark)}
       style={styles.line}
     >
       <View>
@@ -47,7 +42,7 @@ export function TempoLine({ bar, tempo, speedPercent, mark, scale }: Props): Rea
           fontSize={scale * stageTextSizes.track.tempo}
           color={colors.accent}
         >
-          {heard(bar.bpm)}
+          {format(atSpeed(bar.bpm))}
         </TempoMark>
       </View>
       <Text

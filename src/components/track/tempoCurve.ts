@@ -1,8 +1,25 @@
-import { inQuarters, type TimedBar } from '@/src/theory/time/track/timing';
+import type { Range } from '@/src/theory/range';
+import { inQuarters } from '@/src/theory/time/noteValue';
+import { endSecondsOf, type TimedBar } from '@/src/theory/time/track/timing';
 
 export interface CurvePoint {
   seconds: number;
   quarterBpm: number;
+}
+
+/** The quarter's slowest and fastest tempo. */
+export function quarterBpmRange(bars: TimedBar[]): Range {
+  const opening = bars.map(({ bpm, unit }) => inQuarters(bpm, unit));
+  const closing = bars.map(({ endBpm, unit }) => inQuarters(endBpm, unit));
+  return { min: Math.min(...opening, ...closing), max: Math.max(...opening, ...closing) };
+}
+
+/** A long track has many bars to each point of the graph. Only those that reach the next are drawn. */
+export function barsToDraw(bars: TimedBar[], pointsPerSecond: number): TimedBar[] {
+  const pointAt = (seconds: number): number => Math.floor(seconds * pointsPerSecond);
+  return bars.filter(
+    (bar) => pointAt(endSecondsOf(bar)) > pointAt(bar.startSeconds - bar.holdSeconds),
+  );
 }
 
 /** The quarter's tempo through a track: one line for each stretch between holds. */
@@ -21,14 +38,13 @@ export function tempoCurves(bars: TimedBar[]): CurvePoint[][] {
     else curve.push({ seconds, quarterBpm });
   }
 
-  for (const { number, holdSeconds, startSeconds, lengthSeconds, unit, bpm, endBpm } of bars) {
-    if (number === 1 || holdSeconds > 0) {
+  for (const { holdSeconds, startSeconds, lengthSeconds, unit, bpm, endBpm } of bars) {
+    if (curves.length === 0 || holdSeconds > 0) {
       curve = [];
       curves.push(curve);
     }
-    const quarters = inQuarters(1, unit);
-    reach(startSeconds, bpm * quarters);
-    reach(startSeconds + lengthSeconds, endBpm * quarters);
+    reach(startSeconds, inQuarters(bpm, unit));
+    reach(startSeconds + lengthSeconds, inQuarters(endBpm, unit));
   }
   return curves;
 }

@@ -1,7 +1,6 @@
 import { formatList } from '@/src/theory/format';
 import { formatSignature } from '@/src/theory/time/meter';
-import { noteText } from '@/src/theory/time/noteValue';
-import { formatBpm } from '@/src/theory/time/tempo';
+import { tempoText } from '@/src/theory/time/tempo';
 import type { ClickTrack } from '@/src/theory/time/track/clickTrack';
 import { formatBarRange } from '@/src/theory/time/track/outline';
 import {
@@ -75,7 +74,7 @@ export function trackSummary(values: MetronomeValues): (string | false)[] {
   const [{ unit, bpm }] = track.bars;
   return [
     describeLength(track),
-    `from ${noteText(unit)} = ${formatBpm(bpm)}`,
+    `from ${tempoText(unit, bpm)}`,
     listMeters(track.rows),
     loop !== null && `loop ${formatBarRange(loop)}`,
     values.speed !== 100 && `${values.speed}%`,

@@ -23,7 +23,7 @@ interface RowEditor {
   preview: TimedTrack;
   /** Why the form is refused. */
   problem: string | null;
-  /** That, or why the last action was. */
+  /** Why the form, or else the last action, is refused. */
   message: string | null;
   change(change: Partial<RowForm>): void;
   /** Commits the form, unless it is refused. Returns whether it did. */

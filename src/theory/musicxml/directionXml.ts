@@ -1,7 +1,7 @@
 import { formatDecimal } from '../format';
-import { noteName, noteText, type NoteValue } from '../time/noteValue';
+import { noteName, type NoteValue } from '../time/noteValue';
 import { describeMarking, type Pivot } from '../time/pivot';
-import { formatBpm } from '../time/tempo';
+import { formatBpm, tempoText } from '../time/tempo';
 import type { Direction, MetronomeMark } from './score';
 import { element, type XmlNode } from './xml';
 
@@ -11,7 +11,7 @@ const BLANK_WORDS = element('words', '\u00A0');
 
 /** @example '♩ = 90' */
 export function markText({ unit, bpm }: MetronomeMark): string {
-  return `${noteText(unit)} = ${formatBpm(bpm)}`;
+  return tempoText(unit, bpm);
 }
 
 function beatUnitXml({ division, dotted }: NoteValue): XmlNode[] {

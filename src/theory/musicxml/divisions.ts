@@ -1,6 +1,5 @@
 import { gcd, lowestTerms } from '../exact';
-import { pulseCount } from '../time/meter';
-import { quartersIn } from '../time/track/timing';
+import { pulseCount, quartersIn } from '../time/meter';
 import { lengthInQuarters, type Measure } from './score';
 
 /** MusicXML's advice, for the sake of MIDI. */

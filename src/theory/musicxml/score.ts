@@ -1,10 +1,9 @@
 import { lowestTerms, type SmallFraction } from '../exact';
 import type { StaffPlace } from '../pitch/staff';
 import type { Meter } from '../time/meter';
-import { smallNoteBeats, type NoteValue } from '../time/noteValue';
+import { inQuarters, smallNoteBeats, type NoteValue } from '../time/noteValue';
 import type { Pivot } from '../time/pivot';
 import type { Note, TupletShape } from '../time/rhythm/tree';
-import { inQuarters } from '../time/track/timing';
 
 /** What `writeMusicXml` writes. It works out the durations, brackets and beams. */
 export interface Score {

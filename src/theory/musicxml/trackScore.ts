@@ -1,9 +1,9 @@
 import { lowestTerms } from '../exact';
 import { formatDecimal } from '../format';
-import { pulseCount, type Meter } from '../time/meter';
+import { pulseCount, quartersIn, type Meter } from '../time/meter';
 import { itemTicks, WRITTEN_VALUES } from '../time/rhythm/tree';
 import type { TempoChange } from '../time/track/clickTrack';
-import { quartersIn, type TimedBar, type TimedTrack } from '../time/track/timing';
+import type { TimedBar, TimedTrack } from '../time/track/timing';
 import { markText } from './directionXml';
 import { steadyTempo, type Direction, type Measure, type Score, type ScoreNote } from './score';
 

@@ -3,12 +3,12 @@ import { inRange } from '../range';
 import {
   checkRhythm,
   formatTuplet,
+  innerTicks,
   isTuplet,
   M_RANGE,
   MAX_NOTES,
   N_RANGE,
   runsOf,
-  slotTicks,
   totalTicks,
   type Item,
   type Tuplet,
@@ -79,7 +79,7 @@ function parseWord(word: string): Parsed<Item[]> {
 
 /** Moves items from the head of the queue into the tuplet until it is full. */
 function fill(tuplet: Tuplet, queue: Item[]): void {
-  while (totalTicks(tuplet.items) < tuplet.n * slotTicks(tuplet)) {
+  while (totalTicks(tuplet.items) < innerTicks(tuplet)) {
     const item = queue.shift();
     if (!item) return;
     if (isTuplet(item)) fill(item, queue);

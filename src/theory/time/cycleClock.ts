@@ -1,6 +1,7 @@
 import type { Fraction } from 'fraction.js';
 import { firstIndexWhere } from '../bisect';
 import { roundedQuotient, roundHalfUp, type SmallFraction } from '../exact';
+import { runningTotals } from '../sum';
 
 /** Times a run of cycles, such as bars. A place counts cycles: 2.5 is halfway through cycle 2. */
 export interface CycleClock {
@@ -31,10 +32,7 @@ export function steadyClock(cycleSeconds: Fraction, firstCycle = 0): CycleClock 
  */
 export function changingClock(lengthsSeconds: number[], firstCycle: number): CycleClock {
   const lastIndex = lengthsSeconds.length - 1;
-  const startsSeconds = [0];
-  for (let index = 0; index < lastIndex; index += 1) {
-    startsSeconds.push(startsSeconds[index] + lengthsSeconds[index]);
-  }
+  const startsSeconds = runningTotals(lengthsSeconds.slice(0, lastIndex));
 
   function secondsAt(place: number): number {
     const elapsed = place - firstCycle;

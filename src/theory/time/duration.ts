@@ -16,7 +16,7 @@ export const STANDARD_NOTES: NoteValue[] = STANDARD_DIVISIONS.flatMap((division)
 export interface NoteLength {
   note: NoteValue;
   ms: number;
-  /** Of the offset plus the length. */
+  /** Where it ends: the offset plus its length. */
   timecode: string;
 }
 

@@ -8,6 +8,7 @@ export const DENOMINATORS = [1, 2, 4, 8, 16, 32] as const;
 /** Past this, a bar has too many groupings in twos and threes to list. */
 const MOST_PULSES_LISTED = 11;
 const LONGEST_SUMMARY = 10;
+const COMPOUND_GROUPS = ['3+3', '3+3+3', '3+3+3+3'];
 
 export interface Meter {
   /** Pulses in each group: [2, 2, 3] for 7/8. */
@@ -17,6 +18,11 @@ export interface Meter {
 
 export function pulseCount(meterGroups: number[]): number {
   return sum(meterGroups);
+}
+
+/** A bar's length in quarter notes. */
+export function quartersIn({ meterGroups, denominator }: Meter): number {
+  return (4 * pulseCount(meterGroups)) / denominator;
 }
 
 /** @example '7/8' */
@@ -83,9 +89,10 @@ export function withDenominator({ meterGroups }: Meter, denominator: number): Me
     : usualMeter(meterGroups[0], denominator);
 }
 
-export function usualBeatUnit(meter: Meter): BeatUnit {
-  if (meter.denominator === 2) return 'half';
-  const isCompound = [6, 9, 12].some((pulses) => sameMeter(meter, usualMeter(pulses, 8)));
+/** 6/8, 9/8 and 12/8 count dotted quarters, as long as they are grouped in threes. */
+export function usualBeatUnit({ meterGroups, denominator }: Meter): BeatUnit {
+  if (denominator === 2) return 'half';
+  const isCompound = denominator === 8 && COMPOUND_GROUPS.includes(formatGroups(meterGroups));
   return isCompound ? 'dotted-quarter' : 'quarter';
 }
 

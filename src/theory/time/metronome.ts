@@ -114,7 +114,7 @@ export function rampBarAfterEdit(bar: number, before: Ramp | null, after: Ramp |
   return Math.round(Math.min(1, bar / endBar(before)) * endBar(after));
 }
 
-/** The same tempo, counted in quarter notes. */
+/** As `inQuarters`, but exact enough to hand over: 72.1 dotted quarters are just 108.15. */
 export function quarterBpm(bpm: number, beatUnit: BeatUnit): number {
   return exactFraction(bpm).mul(noteBeats(BEAT_UNITS[beatUnit])).valueOf();
 }

@@ -49,7 +49,7 @@ function pivotRows(steps: readonly ModulationStep[]): PivotRow[] {
   ];
 }
 
-/** Of one step or more, as are the steps below. */
+/** There must be at least one step. */
 export function modulationTrack(steps: readonly ModulationStep[]): ClickTrack {
   return mergeRows(pivotRows(steps));
 }

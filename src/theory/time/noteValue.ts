@@ -55,6 +55,12 @@ export function noteBeats(note: NoteValue): Fraction {
   return new Fraction(numerator, denominator);
 }
 
+/** @example inQuarters(60, { division: 4, dotted: true }) // 90 */
+export function inQuarters(count: number, note: NoteValue): number {
+  const { numerator, denominator } = smallNoteBeats(note);
+  return (count * numerator) / denominator;
+}
+
 export function sameNote(a: NoteValue, b: NoteValue): boolean {
   return a.division === b.division && !a.dotted === !b.dotted && a.tuplet === b.tuplet;
 }
@@ -76,4 +82,9 @@ export function noteName(note: NoteValue): string {
 /** For sentences and shared text. @example 'triplet ♩', 'dotted half note' */
 export function noteText(note: NoteValue): string {
   return qualified(note, DIVISION_SYMBOLS[note.division] ?? `${divisionName(note.division)} note`);
+}
+
+/** @example '1 beat', '5/2 beats' */
+export function describeBeats(beats: Fraction): string {
+  return `${beats.toFraction()} ${beats.lte(1) ? 'beat' : 'beats'}`;
 }

@@ -103,7 +103,7 @@ export function msToFrames(ms: number, rateId: RateId): number {
   return (ms * numerator) / (1000 * denominator);
 }
 
-/** Of the frame that starts nearest to this much real time after 00:00:00:00. */
+/** The label of the nearest frame. `ms` is real time since 00:00:00:00. */
 export function nearestTimecode(ms: number, rateId: RateId): Timecode {
   return timecodeAt(roundHalfUp(msToFrames(ms, rateId)), rateId);
 }

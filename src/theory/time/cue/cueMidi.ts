@@ -1,9 +1,9 @@
 import { formatCount } from '../../format';
+import { quartersIn } from '../meter';
 import { toMidiText } from '../midi/midiText';
 import { runToMidi } from '../midi/runToMidi';
 import { TICKS_PER_QUARTER, type EventAtTick } from '../midi/writeMidiFile';
 import { formatTimecode, frameRateOf, rateName, timecodeParts, type RateId } from '../timecode';
-import { quartersIn } from '../track/timing';
 import { cueRun } from './cueTrack';
 import type { CueFit, PlacedHit } from './fit';
 

@@ -67,7 +67,7 @@ function nearestLine(frames: number, { frameUnits, stepUnits }: Grid): number {
   return frames < 0 ? 0 : Math.round((frames * frameUnits) / stepUnits);
 }
 
-/** From the nearest line. It is exact up to its one division, so a hit right at the tolerance is caught. */
+/** Frames past the nearest line. It rounds only once, so a hit right at the tolerance is caught. */
 function errorOf(frames: number, { frameUnits, stepUnits }: Grid): number {
   if (frames < 0) return frames;
   const past = (frames * frameUnits) % stepUnits;

@@ -1,7 +1,6 @@
 import { exactSmallFraction } from '../../exact';
-import { pulseCount, type Meter } from '../meter';
+import { pulseCount, quartersIn, type Meter } from '../meter';
 import { frameCount, msToFrames, timecodeAt, type RateId, type Timecode } from '../timecode';
-import { quartersIn } from '../track/timing';
 import { MINUTE_MS } from '../units';
 import { hitTitle, type Cue } from './cue';
 import { isCaught, type TempoAnswer, type TempoQuery } from './findTempos';
@@ -13,7 +12,7 @@ export interface PlacedHit {
   timecode: Timecode;
   /** Its true time, as a count of bars: 2.5 is halfway through bar 3. A later start can make it negative. */
   place: number;
-  /** Of its grid line. Both count from 1, and a beat is a pulse of the meter. */
+  /** Where its nearest grid line is. Both count from 1, and a beat is a pulse of the meter. */
   bar: number;
   beat: number;
   errorFrames: number;

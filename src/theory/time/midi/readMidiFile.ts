@@ -14,7 +14,7 @@ export type ConductorEvent = { tick: number } & (
 export interface MidiContent {
   /** A file that is timed in SMPTE frames counts ticks a second. */
   ticks: { count: number; per: 'quarter' | 'second' };
-  /** Of every track, in order. */
+  /** Every track's, in order of time. */
   events: ConductorEvent[];
 }
 

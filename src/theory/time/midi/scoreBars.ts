@@ -3,7 +3,7 @@ import { formatGrouped } from '../../format';
 import { accept, refuse, type Parsed } from '../../parse/parsed';
 import { TRACK_METER_LIMITS } from '../../parse/trackWords';
 import { inRange } from '../../range';
-import { usualMeter, type Meter } from '../meter';
+import { quartersIn, usualMeter, type Meter } from '../meter';
 import { MAX_TRACK_BARS } from '../track/clickTrack';
 import type { PlacedEvent } from './midiTimeline';
 
@@ -64,7 +64,7 @@ export function scoreBars(events: PlacedEvent[]): Parsed<ScoreBar[]> {
     const next: Signature | undefined = signatures[index + 1];
     const endQuarters = next?.quarters ?? lastQuartersOf(events);
     const meter = usualMeter(pulses, denominator);
-    const barQuarters = (4 * pulses) / denominator;
+    const barQuarters = quartersIn(meter);
 
     let fromQuarters = bars[bars.length - 1]?.toQuarters ?? 0;
     while (endQuarters - fromQuarters > SLACK_QUARTERS) {

@@ -3,30 +3,25 @@ import {
   checkRhythm,
   DIVISIONS,
   formatTuplet,
+  innerTicks,
   isTuplet,
   itemTicks,
   slotTicks,
+  surroundingsOf,
   totalTicks,
   WRITTEN_VALUES,
   type Item,
   type ItemPath,
+  type Located,
   type Note,
   type Tuplet,
   type TupletShape,
 } from './tree';
 
-/** An item of a rhythm, and where it is. */
-export interface Located<T extends Item> {
-  item: T;
-  path: ItemPath;
-  /** The tuplets around it, outermost first. */
-  inside: Tuplet[];
-}
-
 /** The whole rhythm after an edit, or why the edit can't be made. */
 export type Edited = Parsed<Tuplet>;
 
-/** The usual values of n for each m. */
+/** `counts` are the usual values of n in the time of that m. */
 const COMMON_TUPLETS = [
   { m: 2, counts: [3] },
   { m: 3, counts: [2, 4, 5] },
@@ -37,12 +32,12 @@ const COMMON_TUPLETS = [
   { m: 8, counts: [9, 11] },
 ];
 
-/** Notes from one tick of a tuplet to another: one a slot, and as few as can be in part of one. */
-function fill(shape: TupletShape, fromTick: number, toTick: number): Note[] {
+/** Fills a stretch of a tuplet. A whole slot gets one note, and part of a slot as few as fit it. */
+function notesFilling(shape: TupletShape, fromTick: number, toTick: number): Note[] {
   const toNextSlot = slotTicks(shape) - (fromTick % slotTicks(shape));
   const room = Math.min(toNextSlot, toTick - fromTick);
   const note = WRITTEN_VALUES.find((value) => itemTicks(value) <= room);
-  return note ? [note, ...fill(shape, fromTick + itemTicks(note), toTick)] : [];
+  return note ? [note, ...notesFilling(shape, fromTick + itemTicks(note), toTick)] : [];
 }
 
 /** The items between two ticks. A note that lies partly there is rewritten to that part. */
@@ -53,36 +48,18 @@ function itemsBetween(tuplet: Tuplet, fromTick: number, toTick: number): Item[] 
     endTick += itemTicks(item);
     if (startTick >= fromTick && endTick <= toTick) return [item];
     if (isTuplet(item)) return [];
-    const part = fill(tuplet, Math.max(startTick, fromTick), Math.min(endTick, toTick));
+    const part = notesFilling(tuplet, Math.max(startTick, fromTick), Math.min(endTick, toTick));
     return part.map((value) => ({ ...value, rest: item.rest }));
   });
 }
 
-/** The rhythm with `tuplet` at `path`. */
+/** The whole rhythm, with `tuplet` in the place that `path` and `inside` lead to. */
 function rebuild(tuplet: Tuplet, path: ItemPath, inside: Tuplet[]): Edited {
   const rhythm = inside.reduceRight((child, parent, level) => {
     const items = parent.items.map((item, index) => (index === path[level] ? child : item));
     return { ...parent, items };
   }, tuplet);
   return checkRhythm(rhythm);
-}
-
-interface Seat {
-  parent: Tuplet;
-  before: Item[];
-  after: Item[];
-  startTick: number;
-  endTick: number;
-}
-
-/** Where an item sits in the tuplet directly around it. The outermost tuplet has no seat. */
-export function seatOf({ item, path, inside }: Located<Item>): Seat {
-  const parent = inside[inside.length - 1];
-  const index = path[path.length - 1];
-  const before = parent.items.slice(0, index);
-  const after = parent.items.slice(index + 1);
-  const startTick = totalTicks(before);
-  return { parent, before, after, startTick, endTick: startTick + itemTicks(item) };
 }
 
 function isSilent(item: Item): boolean {
@@ -99,7 +76,7 @@ function inPlaceOf(item: Item, notes: Note[]): Note[] {
  * something shorter leaves notes in the gap. It never overwrites another tuplet.
  */
 function overwrite(target: Located<Item>, replacement: Item[]): Edited {
-  const { parent, before, after, startTick, endTick } = seatOf(target);
+  const { parent, before, after, startTick, endTick } = surroundingsOf(target);
   const newEndTick = startTick + totalTicks(replacement);
   const nextTuplet = after.find(isTuplet);
   const notesAfter = nextTuplet ? after.slice(0, after.indexOf(nextTuplet)) : after;
@@ -114,7 +91,7 @@ function overwrite(target: Located<Item>, replacement: Item[]): Edited {
   const items = [
     ...before,
     ...replacement,
-    ...inPlaceOf(target.item, fill(parent, newEndTick, endTick)),
+    ...inPlaceOf(target.item, notesFilling(parent, newEndTick, endTick)),
     ...itemsBetween(parent, Math.max(endTick, newEndTick), Infinity),
   ];
   return rebuild({ ...parent, items }, target.path.slice(0, -1), target.inside.slice(0, -1));
@@ -124,7 +101,7 @@ export function toggleRest(note: Located<Note>): Edited {
   return overwrite(note, [{ ...note.item, rest: !note.item.rest }]);
 }
 
-/** To the next written value up or down: ♪, dotted ♪, ♩. */
+/** Makes a note one written value longer (1) or shorter (−1): ♪, dotted ♪, ♩. */
 export function stepLength(note: Located<Note>, direction: 1 | -1): Edited {
   const index = WRITTEN_VALUES.findIndex((value) => itemTicks(value) === itemTicks(note.item));
   const value: Note | undefined = WRITTEN_VALUES[index - direction];
@@ -136,15 +113,15 @@ export function stepLength(note: Located<Note>, direction: 1 | -1): Edited {
 export function nestTuplet(note: Located<Note>): Edited {
   const m = note.item.dotted ? 3 : 2;
   const shape = { n: m + 1, m, division: note.item.division * 2 };
-  const items = inPlaceOf(note.item, fill(shape, 0, shape.n * slotTicks(shape)));
+  const items = inPlaceOf(note.item, notesFilling(shape, 0, innerTicks(shape)));
   return overwrite(note, [{ ...shape, items }]);
 }
 
 /** Gives a tuplet's slots back to the one around it, as notes. */
 export function removeTuplet(tuplet: Located<Tuplet>): Edited {
   if (tuplet.inside.length === 0) return refuse('The outermost tuplet can’t be removed.');
-  const { parent, startTick, endTick } = seatOf(tuplet);
-  return overwrite(tuplet, inPlaceOf(tuplet.item, fill(parent, startTick, endTick)));
+  const { parent, startTick, endTick } = surroundingsOf(tuplet);
+  return overwrite(tuplet, inPlaceOf(tuplet.item, notesFilling(parent, startTick, endTick)));
 }
 
 /** The same items, written in values `factor` times as short. */
@@ -159,12 +136,15 @@ function rescale(items: Item[], factor: number): Item[] {
 /** Changes n, m or the slots' value. The items keep their slots, and slots come or go at the end. */
 export function reshapeTuplet(tuplet: Located<Tuplet>, shape: TupletShape): Edited {
   const oldItems = rescale(tuplet.item.items, shape.division / tuplet.item.division);
-  const endTick = shape.n * slotTicks(shape);
+  const endTick = innerTicks(shape);
   const kept = itemsBetween({ ...shape, items: oldItems }, 0, endTick);
   const lost = oldItems.filter(isTuplet).find((inner) => !kept.includes(inner));
   if (lost) return refuse(`That would cut off the ${formatTuplet(lost)} inside it.`);
 
-  const reshaped = { ...shape, items: [...kept, ...fill(shape, totalTicks(kept), endTick)] };
+  const reshaped = {
+    ...shape,
+    items: [...kept, ...notesFilling(shape, totalTicks(kept), endTick)],
+  };
   return tuplet.inside.length === 0 ? checkRhythm(reshaped) : overwrite(tuplet, [reshaped]);
 }
 

@@ -1,8 +1,14 @@
-import { lowestTerms } from '../../exact';
-import type { Located } from './edits';
-import { formatTuplet, itemTicks, TICKS_PER_WHOLE, type Note, type Tuplet } from './tree';
+import { Fraction } from 'fraction.js';
+import {
+  formatTuplet,
+  itemTicks,
+  TICKS_PER_WHOLE,
+  type Located,
+  type Note,
+  type Tuplet,
+} from './tree';
 
-/** A written value in nested tuplets, and the value in a single n:m that is as long. */
+/** `written` within the tuplets of `inside` lasts as long as `value` within a single n:m. */
 export interface Grouping {
   written: Note;
   inside: Tuplet[];
@@ -12,26 +18,22 @@ export interface Grouping {
   value: Note;
 }
 
-function groupingOf({ item: { division, dotted }, inside }: Located<Note>): Grouping {
-  const count = inside.reduce((product, { n }) => product * n, 1);
-  const span = inside.reduce((product, { m }) => product * m, 1);
+function groupingOf({ item, inside }: Located<Note>): Grouping {
+  const written = { division: item.division, dotted: item.dotted };
+  let ratio = inside.reduce((product, { n, m }) => product.mul(n, m), new Fraction(1));
+  let { division } = written;
 
   // A tuplet is usually written with m ≤ n < 2m, so 45:16 eighths become 45:32 sixteenths.
-  let shortening = 1;
-  while (count >= 2 * span * shortening && division * shortening < TICKS_PER_WHOLE) shortening *= 2;
-  while (count < span * shortening && division * shortening > 1) shortening /= 2;
-
-  const { numerator: n, denominator: m } = lowestTerms(
-    count / Math.min(shortening, 1),
-    span * Math.max(shortening, 1),
-  );
-  return {
-    written: { division, dotted },
-    inside,
-    n,
-    m,
-    value: { division: division * shortening, dotted },
-  };
+  while (ratio.gte(2) && division < TICKS_PER_WHOLE) {
+    ratio = ratio.div(2);
+    division *= 2;
+  }
+  while (ratio.lt(1) && division > 1) {
+    ratio = ratio.mul(2);
+    division /= 2;
+  }
+  const value = { ...written, division };
+  return { written, inside, n: Number(ratio.n), m: Number(ratio.d), value };
 }
 
 /** One for each different value in each different nesting, in the order that they first come. */

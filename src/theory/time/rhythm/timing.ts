@@ -2,8 +2,15 @@ import { Fraction } from 'fraction.js';
 import type { SmallFraction } from '../../exact';
 import { BEAT_UNITS, type BeatUnit } from '../noteValue';
 import { MINUTE_MS } from '../units';
-import type { Located } from './edits';
-import { isTuplet, itemTicks, type Item, type ItemPath, type Note, type Tuplet } from './tree';
+import {
+  isTuplet,
+  itemTicks,
+  type Item,
+  type ItemPath,
+  type Located,
+  type Note,
+  type Tuplet,
+} from './tree';
 
 export interface RhythmSetup {
   bpm: number;
@@ -36,31 +43,30 @@ export interface TimedRhythm extends RhythmSetup {
 }
 
 /**
- * Time in whole steps, n times finer inside each n:m. At the deepest nesting a count stays under
- * 2^44, so plain integers are exact.
+ * Time is counted in whole steps, which need no rounding. An n:m scales what it holds by m/n, so
+ * inside it a beat has n times as many steps, and a written tick m times as many. Even at the deepest
+ * nesting a count stays under 2^44.
  */
-interface Grid {
-  start: number;
-  perWrittenTick: number;
-  perTrueTick: number;
+interface Steps {
+  perBeat: number;
+  perTick: number;
 }
 
-/** When each note starts and how long it lasts. An n:m scales everything inside it by m/n. */
+/** When each note and each tuplet starts, and how long it lasts. */
 export function timeRhythm({ bpm, beatUnit, rhythm }: RhythmSetup): TimedRhythm {
   const notes: TimedNote[] = [];
   const tuplets: TimedTuplet[] = [];
-  const rhythmTicks = itemTicks(rhythm);
   const beatTicks = itemTicks(BEAT_UNITS[beatUnit]);
-  const msPerTick = MINUTE_MS / bpm / beatTicks;
+  const beatMs = MINUTE_MS / bpm;
 
-  function visit({ item, path, inside }: Located<Item>, grid: Grid): void {
-    const { start, perWrittenTick, perTrueTick } = grid;
-    const length = itemTicks(item) * perWrittenTick;
+  function visit({ item, path, inside }: Located<Item>, start: number, steps: Steps): void {
+    const length = itemTicks(item) * steps.perTick;
+    const stepsInRhythm = itemTicks(rhythm) * (steps.perBeat / beatTicks);
     const times = {
-      position: { numerator: start, denominator: rhythmTicks * perTrueTick },
-      beats: new Fraction(length, beatTicks * perTrueTick),
-      startMs: (start / perTrueTick) * msPerTick,
-      durationMs: (length / perTrueTick) * msPerTick,
+      position: { numerator: start, denominator: stepsInRhythm },
+      beats: new Fraction(length, steps.perBeat),
+      startMs: (start / steps.perBeat) * beatMs,
+      durationMs: (length / steps.perBeat) * beatMs,
     };
     if (!isTuplet(item)) {
       notes.push({ item, path, inside, ...times, number: notes.length + 1 });
@@ -68,16 +74,16 @@ export function timeRhythm({ bpm, beatUnit, rhythm }: RhythmSetup): TimedRhythm 
     }
 
     tuplets.push({ item, path, inside, ...times });
-    const finer = { perWrittenTick: perWrittenTick * item.m, perTrueTick: perTrueTick * item.n };
+    const innerSteps = { perBeat: steps.perBeat * item.n, perTick: steps.perTick * item.m };
     let innerStart = start * item.n;
     item.items.forEach((inner, index) => {
       const located = { item: inner, path: [...path, index], inside: [...inside, item] };
-      visit(located, { ...finer, start: innerStart });
-      innerStart += itemTicks(inner) * finer.perWrittenTick;
+      visit(located, innerStart, innerSteps);
+      innerStart += itemTicks(inner) * innerSteps.perTick;
     });
   }
 
-  visit({ item: rhythm, path: [], inside: [] }, { start: 0, perWrittenTick: 1, perTrueTick: 1 });
+  visit({ item: rhythm, path: [], inside: [] }, 0, { perBeat: beatTicks, perTick: 1 });
   const [{ beats: totalBeats, durationMs: totalMs }] = tuplets;
   return { bpm, beatUnit, rhythm, notes, tuplets, totalBeats, totalMs };
 }
@@ -97,7 +103,7 @@ function leadsTo(path: ItemPath, longer: ItemPath): boolean {
   return path.every((index, level) => index === longer[level]);
 }
 
-/** Follows a path as far as the rhythm goes, so that any selection outlives any edit. */
+/** An edit can remove what a path led to. The selection is then the deepest tuplet left on it. */
 export function resolveSelection({ notes, tuplets }: TimedRhythm, path: ItemPath): Selection {
   const tuplet = tuplets.findLast((each) => leadsTo(each.path, path)) ?? tuplets[0];
   const own = notes.filter(

@@ -5,26 +5,40 @@ import { sameNote } from '../noteValue';
 
 /** A note or a rest, by its written value. */
 export interface Note {
+  /** How many fill a whole note: 4 for a quarter. */
   division: number;
   dotted?: boolean;
   rest?: boolean;
 }
 
-/** n slots in the time of m, each written as `division`. Its items fill the n slots exactly. */
-export interface Tuplet extends TupletShape {
-  items: Item[];
-}
-
+/** `n` slots in the time of `m`. A slot is one `division`: 5:4 sixteenths has five, each a 16th. */
 export interface TupletShape {
   n: number;
   m: number;
   division: number;
 }
 
+/**
+ * A rhythm is one tuplet, whose items fill its n slots exactly. An item may be longer or shorter than
+ * a slot, and a tuplet among them takes up m of its own slots. So a 3:2 of quarters can hold a
+ * quarter, a 5:4 of sixteenths and two eighths.
+ */
+export interface Tuplet extends TupletShape {
+  items: Item[];
+}
+
 export type Item = Note | Tuplet;
 
 /** The index of an item in each tuplet on the way down to it. The outermost tuplet is `[]`. */
 export type ItemPath = number[];
+
+/** An item of a rhythm, and where it is. */
+export interface Located<T extends Item> {
+  item: T;
+  path: ItemPath;
+  /** The tuplets around it, outermost first. */
+  inside: Tuplet[];
+}
 
 export const MAX_LEVELS = 6;
 export const MAX_NOTES = 128;
@@ -54,8 +68,32 @@ export function itemTicks(item: Item): number {
   return slotTicks(item) * (item.dotted ? 1.5 : 1);
 }
 
+/** The written length that a tuplet's own items must fill. */
+export function innerTicks(shape: TupletShape): number {
+  return shape.n * slotTicks(shape);
+}
+
 export function totalTicks(items: Item[]): number {
   return sum(items.map(itemTicks));
+}
+
+interface Surroundings {
+  parent: Tuplet;
+  before: Item[];
+  after: Item[];
+  /** Both count from the start of the parent. */
+  startTick: number;
+  endTick: number;
+}
+
+/** Where an item lies in the tuplet directly around it. Not for the outermost tuplet. */
+export function surroundingsOf({ item, path, inside }: Located<Item>): Surroundings {
+  const parent = inside[inside.length - 1];
+  const index = path[path.length - 1];
+  const before = parent.items.slice(0, index);
+  const after = parent.items.slice(index + 1);
+  const startTick = totalTicks(before);
+  return { parent, before, after, startTick, endTick: startTick + itemTicks(item) };
 }
 
 /** @example formatTuplet({ n: 5, m: 4 }) // '5:4' */
@@ -102,7 +140,7 @@ export function checkRhythm(rhythm: Tuplet): Parsed<Tuplet> {
   if (!items.every((item) => WRITTEN_VALUES.some((value) => sameNote(value, item)))) {
     return refuse(`Note values run from a dotted whole to a ${TICKS_PER_WHOLE}th.`);
   }
-  const uneven = tuplets.find((each) => totalTicks(each.items) !== each.n * slotTicks(each));
+  const uneven = tuplets.find((each) => totalTicks(each.items) !== innerTicks(each));
   if (uneven) return refuse(`The notes of the ${formatTuplet(uneven)} don’t add up to its slots.`);
   return accept(rhythm);
 }

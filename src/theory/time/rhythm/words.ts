@@ -1,8 +1,6 @@
-import type { Fraction } from 'fraction.js';
 import { formatDecimal, formatFixed } from '../../format';
-import { BEAT_UNITS, noteName, noteText } from '../noteValue';
-import { formatBpm } from '../tempo';
-import { seatOf, type Located } from './edits';
+import { BEAT_UNITS, describeBeats, noteName } from '../noteValue';
+import { tempoText } from '../tempo';
 import type { Grouping } from './groupings';
 import type { TimedNote, TimedRhythm, TimedTuplet } from './timing';
 import {
@@ -10,15 +8,12 @@ import {
   isTuplet,
   runsOf,
   slotTicks,
+  surroundingsOf,
   type Item,
+  type Located,
   type Note,
   type Tuplet,
 } from './tree';
-
-/** @example '1 beat', '5/2 beats' */
-function describeBeats(beats: Fraction): string {
-  return `${beats.toFraction()} ${beats.lte(1) ? 'beat' : 'beats'}`;
-}
 
 /** @example 'Total 1666.7 ms · 2 beats' */
 export function describeTotal({ totalMs, totalBeats }: TimedRhythm): string {
@@ -27,13 +22,13 @@ export function describeTotal({ totalMs, totalBeats }: TimedRhythm): string {
 
 /** The slots that an item touches in the tuplet around it. @example 'slots 2–3' */
 export function describeSlots(located: Located<Item>): string {
-  const { parent, startTick, endTick } = seatOf(located);
+  const { parent, startTick, endTick } = surroundingsOf(located);
   const first = Math.floor(startTick / slotTicks(parent)) + 1;
   const last = Math.ceil(endTick / slotTicks(parent));
   return first === last ? `slot ${first}` : `slots ${first}–${last}`;
 }
 
-/** What follows its n:m. @example 'eighths, in slots 2–3' */
+/** A tuplet's value and place. @example 'eighths, in slots 2–3' */
 export function describeExtent(tuplet: TimedTuplet): string {
   const { division } = tuplet.item;
   const values = division === 2 ? 'halves' : `${noteName({ division })}s`;
@@ -53,13 +48,13 @@ export function describeNesting(inside: Tuplet[]): string {
 }
 
 /** @example 'eighth rest' */
-export function describeValue({ item }: { item: Note }): string {
-  return noteName(item) + (item.rest ? ' rest' : '');
+export function describeValue(note: Note): string {
+  return noteName(note) + (note.rest ? ' rest' : '');
 }
 
 /** @example '2. eighth of 5:4 inside 3:2: 4/15 beat, starts at 555.6 ms, lasts 222.2 ms' */
 export function describeNote(note: TimedNote): string {
-  const what = `${note.number}. ${describeValue(note)} of ${describeNesting(note.inside)}`;
+  const what = `${note.number}. ${describeValue(note.item)} of ${describeNesting(note.inside)}`;
   const when = `starts at ${formatFixed(note.startMs, 1)} ms`;
   return `${what}: ${describeBeats(note.beats)}, ${when}, lasts ${formatFixed(note.durationMs, 1)} ms`;
 }
@@ -76,24 +71,24 @@ export function describeGrouping(grouping: Grouping): string {
 function describeContents({ items }: Tuplet): string {
   const phrases = runsOf(items).map(({ item, count }) => {
     if (isTuplet(item)) return `${formatTuplet(item)} (${describeContents(item)})`;
-    return (count > 1 ? `${count} × ` : '') + describeValue({ item });
+    return (count > 1 ? `${count} × ` : '') + describeValue(item);
   });
   return phrases.join(', ');
 }
 
 /**
- * Its deepest nesting first, and every note last, where a row that is short of room cuts it off.
+ * For a saved rhythm's row. The notes come last, since a narrow row cuts off the end.
  *
  * @example ['5:4 inside 3:2', '♩ = 60', '2000 ms', 'quarter, 5:4 (5 × 16th), quarter']
  */
-export function summarizeRhythm({ tuplets, notes, bpm, beatUnit, totalMs }: TimedRhythm): string[] {
+export function summarizeRhythm(timed: TimedRhythm): string[] {
+  const { rhythm, tuplets, notes, bpm, beatUnit, totalMs } = timed;
   const [deepest] = notes.map(({ inside }) => inside).sort((a, b) => b.length - a.length);
-  const [outermost] = deepest;
   const others = tuplets.length - deepest.length;
   return [
     describeNesting(deepest) + (others > 0 ? ` and ${others} more` : ''),
-    `${noteText(BEAT_UNITS[beatUnit])} = ${formatBpm(bpm)}`,
+    tempoText(BEAT_UNITS[beatUnit], bpm),
     `${formatDecimal(totalMs, 1)} ms`,
-    describeContents(outermost),
+    describeContents(rhythm),
   ];
 }

@@ -15,7 +15,7 @@ export function replaceRow(track: ClickTrack, index: number, ...rows: TrackRow[]
   return [...track.slice(0, index), ...rows, ...track.slice(index + 1)];
 }
 
-/** Of a track with two rows or more. */
+/** The track must have another row. */
 export function removeRow(track: ClickTrack, index: number): ClickTrack {
   return index === 0 ? [asOpening(track, 1), ...track.slice(2)] : replaceRow(track, index);
 }

@@ -1,7 +1,13 @@
 import { firstIndexWhere } from '../../bisect';
 import { runningTotals } from '../../sum';
 import type { BarClick, ClickPattern } from './clicks';
-import { layEndToEnd, type BarSpan, type TimedBar, type TimedTrack } from './timing';
+import {
+  atOpeningTempo,
+  layEndToEnd,
+  type BarSpan,
+  type TimedBar,
+  type TimedTrack,
+} from './timing';
 
 /** Bar numbers, from 1. Both ends are included. */
 export interface BarRange {
@@ -39,13 +45,6 @@ export interface TrackRun {
   round: { barCount: number; seconds: number } | null;
 }
 
-/** A bar of a ramp, as it would be if its opening tempo held. */
-function atOpeningTempo(bar: TimedBar): TimedBar {
-  const growth = (bar.endBpm - bar.bpm) / bar.bpm;
-  const stretch = growth === 0 ? 1 : growth / Math.log1p(growth);
-  return { ...bar, mark: undefined, endBpm: bar.bpm, lengthSeconds: bar.lengthSeconds * stretch };
-}
-
 export function trackRun(track: TimedTrack, plan: RunPlan): TrackRun {
   const { clicksOf, startBar = 1, loop, speed = 1, countInBars = 0 } = plan;
   const { opensWithHold = startBar === 1 } = plan;
@@ -63,11 +62,11 @@ export function trackRun(track: TimedTrack, plan: RunPlan): TrackRun {
   }
 
   const start = track.bars[startBar - 1];
+  const countInBar = { ...atOpeningTempo(start), mark: undefined };
+  const countIn = passage(Array<TimedBar>(countInBars).fill(countInBar), true);
+  const fromStart = passage(track.bars.slice(startBar - 1, loop?.lastBar));
   const round = loop ? passage(track.bars.slice(loop.firstBar - 1, loop.lastBar)) : [];
-  const bars = passage(Array<TimedBar>(countInBars).fill(atOpeningTempo(start)), true).concat(
-    passage(track.bars.slice(startBar - 1, loop?.lastBar)),
-    round,
-  );
+  const bars = countIn.concat(fromStart, round);
   if (opensWithHold) bars[0].holdSeconds = start.holdSeconds / speed;
 
   // Summed afresh: any error in a round's length would grow with every round.

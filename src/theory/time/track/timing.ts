@@ -2,8 +2,8 @@ import type { Fraction } from 'fraction.js';
 import { firstIndexWhere } from '../../bisect';
 import { exactFraction } from '../../exact';
 import { runningTotals } from '../../sum';
-import { pulseCount, usualBeatUnit, type Meter } from '../meter';
-import { BEAT_UNITS, noteBeats, smallNoteBeats, type NoteValue } from '../noteValue';
+import { quartersIn, usualBeatUnit, type Meter } from '../meter';
+import { BEAT_UNITS, inQuarters, noteBeats, type NoteValue } from '../noteValue';
 import { pivotRatio } from '../pivot';
 import type { ClickTrack, TrackRow } from './clickTrack';
 
@@ -37,22 +37,12 @@ interface RowTempo {
   unit: NoteValue;
   bpm: number;
   endBpm: number;
-  /** The quarter's tempo as a modulation left it, which a double may not hold. */
-  modulated?: Fraction;
+  /** What a modulation gave, of which `bpm` is only the nearest double. */
+  exactBpm?: Fraction;
 }
 
 /** Modulations that never cancel would grow a fraction to thousands of digits. */
 const LARGEST_EXACT_DENOMINATOR = BigInt(1e30);
-
-/** @example inQuarters(60, { division: 4, dotted: true }) // 90 */
-export function inQuarters(bpm: number, unit: NoteValue): number {
-  const { numerator, denominator } = smallNoteBeats(unit);
-  return (bpm * numerator) / denominator;
-}
-
-export function quartersIn({ meterGroups, denominator }: Meter): number {
-  return (4 * pulseCount(meterGroups)) / denominator;
-}
 
 /** After a modulation, the tempo counts the usual beat of the row's meter. */
 function tempoOf({ tempo, meter }: TrackRow, before: RowTempo | undefined): RowTempo {
@@ -61,12 +51,12 @@ function tempoOf({ tempo, meter }: TrackRow, before: RowTempo | undefined): RowT
   if (!before) throw new Error('A click track starts with a tempo.');
   if (!tempo) return before.bpm === before.endBpm ? before : { ...before, bpm: before.endBpm };
 
-  const old = before.modulated ?? exactFraction(before.endBpm).mul(noteBeats(before.unit));
-  const modulated = old.mul(pivotRatio(tempo.pivot));
   const unit = BEAT_UNITS[usualBeatUnit(meter)];
-  const bpm = modulated.div(noteBeats(unit)).valueOf();
-  const staysExact = modulated.d <= LARGEST_EXACT_DENOMINATOR;
-  return { unit, bpm, endBpm: bpm, modulated: staysExact ? modulated : undefined };
+  const factor = pivotRatio(tempo.pivot).mul(noteBeats(before.unit)).div(noteBeats(unit));
+  const exactBpm = (before.exactBpm ?? exactFraction(before.endBpm)).mul(factor);
+  const bpm = exactBpm.valueOf();
+  const staysExact = exactBpm.d <= LARGEST_EXACT_DENOMINATOR;
+  return { unit, bpm, endBpm: bpm, exactBpm: staysExact ? exactBpm : undefined };
 }
 
 /** The steady tempo that takes as long as an even change between two: their logarithmic mean. */
@@ -76,6 +66,12 @@ function meanBpm(bpm: number, endBpm: number): number {
 
 function secondsOfBar(meter: Meter, unit: NoteValue, bpm: number, endBpm: number): number {
   return (60 * quartersIn(meter)) / inQuarters(meanBpm(bpm, endBpm), unit);
+}
+
+/** A bar of a ramp, as it would be if its opening tempo held. */
+export function atOpeningTempo(bar: TimedBar): TimedBar {
+  const { meter, unit, bpm } = bar;
+  return { ...bar, endBpm: bpm, lengthSeconds: secondsOfBar(meter, unit, bpm, bpm) };
 }
 
 /** How long each row's bars last, one row at a time, so that a caller can stop at an absurd one. */
@@ -136,7 +132,6 @@ export function positionAt({ bpm, endBpm }: TimedBar, timeShare: number): number
   return growth === 0 ? timeShare : Math.expm1(timeShare * Math.log1p(growth)) / growth;
 }
 
-/** A row's bars. */
 export function barsOfRow({ rows, bars }: TimedTrack, rowIndex: number): TimedBar[] {
   const first = firstIndexWhere(bars, (bar) => bar.rowIndex >= rowIndex);
   return bars.slice(first, first + rows[rowIndex].barCount);

@@ -155,33 +155,35 @@ describe('after any run of edits', () => {
       return edited.ok ? edited.value : rhythm;
     }, TRIPLET),
   );
-  const always = (check) => fc.assert(fc.property(anyRhythm, check), { seed: 5, numRuns: 200 });
+  const rhythms = fc.sample(anyRhythm, { seed: 5, numRuns: 200 }).map(time);
+  const failing = (check) =>
+    rhythms.filter((timed) => !check(timed)).map(({ rhythm }) => written(rhythm));
   const sumBeats = (notes) => notes.reduce((sum, { beats }) => sum.add(beats), new Fraction(0));
 
   it('the durations add up to the m notes of the outermost tuplet', () => {
-    always((rhythm) => sumBeats(time(rhythm).notes).equals(4 * rhythm.m, rhythm.division));
+    const addsUp = ({ notes, rhythm }) => sumBeats(notes).equals(4 * rhythm.m, rhythm.division);
+    expect(failing(addsUp)).toEqual([]);
   });
 
   it('each note starts exactly where those before it end', () => {
-    always((rhythm) => {
-      const { notes, totalBeats } = time(rhythm);
-      return notes.every(({ position: { numerator, denominator } }, index) =>
+    const hasNoGaps = ({ notes, totalBeats }) =>
+      notes.every(({ position: { numerator, denominator } }, index) =>
         totalBeats.mul(numerator, denominator).equals(sumBeats(notes.slice(0, index))),
       );
-    });
+    expect(failing(hasNoGaps)).toEqual([]);
   });
 
   it('each note is as long as its equivalent grouping', () => {
-    always((rhythm) =>
-      time(rhythm).notes.every((timed) => {
-        const [{ n, m, value }] = equivalentGroupings([timed]);
-        return timed.beats.equals((value.dotted ? 6 : 4) * m, value.division * n);
-      }),
-    );
+    function matchesGrouping(timed) {
+      const [{ n, m, value }] = equivalentGroupings([timed]);
+      return timed.beats.equals((value.dotted ? 6 : 4) * m, value.division * n);
+    }
+    expect(failing(({ notes }) => notes.every(matchesGrouping))).toEqual([]);
   });
 
   it('the rhythm can be stored and read back', () => {
     const { schema } = rhythmField(TRIPLET);
-    always((rhythm) => schema.safeParse(JSON.parse(JSON.stringify(rhythm))).success);
+    const readsBack = ({ rhythm }) => schema.safeParse(JSON.parse(JSON.stringify(rhythm))).success;
+    expect(failing(readsBack)).toEqual([]);
   });
 });

@@ -1,15 +1,13 @@
 import type { MetronomeSetup } from '@/src/data/metronomeSetup';
 import { SOUND_SETS } from '@/src/data/soundSets';
+import { fileName } from '@/src/services/sharing/fileName';
+import type { SharedFile } from '@/src/services/sharing/sharing';
 import { capitalize, formatCount, formatDecimal } from '@/src/theory/format';
 import { formatMeter, pulseCount } from '@/src/theory/time/meter';
 import { barBpm, describeTempo, pulseSeconds } from '@/src/theory/time/metronome';
+import { metronomeMidi, metronomeTitle } from '@/src/theory/time/metronomeMidi';
 
 const CURVE_NAMES = { linear: 'linear', exp: 'exponential' };
-
-/** @example '♩ = 120 in 7/8 (2+2+3)' */
-function setupHeading(setup: MetronomeSetup): string {
-  return `${capitalize(describeTempo(setup))} in ${formatMeter(setup)}`;
-}
 
 export function metronomeText(setup: MetronomeSetup): string {
   const { meterGroups, accents, subdivision, soundSetId, countInBars, ramp } = setup;
@@ -19,7 +17,7 @@ export function metronomeText(setup: MetronomeSetup): string {
 
   return [
     'Metronome',
-    setupHeading(setup),
+    `${capitalize(describeTempo(setup))} in ${formatMeter(setup)}`,
     ramp && `Ramp: ${formatCount(ramp.bars, 'bar')}, ${CURVE_NAMES[ramp.curve]}`,
     `Accents: ${accents.join(', ')}`,
     subdivision > 1 && `Subdivision: ${subdivision} clicks a pulse`,
@@ -29,4 +27,8 @@ export function metronomeText(setup: MetronomeSetup): string {
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+export function metronomeMidiFile(setup: MetronomeSetup): SharedFile {
+  return { name: fileName(metronomeTitle(setup), 'mid'), bytes: metronomeMidi(setup) };
 }
