@@ -9,7 +9,7 @@ import type { TimedBar, TimedTrack } from '@/src/theory/time/track/timing';
 import { Drawing, type Size } from '../drawing/Drawing';
 import { LoopBand, MarkLabels, TempoLabels, type GraphAxes } from './GraphLabels';
 import { GraphPlayhead } from './GraphPlayhead';
-import { tempoCurves, type CurvePoint } from './tempoCurve';
+import { barsToDraw, quarterBpmRange, tempoCurves, type CurvePoint } from './tempoCurve';
 import { briefBpm } from './words';
 
 /** Above the fastest tempo: room for its label, or only for the playhead's dot. */
@@ -36,12 +36,13 @@ export function TempoGraph({
   detailed,
 }: Props): ReactNode {
   const [height, setHeight] = useState(0);
-  const curves = tempoCurves(track.bars);
-  const { slowest, fastest } = extremesOf(curves);
+  const pointsPerSecond = width / track.durationSeconds;
+  const curves = tempoCurves(barsToDraw(track.bars, pointsPerSecond));
+  const { min: slowest, max: fastest } = quarterBpmRange(track.bars);
   const axes: GraphAxes = {
     width,
     height,
-    pointsPerSecond: width / track.durationSeconds,
+    pointsPerSecond,
     pointsPerBpm: Math.max(0, height - (detailed ? HEADROOM.detailed : HEADROOM.plain)) / fastest,
   };
   const range =
@@ -65,11 +66,6 @@ export function TempoGraph({
       <MarkLabels track={track} markedBar={markedBar} axes={axes} detailed={detailed} />
     </View>
   );
-}
-
-function extremesOf(curves: CurvePoint[][]): { slowest: number; fastest: number } {
-  const bpms = curves.flat().map(({ quarterBpm }) => quarterBpm);
-  return { slowest: Math.min(...bpms), fastest: Math.max(...bpms) };
 }
 
 interface CurvesProps {

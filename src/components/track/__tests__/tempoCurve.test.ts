@@ -1,6 +1,6 @@
 import { timeClickTrack } from '@/src/theory/time/track/timing';
 import { trackOf } from '@/test/tracks';
-import { tempoCurves, withoutCollisions } from '../tempoCurve';
+import { barsToDraw, quarterBpmRange, tempoCurves, withoutCollisions } from '../tempoCurve';
 
 function curvesOf(text) {
   const { bars } = timeClickTrack(trackOf(text));
@@ -18,6 +18,21 @@ it('breaks the line for a hold', () => {
     ['0:60', '4:60'],
     ['6:60', '10:60'],
   ]);
+});
+
+it('draws one bar for each point of a crowded graph', () => {
+  const { bars } = timeClickTrack(trackOf('q=60 1/4x12'));
+  expect(barsToDraw(bars, 1 / 4).map(({ number }) => number)).toEqual([4, 8, 12]);
+});
+
+it('draws the bar after a long hold, however short it is', () => {
+  const { bars } = timeClickTrack(trackOf('q=60 1/4x4 hold 8 1/4x4'));
+  expect(barsToDraw(bars, 1 / 4).map(({ number }) => number)).toEqual([4, 5, 8]);
+});
+
+it('takes the end of a ramp into the range of tempos', () => {
+  const { bars } = timeClickTrack(trackOf('e=120 4/4 q.=60..100 6/8x2'));
+  expect(quarterBpmRange(bars)).toEqual({ min: 60, max: 150 });
 });
 
 it('leaves out labels that collide or overhang', () => {
