@@ -1,7 +1,7 @@
 import { checkClickTrack } from '../../parse/clickTrack';
 import { refuse, type Parsed } from '../../parse/parsed';
 import { fittedMark } from '../../parse/trackWords';
-import { BPM_RANGE, inRange, integersFrom } from '../../range';
+import { BPM_RANGE, inRange } from '../../range';
 import { sum } from '../../sum';
 import { pulseCount, quartersIn, usualBeatUnit } from '../meter';
 import { BEAT_UNITS, inQuarters, sameNote, type NoteValue } from '../noteValue';
@@ -13,6 +13,8 @@ import { scoreBars, type ScoreBar } from './scoreBars';
 const MAX_BARLINE_ERROR_SECONDS = 0.0009;
 const SHORTEST_HOLD_SECONDS = 0.05;
 const MAX_TEMPO_DECIMALS = 7;
+/** How far from the score's tempo a program may write a quarter's length. */
+const TEMPO_ROUNDING_MICROSECONDS = 3;
 /** The quarter first, and then the values that bring a very fast or slow tempo into range. */
 const PLAIN_UNITS: NoteValue[] = [4, 8, 2, 16, 1, 32].map((division) => ({ division }));
 
@@ -75,30 +77,34 @@ function secondsOf(quarters: number, { unit, bpm }: Tempo): number {
 }
 
 /** The tempos that take about that long, from the roundest to the most exact. */
-function candidateTempos(quarters: number, seconds: number, usualUnit: NoteValue): Tempo[] {
-  const bpmIn = (unit: NoteValue): number => (60 * quarters) / inQuarters(seconds, unit);
+function* candidateTempos(
+  quarters: number,
+  seconds: number,
+  usualUnit: NoteValue,
+): Generator<Tempo> {
+  const bpmIn = (unit: NoteValue): number => (60 * quarters) / (seconds * inQuarters(1, unit));
   const plainUnit = PLAIN_UNITS.find((unit) => inRange(bpmIn(unit), BPM_RANGE)) ?? usualUnit;
-  return integersFrom(0, MAX_TEMPO_DECIMALS)
-    .flatMap((decimals) =>
-      [usualUnit, plainUnit].map((unit) => ({
-        unit,
-        bpm: Math.round(bpmIn(unit) * 10 ** decimals) / 10 ** decimals,
-      })),
-    )
-    .filter(({ bpm }) => inRange(bpm, BPM_RANGE));
+  for (let decimals = 0; decimals <= MAX_TEMPO_DECIMALS; decimals += 1) {
+    for (const unit of [usualUnit, plainUnit]) {
+      const bpm = Math.round(bpmIn(unit) * 10 ** decimals) / 10 ** decimals;
+      if (inRange(bpm, BPM_RANGE)) yield { unit, bpm };
+    }
+  }
 }
 
 /**
  * The roundest tempo that fills `seconds`. MIDI stores 90 as 89.99996, so a tempo that matches the
  * file's may end nearly a millisecond out. Any other must end ten times closer.
  */
-function fitTempo(passage: Passage, quarters: number, seconds: number): Tempo | undefined {
+function fitTempo(passage: Passage, quarters: number, seconds: number): Tempo | null {
   const usualUnit = BEAT_UNITS[usualBeatUnit(passage.bars[0].meter)];
-  return candidateTempos(quarters, seconds, usualUnit).find((tempo) => {
-    const isAsWritten = Math.abs(1e6 * secondsOf(1, tempo) - passage.quarterMicroseconds) < 3;
-    const error = Math.abs(secondsOf(quarters, tempo) - seconds);
-    return error <= (isAsWritten ? MAX_BARLINE_ERROR_SECONDS : MAX_BARLINE_ERROR_SECONDS / 10);
-  });
+  for (const tempo of candidateTempos(quarters, seconds, usualUnit)) {
+    const offMicroseconds = Math.abs(1e6 * secondsOf(1, tempo) - passage.quarterMicroseconds);
+    const isAsWritten = offMicroseconds < TEMPO_ROUNDING_MICROSECONDS;
+    const allowedSeconds = isAsWritten ? MAX_BARLINE_ERROR_SECONDS : MAX_BARLINE_ERROR_SECONDS / 10;
+    if (Math.abs(secondsOf(quarters, tempo) - seconds) <= allowedSeconds) return tempo;
+  }
+  return null;
 }
 
 /** Each track of a score may repeat a marker. */
