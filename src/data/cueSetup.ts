@@ -10,7 +10,8 @@ import { noteBeats } from '@/src/theory/time/noteValue';
 import type { RateId, Timecode } from '@/src/theory/time/timecode';
 import { GRID_NOTES, type GridId } from './fields/cueFields';
 
-const LONGEST_PREVIEW_MS = 16;
+/** What is left of a frame after drawing a keystroke. */
+const LONGEST_PREVIEW_MS = 12;
 
 /** The inputs of Duration that a search for tempos depends on. */
 export type CueValues = {

@@ -16,12 +16,12 @@ import { describeFit, summarizeCatch, tempoFigure } from './words';
 const GAP = 6;
 const NARROWEST_CHIP = 80;
 
-/** The best tempos in a narrow window, as chips that page sideways. */
-export function TempoPages({
-  search: { fits, selected, select },
-}: {
+interface Props {
   search: TempoSearch;
-}): ReactNode {
+}
+
+/** The best tempos in a narrow window, as chips that page sideways. */
+export function TempoPages({ search: { fits, selected, select } }: Props): ReactNode {
   const { stageWidth } = useLayout();
   const pager = useRef<ScrollView>(null);
   const [scrolledPages, setScrolledPages] = useState(0);

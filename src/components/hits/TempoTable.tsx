@@ -58,12 +58,15 @@ const WORST: Column<CueFit> = {
   color: (fit) => (missedHits(fit).length > 0 ? colors.warning : undefined),
 };
 
-/** The best tempos, for a wide window's panel. They scroll under the controls. */
-export function TempoTable({
-  search: { fits, selected, select },
-}: {
+const COLUMNS = [BPM, CAUGHT, WORST];
+const COLUMNS_WITH_START = [BPM, START, CAUGHT, WORST];
+
+interface Props {
   search: TempoSearch;
-}): ReactNode {
+}
+
+/** The best tempos, for a wide window's panel. They scroll under the controls. */
+export function TempoTable({ search: { fits, selected, select } }: Props): ReactNode {
   const startMoves = fits.some(({ startShiftFrames }) => startShiftFrames !== 0);
   return (
     <>
@@ -71,7 +74,7 @@ export function TempoTable({
       <Pane>
         {fits.length > 0 ? (
           <Table
-            columns={startMoves ? [BPM, START, CAUGHT, WORST] : [BPM, CAUGHT, WORST]}
+            columns={startMoves ? COLUMNS_WITH_START : COLUMNS}
             items={fits}
             describe={describeFit}
             isSelected={(fit) => fit === selected}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { cueOf, type CueValues } from '@/src/data/cueSetup';
 import { formatCount } from '@/src/theory/format';
 import { parseHitFrames } from '@/src/theory/parse/hit';
@@ -34,8 +34,12 @@ function describe({ title, timecode, problem, placed, toleranceFrames }: ListedH
   return [title, timecode, problem, place].filter(Boolean).join(', ');
 }
 
-function edit({ number }: ListedHit): void {
+function editHit(number: number): void {
   router.navigate({ pathname: '/duration/hit', params: { index: number - 1 } });
+}
+
+function EditButton({ title, number }: ListedHit): ReactNode {
+  return <MoreButton label={`Edit ${title}`} onPress={() => editHit(number)} />;
 }
 
 /** The list of hits, under its section bar. */
@@ -45,7 +49,11 @@ export function hitRows(
   width: number,
   cramped: boolean,
 ): ReactElement[] {
-  const table = { items: listHits(values, fit), describe, onPress: edit };
+  const table = {
+    items: listHits(values, fit),
+    describe,
+    onPress: (hit: ListedHit) => editHit(hit.number),
+  };
   const count = formatCount(values.hits.length, 'hit');
 
   if (width < FULL_COLUMNS_FROM) {
@@ -65,7 +73,7 @@ export function hitRows(
       ...table,
       columns: fullColumns(values.tolerance),
       hideHeader: values.hits.length === 0,
-      accessory: (hit) => <MoreButton label={`Edit ${hit.title}`} onPress={() => edit(hit)} />,
+      accessory: (hit) => <EditButton {...hit} />,
     }),
   ];
 }

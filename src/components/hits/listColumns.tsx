@@ -24,7 +24,7 @@ export interface ListedHit {
   toleranceFrames: number;
 }
 
-function numberBadge({ number, problem, placed }: ListedHit): ReactNode {
+function NumberBadge({ number, problem, placed }: ListedHit): ReactNode {
   if (problem) return <Icon name="alert-circle" size={BADGE} color={colors.error} />;
   const missed = placed?.caught === false;
   return (
@@ -36,7 +36,12 @@ function numberBadge({ number, problem, placed }: ListedHit): ReactNode {
   );
 }
 
-function name({ title, timecode, problem }: ListedHit, withTimecode: boolean): ReactNode {
+function Name({
+  title,
+  timecode,
+  problem,
+  withTimecode,
+}: ListedHit & { withTimecode?: boolean }): ReactNode {
   return (
     <View style={styles.name}>
       <Text numberOfLines={2}>{title}</Text>
@@ -83,12 +88,16 @@ function framesOff({ placed, toleranceFrames }: ListedHit): ReactNode {
   );
 }
 
-const NUMBER: Column<ListedHit> = { title: '', width: BADGE + 2, cell: numberBadge };
+const NUMBER: Column<ListedHit> = {
+  title: '',
+  width: BADGE + 2,
+  cell: (hit) => <NumberBadge {...hit} />,
+};
 
 export function fullColumns(toleranceFrames: number): Column<ListedHit>[] {
   return [
     NUMBER,
-    { title: 'Hit', cell: (hit) => name(hit, false) },
+    { title: 'Hit', cell: (hit) => <Name {...hit} /> },
     {
       title: 'Timecode',
       width: 104,
@@ -115,7 +124,7 @@ export function fullColumns(toleranceFrames: number): Column<ListedHit>[] {
 /** For a narrow list with no tempo, where a problem needs the whole line. */
 export const NAME_COLUMNS: Column<ListedHit>[] = [
   NUMBER,
-  { title: 'Hit', cell: (hit) => name(hit, true) },
+  { title: 'Hit', cell: (hit) => <Name {...hit} withTimecode /> },
 ];
 
 /** In a cramped window the beat wraps under the bar. */

@@ -26,7 +26,7 @@ export interface TempoSearch {
   select(fit: CueFit): void;
 }
 
-/** Its result is the share that is done, until it has the answers. */
+/** Gives the share that is done as it goes, and the answers at its end. */
 function* longSearch(
   query: TempoQuery | null,
 ): Generator<number | undefined, number | TempoAnswer[]> {
@@ -34,16 +34,19 @@ function* longSearch(
 }
 
 /** A quick search is answered in the render itself, so the screen never shows it as pending. */
-function useAnswers(search: CueSearch | null): TempoAnswer[] | number {
-  const longQuery =
-    search && estimatedSearchMs(search.query) > QUICK_SEARCH_MS ? search.query : null;
-  const { result, stale } = useSlicedJob(JSON.stringify(longQuery), () => longSearch(longQuery));
+function useFits(search: CueSearch | null): Pick<TempoSearch, 'fits' | 'progress'> {
+  const isLong = search !== null && estimatedSearchMs(search.query) > QUICK_SEARCH_MS;
+  const longQuery = isLong ? search.query : null;
+  const job = useSlicedJob(JSON.stringify(longQuery), () => longSearch(longQuery));
   const quickAnswers = useMemo(
-    () => (search && !longQuery ? findTempos(search.query) : []),
-    [search, longQuery],
+    () => (search && !isLong ? findTempos(search.query) : null),
+    [search, isLong],
   );
-  if (!longQuery) return quickAnswers;
-  return stale || result === undefined ? 0 : result;
+  if (!search) return { fits: [], progress: null };
+
+  const result = quickAnswers ?? (job.stale ? undefined : job.result) ?? 0;
+  if (typeof result === 'number') return { fits: [], progress: result };
+  return { fits: result.map((answer) => fitCue(search.cue, search.query, answer)), progress: null };
 }
 
 /** The chosen tempo is selected whenever the search lists it, and otherwise the best one is. */
@@ -56,21 +59,21 @@ export function useTempoSearch(): TempoSearch {
     () => cueSearch({ frameRate, start, meter, hits, bpmRange, grid, tolerance, moveStart }),
     [frameRate, start, meter, hits, bpmRange, grid, tolerance, moveStart],
   );
-  const search = checked.ok ? checked.value : null;
-  const answers = useAnswers(search);
-
-  const isRunning = typeof answers === 'number';
-  const fits =
-    search && !isRunning ? answers.map((answer) => fitCue(search.cue, search.query, answer)) : [];
+  const { fits, progress } = useFits(checked.ok ? checked.value : null);
   const chosen = fits.find(
     ({ bpm, startShiftFrames }) =>
       bpm === chosenTempo?.bpm && startShiftFrames === chosenTempo.startShiftFrames,
   );
+
+  function select({ bpm, startShiftFrames }: CueFit): void {
+    change({ chosenTempo: { bpm, startShiftFrames } });
+  }
+
   return {
     fits,
     selected: chosen ?? fits.at(0) ?? null,
-    progress: isRunning ? answers : null,
+    progress,
     problem: checked.ok ? null : checked.message,
-    select: ({ bpm, startShiftFrames }) => change({ chosenTempo: { bpm, startShiftFrames } }),
+    select,
   };
 }
