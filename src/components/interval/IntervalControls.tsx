@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { INTERVAL_FORMS } from '@/src/data/fields/intervalFields';
 import { intervalInputs } from '@/src/data/modules/interval';
 import { useLayout } from '@/src/hooks/useLayout';
-import { sizes, spacing, typography } from '@/src/theme';
+import { spacing, typography } from '@/src/theme';
 import type { IntervalForm } from '@/src/theory/parse/interval';
 import { FieldCell } from '../editor/FieldCell';
 import { FittedNumber } from '../ui/FittedNumber';
@@ -22,8 +22,8 @@ interface Props {
 }
 
 export function IntervalControls({ form, label }: Props): ReactNode {
-  const { wide, stageWidth } = useLayout();
-  const cellWidth = (wide ? sizes.panelWidth : stageWidth) / 3 - spacing.md;
+  const { wide, panelWidth } = useLayout();
+  const cellWidth = panelWidth / 3 - spacing.md;
   return (
     <>
       {wide && (

@@ -8,7 +8,7 @@ import { abridgeRatio } from '@/src/theory/pitch/ratioText';
 import type { Range } from '@/src/theory/range';
 import { DrawnText } from '../drawing/DrawnText';
 import { Ruler } from '../drawing/Ruler';
-import { placeLabels, roundTicks } from './rulerLayout';
+import { placeLabels, roundTicks, type Ticks } from './rulerLayout';
 
 const LABEL_SIZE = drawnTextSizes.medium;
 const SELECTED_SIZE = drawnTextSizes.selected;
@@ -21,6 +21,15 @@ const TICK_LABEL = { characterWidth: 7, gap: 22 };
 export interface CentsAxis {
   range: Range;
   xOf(cents: number): number;
+}
+
+/** As close together as their labels have room for. */
+function ticksFor({ range, xOf }: CentsAxis): Ticks {
+  const centsPerPoint = (range.max - range.min) / (xOf(range.max) - xOf(range.min));
+  const mostDecimals = roundTicks(TICK_LABEL.gap * centsPerPoint).decimals;
+  const longestLabel = formatFixed(-Math.max(range.max, -range.min), mostDecimals);
+  const labelRoom = longestLabel.length * TICK_LABEL.characterWidth + TICK_LABEL.gap;
+  return roundTicks(labelRoom * centsPerPoint);
 }
 
 interface Props {
@@ -75,13 +84,7 @@ export function RatioRuler(props: Props): ReactNode {
     })),
   ];
 
-  const centsPerPoint = (range.max - range.min) / (xOf(range.max) - xOf(range.min));
-  const longestLabel = formatFixed(
-    -Math.max(range.max, -range.min),
-    roundTicks(TICK_LABEL.gap * centsPerPoint).decimals,
-  );
-  const labelRoom = longestLabel.length * TICK_LABEL.characterWidth + TICK_LABEL.gap;
-  const { decimals, ...ticks } = roundTicks(labelRoom * centsPerPoint);
+  const { decimals, ...ticks } = ticksFor(axis);
 
   return (
     <>

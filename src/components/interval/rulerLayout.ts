@@ -60,7 +60,7 @@ export function placeLabels<P extends Pin>(
   return placed;
 }
 
-interface Ticks {
+export interface Ticks {
   tickSize: number;
   ticksPerLabel: number;
   decimals: number;

@@ -11,7 +11,6 @@ import { PitchLabel } from '../notation/PitchLabel';
 import type { Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 
-/** Both in points. */
 const NOTE_WIDTH = 80;
 /** What a row needs beside its number, cents, step and Hz: the degree, the note and the spacing. */
 const OTHER_WIDTH = 220;

@@ -5,7 +5,7 @@ import { useInputTones } from '@/src/hooks/spectral/useInputTones';
 import { usePitchReference } from '@/src/hooks/usePitchReference';
 import { colors, spacing, withOpacity } from '@/src/theme';
 import { toneLetter } from '@/src/theory/pitch/combinationTones';
-import { formatHz } from '@/src/theory/pitch/frequency';
+import { formatHz, frequencyToHz, type Frequency } from '@/src/theory/pitch/frequency';
 import { describeFrequency, detunedName } from '@/src/theory/pitch/names';
 import { AddRow } from '../ui/AddRow';
 import { Row } from '../ui/Row';
@@ -15,43 +15,61 @@ import { Text } from '../ui/Text';
 
 /** The inputs in the side panel: each as it was typed, and beside it the other way to tell it. */
 export function ToneList(): ReactNode {
-  const { tones, tonesHz, canAdd, canRemove, edit, add, remove } = useInputTones();
-  const reference = usePitchReference();
+  const { tones, canAdd, canRemove, edit, add, remove } = useInputTones();
   return (
     <>
       <SectionBar title="Input tones" note={`${tones.length} of ${TONE_COUNT.max}`} />
-      {tones.map((tone, index) => {
-        const letter = toneLetter(index);
-        const hz = tonesHz[index];
-        return (
-          <Row
-            key={letter}
-            label={`Tone ${letter}, ${describeFrequency(tone, reference)}`}
-            onPress={() => edit(index)}
-            accessory={
-              <RemoveButton
-                label={`Remove tone ${letter}`}
-                disabled={!canRemove}
-                onPress={() => remove(index)}
-              />
-            }
-          >
-            <View style={styles.letter}>
-              <Text variant="number" color={colors.accent}>
-                {letter}
-              </Text>
-            </View>
-            <Text variant="value" fit style={styles.value}>
-              {toneField.format(tone, reference)}
-            </Text>
-            <Text variant="number" color={colors.textSecondary}>
-              {typeof tone === 'number' ? detunedName(hz, reference, 1) : `${formatHz(hz)} Hz`}
-            </Text>
-          </Row>
-        );
-      })}
+      {tones.map((tone, index) => (
+        <InputRow
+          key={index}
+          tone={tone}
+          index={index}
+          canRemove={canRemove}
+          onEdit={edit}
+          onRemove={remove}
+        />
+      ))}
       {canAdd && <AddRow label="Add a tone" onPress={add} />}
     </>
+  );
+}
+
+interface RowProps {
+  tone: Frequency;
+  index: number;
+  canRemove: boolean;
+  onEdit(index: number): void;
+  onRemove(index: number): void;
+}
+
+function InputRow({ tone, index, canRemove, onEdit, onRemove }: RowProps): ReactNode {
+  const reference = usePitchReference();
+  const letter = toneLetter(index);
+  const hz = frequencyToHz(tone, reference.a4Hz);
+  return (
+    <Row
+      label={`Tone ${letter}, ${describeFrequency(tone, reference)}`}
+      onPress={() => onEdit(index)}
+      accessory={
+        <RemoveButton
+          label={`Remove tone ${letter}`}
+          disabled={!canRemove}
+          onPress={() => onRemove(index)}
+        />
+      }
+    >
+      <View style={styles.letter}>
+        <Text variant="number" color={colors.accent}>
+          {letter}
+        </Text>
+      </View>
+      <Text variant="value" fit style={styles.value}>
+        {toneField.format(tone, reference)}
+      </Text>
+      <Text variant="number" color={colors.textSecondary}>
+        {typeof tone === 'number' ? detunedName(hz, reference, 1) : `${formatHz(hz)} Hz`}
+      </Text>
+    </Row>
   );
 }
 

@@ -7,7 +7,6 @@ import { usePitchReference } from '../usePitchReference';
 
 interface InputTones {
   tones: Frequency[];
-  tonesHz: number[];
   canAdd: boolean;
   canRemove: boolean;
   edit(index: number): void;
@@ -24,20 +23,23 @@ function edit(index: number): void {
 export function useInputTones(): InputTones {
   const [{ tones }, change] = useInputs(spectralInputs);
   const { a4Hz } = usePitchReference();
-  const tonesHz = tones.map((tone) => frequencyToHz(tone, a4Hz));
 
   function add(): void {
+    const tonesHz = tones.map((tone) => frequencyToHz(tone, a4Hz));
     change({ tones: [...tones, suggestedToneHz(tonesHz)] });
     edit(tones.length);
   }
 
+  function remove(index: number): void {
+    change((current) => ({ tones: current.tones.filter((_, at) => at !== index) }));
+  }
+
   return {
     tones,
-    tonesHz,
     canAdd: tones.length < TONE_COUNT.max,
     canRemove: tones.length > TONE_COUNT.min,
     edit,
     add,
-    remove: (index) => change({ tones: tones.filter((_, at) => at !== index) }),
+    remove,
   };
 }

@@ -40,15 +40,15 @@ function writable(pitch: SpelledPitch): SpelledPitch {
   return { ...pitch, octave: pitch.octave - 1, cents: pitch.cents + 1200 };
 }
 
-function centsOf({ written }: LabeledNote): string {
+function centsText({ written }: LabeledNote): string {
   return `${formatSigned(written.cents, 1)}¢`;
 }
 
 /** A chord's notes are listed from the top down. In a large chord, several share a line. */
 function lyricsOf(notes: LabeledNote[]): string[] {
-  if (notes.length === 1) return [centsOf(notes[0]), ...notes[0].labels];
+  if (notes.length === 1) return [centsText(notes[0]), ...notes[0].labels];
 
-  const texts = notes.map((note) => [...note.labels, centsOf(note)].join(': ')).reverse();
+  const texts = notes.map((note) => [...note.labels, centsText(note)].join(': ')).reverse();
   const perLine = Math.ceil(texts.length / MOST_LYRICS);
   const lines: string[] = [];
   while (texts.length > 0) lines.push(texts.splice(0, perLine).join(', '));

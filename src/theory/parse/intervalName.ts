@@ -89,7 +89,8 @@ function justRatio(words: string): string | undefined {
   return ratiosByName.get(key(words));
 }
 
-function parseDegree(words: string): Parsed<NamedInterval> {
+/** @example 'minor 6', or '5' for a perfect fifth */
+function parseQualityAndNumber(words: string): Parsed<NamedInterval> {
   const [, word = 'perfect', digits] = /^(?:([a-z]+) )?([1-9]|[12]\d)$/.exec(words) ?? [];
   const quality = QUALITIES.find((each) => each.word === word);
   if (!digits || !quality) return refuse(UNKNOWN);
@@ -117,5 +118,5 @@ export function parseIntervalName(text: string): Parsed<NamedInterval> {
   const ratio = justRatio(words);
   if (ratio) return accept({ ratio });
   const step = STEP_NAMES.get(words);
-  return step ? accept(step) : parseDegree(words);
+  return step ? accept(step) : parseQualityAndNumber(words);
 }

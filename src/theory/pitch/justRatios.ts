@@ -46,9 +46,11 @@ const termsByLimit = new Map<number, number[]>();
 
 /** Every term with no prime factor over the limit, in ascending order. */
 function smoothNumbers(primeLimit: number): number[] {
+  const known = termsByLimit.get(primeLimit);
+  if (known) return known;
   const primes = [2, ...PRIME_LIMITS].filter((prime) => prime <= primeLimit);
   // With the largest prime first, the list stays short until the last merges.
-  const terms = termsByLimit.get(primeLimit) ?? primes.reduceRight(withMultiples, [1]);
+  const terms = primes.reduceRight(withMultiples, [1]);
   termsByLimit.set(primeLimit, terms);
   return terms;
 }

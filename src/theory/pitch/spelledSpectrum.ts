@@ -98,19 +98,16 @@ export function spellSpectrum(inputs: Frequency[], notation: Notation): SpelledS
     notation.spelling,
   );
 
+  function noteOf(hz: number, partial: SpelledNote | null): SpelledNote {
+    if (inputsHz.includes(hz)) return noteAt(inputs[inputsHz.indexOf(hz)], notation);
+    return hasNames && partial ? partial : noteAt(hz, { ...notation, spelling });
+  }
+
   function spell<T extends { hz: number }>(item: T): Spelled<T> {
-    const index = inputsHz.indexOf(item.hz);
-    const partial = root && (hasNames || hasJustSigns) && spellAsPartial(item.hz, root, notation);
-    const { nearest, unrounded, written } =
-      index >= 0
-        ? noteAt(inputs[index], notation)
-        : (hasNames && partial) || noteAt(item.hz, { ...notation, spelling });
-    return {
-      ...item,
-      nearest,
-      unrounded,
-      written: hasJustSigns && partial ? partial.written : written,
-    };
+    const spellsFromRoot = root && (hasNames || hasJustSigns);
+    const partial = spellsFromRoot ? spellAsPartial(item.hz, root, notation) : null;
+    const note = noteOf(item.hz, partial);
+    return { ...note, ...item, written: hasJustSigns && partial ? partial.written : note.written };
   }
 
   return {
