@@ -18,6 +18,7 @@ interface Clef {
 export const TREBLE: Clef = { glyph: GLYPHS.trebleClef, step: 4, steps: { min: 2, max: 10 } };
 export const BASS: Clef = { glyph: GLYPHS.bassClef, step: -4, steps: { min: -10, max: -2 } };
 
+const LINE_WIDTH = 1;
 const BRACE_SPACES = 1.2;
 /** How many staff spaces the brace and the clefs take up. */
 export const CLEF_SPACES = 5.2;
@@ -25,15 +26,18 @@ export const CLEF_SPACES = 5.2;
 /** One empty staff, behind whatever else its parent holds. */
 export function FiveLines({ staff, clef }: { staff: StaffGeometry; clef: Clef }): ReactNode {
   const { space } = staff;
-  const left = space * BRACE_SPACES;
+  const box = {
+    left: space * BRACE_SPACES,
+    top: yOf(staff, clef.steps.max) - LINE_WIDTH / 2,
+    height: 4 * space + LINE_WIDTH,
+  };
   return (
     <>
-      {integersFrom(0, 4).map((line) => (
-        <View
-          key={line}
-          style={[styles.line, { left, top: yOf(staff, clef.steps.min + 2 * line) - 0.5 }]}
-        />
-      ))}
+      <View style={[styles.lines, box]}>
+        {integersFrom(1, 5).map((line) => (
+          <View key={line} style={styles.line} />
+        ))}
+      </View>
       <MusicGlyph
         glyph={clef.glyph}
         left={space * 1.9}
@@ -82,6 +86,7 @@ export function OpeningDoubleBarline(staff: StaffGeometry): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { position: 'absolute', right: 0, height: 1, backgroundColor: colors.line },
-  barline: { position: 'absolute', width: 1, backgroundColor: colors.line },
+  lines: { position: 'absolute', right: 0, justifyContent: 'space-between' },
+  line: { height: LINE_WIDTH, backgroundColor: colors.line },
+  barline: { position: 'absolute', width: LINE_WIDTH, backgroundColor: colors.line },
 });
