@@ -1,5 +1,6 @@
 import {
   isSounded,
+  REINFORCING_CENTS,
   sourcesOf,
   spectrumOf,
   type CombinationTone,
@@ -45,6 +46,13 @@ const JUST_TONE_CENTS = 2;
 
 function isNamed(input: Frequency): input is Pitch {
   return typeof input !== 'number';
+}
+
+/** Such a tone stands on the input's notehead, and so must have the same name. */
+function meetsInputInHz(hz: number, inputs: Frequency[]): boolean {
+  return inputs.some(
+    (input) => !isNamed(input) && Math.abs(centsBetween(input, hz)) <= REINFORCING_CENTS,
+  );
 }
 
 function isJustOver({ hz, harmonics }: ImpliedFundamental, inputsHz: number[]): boolean {
@@ -100,6 +108,7 @@ export function spellSpectrum(inputs: Frequency[], notation: Notation): SpelledS
 
   function noteOf(hz: number, partial: SpelledNote | null): SpelledNote {
     if (inputsHz.includes(hz)) return noteAt(inputs[inputsHz.indexOf(hz)], notation);
+    if (meetsInputInHz(hz, inputs)) return noteAt(hz, notation);
     return hasNames && partial ? partial : noteAt(hz, { ...notation, spelling });
   }
 

@@ -16,6 +16,14 @@ it.each([
   expect(spelledName(nearest)).toBe(fundamental);
 });
 
+it('names a fundamental as the input that sounds it, though another input has a flat', () => {
+  const { inputs, fundamentals } = spellSpectrum([55, ...typed('Db4-13.7')], notation('semitone'));
+  expect([inputs[0], fundamentals[0]].map(({ nearest }) => spelledName(nearest))).toEqual([
+    'A1',
+    'A1',
+  ]);
+});
+
 it('names the seventh partial that a just E and G give rise to B♭', () => {
   const { tones } = spellSpectrum(typed('E4-13.7 G4+2'), notation('semitone'));
   expect(nameAndCents(tones.find(({ source }) => source === '2b−a').nearest)).toBe('B♭4 −31');
