@@ -41,13 +41,14 @@ export function factorize(value: bigint): Factors {
   const factors = new Map<bigint, number>();
   let rest = value;
   for (const prime of DIVISORS) {
+    if (prime * prime > rest) break;
     while (rest % prime === 0n) {
       factors.set(prime, (factors.get(prime) ?? 0) + 1);
       rest /= prime;
     }
-    if (rest === 1n) return factors;
   }
-  return factors.set(rest, 1);
+  if (rest > 1n) factors.set(rest, 1);
+  return factors;
 }
 
 export function multiply(left: Factors, right: Factors): Factors {
