@@ -2,7 +2,8 @@ import { fftOf } from '../transforms';
 
 /**
  * How well samples match themselves at each lag, from −1 to 1: the normalized square difference
- * function of McLeod and Wyvill, "A Smarter Way to Find Pitch" (2005). The result is reused.
+ * function of McLeod and Wyvill, "A Smarter Way to Find Pitch" (2005). Each call
+ * overwrites the last one's result.
  */
 export function createCorrelator(
   sampleCount: number,

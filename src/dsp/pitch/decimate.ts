@@ -1,4 +1,4 @@
-/** Of the output rate. It passes C8, and stops the partials that would fold back below it. */
+/** As a share of the output rate. It passes C8, and stops the partials that would fold back below it. */
 const CUTOFF = 0.36;
 /** How far the filter reaches to each side, in output samples. */
 const REACH = 3;
@@ -23,7 +23,8 @@ export function decimatedLength(windowLength: number, factor: number): number {
 
 /**
  * Low-passes a window, keeps one sample in `factor` and removes any DC offset. Pitch lives below
- * 4.5 kHz, so later stages get a fraction of the work and of the hiss. The result is reused.
+ * 4.5 kHz, so later steps get a fraction of the work and of the hiss. Each call
+ * overwrites the last one's result.
  */
 export function createDecimator(
   windowLength: number,

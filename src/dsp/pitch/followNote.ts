@@ -1,65 +1,77 @@
 import type { Choice } from './choosePeriod';
+import type { Evidence } from './evidence';
 import { bestNear, isSameNote, SOUNDING_MISFIT, type Period } from './periods';
-import type { ShareProbe } from './powerShare';
 import { findLouderString } from './twoStrings';
 
-/** What one frame offers. */
-interface Evidence {
-  periods: Period[];
-  choice: Choice | undefined;
-  levelDb: number;
-}
-
-interface PastFrame extends Evidence {
-  held: Period | undefined;
-}
-
-interface Note {
+export interface Note {
   period: Period;
   isNew: boolean;
 }
 
-export type NoteFollower = (evidence: Evidence, shareAt: ShareProbe) => Note | null;
+export type NoteFollower = (choice: Choice | undefined, evidence: Evidence) => Note | null;
+
+interface PastFrame extends Pick<Evidence, 'periods' | 'levelDb'> {
+  held: Period | undefined;
+}
 
 /** A note this clean is believed at once. Any other must show in two frames running. */
 const CERTAIN_MISFIT = 0.05;
 
-/** A shorter period replaces the held one if its misfit is at most this many times as large… */
-const RISE_RATIO = 1.2;
-/** …give or take the error of interpolation. */
-const RISE_MARGIN = 0.0001;
-/** A longer period replaces the held one only with this share of its misfit. */
-const FALL_RATIO = 1 / 3;
+/** A higher note replaces the held one if its misfit is at most this many times as large. */
+const HIGHER_MISFIT_RATIO = 1.2;
+/** Two perfect periods can differ in misfit by this much, from interpolation alone. */
+const MISFIT_ERROR = 0.0001;
+/** Every multiple of the held period fits too, so a lower note needs this share of its misfit. */
+const LOWER_MISFIT_RATIO = 1 / 3;
 /** A second string 20 dB down adds this much misfit. Less may be the last of a fading fundamental. */
 const SECOND_STRING_MISFIT = 0.01;
 
-/** A rise in level that only a new note makes. */
-const ATTACK_DB = 6;
-/** No fundamental fades fast enough to shrink its harmonic's misfit this much in `CHANGE_FRAMES`. */
-const SUDDEN_RATIO = 1 / 100;
-/** Windows overlap, so this many frames part the last before a change from the first after it. */
+/** Frames overlap, so the last one before a change is this many behind the first one after it. */
 const CHANGE_FRAMES = 3;
+/** A rise in level over those frames that only a new note makes. */
+const ATTACK_DB = 6;
+/** No fundamental fades fast enough to shrink its harmonic's misfit this much in that time. */
+const SUDDEN_MISFIT_RATIO = 1 / 100;
 
-function fitsBetter(rival: Period, held: Period): boolean {
-  return rival.lag < held.lag
-    ? rival.misfit <= held.misfit * RISE_RATIO + RISE_MARGIN
-    : rival.misfit <= held.misfit * FALL_RATIO;
-}
-
-function findSounding(periods: Period[], { lag }: Period): Period | undefined {
+/** The same note among another frame's periods, if it sounds there. */
+function findSounding({ lag }: Period, periods: Period[]): Period | undefined {
   const period = bestNear(periods, lag);
   return period && period.misfit <= SOUNDING_MISFIT ? period : undefined;
 }
 
-function isSudden(rival: Period, now: Evidence, earlier: Evidence): boolean {
+function matches(period: Period, other: Period | undefined): boolean {
+  return other !== undefined && isSameNote(period.lag, other.lag);
+}
+
+function cameSuddenly(rival: Period, now: Evidence, earlier: PastFrame): boolean {
   if (now.levelDb > earlier.levelDb + ATTACK_DB) return true;
-  const before = findSounding(earlier.periods, rival);
-  return !before || rival.misfit < before.misfit * SUDDEN_RATIO;
+  const before = findSounding(rival, earlier.periods);
+  return !before || rival.misfit < before.misfit * SUDDEN_MISFIT_RATIO;
+}
+
+function fitsBetter(rival: Period, held: Period): boolean {
+  return rival.lag < held.lag
+    ? rival.misfit <= held.misfit * HIGHER_MISFIT_RATIO + MISFIT_ERROR
+    : rival.misfit <= held.misfit * LOWER_MISFIT_RATIO;
+}
+
+/** Whether a rival should take over from a held note that still sounds. */
+function displaces(rival: Period, held: Period, now: Evidence, earlier: PastFrame): boolean {
+  if (matches(rival, held)) return false;
+  if (cameSuddenly(rival, now, earlier) || fitsBetter(rival, held)) return true;
+  // The period that two strings share fits better than either's own, but it is no note.
+  const mayBeShared = rival.misfit - held.misfit > SECOND_STRING_MISFIT;
+  return mayBeShared && findLouderString(held, now) !== undefined;
+}
+
+/** The last string, ringing on under a note an octave or a twelfth up, is not its fundamental. */
+function periodOf({ period, weakFundamental }: Choice, ringing?: Period): Period {
+  return weakFundamental && !matches(weakFundamental, ringing) ? weakFundamental : period;
 }
 
 /** For a frame with none before or after it. */
-export const believeAtOnce: NoteFollower = ({ choice }) =>
-  choice ? { period: choice.weakFundamental ?? choice.shortest, isNew: true } : null;
+export const believeAtOnce: NoteFollower = (choice) =>
+  choice ? { period: periodOf(choice), isNew: true } : null;
 
 /**
  * Settles each frame's period, favoring the note that is already sounding. A string's fundamental
@@ -69,43 +81,24 @@ export const believeAtOnce: NoteFollower = ({ choice }) =>
 export function createNoteFollower(): NoteFollower {
   let past: PastFrame[] = [];
   let held: Period | undefined;
-  let awaited: Period | undefined;
+  let lastRival: Period | undefined;
+  /** The note that was held when the latest one began. */
   let ringing: Period | undefined;
 
-  /** The last string, ringing on under a note an octave or a twelfth up, is not its fundamental. */
-  function propose({ shortest, weakFundamental }: Choice, earlier?: PastFrame): Period {
-    if (earlier && !findSounding(earlier.periods, shortest)) ringing = earlier.held;
-    if (!weakFundamental) return shortest;
-    return ringing && isSameNote(weakFundamental.lag, ringing.lag) ? shortest : weakFundamental;
-  }
-
-  function findRival(
-    now: Evidence,
-    kept: Period | undefined,
-    shareAt: ShareProbe,
-  ): Period | undefined {
+  return (choice, now) => {
     const [earlier] = past;
-    const rival = now.choice && propose(now.choice, earlier);
-    if (!rival || !kept) return rival;
-    if (isSameNote(rival.lag, kept.lag)) return undefined;
-    if (isSudden(rival, now, earlier) || fitsBetter(rival, kept)) return rival;
-    // Two strings' shared period fits better than either's own, but it is no note.
-    const mayBeShared = rival.misfit - kept.misfit > SECOND_STRING_MISFIT;
-    return mayBeShared && findLouderString(kept, now.periods, shareAt) ? rival : undefined;
-  }
+    const hasJustBegun = choice && earlier && !findSounding(choice.period, earlier.periods);
+    if (hasJustBegun) ringing = earlier.held;
+    held = held && findSounding(held, now.periods);
 
-  function isConfirmed({ lag, misfit }: Period): boolean {
-    return misfit <= CERTAIN_MISFIT || (awaited !== undefined && isSameNote(lag, awaited.lag));
-  }
+    const chosen = choice && periodOf(choice, ringing);
+    const rival = chosen && (!held || displaces(chosen, held, now, earlier)) ? chosen : undefined;
+    const isNew =
+      rival !== undefined && (rival.misfit <= CERTAIN_MISFIT || matches(rival, lastRival));
+    if (isNew) held = rival;
 
-  return (now, shareAt) => {
-    const kept = held && findSounding(now.periods, held);
-    const rival = findRival(now, kept, shareAt);
-    const isNew = rival !== undefined && isConfirmed(rival);
-
-    held = isNew ? rival : kept;
-    awaited = rival;
-    past = [...past, { ...now, held }].slice(-CHANGE_FRAMES);
+    lastRival = rival;
+    past = [...past, { periods: now.periods, levelDb: now.levelDb, held }].slice(-CHANGE_FRAMES);
     return held ? { period: held, isNew } : null;
   };
 }

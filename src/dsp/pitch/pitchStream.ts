@@ -16,7 +16,7 @@ type Framer = (samples: Float32Array) => PitchFrame[];
 /** Half a window, at 44.1 or 48 kHz. */
 const USUAL_HOP = 2048;
 
-/** A faster or slower microphone gets frames as long in time. */
+/** At any other rate, a frame lasts as long as it does at 48 kHz. */
 function hopLength(sampleRate: number): number {
   return sampleRate === 44_100 ? USUAL_HOP : Math.round((USUAL_HOP * sampleRate) / 48_000);
 }

@@ -1,55 +1,73 @@
 import { centsBetween, centsToRatio } from '@/src/theory/pitch/frequency';
+import type { Evidence } from './evidence';
+import type { Note } from './followNote';
 import { lowFundamental } from './lowFundamental';
-import type { PartialProbe } from './partials';
+import type { PartialOffset } from './partialProbe';
+import { refineLag } from './periods';
 import { createVibratoDetector } from './vibrato';
 
-/** How far a string's fundamental may be expected to lie from its period, before any evidence. */
-const TYPICAL_CENTS = 10;
-/** How far that gap moves in a frame, as the upper partials fade. */
+/** Where a string's fundamental is expected, from its period's pitch, before it is measured. */
+const UNMEASURED: PartialOffset = { cents: 0, doubtCents: 10 };
+/** How far that offset moves in a frame, as the upper partials fade. */
 const DRIFT_CENTS = 0.3;
-/** One window cannot tell a fundamental below this from mains hum at 50 or 60 Hz. */
+/** One frame cannot tell a fundamental below this from mains hum at 50 or 60 Hz. */
 const NEAR_HUM_HZ = 72;
 
+/** The offset a frame later. If the period has moved, it may be the offset that moved it. */
+function aged({ cents, doubtCents }: PartialOffset, movedCents: number): PartialOffset {
+  return { cents, doubtCents: Math.hypot(doubtCents, DRIFT_CENTS, movedCents) };
+}
+
+/** One step of a Kalman filter: each of the two counts as far as the other is in doubt. */
+function combined(expected: PartialOffset, measured: PartialOffset): PartialOffset {
+  const trust = expected.doubtCents ** 2 / (expected.doubtCents ** 2 + measured.doubtCents ** 2);
+  return {
+    cents: expected.cents + trust * (measured.cents - expected.cents),
+    doubtCents: expected.doubtCents * Math.sqrt(1 - trust),
+  };
+}
+
 /**
- * A stiff string's partials are sharp of its harmonics, so its period reads sharp: Fletcher,
- * "Normal Vibration Frequencies of a Stiff Piano String" (1964). The fundamental alone is true but
- * noisy. So the period moves the reading, and a Kalman filter follows the gap between the two,
- * believing each frame as far as the fundamental is steady in it. Gives the frequency in Hz.
+ * The fundamental's offset in this frame. A probe works best when it is aimed at the partial
+ * itself, so it is aimed by the last frame's offset or, on a new note, by a first look.
  */
-export function createStiffnessCorrector(
-  sampleRate: number,
-): (lag: number, isNewNote: boolean, measure: PartialProbe) => number {
+function measureOffset(
+  lag: number,
+  lastCents: number | null,
+  { sampleRate, partialAt }: Evidence,
+): PartialOffset | null {
+  const isNearHum = sampleRate / lag < NEAR_HUM_HZ;
+  const firstLook = lastCents === null && !isNearHum ? partialAt(lag, 1) : null;
+  const aimCents = lastCents ?? firstLook?.cents ?? 0;
+  const aimedLag = lag / centsToRatio(aimCents);
+  const found = isNearHum ? lowFundamental(aimedLag, partialAt) : partialAt(aimedLag, 1);
+  return found && { ...found, cents: aimCents + found.cents };
+}
+
+/**
+ * Gives each frame's note in Hz. A stiff string's partials are sharp of its harmonics, so its period
+ * reads sharp: Fletcher, "Normal Vibration Frequencies of a Stiff Piano String" (1964). The
+ * fundamental alone is true but noisy. So the reading is the period's pitch, plus the fundamental's
+ * offset from it, smoothed over the frames.
+ */
+export function createStiffnessCorrector(): (note: Note, evidence: Evidence) => number {
   const periodWavers = createVibratoDetector();
   const fundamentalWavers = createVibratoDetector();
-  let gapCents = 0;
-  let variance = 0;
-  let previousLag = 0;
+  let offset = UNMEASURED;
+  let lastLag = 0;
 
-  return (lag, isNewNote, measure) => {
-    if (isNewNote) {
-      gapCents = 0;
-      variance = TYPICAL_CENTS ** 2;
-    } else {
-      // When the period moves, it may be the gap that moved and not the pitch.
-      variance += DRIFT_CENTS ** 2 + centsBetween(previousLag, lag) ** 2;
-    }
-    previousLag = lag;
+  return ({ period, isNew }, evidence) => {
+    const lag = refineLag(evidence.correlation, period);
+    const expected = isNew ? UNMEASURED : aged(offset, centsBetween(lastLag, lag));
+    const measured = measureOffset(lag, isNew ? null : offset.cents, evidence);
+    offset = measured ? combined(expected, measured) : expected;
+    lastLag = lag;
 
-    const periodHz = sampleRate / lag;
-    const isLow = periodHz < NEAR_HUM_HZ;
-    // The other partials cancel best around the true fundamental, so a new note looks twice.
-    const guessCents = isNewNote && !isLow ? (measure(lag, 1)?.cents ?? 0) : gapCents;
-    const guessLag = lag / centsToRatio(guessCents);
-    const found = isLow ? lowFundamental(guessLag, measure) : measure(guessLag, 1);
-    if (found) {
-      const trust = variance / (variance + found.doubtCents ** 2);
-      gapCents += trust * (guessCents + found.cents - gapCents);
-      variance *= 1 - trust;
-    }
-
-    const fundamentalHz = periodHz * centsToRatio(gapCents);
-    // The two follow a vibrato differently, so the gap is then no sign of stiffness.
-    const wavers = [periodWavers(periodHz, isNewNote), fundamentalWavers(fundamentalHz, isNewNote)];
-    return wavers.every(Boolean) ? periodHz : fundamentalHz;
+    const periodHz = evidence.sampleRate / lag;
+    const fundamentalHz = periodHz * centsToRatio(offset.cents);
+    const isPeriodWavering = periodWavers(periodHz, isNew);
+    const isFundamentalWavering = fundamentalWavers(fundamentalHz, isNew);
+    // The two follow a vibrato differently, so the offset is then no sign of stiffness.
+    return isPeriodWavering && isFundamentalWavering ? periodHz : fundamentalHz;
   };
 }

@@ -1,12 +1,14 @@
 import { ratioToCents } from '@/src/theory/pitch/frequency';
 
+/** No vibrato moves further than this from one frame to the next, so more is another note. */
+export const LEAP_CENTS = 150;
 /** More than a cycle of the slowest vibrato. */
 const FRAMES_WATCHED = 7;
 /** The swing of a vibrato of about ±10 cents. */
 const VIBRATO_SWING_CENTS = 8;
 
 /**
- * How far successive pitches move in one step both up and down. A vibrato has a swing, and a
+ * The largest step up or the largest step down, whichever is smaller. A vibrato has a swing, and a
  * turned peg, which goes one way, has none.
  */
 export function swingOf(cents: number[]): number {

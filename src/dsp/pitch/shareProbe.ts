@@ -1,5 +1,8 @@
-/** The share of a window's power that lies near the frequency whose period is `lag`. */
-export type ShareProbe = (lag: number) => number;
+/**
+ * The share of a frame's power that lies near a harmonic of the period `lag`. Unlike a
+ * `PartialProbe`, it counts a partial that wavers or beats.
+ */
+export type ShareProbe = (lag: number, harmonic: number) => number;
 
 /** Goertzel's recurrence, which gives one frequency of a Fourier transform. */
 function squaredMagnitude(samples: Float64Array, taper: Float64Array, lag: number): number {
@@ -15,13 +18,13 @@ function squaredMagnitude(samples: Float64Array, taper: Float64Array, lag: numbe
   return last * last + beforeLast * beforeLast - feedback * last * beforeLast;
 }
 
-/** Gives a window's meter. Unlike a `PartialProbe`, it counts a partial that wavers or beats. */
+/** Gives the probe for each frame's samples. */
 export function createShareProbes(
   sampleCount: number,
 ): (samples: Float64Array, signalDb: number) => ShareProbe {
   const hann = new Float64Array(sampleCount).map(
     (_, index) => (1 - Math.cos((2 * Math.PI * index) / sampleCount)) / sampleCount,
   );
-  return (samples, signalDb) => (lag) =>
-    (2 * squaredMagnitude(samples, hann, lag)) / 10 ** (signalDb / 10);
+  return (samples, signalDb) => (lag, harmonic) =>
+    (2 * squaredMagnitude(samples, hann, lag / harmonic)) / 10 ** (signalDb / 10);
 }
