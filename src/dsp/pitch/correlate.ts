@@ -1,4 +1,4 @@
-import { fftOf } from '../transforms';
+import { fftOf, squaredMagnitudes } from '../transforms';
 
 /**
  * How well samples match themselves at each lag, from −1 to 1: the normalized square difference
@@ -19,8 +19,7 @@ export function createCorrelator(
 
   return (samples) => {
     padded.set(samples);
-    fft.realTransform(transform, padded);
-    powerInto(power, transform);
+    mirrorInto(power, squaredMagnitudes(padded));
     // The power spectrum is real and even, so the cheaper forward transform inverts it.
     fft.realTransform(transform, power);
     normalizeInto(correlation, transform, samples);
@@ -28,12 +27,11 @@ export function createCorrelator(
   };
 }
 
-function powerInto(power: Float64Array, spectrum: Float64Array): void {
+/** Fills in the upper half of the spectrum, and scales it as an inverse transform would. */
+function mirrorInto(power: Float64Array, lowerHalf: Float64Array): void {
   const size = power.length;
   for (let bin = 0; bin <= size / 2; bin += 1) {
-    const real = spectrum[2 * bin];
-    const imaginary = spectrum[2 * bin + 1];
-    const value = (real * real + imaginary * imaginary) / size;
+    const value = lowerHalf[bin] / size;
     power[bin] = value;
     if (bin > 0) power[size - bin] = value;
   }

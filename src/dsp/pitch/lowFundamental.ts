@@ -3,9 +3,9 @@ import { scatterOf } from '../scatter';
 import type { PartialOffset, PartialProbe } from './partialProbe';
 
 /** The upper ones lie clear of hum's own first few harmonics. */
-const HARMONICS = integersFrom(1, 6);
-/** A very stiff string's stretch. */
-const LARGE_STRETCH_CENTS = 1;
+const HARMONICS = integersFrom(1, 8);
+/** Twice a very stiff string's stretch. */
+const LARGE_STRETCH_CENTS = 2;
 /** Keeps the weight of a perfectly steady partial finite. */
 const MIN_DOUBT_CENTS = 0.01;
 

@@ -82,6 +82,12 @@ describe('a stiff E1 string', () => {
     },
   );
 
+  it.each([50, 60])('stays within 3 cents over %i Hz hum when it is very stiff', (mainsHz) => {
+    const hum = tone(mainsHz, span, { partials: [1, 0.5, 0.3], seed: 2 });
+    const string = tone(HZ.E1, span, { inharmonicity: 0.001 });
+    expect(worstCentsOff(listenTo(over(string, hum, 20), RATE), HZ.E1)).toBeLessThan(3);
+  });
+
   it('reads within a cent when the microphone loses its fundamental', () => {
     expect(worstCentsOff(listenTo(bass(0), RATE), HZ.E1)).toBeLessThan(1);
   });
