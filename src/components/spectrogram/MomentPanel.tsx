@@ -4,11 +4,10 @@ import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import type { Moment } from '@/src/dsp/spectrum/moment';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
-import { useNotation } from '@/src/hooks/useNotation';
 import { useStrike } from '@/src/hooks/useStrike';
 import { colors, spacing } from '@/src/theme';
 import { describeNote } from '@/src/theory/pitch/names';
-import { noteAt, playedHz } from '@/src/theory/pitch/spelledNote';
+import { playedHz } from '@/src/theory/pitch/spelledNote';
 import { formatTime } from '@/src/theory/time/clock';
 import { GrandStaff } from '../notation/GrandStaff';
 import { PlaybackSegments } from '../notation/PlaybackSegments';
@@ -28,12 +27,10 @@ interface Props {
 
 /** The fundamental and the partials at the cursor. */
 export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode {
-  const { timeMs, fundamental } = moment;
+  const { timeMs, partials, fundamental } = moment;
   const { wide } = useLayout();
   const [{ playback }, change] = useInputs(spectrogramInputs);
-  const notation = useNotation();
   const strike = useStrike();
-  const partials = moment.partials.map((peak) => ({ ...peak, ...noteAt(peak.hz, notation) }));
   const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
 
   const partialsBar = <SectionBar title="Partials" note={`at ${formatTime(timeMs)}`} />;
@@ -54,18 +51,17 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
     onPress: () => strike(playedHz(partial, playback)),
   }));
 
-  const remarkText = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
-  const remark = remarkText && (
-    <Text variant="caption" style={styles.remark}>
-      {remarkText}
-    </Text>
-  );
+  const remark = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
 
   return (
     <>
       {wide && <SectionBar title="Implied fundamental" />}
       <FundamentalReadout hz={fundamental?.hz} small={!wide} />
-      {remark}
+      {remark && (
+        <Text variant="caption" style={styles.remark}>
+          {remark}
+        </Text>
+      )}
       {partialsBar}
       <View style={styles.notation}>
         <StaffBar>

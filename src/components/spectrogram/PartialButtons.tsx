@@ -5,10 +5,8 @@ import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import type { PartialPeak } from '@/src/dsp/spectrum/moment';
 import { strongest } from '@/src/dsp/spectrum/peaks';
 import { useChordSound } from '@/src/hooks/useChordSound';
-import { useNotation } from '@/src/hooks/useNotation';
 import { useStored } from '@/src/hooks/useStored';
 import { colors } from '@/src/theme';
-import { noteAt, type SpelledNote } from '@/src/theory/pitch/spelledNote';
 import { OpenTonesButton } from '../frame/OpenTonesButton';
 import { PlayButton } from '../ui/PlayButton';
 
@@ -20,13 +18,11 @@ interface Props {
 /** They play the partials at the cursor, and hand them over. */
 export function PartialButtons({ partials, selectedHz }: Props): ReactNode {
   const { playback } = useStored(spectrogramInputs);
-  const notation = useNotation();
   const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
 
   /** The selection, or without one the `count` strongest. */
-  function chosen(count: number): SpelledNote[] {
-    const peaks = selection.length > 0 ? selection : strongest(partials, count);
-    return peaks.map(({ hz }) => noteAt(hz, notation));
+  function chosen(count: number): PartialPeak[] {
+    return selection.length > 0 ? selection : strongest(partials, count);
   }
   const together = useChordSound('spectrogram/partials', chosen(partials.length), playback);
 

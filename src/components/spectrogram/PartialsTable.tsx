@@ -6,13 +6,12 @@ import { strongestDb } from '@/src/dsp/spectrum/peaks';
 import { useNotation } from '@/src/hooks/useNotation';
 import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
-import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { PitchLabel } from '../notation/PitchLabel';
 import { NARROW_WRITTEN_COLUMN } from '../notation/writtenColumn';
+import { Gauge } from '../ui/Gauge';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { describePartial } from './analysisText';
-import { Gauge } from '../ui/Gauge';
 
 export const STRAY_MARK = '×';
 /** A gauge is full for the strongest peak, and not quite empty for the weakest that is listed. */
@@ -22,7 +21,7 @@ export function partialColor({ isStray }: PartialPeak): string {
   return isStray ? colors.textDimmed : colors.teal;
 }
 
-type PeakColumn = Column<Spelled<PartialPeak>>;
+type PeakColumn = Column<PartialPeak>;
 
 const LEADING_COLUMNS: PeakColumn[] = [
   CHECKS,
@@ -86,7 +85,7 @@ const MICROTONE_COLUMNS: PeakColumn[] = [
 ];
 
 interface Props {
-  partials: Spelled<PartialPeak>[];
+  partials: PartialPeak[];
   selectedHz: number[];
   onToggle(hz: number): void;
 }

@@ -5,7 +5,6 @@ import type { Moment, PartialPeak } from '@/src/dsp/spectrum/moment';
 import { topHz } from '@/src/dsp/spectrum/viewport';
 import { formatDecimal, formatFixed } from '@/src/theory/format';
 import { describeNote } from '@/src/theory/pitch/names';
-import type { Spelled } from '@/src/theory/pitch/spelledNote';
 import { HZ_RANGE } from '@/src/theory/range';
 import { formatTime } from '@/src/theory/time/clock';
 
@@ -39,7 +38,7 @@ export function listingRule({ partials }: Moment): string {
 }
 
 /** @example '660 Hz, E5 +2.0¢, −21.6 dB, harmonic 3' */
-export function describePartial(partial: Spelled<PartialPeak>): string {
+export function describePartial(partial: PartialPeak): string {
   const { magnitudeDb, harmonic, isStray } = partial;
   const description = `${describeNote(partial)}, ${formatFixed(magnitudeDb, 1)} dB`;
   if (isStray) return `${description}, left out of the fundamental`;

@@ -3,7 +3,7 @@ import type { Moment } from '@/src/dsp/spectrum/moment';
 import { formatGrouped } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { describeFrequency } from '@/src/theory/pitch/names';
-import { noteAt, type Notation } from '@/src/theory/pitch/spelledNote';
+import type { Notation } from '@/src/theory/pitch/spelledNote';
 import { formatTime } from '@/src/theory/time/clock';
 import {
   describePartial,
@@ -21,7 +21,7 @@ function findings(moment: Moment, notation: Notation): string[] {
     ...(remark ? [remark] : []),
     '',
     `${listingRule(moment)}:`,
-    ...partials.map((partial) => describePartial({ ...partial, ...noteAt(partial.hz, notation) })),
+    ...partials.map(describePartial),
   ];
 }
 

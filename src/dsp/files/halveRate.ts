@@ -2,11 +2,12 @@ import { audioReader, type AudioReader } from './audioReader';
 
 /**
  * A polyphase half-band low-pass: the even and the odd samples each pass three all-pass sections,
- * and are averaged. It is flat up to 90% of the new top frequency, and what would fold down below
- * that is 80 dB quieter. A windowed sinc as steep takes five times as long.
+ * and are averaged. These are the sections' gains. A windowed sinc as steep takes five times as long.
  */
 const EVEN_SECTIONS = [0.2159714446, 0.6043586265, 0.9238861387];
 const ODD_SECTIONS = [0.060297391, 0.4125907204, 0.7727156537];
+/** It is flat up to this share of the new top frequency. What folds down there is 80 dB quieter. */
+const FLAT_SHARE = 0.9;
 /** The filter has forgotten how it began after this many frames, so a read can start anywhere. */
 const RUN_UP_FRAMES = 256;
 
@@ -29,6 +30,10 @@ function addBranch(
     lastInput = sample;
     output[frame] += last3 / 2;
   }
+}
+
+export function survivesHalving(hz: number, sampleRate: number): boolean {
+  return hz <= (FLAT_SHARE * sampleRate) / 4;
 }
 
 /** The same sound at half the sample rate, converted as it is read. */

@@ -6,14 +6,14 @@ import { strongestDb, type Peak } from './peaks';
 
 /** The tolerance from edge to edge, as a share of a harmonic's frequency: about 1/87. */
 const FIT_WIDTH = centsToRatio(FIT_CENTS) - centsToRatio(-FIT_CENTS);
-/** Just above a real tone's fullest list, harmonics 1 to 64. */
+/** The fullest list that a real tone can have, its harmonics 1 to 64, comes to 0.38. */
 const MAX_SHARE_BY_CHANCE = 0.4;
 /** Up to here harmonics lie over a semitone apart, so a peak seldom meets one by accident. */
 const LAST_TELLING_HARMONIC = 16;
-/** Further below the strongest, bow and hammer noise add so many peaks that one will meet it. */
+/** Further below the strongest, bow and hammer noise add so many peaks that some fit by luck. */
 const TELLING_RANGE_DB = 20;
 
-/** How many of these peaks any series this dense would explain. From harmonic 87 up, all fit. */
+/** The share of the peaks that any series this dense would explain. From harmonic 87 up, all fit. */
 function shareByChance(peaks: Peak[], fundamentalHz: number): number {
   const chances = peaks.map(({ hz }) => Math.min(1, (FIT_WIDTH * hz) / fundamentalHz));
   return sum(chances) / peaks.length;

@@ -1,48 +1,18 @@
-import { FFT_SIZE } from '@/src/data/analysisWindow';
 import { isAudible } from '@/src/theory/pitch/frequency';
-import { clamp } from '@/src/theory/range';
 import type { AudioReader } from '../files/audioReader';
-import {
-  peakBins,
-  peakNear,
-  strongest,
-  strongestDb,
-  totalPower,
-  type Peak,
-  type Spectrum,
-} from './peaks';
-import { powerSpectrum } from './spectrum';
+import { peakBins, peakNear, strongest, strongestDb, totalPower, type Peak } from './peaks';
 import { LOBE_BINS, steadyTones } from './steadyTones';
+import { longSpectrum, shortSpectrum } from './windows';
 
 /** Wide enough for 55 partials of a sawtooth, and short of a naive one's aliases, 38 dB down. */
 export const PARTIALS_RANGE_DB = 35;
 /** Noise has hundreds of peaks. */
 export const MAX_PARTIALS = 64;
 
-const MIN_WINDOW_LENGTH = 64;
 /** A tone can be this much quieter than a peak that it is part of. */
 const WITHIN_PEAK_DB = 8;
-/** It parts tones 16 Hz apart. A longer one would also part a vibrato into its sidebands. */
-const LONG_WINDOW_SECONDS = 1 / 3;
 /** Steady tones account for a peak if they hold this much of its power, which a beat can double. */
 const MIN_STEADY_SHARE = 0.4;
-
-/**
- * The window never hangs over an end of the sound, since the cut there would add false peaks. A
- * sound too short for it gets the longest power of two that it fills.
- */
-export function windowAt(audio: AudioReader, timeMs: number, maxLength: number): Float32Array[] {
-  const { frameCount, sampleRate } = audio;
-  const lengths = { min: MIN_WINDOW_LENGTH, max: maxLength };
-  const length = clamp(2 ** Math.floor(Math.log2(frameCount)), lengths);
-  const startFrame = Math.round((timeMs * sampleRate) / 1000) - length / 2;
-  return audio.read(clamp(startFrame, { min: 0, max: frameCount - length }), length);
-}
-
-function spectrumAt(audio: AudioReader, timeMs: number, maxLength: number): Spectrum {
-  const window = windowAt(audio, timeMs, maxLength);
-  return { powers: powerSpectrum(window), binHz: audio.sampleRate / window[0].length };
-}
 
 function worthListing(peaks: Peak[]): Peak[] {
   const audible = peaks.filter(({ hz }) => isAudible(hz));
@@ -78,15 +48,13 @@ function resolve(peaks: Peak[], steady: Peak[], blurHz: number): Peak[] {
  * one peak. So a peak gives way to the steady tones that a long window finds in it.
  */
 export function findPartials(audio: AudioReader, timeMs: number): Peak[] {
-  const short = spectrumAt(audio, timeMs, FFT_SIZE);
+  const short = shortSpectrum(audio, timeMs);
   const peaks = worthListing(peakBins(short, audio.silenceDb).map((bin) => peakNear(bin, short)));
   if (peaks.length === 0) return [];
 
-  const longLength = 2 ** Math.ceil(Math.log2(LONG_WINDOW_SECONDS * audio.sampleRate));
-  const long = spectrumAt(audio, timeMs, Math.max(FFT_SIZE, longLength));
-  const steady = steadyTones(
-    long,
-    Math.max(audio.silenceDb, listingFloorDb(peaks) - WITHIN_PEAK_DB),
-  );
-  return worthListing(resolve(peaks, worthListing(steady), LOBE_BINS * short.binHz));
+  const floorDb = Math.max(audio.silenceDb, listingFloorDb(peaks) - WITHIN_PEAK_DB);
+  const blurHz = LOBE_BINS * short.binHz;
+  const topHz = Math.max(...peakBins(short, floorDb)) * short.binHz + blurHz;
+  const long = longSpectrum(audio, timeMs, topHz);
+  return worthListing(resolve(peaks, worthListing(steadyTones(long, floorDb)), blurHz));
 }

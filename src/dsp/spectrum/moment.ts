@@ -1,15 +1,17 @@
 import { FFT_SIZE } from '@/src/data/analysisWindow';
-import { nearestPitch } from '@/src/theory/pitch/frequency';
-import { pitchName, type PitchReference } from '@/src/theory/pitch/names';
+import { spelledName } from '@/src/theory/pitch/names';
+import { noteAt, type Notation, type SpelledNote } from '@/src/theory/pitch/spelledNote';
 import type { AudioReader } from '../files/audioReader';
 import { readPitch } from '../pitch/pitchTracker';
-import { findPartials, windowAt } from './findPartials';
+import { findPartials } from './findPartials';
 import { findFundamental, type Fundamental } from './fundamental';
 import { peakOf } from './overview';
 import type { Peak } from './peaks';
+import { windowAt } from './windows';
 
-export interface PartialPeak extends Peak {
+export interface PartialPeak extends Peak, SpelledNote {
   timeMs: number;
+  /** The nearest semitone's. */
   pitchName: string;
   cents: number;
   /** Null for a stray, and where there is no fundamental. */
@@ -28,28 +30,33 @@ export interface Moment {
 /** The tuner hears the loudest channel, brought to full scale so that it is never too quiet. */
 function heardNoteHz(window: Float32Array[], sampleRate: number): number | null {
   if (window[0].length < FFT_SIZE) return null;
-  const peaks = window.map(peakOf);
-  const peak = Math.max(...peaks);
-  const samples = window[peaks.indexOf(peak)].map((sample) => sample / peak);
+  const levels = window.map(peakOf);
+  const topLevel = Math.max(...levels);
+  const samples = window[levels.indexOf(topLevel)].map((sample) => sample / topLevel);
   return readPitch(samples, sampleRate)?.hz ?? null;
 }
 
-export function readMoment(audio: AudioReader, timeMs: number, reference: PitchReference): Moment {
+/**
+ * Finds the partials, asks the tuner which note it hears, and numbers them on that note's series.
+ * If they are not one note, they are numbered on whatever fundamental they imply.
+ */
+export function readMoment(audio: AudioReader, timeMs: number, notation: Notation): Moment {
   const peaks = findPartials(audio, timeMs);
   if (peaks.length === 0) return { timeMs, partials: [], fundamental: null };
   const heardHz = heardNoteHz(windowAt(audio, timeMs, FFT_SIZE), audio.sampleRate);
   const fundamental = findFundamental(peaks, heardHz);
 
   const partials = peaks.map((peak, index) => {
-    const { midi, cents } = nearestPitch(peak.hz, reference.a4Hz);
+    const note = noteAt(peak.hz, notation);
     const harmonic = fundamental?.harmonics[index] ?? null;
     return {
       ...peak,
+      ...note,
       timeMs,
-      cents,
+      pitchName: spelledName(note.nearest),
+      cents: note.nearest.cents,
       harmonic,
       isStray: fundamental !== null && harmonic === null,
-      pitchName: pitchName(midi, reference.spelling),
     };
   });
   return { timeMs, partials, fundamental };

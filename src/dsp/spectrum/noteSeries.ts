@@ -1,6 +1,6 @@
 import { centsToRatio } from '@/src/theory/pitch/frequency';
 import { integersFrom } from '@/src/theory/range';
-import { sum } from '@/src/theory/sum';
+import { scatterOf } from '../scatter';
 import { amplitudeOf, type Peak } from './peaks';
 
 /** Partial n lies at n × `baseHz` × √(1 + `stiffness` × n²). With no stiffness, it is harmonic. */
@@ -9,12 +9,13 @@ interface Series {
   stiffness: number;
 }
 
-interface Tone {
+/** A peak, with its amplitude as its weight in a fit. */
+interface WeightedPeak {
   hz: number;
-  amplitude: number;
+  weight: number;
 }
 
-interface NumberedTone extends Tone {
+interface NumberedPeak extends WeightedPeak {
   number: number;
 }
 
@@ -44,51 +45,41 @@ export function partialNumber({ baseHz, stiffness }: Series, hz: number): number
   return miss <= MAX_MISS_OF_SPACING && miss <= MAX_MISS_OF_PITCH * number ? number : null;
 }
 
-function roughSeries(tones: Tone[], noteHz: number): Series {
+/** Of the stiffnesses listed, the one whose series on this note takes in the most. */
+function roughSeries(peaks: WeightedPeak[], noteHz: number): Series {
   const candidates = STIFFNESSES.map((stiffness) => ({
     baseHz: noteHz / Math.sqrt(1 + stiffness),
     stiffness,
   }));
   const scores = candidates.map((series) =>
-    tones.reduce(
-      (score, { hz, amplitude }) => score + (partialNumber(series, hz) ? amplitude : 0),
-      0,
-    ),
+    peaks.reduce((score, { hz, weight }) => score + (partialNumber(series, hz) ? weight : 0), 0),
   );
   return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 /** Some stretch fits any one stray far above the rest, so such a peak is no evidence of it. */
-function withoutLoneTop(partials: NumberedTone[]): NumberedTone[] {
+function withoutLoneTop(partials: NumberedPeak[]): NumberedPeak[] {
   if (partials.length < 2) return partials;
   const [below, top] = partials.slice(-2);
   const isLone = top.number > MAX_GAP_RATIO * below.number + 1;
   return isLone ? withoutLoneTop(partials.slice(0, -1)) : partials;
 }
 
-/** (hz ÷ n)² is a straight line over n², so this is least squares, weighted by amplitude. */
-function refitted(series: Series, tones: Tone[]): Series {
-  const partials = tones.flatMap(({ hz, amplitude }) => {
+/** (hz ÷ n)² is a straight line over n². It starts at `baseHz`², and stiffness makes it rise. */
+function refitted(series: Series, peaks: WeightedPeak[]): Series {
+  const partials = peaks.flatMap(({ hz, weight }) => {
     const number = partialNumber(series, hz);
-    return number === null ? [] : [{ number, hz, amplitude }];
+    return number === null ? [] : [{ number, hz, weight }];
   });
-  const points = withoutLoneTop(partials).map(({ number, hz, amplitude }) => ({
+  const points = withoutLoneTop(partials).map(({ number, hz, weight }) => ({
     x: number ** 2,
     y: (hz / number) ** 2,
-    amplitude,
+    weight,
   }));
-  const totalAmplitude = sum(points.map(({ amplitude }) => amplitude));
-  const mean = (term: (x: number, y: number) => number): number =>
-    sum(points.map(({ x, y, amplitude }) => (amplitude / totalAmplitude) * term(x, y)));
-
-  const meanX = mean((x) => x);
-  const meanY = mean((_, y) => y);
-  const varianceX = mean((x) => (x - meanX) ** 2);
-  const varianceY = mean((_, y) => (y - meanY) ** 2);
-  const covariance = mean((x, y) => (x - meanX) * (y - meanY));
+  const { meanX, meanY, varianceX, varianceY, covariance } = scatterOf(points);
+  const hasTwoPartials = points.some(({ x }) => x !== points[0].x);
   const isStiff =
-    points.some(({ x }) => x !== points[0].x) &&
-    covariance > Math.sqrt(MIN_EXPLAINED_VARIANCE * varianceX * varianceY);
+    hasTwoPartials && covariance > Math.sqrt(MIN_EXPLAINED_VARIANCE * varianceX * varianceY);
 
   const slope = isStiff ? covariance / varianceX : 0;
   const intercept = meanY - slope * meanX;
@@ -97,8 +88,8 @@ function refitted(series: Series, tones: Tone[]): Series {
 
 /** The series on a note, as stretched as need be, that takes in the most of these peaks. */
 export function fitSeries(peaks: Peak[], noteHz: number): Series {
-  const tones = peaks.map((peak) => ({ hz: peak.hz, amplitude: amplitudeOf(peak) }));
-  let series = roughSeries(tones, noteHz);
-  for (let refit = 0; refit < REFITS; refit += 1) series = refitted(series, tones);
+  const weighted = peaks.map((peak) => ({ hz: peak.hz, weight: amplitudeOf(peak) }));
+  let series = roughSeries(weighted, noteHz);
+  for (let refit = 0; refit < REFITS; refit += 1) series = refitted(series, weighted);
   return series;
 }

@@ -2,7 +2,7 @@ import { amplitudeOf, peakBins, peakNear, type Peak, type Spectrum } from './pea
 
 /** Under a Hann window, a steady sine fills this many bins to either side. */
 export const LOBE_BINS = 2;
-/** Just beyond them it leaves at most −31 dB. This is −25, so that a fading string passes too. */
+/** Just beyond them it leaves at most −31 dB. This allows −25 dB, so a fading string passes too. */
 const MAX_SPILL = 0.056;
 /** Vibrato, tremolo and repeated notes have steady sidebands, which lie closer than this. */
 const MIN_SPACING_HZ = 15;
@@ -36,13 +36,11 @@ export function steadyTones(spectrum: Spectrum, floorDb: number): Peak[] {
 
   // A quiet tone is tried again without what a loud, steady neighbor leaks around it.
   const steady = clear.map((tone, index) => {
-    const below = clear[index - 1];
-    const above = clear[index + 1];
-    if (tone || !(below || above)) return tone;
-    return steadyToneAt(bins[index], spectrum, [below ?? [], above ?? []].flat());
+    const neighbors = [clear[index - 1], clear[index + 1]].filter((each) => !!each);
+    return tone || neighbors.length === 0 ? tone : steadyToneAt(bins[index], spectrum, neighbors);
   });
 
-  /** Close by a sideband lies another, which is steady or louder. Noise beside a tone is neither. */
+  /** A sideband has a close neighbor that is steady or louder. Mere noise beside a tone is neither. */
   function isSidebandOf(tone: Peak, neighbor: number): boolean {
     if (neighbor < 0 || neighbor >= bins.length) return false;
     const { hz, magnitudeDb } = peakNear(bins[neighbor], spectrum);

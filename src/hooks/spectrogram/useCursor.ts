@@ -5,7 +5,7 @@ import { strongest } from '@/src/dsp/spectrum/peaks';
 import { readMoment, type Moment } from '@/src/dsp/spectrum/moment';
 import { useHapticTick } from '../useHapticTick';
 import { useInputs } from '../useInputs';
-import { usePitchReference } from '../usePitchReference';
+import { useNotation } from '../useNotation';
 
 /** More dots than this would hide the picture under them. */
 const MARKED_COUNT = 8;
@@ -25,8 +25,8 @@ export interface Cursor {
 
 /** A hook of its own, so that selecting a partial does not analyze the moment again. */
 function useMoment(audio: AudioReader | undefined, timeMs: number | null): Moment | null {
-  const reference = usePitchReference();
-  return audio && timeMs !== null ? readMoment(audio, timeMs, reference) : null;
+  const notation = useNotation();
+  return audio && timeMs !== null ? readMoment(audio, timeMs, notation) : null;
 }
 
 /** The spectrogram's cursor, and what sounds under it. */

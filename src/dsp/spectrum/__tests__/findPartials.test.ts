@@ -80,6 +80,7 @@ it('reads a sine in the top octave, with no mirror image lower down', () => {
 
 it.each([
   [2, -3.01],
+  [3, -4.77],
   [6, -7.78],
 ])('reads a full-scale sine in one of %i channels at their mean power, %f dB', (count, db) => {
   const channels = [...Array(count - 1).fill(new Float32Array(4096)), sine(440, 1)];
@@ -102,6 +103,7 @@ describe.each([22_050, 44_100, 48_000])('steady tones that lie close, at %i Hz',
     ['a triad on C2', [65.41, 82.41, 98]],
     ['C3 and D3', [130.81, 146.83]],
     ['two high ones 16 Hz apart', [3000, 3016]],
+    ['a low pair under a very high one', [130.81, 146.83, 9800, 9816]],
   ])('are parted in %s', (_, tonesHz) => {
     expectWithinACent(mix(...tonesHz.map((hz) => sine(hz, 0.2, span))), tonesHz);
   });

@@ -3,10 +3,10 @@ import { fromChannels } from '../../files/audioReader';
 import { readMoment } from '../moment';
 
 const HALF_SECOND = { sampleRate: 48_000, length: 24_000 };
-const REFERENCE = { a4Hz: 440, spelling: 'sharps' };
+const NOTATION = { a4Hz: 440, spelling: 'sharps', accidentals: 'semitone' };
 
-function momentOf(samples, timeMs, reference = REFERENCE) {
-  return readMoment(fromChannels([samples], 48_000), timeMs, reference);
+function momentOf(samples, timeMs, changes = {}) {
+  return readMoment(fromChannels([samples], 48_000), timeMs, { ...NOTATION, ...changes });
 }
 
 it('reads the note that sounds at the given time', () => {
@@ -110,6 +110,12 @@ describe('a chord is not taken for a lower note', () => {
     const body = tone(110, HALF_SECOND, { partials: [1], amplitude: 0.01 });
     const fifth = mix(body, tone(220, HALF_SECOND), tone(330, HALF_SECOND));
     expect(momentOf(fifth, 250).fundamental.kind).toBe('unplayed');
+  });
+
+  it('where a faint thump lies under a tritone, as the first partial of its 5 and 7', () => {
+    const thump = tone(200, HALF_SECOND, { partials: [1], amplitude: 0.01 });
+    const tritone = mix(thump, tone(1000, HALF_SECOND), tone(1400, HALF_SECOND));
+    expect(momentOf(tritone, 250).fundamental.kind).toBe('unplayed');
   });
 
   it('where a just triad implies one', () => {

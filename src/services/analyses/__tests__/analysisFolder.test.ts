@@ -31,7 +31,7 @@ async function storeAndOpen(bytes, decodedChannels?) {
 }
 
 function momentIn({ samples }) {
-  return readMoment(samples, 250, { a4Hz: 440, spelling: 'sharps' });
+  return readMoment(samples, 250, { a4Hz: 440, spelling: 'sharps', accidentals: 'semitone' });
 }
 
 function partialsIn(audio) {
