@@ -6,16 +6,18 @@ import { oggFormat } from './headers/ogg';
 import { streamFormat } from './headers/streams';
 import { aiffFormat, cafFormat, wavFormat } from './headers/uncompressed';
 
+// A header that claims anything outside these is corrupt.
 const SAMPLE_RATES = { min: 1000, max: 768_000 };
 const CHANNEL_COUNTS = { min: 1, max: 32 };
 
 function claimedFormat(file: Bytes): AudioFormat | null {
+  // Each container names itself in one of its first three four-letter words.
   const [first, second, third] = [0, 4, 8].map((offset) => textAt(file, offset, 4));
   if (first === 'caff') return cafFormat(file);
   if (first === 'OggS') return oggFormat(file);
   if (second === 'ftyp') return m4aFormat(file);
   if (third === 'WAVE') return wavFormat(file);
-  if (third === 'AIFF' || third === 'AIFC') return aiffFormat(file);
+  if (third === 'AIFF' || third === 'AIFC') return aiffFormat(file, third);
   return streamFormat(file);
 }
 

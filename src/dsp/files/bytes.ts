@@ -5,12 +5,15 @@ export interface Bytes {
   read(offset: number, length: number): Uint8Array<ArrayBuffer>;
 }
 
+/** Enough for the fixed fields of any header. */
+const FIELDS_BYTES = 32;
+
 export function textAt(file: Bytes, offset: number, length: number): string {
   return String.fromCharCode(...file.read(offset, length));
 }
 
 /** Past the end of the file every field reads as zero, so a cut-off header is merely a wrong one. */
-export function fieldsAt(file: Bytes, offset: number, length: number): DataView {
+export function fieldsAt(file: Bytes, offset: number, length = FIELDS_BYTES): DataView {
   const padded = new Uint8Array(length);
   padded.set(file.read(offset, length));
   return new DataView(padded.buffer);

@@ -6,7 +6,10 @@ import type { PcmLayout } from './headers/format';
 /** 60 dB over full scale. A float beyond this, or one that is no number, is corrupt and reads as 0. */
 const MAX_SAMPLE = 1000;
 
-/** Fills each channel with the frames that begin at `offset` in the file. */
+/**
+ * Fills each channel with the frames that begin at `offset` in the file. Each encoding has a loop
+ * of its own, since on Hermes one more call for each sample would slow every picture.
+ */
 type FrameReader = (channels: Float32Array[], file: Bytes, offset: number, pcm: PcmLayout) => void;
 
 /** Little-endian 16-bit integers and 32-bit floats, which a typed array reads twice as fast. */
@@ -45,8 +48,8 @@ const readFloats: FrameReader = (channels, file, offset, { bytesPerSample, littl
 const readIntegers: FrameReader = (channels, file, offset, { bytesPerSample, littleEndian }) => {
   const step = channels.length * bytesPerSample;
   const { length } = channels[0];
-  const view = fieldsAt(file, offset, length * step + 2);
   const spareBits = 32 - 8 * bytesPerSample;
+  const view = fieldsAt(file, offset, length * step + spareBits / 8);
   const spareHighBits = littleEndian ? spareBits : 0;
   const gain = 2 ** (spareBits - 31);
   for (let channel = 0; channel < channels.length; channel += 1) {

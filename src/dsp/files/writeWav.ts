@@ -1,6 +1,7 @@
 import type { AudioShape } from './audioReader';
 
 const WAV_HEADER_BYTES = 44;
+/** Of the mono 16-bit files that `wavHeader` describes. */
 export const WAV_BYTES_PER_FRAME = 2;
 
 const INTEGERS = { tag: 1, bytesPerSample: WAV_BYTES_PER_FRAME };
@@ -10,6 +11,7 @@ function headerFor(
   { frameCount, sampleRate, channelCount }: Omit<AudioShape, 'silenceDb'>,
   { tag, bytesPerSample }: typeof FLOATS,
 ): Uint8Array {
+  // The dots are the numbers that are filled in below.
   const template = 'RIFF....WAVEfmt ....................data....';
   const header = Uint8Array.from(template, (letter) => letter.charCodeAt(0));
   const fields = new DataView(header.buffer);

@@ -4,6 +4,7 @@ type NextBits = ReturnType<typeof bitReader>;
 
 /** How many channels each of AAC's numbered layouts has. Layout 0 is spelled out instead. */
 const LAYOUT_CHANNELS = [0, 1, 2, 3, 4, 5, 6, 8, 0, 0, 0, 7, 8, 24, 8, 0];
+/** This profile stores one channel and decodes to two. */
 const PARAMETRIC_STEREO = 29;
 
 /** Counts the channels of a layout that is spelled out, in a "program config element". */

@@ -15,7 +15,9 @@ interface ChunkHeader {
   isPadded?: boolean;
 }
 
-const HEADER_BYTES = { min: 8, max: 16 };
+const MIN_HEADER_BYTES = 8;
+/** Written where the size is not known, or does not fit. */
+const UNKNOWN_WAV_SIZE = 0xffff_ffff;
 /** No real file has more side by side, and a corrupt one could seem to have millions. */
 const MAX_CHUNKS = 1000;
 
@@ -23,7 +25,7 @@ const MAX_CHUNKS = 1000;
 const HEADER_READERS = {
   wav(fields: DataView): ChunkHeader {
     const size = fields.getUint32(4, true);
-    const contentBytes = size === 0xffff_ffff ? Infinity : size;
+    const contentBytes = size === UNKNOWN_WAV_SIZE ? Infinity : size;
     return { nameAt: 0, headerBytes: 8, contentBytes, isPadded: true };
   },
   aiff(fields: DataView): ChunkHeader {
@@ -40,7 +42,7 @@ const HEADER_READERS = {
   },
 };
 
-/** The chunks of that name among those `within`. One that is cut off ends where they do. */
+/** The chunks of that name that lie directly in `within`. None reaches past its end. */
 export function* findChunks(
   file: Bytes,
   container: keyof typeof HEADER_READERS,
@@ -48,8 +50,8 @@ export function* findChunks(
   within: Chunk,
 ): Generator<Chunk> {
   let offset = within.start;
-  for (let count = 0; count < MAX_CHUNKS && offset + HEADER_BYTES.min <= within.end; count += 1) {
-    const fields = fieldsAt(file, offset, HEADER_BYTES.max);
+  for (let count = 0; count < MAX_CHUNKS && offset + MIN_HEADER_BYTES <= within.end; count += 1) {
+    const fields = fieldsAt(file, offset);
     const { nameAt, headerBytes, contentBytes, isPadded } = HEADER_READERS[container](fields);
     const start = offset + headerBytes;
     const end = Math.min(start + contentBytes, within.end);

@@ -3,39 +3,56 @@ import { configChannels } from './aacChannels';
 import { findChunk, findChunks, type Chunk } from './chunks';
 import type { AudioFormat } from './format';
 
-/** The fields that come before the codec's own chunks in a sound description, by its version. */
+/** In `stsd`, the first description's fields follow a version, a count, and its own size and name. */
+const FIRST_DESCRIPTION_AT = 16;
+const DESCRIPTION_AT = { version: 8, channelCount: 16 };
+/** The length of those fields, by the description's version. The codec's own chunks follow them. */
 const DESCRIPTION_BYTES = [28, 44, 64];
-const ESDS_BYTES = 256;
+/** In `mdhd`, the time scale follows two dates, which version 1 writes twice as long. */
+const TIME_SCALE_AT = { version0: 12, version1: 20 };
+const ALAC_CHANNEL_COUNT_AT = 13;
+/** After its version, `esds` nests three descriptors, which have this many bytes of their own. */
+const ESDS = { versionBytes: 4, descriptorBytes: [3, 13, 0], maxBytes: 256 };
 
 function descend(file: Bytes, from: Chunk | null, ...names: string[]): Chunk | null {
   return names.reduce((within, name) => within && findChunk(file, 'm4a', name, within), from);
 }
 
-/** It lies three descriptors deep. Each has a tag, a length of varying width, and its own fields. */
+/** The content of the innermost descriptor. */
 function aacConfig(esds: Uint8Array): Uint8Array {
-  let offset = 4;
-  for (const fieldBytes of [3, 13, 0]) {
-    offset += 1;
-    while (esds[offset] >= 0x80) offset += 1;
-    offset += 1 + fieldBytes;
+  let offset = ESDS.versionBytes;
+  for (const ownBytes of ESDS.descriptorBytes) {
+    offset += 1; // Its tag
+    while (esds[offset] >= 0x80) offset += 1; // Its length, whose last byte has no top bit
+    offset += 1 + ownBytes;
   }
   return esds.subarray(offset);
 }
 
 /** Encoders write 2 into the description whatever they hold, so the codec's own settings decide. */
 function channelCountIn(file: Bytes, descriptions: Chunk): number {
-  const start = descriptions.start + 16;
-  const fields = fieldsAt(file, start, 18);
-  const settings = { ...descriptions, start: start + DESCRIPTION_BYTES[fields.getUint16(8)] };
+  const start = descriptions.start + FIRST_DESCRIPTION_AT;
+  const fields = fieldsAt(file, start);
+  const version = fields.getUint16(DESCRIPTION_AT.version);
+  const settings = { ...descriptions, start: start + DESCRIPTION_BYTES[version] };
   // QuickTime wraps them once more.
   const unwrapped = descend(file, settings, 'wave') ?? settings;
 
   const aac = descend(file, unwrapped, 'esds');
-  if (aac) return configChannels(aacConfig(file.read(aac.start, ESDS_BYTES)));
+  if (aac) return configChannels(aacConfig(file.read(aac.start, ESDS.maxBytes)));
   const lossless = descend(file, unwrapped, 'alac');
-  return lossless ? fieldsAt(file, lossless.start, 14).getUint8(13) : fields.getUint16(16);
+  if (lossless) return fieldsAt(file, lossless.start).getUint8(ALAC_CHANNEL_COUNT_AT);
+  return fields.getUint16(DESCRIPTION_AT.channelCount);
 }
 
+/** A sound track counts its time in samples. */
+function sampleRateIn(file: Bytes, timing: Chunk): number {
+  const fields = fieldsAt(file, timing.start);
+  const version = fields.getUint8(0);
+  return fields.getUint32(version === 1 ? TIME_SCALE_AT.version1 : TIME_SCALE_AT.version0);
+}
+
+/** The first sound track's. */
 export function m4aFormat(file: Bytes): AudioFormat | null {
   const movie = descend(file, { start: 0, end: file.size }, 'moov');
   if (!movie) return null;
@@ -46,11 +63,9 @@ export function m4aFormat(file: Bytes): AudioFormat | null {
     const timing = descend(file, media, 'mdhd');
     const descriptions = descend(file, media, 'minf', 'stbl', 'stsd');
     if (isSound && timing && descriptions) {
-      const times = fieldsAt(file, timing.start, 24);
       return {
         extension: 'm4a',
-        // The track's time scale. It comes after two dates, which version 1 writes twice as long.
-        sampleRate: times.getUint32(times.getUint8(0) === 1 ? 20 : 12),
+        sampleRate: sampleRateIn(file, timing),
         channelCount: channelCountIn(file, descriptions),
       };
     }

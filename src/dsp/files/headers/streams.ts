@@ -1,11 +1,21 @@
 // FLAC, MP3 and raw AAC: a stream of frames with no container, perhaps after some ID3 tags.
-import { fieldsAt, textAt, type Bytes } from '../bytes';
+import { bitReader, textAt, type Bytes } from '../bytes';
 import { frameChannels } from './aacChannels';
 import type { AudioFormat } from './format';
 
+const ID3 = { sizeAt: 6, headerBytes: 10 };
+/** No real file has more, and a corrupt one could be nothing else. */
 const MAX_TAGS = 16;
 /** Some taggers leave padding between their tag and the first frame. */
 const MAX_PADDING_BYTES = 16_384;
+
+/** In the "stream info" block, which always comes first. */
+const FLAC_RATE_AT = 18;
+
+const MP3_SYNC_WORD = 0x7ff;
+/** By the header's version: MPEG 2.5, one that is not used, MPEG 2 and MPEG 1. */
+const MP3_RATES = [[11_025, 12_000, 8000], [], [22_050, 24_000, 16_000], [44_100, 48_000, 32_000]];
+const MP3_MONO_MODE = 3;
 
 const AAC_HEADER_BYTES = 7;
 const AAC_RATES = [
@@ -18,33 +28,38 @@ const AAC_COUNTED_BYTES = 4e6;
 function firstFrameOffset(file: Bytes): number {
   let offset = 0;
   for (let count = 0; count < MAX_TAGS && textAt(file, offset, 3) === 'ID3'; count += 1) {
-    offset += 10 + file.read(offset + 6, 4).reduce((size, byte) => size * 128 + byte, 0);
+    // A tag's size is written in four bytes of seven bits each.
+    const tagBytes = file.read(offset + ID3.sizeAt, 4).reduce((size, byte) => size * 128 + byte, 0);
+    offset += ID3.headerBytes + tagBytes;
   }
   const padding = file.read(offset, MAX_PADDING_BYTES).findIndex((byte) => byte !== 0);
   return offset + Math.max(0, padding);
 }
 
 function flacFormat(file: Bytes, start: number): AudioFormat {
-  const packed = fieldsAt(file, start + 18, 4).getUint32(0);
-  return { extension: 'flac', sampleRate: packed >>> 12, channelCount: ((packed >>> 9) & 7) + 1 };
+  const next = bitReader(file.read(start + FLAC_RATE_AT, 3));
+  const sampleRate = next(20);
+  const channelCount = next(3) + 1;
+  return { extension: 'flac', sampleRate, channelCount };
 }
 
 function mp3Format(file: Bytes, start: number): AudioFormat | null {
-  const header = fieldsAt(file, start, 4).getUint32(0);
-  const isFrame = header >>> 21 === 0x7ff && ((header >>> 17) & 3) !== 0;
-  if (!isFrame) return null;
-
-  const versionDivisor = [4, NaN, 2, 1][(header >>> 19) & 3];
-  return {
-    extension: 'mp3',
-    sampleRate: [44_100, 48_000, 32_000, NaN][(header >>> 10) & 3] / versionDivisor,
-    channelCount: ((header >>> 6) & 3) === 3 ? 1 : 2,
-  };
+  const next = bitReader(file.read(start, 4));
+  const syncWord = next(11);
+  const version = next(2);
+  const layer = next(2);
+  next(5); // The checksum flag and bit rate
+  const sampleRate = MP3_RATES[version][next(2)];
+  next(2); // Padding, and a private bit
+  const channelCount = next(2) === MP3_MONO_MODE ? 1 : 2;
+  const isFrame = syncWord === MP3_SYNC_WORD && layer !== 0 && sampleRate !== undefined;
+  return isFrame ? { extension: 'mp3', sampleRate, channelCount } : null;
 }
 
-/** 0 if no frame begins there. */
+/** The frame's 13-bit length, or 0 if none begins there. It runs too often to use a `bitReader`. */
 function aacFrameBytes(bytes: Uint8Array, at: number): number {
-  const isFrame = bytes[at] === 0xff && (bytes[at + 1] & 0xf6) === 0xf0;
+  // A sync word of twelve ones, either version, and layer 0.
+  const isFrame = bytes[at] === 0xff && (bytes[at + 1] & 0b1111_0110) === 0b1111_0000;
   return isFrame ? ((bytes[at + 3] & 3) << 11) | (bytes[at + 4] << 3) | (bytes[at + 5] >> 5) : 0;
 }
 
@@ -54,9 +69,12 @@ function aacFrameBytes(bytes: Uint8Array, at: number): number {
  */
 function aacFormat(file: Bytes, start: number): AudioFormat {
   const bytes = file.read(start, AAC_COUNTED_BYTES);
+  const next = bitReader(bytes);
+  next(18); // The sync word, version, layer, checksum flag and profile
+  const sampleRate = AAC_RATES[next(4)];
+
   let frames = 0;
   for (let at = 0; aacFrameBytes(bytes, at) > 0; at += aacFrameBytes(bytes, at)) frames += 1;
-  const sampleRate = AAC_RATES[(bytes[2] >> 2) & 15];
   const countedSeconds = (frames * SAMPLES_PER_AAC_FRAME) / sampleRate;
   return {
     extension: 'aac',
