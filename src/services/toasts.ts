@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+const SHOWN_MS = { confirmation: 1500, error: 5000, undo: 8000 };
+
 /** The key of the inputs that the latest toast offers to undo, if it does. */
 let offeredKey: string | null = null;
 
@@ -11,15 +13,15 @@ function show(type: string, message: string, visibilityTime: number, onUndo?: ()
 }
 
 export function showConfirmation(message: string): void {
-  show('success', message, 1500);
+  show('success', message, SHOWN_MS.confirmation);
 }
 
 export function showError(message: string): void {
-  show('error', message, 5000);
+  show('error', message, SHOWN_MS.error);
 }
 
 export function offerUndo(inputsKey: string, message: string, onUndo: () => void): void {
-  show('success', message, 8000, onUndo);
+  show('success', message, SHOWN_MS.undo, onUndo);
   offeredKey = inputsKey;
 }
 

@@ -8,9 +8,8 @@ import {
 import { useServices } from '@/src/context/services';
 import type { Analysis } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
-import { appSettings } from '@/src/data/settings';
-import { playablePath } from '@/src/services/analyses/analysisFolder';
-import { borrowSession, PLAYBACK, POLL_MS } from '@/src/services/analyses/borrowSession';
+import { POLL_MS } from '@/src/services/analyses/borrowSession';
+import { FILE_SOUND, playFile } from '@/src/services/analyses/playFile';
 import { showError } from '@/src/services/toasts';
 import { useLiveSound, type Sound } from '../useSound';
 
@@ -28,37 +27,20 @@ function showFailure(): void {
 
 /** Plays from the cursor. Moving the cursor moves the sound, and opening another analysis ends it. */
 export function useFilePlayback(analysis: Analysis | undefined): FilePlayback {
-  const { audio, store, tapeDeck } = useServices();
+  const services = useServices();
   const playheadMs = useSharedValue(0);
 
-  function play(path: string, fromMs: number): Promise<unknown> {
-    playheadMs.set(fromMs);
-    return borrowSession(audio, PLAYBACK, 'playback', async (loan) => {
-      const playback = await tapeDeck.play({
-        path,
-        fromMs,
-        volume: store.get(appSettings).volume,
-        onEnded: loan.end,
-        onFailed() {
-          loan.end();
-          showFailure();
-        },
-      });
-      await loan.pollUntilOver(() => {
-        const positionMs = playback.positionMs();
-        // Once it moves, it glides to where the sound will be at the next reading.
-        if (positionMs > fromMs) playheadMs.set(withTiming(positionMs + POLL_MS, GLIDE));
-      });
-      playback.stop();
-    });
-  }
-
-  const sound = useLiveSound(PLAYBACK, spectrogramInputs, (_, inputs) => {
-    if (analysis?.id !== inputs.analysis) return audio.stop(PLAYBACK);
+  const sound = useLiveSound(FILE_SOUND, spectrogramInputs, (audio, inputs) => {
+    if (analysis?.id !== inputs.analysis) return audio.stop(FILE_SOUND);
     const cursorMs = inputs.cursorMs ?? 0;
-    play(playablePath(analysis), cursorMs + 1 < analysis.durationMs ? cursorMs : 0).catch(
-      showFailure,
-    );
+    const isAtEnd = cursorMs + 1 >= analysis.durationMs;
+    const fromMs = isAtEnd ? 0 : cursorMs;
+    playheadMs.set(fromMs);
+    playFile(services, analysis, fromMs, {
+      // It glides to where the sound will be at the next poll.
+      onPosition: (positionMs) => playheadMs.set(withTiming(positionMs + POLL_MS, GLIDE)),
+      onFailed: showFailure,
+    });
   });
 
   return { ...sound, playheadMs };

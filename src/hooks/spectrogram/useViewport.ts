@@ -32,6 +32,7 @@ export function useViewport(durationMs: number, sampleRate: number): ViewportSta
 
   useEffect(() => {
     if (!hasMoved) return;
+    // An interval, since during a drag `hasMoved` can be set again before React sees it cleared.
     const timer = setInterval(() => {
       setHasMoved(false);
       setRecent(live.get());

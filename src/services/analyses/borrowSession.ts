@@ -3,13 +3,12 @@ import type { SessionMode } from '../audio/audioDevice';
 import type { AudioEngine } from '../audio/audioEngine';
 import { whenAborted } from '../whenAborted';
 
-/** The sound id of a file that is playing. */
-export const PLAYBACK = 'spectrogram/file';
 export const POLL_MS = 100;
 
 interface Loan {
   /** Calls `poll` ten times a second, and resolves when the session must go back. */
   pollUntilOver(poll: () => void): Promise<void>;
+  /** Gives the session back early, which ends the polling. */
   end(): void;
 }
 

@@ -4,16 +4,16 @@ import { createEmitter } from '../emitter';
 import type { Services } from '../services';
 import { changeInputs } from '../storage/changeInputs';
 import { openAnalysisAudio } from './analysisFolder';
-import { PLAYBACK } from './borrowSession';
 import {
   importAudio,
   type ImportControl,
   type ImportProgress,
   type ImportResult,
 } from './importAudio';
+import { FILE_SOUND } from './playFile';
 import { recoverAnalyses } from './recovery';
 import { exampleFile, pickedFile } from './sources';
-import { importTake, RECORDING, recordTake } from './takes';
+import { importTake, RECORDING_SOUND, recordTake } from './takes';
 import type { TakeStatus } from './tapeDeck';
 
 export type IntakeState =
@@ -93,7 +93,7 @@ export function createIntake(
   }
 
   async function pickAndImport(signal: AbortSignal): Promise<void> {
-    audio.stop(PLAYBACK);
+    audio.stop(FILE_SOUND);
     const control = showingProgress(signal, { canCancel: true });
     openOrReport(await importAudio(services, pickedFile(services), control));
   }
@@ -105,7 +105,7 @@ export function createIntake(
   }
 
   function stopRecording(): void {
-    audio.stop(RECORDING);
+    audio.stop(RECORDING_SOUND);
   }
 
   function listedExample(): Analysis | undefined {

@@ -18,7 +18,7 @@ import {
 } from './importAudio';
 import type { TakeStatus } from './tapeDeck';
 
-export const RECORDING = 'spectrogram/recording';
+export const RECORDING_SOUND = 'spectrogram/recording';
 /** The longest take, and the copy that its import makes. */
 const ROOM_TO_RECORD_BYTES = 120e6;
 const TAKE_KEPT = 'The recording is kept, and is added when Sesqui next starts.';
@@ -38,15 +38,20 @@ export async function recordTake(
   if (audioFiles.freeBytes() < ROOM_TO_RECORD_BYTES) return refuse(DISK_FULL);
   const id = newId();
   try {
-    const hasRecorded = await borrowSession(audio, RECORDING, 'playAndRecord', async (loan) => {
-      const take = await tapeDeck.record(MAX_RECORDING_MINUTES * MINUTE_MS);
-      await loan.pollUntilOver(() => {
-        const status = take.status();
-        if (status.isRecording) onStatus(status);
-        else loan.end();
-      });
-      await take.finish(takePath(id));
-    });
+    const hasRecorded = await borrowSession(
+      audio,
+      RECORDING_SOUND,
+      'playAndRecord',
+      async (loan) => {
+        const take = await tapeDeck.record(MAX_RECORDING_MINUTES * MINUTE_MS);
+        await loan.pollUntilOver(() => {
+          const status = take.status();
+          if (status.isRecording) onStatus(status);
+          else loan.end();
+        });
+        await take.finish(takePath(id));
+      },
+    );
     return hasRecorded ? accept(id) : null;
   } catch {
     return refuse(MIC_FAILURE);

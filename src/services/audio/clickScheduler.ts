@@ -26,7 +26,7 @@ export interface ClickScheduler extends Player {
 }
 
 /** A sequence laid on the audio clock: its frame 0 is at `originFrame`. */
-interface Run {
+interface Scheduled {
   sequence: ClickSequence;
   originFrame: number;
   heardFromFrame: number;
@@ -41,25 +41,29 @@ export function startClicks(
   const { sampleRate } = context;
   const firstFrame = frameAhead(context, LEAD_SECONDS);
   const queue = createClickQueue(context, output, firstFrame);
-  let run: Run = { sequence: firstSequence, originFrame: firstFrame, heardFromFrame: firstFrame };
-  /** The run being heard, then those that edits have queued behind it. */
-  const runs = [run];
+  let latest: Scheduled = {
+    sequence: firstSequence,
+    originFrame: firstFrame,
+    heardFromFrame: firstFrame,
+  };
+  /** The one being heard, then those that edits have queued behind it, down to `latest`. */
+  const scheduled = [latest];
   let edited: ClickSequence | null = null;
 
   function clicksOnClock(fromFrame: number, toFrame: number): Click[] {
-    const { sequence, originFrame } = run;
+    const { sequence, originFrame } = latest;
     return clicksBetween(sequence, sampleRate, fromFrame - originFrame, toFrame - originFrame).map(
       ({ frame, soundSetId, role }) => ({ frame: frame + originFrame, soundSetId, role }),
     );
   }
 
-  function placeAt({ sequence, originFrame }: Run, frame: number): number {
+  function placeAt({ sequence, originFrame }: Scheduled, frame: number): number {
     return sequence.placeAt(Math.min((frame - originFrame) / sampleRate, sequence.durationSeconds));
   }
 
-  function heardRun(nowFrame: number): Run {
-    while (runs.length > 1 && runs[1].heardFromFrame <= nowFrame) runs.shift();
-    return runs[0];
+  function heardAt(nowFrame: number): Scheduled {
+    while (scheduled.length > 1 && scheduled[1].heardFromFrame <= nowFrame) scheduled.shift();
+    return scheduled[0];
   }
 
   function topUp(): void {
@@ -75,7 +79,7 @@ export function startClicks(
    * the cut could round to different sides in the two sequences, and sound twice or not at all.
    */
   function chooseCutFrame(): number {
-    const earliest = Math.max(frameAhead(context, LEAD_SECONDS), run.heardFromFrame);
+    const earliest = Math.max(frameAhead(context, LEAD_SECONDS), latest.heardFromFrame);
     const candidates = [0, 1, 2].map((quanta) => earliest + quanta * QUANTUM_FRAMES);
     const clearances = candidates.map((frame) => {
       const nearby = clicksOnClock(frame - QUANTUM_FRAMES, frame + QUANTUM_FRAMES);
@@ -86,9 +90,9 @@ export function startClicks(
 
   function scheduleNow(sequence: ClickSequence): void {
     const cutFrame = chooseCutFrame();
-    const elapsedFrames = Math.round(sequence.secondsAt(placeAt(run, cutFrame)) * sampleRate);
-    run = { sequence, originFrame: cutFrame - elapsedFrames, heardFromFrame: cutFrame };
-    runs.push(run);
+    const elapsedFrames = Math.round(sequence.secondsAt(placeAt(latest, cutFrame)) * sampleRate);
+    latest = { sequence, originFrame: cutFrame - elapsedFrames, heardFromFrame: cutFrame };
+    scheduled.push(latest);
     queue.cutAt(cutFrame);
   }
 
@@ -97,8 +101,8 @@ export function startClicks(
     edited = null;
 
     const nowFrame = currentFrame(context);
-    const endFrame = run.originFrame + run.sequence.durationSeconds * sampleRate;
-    if (heardRun(nowFrame) === run && nowFrame >= endFrame) {
+    const endFrame = latest.originFrame + latest.sequence.durationSeconds * sampleRate;
+    if (heardAt(nowFrame) === latest && nowFrame >= endFrame) {
       clearInterval(timer);
       onEnded();
     } else {
@@ -117,7 +121,7 @@ export function startClicks(
 
     position() {
       const nowFrame = currentFrame(context);
-      const heard = heardRun(nowFrame);
+      const heard = heardAt(nowFrame);
       if (nowFrame < firstFrame) return { place: placeAt(heard, firstFrame), placesPerSecond: 0 };
       const place = placeAt(heard, nowFrame);
       return { place, placesPerSecond: placesPerSecondAt(heard.sequence, place) };

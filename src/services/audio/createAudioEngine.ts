@@ -7,7 +7,7 @@ import { createChannel } from './channel';
 import { startClicks, type ClickScheduler } from './clickScheduler';
 import { createMicControl } from './micControl';
 import { createSessionLoan } from './sessionLoan';
-import { HALF_PEAK, holdTone, startTones, type HeldTone } from './tonePlayer';
+import { FULL_PEAK, HALF_PEAK, holdTone, startTones, type HeldTone } from './tonePlayer';
 
 /** An open device answers the next tap at once, but costs battery and keeps the app from sleeping. */
 const IDLE_MS = 20_000;
@@ -66,7 +66,7 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
     playTone(hz, soundId, timbre) {
       stopEach(loan, drone, phrase);
       heldTone.play(soundId, {
-        start: (context, output) => holdTone(context, output, hz, timbre),
+        start: (context, output) => holdTone(context, output, hz, timbre, FULL_PEAK),
         update: (tone) => tone.moveTo(hz),
       });
     },
@@ -74,7 +74,7 @@ export function createAudioEngine({ device, microphone }: Hardware): AudioEngine
       stopEach(loan, heldTone);
       const tones = allTones.filter(({ hz }) => isAudible(hz));
       if (tones.length === 0) return phrase.stop();
-      const peak = drone.soundingId() === null ? undefined : HALF_PEAK;
+      const peak = drone.soundingId() === null ? FULL_PEAK : HALF_PEAK;
       phrase.play(soundId, {
         start: (context, output, onEnded) =>
           startTones(context, output, tones, timbre, onEnded, peak),

@@ -11,9 +11,9 @@ import { ease, EASE_SECONDS, frameAhead, frameSeconds, REACTION_SECONDS } from '
 import type { Timbre } from './audioEngine';
 import type { Player } from './channel';
 
-const PEAK = 0.8;
+export const FULL_PEAK = 0.8;
 /** For a drone and for the tones over it, so that together they do not clip. */
-export const HALF_PEAK = PEAK / 2;
+export const HALF_PEAK = FULL_PEAK / 2;
 /** Enough for every interval whose low partials coincide, and to carry B0 above 700 Hz. */
 const RICH_HARMONICS = 24;
 /** A tone is let go a little early, so that a repeated note is heard as two. */
@@ -58,7 +58,7 @@ export function holdTone(
   output: AudioNode,
   firstHz: number,
   timbre: Timbre,
-  peak = PEAK,
+  peak: number,
 ): HeldTone {
   const { oscillator, level } = createVoice(context, output, createWave(context, timbre));
   // A bass string tuned under 20 Hz is still heard by its harmonics.
@@ -99,7 +99,7 @@ export function startTones(
   tones: Tone[],
   timbre: Timbre,
   onEnded: () => void,
-  peak = PEAK,
+  peak: number,
 ): Player {
   const sounding = tones.filter(({ hz }) => canSound(context, hz));
   // The partials of one series peak together, so nothing less than an equal share is safe.
