@@ -2,7 +2,7 @@ import { audioReader, type AudioReader } from './audioReader';
 
 /**
  * A polyphase half-band low-pass: the even and the odd samples each pass three all-pass sections,
- * and are averaged. These are the sections' gains. A windowed sinc as steep takes five times as long.
+ * with these gains, and are averaged. A windowed sinc as steep takes five times as long.
  */
 const EVEN_SECTIONS = [0.2159714446, 0.6043586265, 0.9238861387];
 const ODD_SECTIONS = [0.060297391, 0.4125907204, 0.7727156537];

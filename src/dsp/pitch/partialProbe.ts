@@ -2,18 +2,25 @@
 // phase is taken in a dozen blocks across the frame. Each block is a whole number of periods long,
 // and so cancels the note's other partials, even at A0, where they are too close for an FFT to part:
 // Moorer, "The Heterodyne Filter as a Tool for Analysis of Transient Waveforms" (1973).
-import { ratioToCents } from '@/src/theory/pitch/frequency';
+import { centsToRatio, ratioToCents } from '@/src/theory/pitch/frequency';
 import { sum } from '@/src/theory/sum';
 
 export interface PartialOffset {
-  /** How far the partial lies from where it was looked for. */
+  /** How far the partial lies from its harmonic. */
   cents: number;
   /** A cautious guess at the error of `cents`. */
   doubtCents: number;
 }
 
-/** Looks for a partial at a harmonic of the period `lag`. Null if nothing steady sounds there. */
-export type PartialProbe = (lag: number, harmonic: number) => PartialOffset | null;
+/**
+ * Looks for a partial at a harmonic of the period `lag`. Null if nothing steady sounds there. It is
+ * truest when `aimCents` is close to the offset that it will find.
+ */
+export type PartialProbe = (
+  lag: number,
+  harmonic: number,
+  aimCents?: number,
+) => PartialOffset | null;
 
 /** Running sums of running sums, from which any block's total takes four look-ups. */
 interface Sums {
@@ -114,6 +121,25 @@ function fitLine(values: number[]): { mean: number; rise: number; residual: numb
   return { mean, rise: slope * (count - 1), residual: Math.hypot(...errors) / Math.sqrt(count) };
 }
 
+function probeOf(samples: Float64Array, signalDb: number, sums: Sums): PartialProbe {
+  return (lag, harmonic, aimCents = 0) => {
+    const aimedLag = lag / centsToRatio(aimCents);
+    demodulateInto(sums, samples, aimedLag / harmonic);
+    const { phases, logAmplitudes, span } = courseOf(sums, aimedLag);
+    const logAmplitude = fitLine(logAmplitudes);
+    const partialDb = 20 * Math.log10(Math.SQRT2 * Math.exp(logAmplitude.mean));
+    if (partialDb < signalDb + FAINTEST_DB) return null;
+
+    const phase = fitLine(phases);
+    const wobble = Math.hypot(phase.residual, logAmplitude.residual);
+    const radiansTurnedBack = (2 * Math.PI * harmonic * span) / aimedLag;
+    const cents = ratioToCents(1 + phase.rise / radiansTurnedBack);
+    const doubtCents = ratioToCents(1 + (DOUBT_PER_WOBBLE * wobble) / radiansTurnedBack);
+    const isFound = wobble < MAX_WOBBLE && Math.abs(cents) < MAX_CENTS;
+    return isFound ? { cents: aimCents + cents, doubtCents } : null;
+  };
+}
+
 /** Gives the probe for each frame's samples. */
 export function createPartialProbes(
   sampleCount: number,
@@ -122,19 +148,5 @@ export function createPartialProbes(
     real: new Float64Array(sampleCount + 1),
     imaginary: new Float64Array(sampleCount + 1),
   };
-
-  return (samples, signalDb) => (lag, harmonic) => {
-    demodulateInto(sums, samples, lag / harmonic);
-    const { phases, logAmplitudes, span } = courseOf(sums, lag);
-    const logAmplitude = fitLine(logAmplitudes);
-    const partialDb = 20 * Math.log10(Math.SQRT2 * Math.exp(logAmplitude.mean));
-    if (partialDb < signalDb + FAINTEST_DB) return null;
-
-    const phase = fitLine(phases);
-    const wobble = Math.hypot(phase.residual, logAmplitude.residual);
-    const radiansTurnedBack = (2 * Math.PI * harmonic * span) / lag;
-    const cents = ratioToCents(1 + phase.rise / radiansTurnedBack);
-    const doubtCents = ratioToCents(1 + (DOUBT_PER_WOBBLE * wobble) / radiansTurnedBack);
-    return wobble < MAX_WOBBLE && Math.abs(cents) < MAX_CENTS ? { cents, doubtCents } : null;
-  };
+  return (samples, signalDb) => probeOf(samples, signalDb, sums);
 }

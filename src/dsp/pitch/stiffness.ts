@@ -27,10 +27,7 @@ function combined(expected: PartialOffset, measured: PartialOffset): PartialOffs
   };
 }
 
-/**
- * The fundamental's offset in this frame. A probe works best when it is aimed at the partial
- * itself, so it is aimed by the last frame's offset or, on a new note, by a first look.
- */
+/** It is looked for where it last was or, on a new note, where a first look puts it. */
 function measureOffset(
   lag: number,
   lastCents: number | null,
@@ -39,9 +36,7 @@ function measureOffset(
   const isNearHum = sampleRate / lag < NEAR_HUM_HZ;
   const firstLook = lastCents === null && !isNearHum ? partialAt(lag, 1) : null;
   const aimCents = lastCents ?? firstLook?.cents ?? 0;
-  const aimedLag = lag / centsToRatio(aimCents);
-  const found = isNearHum ? lowFundamental(aimedLag, partialAt) : partialAt(aimedLag, 1);
-  return found && { ...found, cents: aimCents + found.cents };
+  return isNearHum ? lowFundamental(lag, aimCents, partialAt) : partialAt(lag, 1, aimCents);
 }
 
 /**
