@@ -1,7 +1,7 @@
 import type { Click } from './clickSequence';
 import type { ClickBank } from './clickSynthesis';
 
-interface Voice {
+export interface Voice {
   sound: Float32Array;
   startFrame: number;
 }
@@ -35,15 +35,16 @@ function strokeBetween({ sound, startFrame }: Voice, blockFrame: number, toFrame
   return { samples, offset: fromFrame - blockFrame };
 }
 
+function addInto(mix: Float32Array, samples: Float32Array): void {
+  const { length } = samples;
+  for (let index = 0; index < length; index += 1) mix[index] += samples[index];
+}
+
 /** The block is silent, so the longest stroke is copied in, which is far quicker than adding it. */
 function addStrokes(block: Float32Array, strokes: Stroke[]): void {
   const [longest, ...others] = strokes.sort((a, b) => b.samples.length - a.samples.length);
   block.set(longest.samples, longest.offset);
-  for (const { samples, offset } of others) {
-    const span = block.subarray(offset);
-    for (let index = 0, count = samples.length; index < count; index += 1)
-      span[index] += samples[index];
-  }
+  for (const { samples, offset } of others) addInto(block.subarray(offset), samples);
 }
 
 /** Turns down whatever would pass the ceiling. Returns the gain that it ends on. */

@@ -1,4 +1,4 @@
-import { mixClicks, silenceAt, type MixState } from './clickMixer';
+import { mixClicks, silenceAt, type MixState, type Voice } from './clickMixer';
 import { clicksBetween, type Click, type ClickSequence } from './clickSequence';
 import { createClickBank } from './clickSynthesis';
 import { WAV_BYTES_PER_FRAME, wavHeader } from './files/writeWav';
@@ -29,33 +29,37 @@ function movedBack({ ringing, limiterGain }: MixState, frameCount: number): MixS
   return { frame: 0, ringing: moved, limiterGain };
 }
 
+/** The sound that is struck at a stretch's start, and the others that still ring. */
+function voicesIn({ ringing }: MixState, struck: Float32Array | undefined): Voice[] {
+  if (!struck) return ringing;
+  return [...ringing.filter(({ sound }) => sound !== struck), { sound: struck, startFrame: 0 }];
+}
+
 /** A track is the same few stretches over and over, so each is mixed once and then copied. */
 function createStretchMixer(): StretchMixer {
   const bank = createClickBank(SAMPLE_RATE, FULL_SCALE);
   const sounds: Float32Array[] = [];
   const kept = new Map<string, Stretch>();
 
+  function keyOf({ sound, startFrame }: Voice): string {
+    if (!sounds.includes(sound)) sounds.push(sound);
+    return `${sounds.indexOf(sound)}@${startFrame}`;
+  }
+
   return (state, click, frameCount) => {
-    const clicks = click ? [{ ...click, frame: 0 }] : [];
-    const struck = clicks.map(({ soundSetId, role }) => bank(soundSetId, role));
-    sounds.push(...struck.filter((sound) => !sounds.includes(sound)));
-    const stillRinging = state.ringing.filter(({ sound }) => !struck.includes(sound));
-    const voices = [...stillRinging, ...struck.map((sound) => ({ sound, startFrame: 0 }))];
+    const voices = voicesIn(state, click && bank(click.soundSetId, click.role));
     const ends = voices.map(({ sound, startFrame }) => startFrame + sound.length);
     const soundingFrames = Math.min(frameCount, Math.max(0, ...ends));
+    const key = [...voices.map(keyOf), state.limiterGain, soundingFrames].join();
+    const known = kept.get(key);
+    if (known) return known;
 
-    const voiceKeys = voices.map(
-      ({ sound, startFrame }) => `${sounds.indexOf(sound)}@${startFrame}`,
-    );
-    const key = [...voiceKeys, state.limiterGain, soundingFrames].join();
-    let stretch = kept.get(key);
-    if (!stretch) {
-      const { samples, next } = mixClicks(state, clicks, soundingFrames, bank, FULL_SCALE);
-      const bytes = new Uint8Array(new Int16Array(samples).buffer);
-      stretch = { bytes, next: movedBack(next, frameCount) };
-      if (kept.size === MAX_KEPT_STRETCHES) kept.clear();
-      kept.set(key, stretch);
-    }
+    const clicks = click ? [{ ...click, frame: 0 }] : [];
+    const { samples, next } = mixClicks(state, clicks, soundingFrames, bank, FULL_SCALE);
+    const bytes = new Uint8Array(new Int16Array(samples).buffer);
+    const stretch = { bytes, next: movedBack(next, frameCount) };
+    if (kept.size === MAX_KEPT_STRETCHES) kept.clear();
+    kept.set(key, stretch);
     return stretch;
   };
 }
