@@ -3,7 +3,7 @@ import { FFT_SIZE, HOP_SIZE } from './analysisWindow';
 import { fittedName, nameSchema, parseName } from './recordName';
 import { recordsSlot } from './slot';
 
-export const IMPORT_FORMATS = 'WAV, AIFF, FLAC, MP3, M4A, Ogg or Opus';
+export const IMPORT_FORMATS = 'WAV, AIFF, FLAC, MP3, M4A, AAC, Ogg, Opus or uncompressed CAF';
 export const MAX_IMPORT_MINUTES = 30;
 export const MAX_RECORDING_MINUTES = 10;
 

@@ -123,7 +123,7 @@ describe('no record and no file is left', () => {
   ])('by %s', async (_, bytes) => {
     const { result, left } = await importFile('Take.mp3', bytes);
     expect(result.message).toBe(
-      "Can't read this audio file. It is damaged, or not a WAV, AIFF, FLAC, MP3, M4A, Ogg or Opus file.",
+      "Can't read this audio file. It is damaged, or not a WAV, AIFF, FLAC, MP3, M4A, AAC, Ogg, Opus or uncompressed CAF file.",
     );
     expect(left).toEqual(NOTHING);
   });
