@@ -1,9 +1,20 @@
 /** The layers that are plain TypeScript, and so need neither React Native nor Skia. */
 const PURE_LAYERS = ['theory', 'data', 'dsp'].map((layer) => `<rootDir>/src/${layer}`);
 
+/** Screens are compiled as they ship: for Hermes, and with React Compiler. */
+const AS_SHIPPED = {
+  name: 'metro',
+  bundler: 'jest',
+  platform: 'ios',
+  engine: 'hermes',
+  supportsReactCompiler: true,
+};
+
 const shared = {
   testMatch: ['**/*.test.ts?(x)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // Jest looks a global up slowly, and React and signal processing do so millions of times.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
 };
 
 const node = {
@@ -20,8 +31,6 @@ const node = {
       },
     ],
   },
-  // Jest looks a global up slowly, which signal processing does millions of times.
-  sandboxInjectedGlobals: ['Math'],
 };
 
 const ios = {
@@ -36,13 +45,7 @@ const ios = {
     'react-native-gesture-handler/jestSetup.js',
     './test/setup.ts',
   ],
-  // Screens are tested as they ship, with React Compiler.
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform: 'ios', supportsReactCompiler: true } },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: AS_SHIPPED }] },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-native|@?expo|@shopify|@vexflow-fonts|standard-navigation|uuid)',
   ],
@@ -51,6 +54,7 @@ const ios = {
 /** @type {import('jest').Config} */
 module.exports = {
   projects: [node, ios],
+  maxWorkers: '100%',
   // A cold run compiles the routes inside the first test.
   testTimeout: 120_000,
 };

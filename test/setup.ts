@@ -11,3 +11,6 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   scheduleOnUI: (worklet, ...args) => Promise.resolve().then(() => worklet(...args)),
 }));
+
+// React Native's preset makes this a mock, which records each of React's millions of calls.
+performance.now = Date.now;
