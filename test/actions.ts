@@ -30,6 +30,11 @@ export async function tap(element) {
   await settle();
 }
 
+/** Lets no time pass, and waits for nothing. */
+export function tapAtOnce(element) {
+  fireEvent.press(element, { timeStamp: Date.now() });
+}
+
 export async function press(name, role = 'button') {
   await tap(screen.getByRole(role, { name }));
 }

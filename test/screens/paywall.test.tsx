@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { createFakeBilling } from '@/dev/billing.fake';
-import { button, goBack, press, settle } from '../actions';
+import { button, goBack, press, settle, tapAtOnce } from '../actions';
 import { launch } from '../launch';
 
 const TRIAL = 'Start 7-day free trial';
@@ -140,7 +140,7 @@ it('asks the App Store once for two quick taps', async () => {
   const { billing } = await openPaywall();
   const purchase = jest.spyOn(billing, 'purchaseUnlock');
   const buy = button(BUY);
-  act(() => [buy, buy].forEach((tapped) => fireEvent.press(tapped)));
+  act(() => [buy, buy].forEach((tapped) => tapAtOnce(tapped)));
   await settle();
 
   expect(purchase).toHaveBeenCalledTimes(1);

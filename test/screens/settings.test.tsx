@@ -11,6 +11,7 @@ import {
   press,
   settle,
   slide,
+  tapAtOnce,
   textBox,
 } from '../actions';
 import { launch } from '../launch';
@@ -92,7 +93,7 @@ it('opens a module’s help sheet from the user guide', async () => {
 it('gives the text of a license in the acknowledgements', async () => {
   await launch('/settings');
   await press('Acknowledgements');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Read the license' })[0]);
+  tapAtOnce(screen.getAllByRole('button', { name: 'Read the license' })[0]);
 
   expect(screen.getByText(/^SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { EXAMPLE, savedAnalyses } from '@/src/data/analyses';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { wavFile } from '@/src/dsp/files/writeWav';
 import { changeInputs } from '@/src/services/storage/changeInputs';
-import { button, goBack, press, pressInBar, settle, type } from '../actions';
+import { button, goBack, press, pressInBar, settle, tapAtOnce, type } from '../actions';
 import { MP3_HEADER } from '../audioBytes';
 import { launch } from '../launch';
 import { tone } from '../signals';
@@ -41,8 +41,8 @@ describe('importing', () => {
   it('opens one picker for two quick taps', async () => {
     const { audioFiles } = await launch('/spectrogram');
     const pick = jest.spyOn(audioFiles, 'pick');
-    fireEvent.press(button('Import'));
-    fireEvent.press(button('Import'));
+    tapAtOnce(button('Import'));
+    tapAtOnce(button('Import'));
     await settle();
     expect(pick).toHaveBeenCalledTimes(1);
   });

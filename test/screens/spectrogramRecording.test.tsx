@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { savedAnalyses } from '@/src/data/analyses';
 import { durationMs } from '@/src/dsp/files/audioReader';
 import { fromPcmFile } from '@/src/dsp/files/pcmFile';
-import { button, doubleTap, goBack, leaveApp, press, settle } from '../actions';
+import { button, doubleTap, goBack, leaveApp, press, settle, tapAtOnce } from '../actions';
 import { createFakeAudioFiles } from '../audioFiles.fake';
 import { launch } from '../launch';
 import { catchUp, killAndRelaunch, tapPicture } from './spectrogramActions';
@@ -64,7 +64,7 @@ describe('recording', () => {
     // No time passes in these three steps, so the import is still under way.
     await act(async () => intake.stopRecording());
     await act(async () => router.navigate('/delete-data'));
-    await act(async () => fireEvent.press(button('Delete for good')));
+    await act(async () => tapAtOnce(button('Delete for good')));
     await catchUp();
     expect(store.get(savedAnalyses)).toEqual([]);
     expect(audioFiles.contents.size).toBe(0);

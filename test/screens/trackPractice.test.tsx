@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { button, choose, edit, followLink, press, settle } from '../actions';
+import { screen } from '@testing-library/react-native';
+import { button, choose, edit, followLink, press, settle, tapAtOnce } from '../actions';
 import { launch } from '../launch';
 import { litPulses } from '../lights';
 import { clickSeconds, launchTrack } from './trackActions';
@@ -91,7 +91,7 @@ describe('playing', () => {
     await launchTrack('q=120 1/4x8 [B] 4/4x8');
     await press('Play');
     await settle(1600);
-    fireEvent.press(button(/^Bars 9–16,/));
+    tapAtOnce(button(/^Bars 9–16,/));
     expect(screen.getByLabelText('Bar 9, mark B, 4/4')).toBeOnTheScreen();
   });
 

@@ -20,8 +20,8 @@ export function Touchable({ style, disabled, once, onPress, ...rest }: Props): R
   const isSecondTap = use(DoubleTapsContext);
 
   function press(tap: GestureResponderEvent): void {
-    const atMs = tap?.nativeEvent?.timestamp ?? tap?.timeStamp;
-    if (!isSecondTap({ action: once, place: tap?.nativeEvent, atMs })) onPress?.(tap);
+    const atMs = tap.nativeEvent?.timestamp ?? tap.timeStamp;
+    if (!isSecondTap({ action: once, place: tap.nativeEvent, atMs })) onPress?.(tap);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { Pane } from '../../frame/Pane';
 import { tableRows } from '../Table';
 
@@ -15,10 +15,10 @@ it('draws a long table’s first rows, and not its last', () => {
   expect(screen.queryByText('128')).not.toBeOnTheScreen();
 });
 
-it('hands a tap the item that its row now shows', () => {
+it('hands a tap the item that its row now shows', async () => {
   const onPress = jest.fn();
   render(table({ onPress }));
   screen.rerender(table({ onPress, items: [4, 5, 6] }));
-  fireEvent.press(screen.getByRole('button', { name: '5' }));
+  await userEvent.press(screen.getByRole('button', { name: '5' }));
   expect(onPress).toHaveBeenCalledWith(5);
 });
