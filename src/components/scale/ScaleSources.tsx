@@ -7,7 +7,6 @@ import { readScalaFile, scaleValues } from '@/src/data/scaleSetup';
 import { useReplaceInputs } from '@/src/hooks/useReplaceInputs';
 import { showError } from '@/src/services/toasts';
 import { colors } from '@/src/theme';
-import { decodeText } from '@/src/theory/parse/decodeText';
 import { accept } from '@/src/theory/parse/parsed';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -23,7 +22,8 @@ export function ScaleSources(): ReactNode {
   async function importScala(): Promise<void> {
     const file = await sharing.pickFile(MAX_MEGABYTES);
     if (!file) return;
-    const scale = file.ok ? readScalaFile(decodeText(file.value.bytes)) : file;
+    // A byte that is not UTF-8 is decoded as �, so an old file's description never refuses it.
+    const scale = file.ok ? readScalaFile(new TextDecoder().decode(file.value.bytes)) : file;
     replaceInputs(
       intervalInputs,
       scale.ok ? accept({ ...scaleValues(scale.value), selectedDegree: 1 }) : scale,
