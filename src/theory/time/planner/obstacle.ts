@@ -3,11 +3,10 @@ import { formatCount } from '../../format';
 import type { Sliced } from '../../sliced';
 import { formatFineBpm } from '../tempo';
 import { PLAN_LIMITS, type Obstacle, type Path, type PlanQuery } from './plan';
-import type { Reach } from './reach';
 import { closestPaths } from './search';
 
 /** Makes each intermediate tempo the target in turn, until one can't be reached in time. */
-export function* findObstacle(reach: Reach, query: PlanQuery): Sliced<Obstacle | null> {
+export function* findObstacle(query: PlanQuery): Sliced<Obstacle | null> {
   const { viaBpms, maxSteps } = query;
   const needed = viaBpms.length;
   if (needed > maxSteps) {
@@ -21,7 +20,7 @@ export function* findObstacle(reach: Reach, query: PlanQuery): Sliced<Obstacle |
     const lastStep = maxSteps - (needed - 1 - viaIndex);
     let closest: Path | undefined;
     for (let steps = 1; steps <= lastStep && !closest?.matches; steps += 1) {
-      const paths = yield* closestPaths(reach, toVia, { steps, count: 1, viasBy: steps - 1 });
+      const paths = yield* closestPaths(toVia, { steps, count: 1, viasBy: steps - 1 });
       for (const path of paths) if (!closest || path.deviation < closest.deviation) closest = path;
     }
     if (closest && !closest.matches) {

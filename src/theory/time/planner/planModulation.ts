@@ -3,7 +3,6 @@ import { runToEnd } from '../../sliced';
 import { toleranceRange } from '../tempo';
 import { findObstacle } from './obstacle';
 import type { Path, Plan, PlanQuery } from './plan';
-import { createReach } from './reach';
 import { closestPaths } from './search';
 
 const ALTERNATIVE_COUNT = 5;
@@ -16,15 +15,14 @@ export function planModulation(query: PlanQuery): Plan {
 
 /** Yields `undefined` to pause, and once the plan so far, before the long paths that take time. */
 export function* planModulationInSlices(query: PlanQuery): Generator<Plan | undefined, Plan> {
-  const reach = yield* createReach(query.maxSteps, query.maxTuplet);
   const found: Path[] = [];
   for (const steps of integersFrom(1, query.maxSteps)) {
     if (steps === QUICK_STEPS + 1) yield planSoFar(query, found);
     const count = found.some(({ matches }) => matches) ? 1 : ALTERNATIVE_COUNT;
-    found.push(...(yield* closestPaths(reach, query, { steps, count, viasBy: steps })));
+    found.push(...(yield* closestPaths(query, { steps, count, viasBy: steps })));
   }
 
-  const obstacle = found.length === 0 ? yield* findObstacle(reach, query) : null;
+  const obstacle = found.length === 0 ? yield* findObstacle(query) : null;
   return { ...planSoFar(query, found), complete: true, obstacle };
 }
 

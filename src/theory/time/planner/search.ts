@@ -2,7 +2,7 @@ import { BPM_RANGE, inRange, integersFrom, type Range } from '../../range';
 import { forEachSliced, type Sliced } from '../../sliced';
 import { GRAIN } from './moves';
 import { pathOf, type Path, type PlanQuery } from './plan';
-import { risesIn, type Reach } from './reach';
+import { createReach, risesIn, type Reach } from './reach';
 import { bestRoute, type Stop } from './route';
 
 const START: Stop = { height: 0, step: 0, origins: [], best: { steps: [], effort: 0 } };
@@ -36,13 +36,13 @@ function heightsNear({ startBpm }: PlanQuery, bpm: number, radius: number): Rang
  *    can't. A route is dropped as soon as it can't beat the best so far.
  */
 export function* closestPaths(
-  reach: Reach,
   query: PlanQuery,
   { steps, count, viasBy }: { steps: number; count: number; viasBy: number },
 ): Sliced<Path[]> {
   const { startBpm, targetBpm, tolerance } = query;
   const within = (radius: number): Range => heightsNear(query, targetBpm, radius);
   const distance = ({ height }: Stop): number => Math.abs(startBpm * 2 ** height - targetBpm);
+  const reach = yield* createReach(steps, query.maxTuplet);
   const lastVias = yield* viaStops(reach, query, viasBy);
   let paths: Path[] = [];
 

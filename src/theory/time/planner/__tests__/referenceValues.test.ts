@@ -29,9 +29,8 @@ describe.each`
 
     it('finds the smallest deviation for each number of steps', () => {
       const start = new Fraction(String(query.startBpm));
-      const reach = runToEnd(createReach(query.maxSteps, query.maxTuplet));
       const deviations = integersFrom(1, query.maxSteps).map((steps) => {
-        const [path] = runToEnd(closestPaths(reach, query, { steps, count: 1, viasBy: steps }));
+        const [path] = runToEnd(closestPaths(query, { steps, count: 1, viasBy: steps }));
         return path ? start.mul(path.ratio).sub(query.targetBpm).abs().toFraction() : 'none';
       });
       expect(deviations.join(' ')).toBe(bySteps);
