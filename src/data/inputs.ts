@@ -10,6 +10,8 @@ type Fields<V> = { [Name in keyof V]: Field<V[Name]> };
 interface Rules<V> {
   /** What else must change along with `change`, wherever it came from. */
   consequences?(change: Partial<V>, current: V): Partial<V>;
+  /** Each view's own fields. A change to one, as by a link, opens the first view that has it. */
+  views?: Record<string, Partial<Fields<V>>>;
   /** Fields as they are typed and shown, where that depends on the other inputs. */
   fieldsGiven?(values: V): Partial<Fields<V>>;
   /** Runs before a link is read: to join parameters that spell one field, or add an implied one. */
@@ -52,9 +54,20 @@ export function hasValues(current: Values, values: Values): boolean {
   return Object.keys(values).every((name) => isEqual(values[name], current[name]));
 }
 
+/** Of two views with the same fields, the one that is open stays. */
+function viewShowing({ views = {} }: Inputs, change: Values, current: Values): Values {
+  for (const [view, fields] of Object.entries(views)) {
+    if (Object.keys(change).some((name) => name in fields)) {
+      return fields === views[String(current.view)] ? {} : { view };
+    }
+  }
+  return {};
+}
+
 /** The values after a change, and all that follows from it. */
 export function withChange<V extends Values>(inputs: Inputs<V>, current: V, change: Partial<V>): V {
-  return { ...current, ...inputs.consequences?.(change, current), ...change };
+  const consequences = inputs.consequences?.(change, current);
+  return { ...current, ...viewShowing(inputs, change, current), ...consequences, ...change };
 }
 
 export function defineInputs<V extends Values>(key: string, fields: Fields<V>): Inputs<V> {

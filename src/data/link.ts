@@ -1,6 +1,6 @@
 import { accept, refuse, type Parsed } from '@/src/theory/parse/parsed';
 import type { PitchReference } from '@/src/theory/pitch/names';
-import { portableValues, type Inputs, type Values } from './inputs';
+import { currentField, portableValues, type Inputs, type Values } from './inputs';
 import { atReceiverA4, usesDefaultA4 } from './senderA4';
 
 /** A module's inputs by name, each written as it would be typed. */
@@ -36,10 +36,15 @@ export function readLink(
   if (!retuned.ok) return retuned;
   const params = rewriteParams?.(retuned.value, current) ?? retuned.value;
 
+  const names = Object.keys(fields);
+  const unknown = Object.keys(params).find((name) => !names.includes(name));
+  if (unknown !== undefined) return refuse(`There is no input named “${unknown}”.`);
+
+  // In the module's own order, so that a frame rate is read before a duration in frames.
   const change: Values = {};
-  for (const [name, text] of Object.entries(params)) {
-    if (!Object.keys(fields).includes(name)) return refuse(`There is no input named “${name}”.`);
-    const field = fields[name];
+  for (const name of names.filter((each) => each in params)) {
+    const field = currentField(inputs, name, { ...current, ...change });
+    const text = params[name];
     if (typeof text !== 'string') return refuse(`${field.label} is given more than once.`);
     const parsed = field.fromLink?.(text, reference, current[name]) ?? field.parse(text, reference);
     if (!parsed.ok) return refuse(`${field.label}: ${parsed.message}`);

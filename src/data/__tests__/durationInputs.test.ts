@@ -49,10 +49,22 @@ it.each(['300 fr', '00:00:12:00', '12 s'])('gives the solver %s at 25 as 12 seco
 it.each([
   [{ offset: '01:02:10:00' }, /Offset: Timecode needs a frame rate/],
   [{ frameRate: '24', offset: '01:02:10:24' }, /Offset: There is no frame 24/],
-  [{ frameRate: '29.97-drop', start: '01:01:00:00' }, /Start: Drop-frame skips/],
+  [{ frameRate: '29.97-drop', start: '01:01:00:00' }, /Start, bar 1: Drop-frame skips/],
   [{ frameRate: '24', hits: '00:59:00:00,Early' }, /Hit 1: This hit is before/],
 ])('refuses a link with %j', (params, message) => {
   expect(read(params).message).toMatch(message);
+});
+
+it.each([
+  [[{ frameRate: '25', duration: '300 fr' }]],
+  [[{ duration: '300 fr', frameRate: '25' }]],
+  [[{ frameRate: '25' }, { duration: '00:00:12:00' }]],
+])('reads the links %j as 12 seconds', (links) => {
+  expect(after(...links).duration).toBe(12_000);
+});
+
+it('stays in the solver when one of its inputs changes', () => {
+  expect(after({ view: 'solver' }, { count: '4' }).view).toBe('solver');
 });
 
 it('shows Hits for a link to a cue', () => {

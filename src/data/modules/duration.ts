@@ -117,13 +117,6 @@ export function offsetProblem({ offset, frameRate }: DurationValues): string | n
   return frames.ok ? null : `Offset: ${frames.message}`;
 }
 
-/** An input that comes from a link or from another module brings up the view that shows it. */
-function viewConsequences(change: Change, { view }: DurationValues): Change {
-  const names = Object.keys(change);
-  if (names.some((name) => name in cueFields)) return { view: 'hits' };
-  return view === 'hits' && names.some((name) => name in tableFields) ? { view: 'table' } : {};
-}
-
 /** As the rate is taken away, a timecode becomes the real time that it stood for. */
 function rateConsequences({ frameRate }: Change, current: DurationValues): Change {
   if (frameRate !== 'none' || typeof current.offset === 'number') return {};
@@ -150,6 +143,7 @@ export const durationInputs = moduleInputs<DurationValues>(
     ...cueFields,
   },
   {
+    views: { hits: cueFields, table: tableFields, solver: tableFields },
     fieldsGiven: ({ frameRate }) =>
       frameRate === 'none'
         ? {}
@@ -161,7 +155,6 @@ export const durationInputs = moduleInputs<DurationValues>(
     consequences: (change, current) => ({
       // The table shows the solver's note, but the solver does not follow the table.
       ...(change.note && { cell: change.note }),
-      ...viewConsequences(change, current),
       ...rateConsequences(change, current),
     }),
     linkConflict(change, current) {

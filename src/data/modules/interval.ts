@@ -18,37 +18,38 @@ import { withOwnName } from '../fields/scaleFields';
 import type { Guide } from '../guide';
 import { moduleInputs } from '../inputs';
 import { degreesIn, describeDegrees, scaleTitle } from '../scaleSetup';
-import { intervalViewField, joinAdded, scaleViewFields, viewConsequences } from './intervalScale';
+import { intervalViewField, joinAdded, scaleViewFields } from './intervalScale';
 
 /** A3. Intervals also sound from here while there is no root. */
 export const USUAL_ROOT: Pitch = { midi: 57, cents: 0, alteration: 0 };
 
+const singleIntervalFields = {
+  interval: intervalFields.cents,
+  primeLimit: choiceField({
+    label: 'Prime limit',
+    help: 'The largest prime that a ratio may use. 3 gives Pythagorean tuning, 5 pure thirds and 7 the harmonic seventh.',
+    initial: 7,
+    options: PRIME_LIMITS.map((value) => ({ value, label: String(value) })),
+  }),
+  root: {
+    ...optionalField(frequencyField('Root', USUAL_ROOT), USUAL_ROOT),
+    help: 'The note that the interval is measured from. With none, it sounds from A3 and beats aren’t counted.',
+  },
+  chosenRatio: customField('Chosen ratio', z.string().nullable(), null, {
+    write: (ratio) => ratio ?? 'none',
+    read: (text) => (text === 'none' ? null : /^\d+\/\d+$/.exec(text)?.[0]),
+  }),
+};
+
 export const intervalInputs = moduleInputs(
   'interval',
+  { ...singleIntervalFields, view: intervalViewField, ...scaleViewFields },
   {
-    interval: intervalFields.cents,
-    primeLimit: choiceField({
-      label: 'Prime limit',
-      help: 'The largest prime that a ratio may use. 3 gives Pythagorean tuning, 5 pure thirds and 7 the harmonic seventh.',
-      initial: 7,
-      options: PRIME_LIMITS.map((value) => ({ value, label: String(value) })),
-    }),
-    root: {
-      ...optionalField(frequencyField('Root', USUAL_ROOT), USUAL_ROOT),
-      help: 'The note that the interval is measured from. With none, it sounds from A3 and beats aren’t counted.',
-    },
-    chosenRatio: customField('Chosen ratio', z.string().nullable(), null, {
-      write: (ratio) => ratio ?? 'none',
-      read: (text) => (text === 'none' ? null : /^\d+\/\d+$/.exec(text)?.[0]),
-    }),
-    view: intervalViewField,
-    ...scaleViewFields,
-  },
-  {
+    views: { scale: scaleViewFields, interval: singleIntervalFields },
     consequences(change, current) {
       const { interval, primeLimit } = { ...current, ...change };
       const hasSameLists = isEqual(interval, current.interval) && primeLimit === current.primeLimit;
-      return { ...viewConsequences(change), ...(!hasSameLists && { chosenRatio: null }) };
+      return hasSameLists ? {} : { chosenRatio: null };
     },
     rewriteParams: (params, current) => joinAdded(withOwnName(params), current),
     portable({ view, scaleName, degrees, scaleRoot, selectedDegree, ...ofInterval }) {

@@ -34,13 +34,6 @@ export const scaleViewFields = {
   },
 };
 
-/** A link or a saved item opens the view that its values belong to. */
-export function viewConsequences(change: Values): { view?: View } {
-  const names = Object.keys(change);
-  if (names.length === 0) return {};
-  return { view: names.some((name) => name in scaleViewFields) ? 'scale' : 'interval' };
-}
-
 /** A link's `add` joins degrees to the scale, and selects the first of them. */
 export function joinAdded({ add, ...params }: Values, current: ScaleValues): Values {
   if (add === undefined) return params;

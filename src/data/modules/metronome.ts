@@ -29,7 +29,6 @@ import {
   trackFields,
   trackResult,
   trackSummary,
-  viewConsequences,
   withFreshPractice,
 } from './metronomeTrack';
 
@@ -37,14 +36,52 @@ type Change = Partial<MetronomeValues>;
 
 const ACCENT_LEVELS = { strong: '●', medium: '◐', off: '○', mute: '–' };
 
-const RAMP_FIELDS: (keyof Change)[] = ['rampStartBpm', 'rampEndBpm', 'rampBars', 'rampCurve'];
+const barFields = {
+  bpm: beatTempoField('Tempo', 100),
+  beatUnit: beatUnitField,
+  beatUnitPicked: { ...switchField('Beat unit picked by hand', false), cursor: true },
+  meter: meterField,
+  accents: accentsField,
+  subdivision: subdivisionField,
+};
+
+const rampFields = {
+  ramp: switchField('Tempo ramp', false),
+  rampStartBpm: {
+    ...beatTempoField('Ramp start', 100),
+    help: 'The tempo of the ramp’s first bar.',
+  },
+  rampEndBpm: {
+    ...beatTempoField('Ramp end', 144),
+    help: 'The tempo of the ramp’s last bar, which then holds. It may be slower than the start.',
+  },
+  rampBars: numberField({
+    label: 'Ramp length',
+    help: 'The tempo changes at each barline.',
+    initial: 16,
+    min: 1,
+    max: 200,
+    unit: 'bars',
+    integer: true,
+    presets: [4, 8, 16, 32, 64],
+    format: String,
+  }),
+  rampCurve: choiceField({
+    label: 'Ramp curve',
+    initial: 'linear',
+    options: [
+      { value: 'linear', label: 'Linear', detail: 'The same number of BPM each bar' },
+      { value: 'exp', label: 'Exp.', detail: 'Exponential: the same percentage each bar' },
+    ],
+  }),
+};
 
 /**
  * A ramp takes the place of the tempo, so whichever was set last is the one that plays. While the
  * ramp is on, the tempo is its start: that is what the dial shows, and what switching it off leaves.
  */
 function rampConsequences(change: Change, current: MetronomeValues): Change {
-  const setsRamp = change.ramp ?? RAMP_FIELDS.some((name) => name in change);
+  const setsRamp = change.ramp ?? Object.keys(change).some((name) => name in rampFields);
   if (!setsRamp) return 'bpm' in change ? { ramp: false } : {};
   const startBpm = change.rampStartBpm ?? change.bpm ?? current.rampStartBpm;
   return { ramp: true, rampStartBpm: startBpm, bpm: startBpm };
@@ -74,51 +111,19 @@ function joinGroups({ groups, ...params }: Values, { meter }: MetronomeValues): 
 export const metronomeInputs = moduleInputs<MetronomeValues>(
   'metronome',
   {
-    bpm: beatTempoField('Tempo', 100),
-    beatUnit: beatUnitField,
-    beatUnitPicked: { ...switchField('Beat unit picked by hand', false), cursor: true },
-    meter: meterField,
-    accents: accentsField,
-    subdivision: subdivisionField,
+    ...barFields,
     sound: soundField,
     countInBars: countInField,
-    ramp: switchField('Tempo ramp', false),
-    rampStartBpm: {
-      ...beatTempoField('Ramp start', 100),
-      help: 'The tempo of the ramp’s first bar.',
-    },
-    rampEndBpm: {
-      ...beatTempoField('Ramp end', 144),
-      help: 'The tempo of the ramp’s last bar, which then holds. It may be slower than the start.',
-    },
-    rampBars: numberField({
-      label: 'Ramp length',
-      help: 'The tempo changes at each barline.',
-      initial: 16,
-      min: 1,
-      max: 200,
-      unit: 'bars',
-      integer: true,
-      presets: [4, 8, 16, 32, 64],
-      format: String,
-    }),
-    rampCurve: choiceField({
-      label: 'Ramp curve',
-      initial: 'linear',
-      options: [
-        { value: 'linear', label: 'Linear', detail: 'The same number of BPM each bar' },
-        { value: 'exp', label: 'Exp.', detail: 'Exponential: the same percentage each bar' },
-      ],
-    }),
+    ...rampFields,
     view: metronomeViewField,
     ...trackFields,
   },
   {
+    views: { track: trackFields, steady: { ...barFields, ...rampFields } },
     consequences: (change, current) => ({
       ...rampConsequences(change, current),
       ...meterConsequences(change, current),
       ...beatUnitConsequences(change),
-      ...viewConsequences(change),
       ...trackConsequences(change, current),
       ...loopConsequences(change, current),
     }),

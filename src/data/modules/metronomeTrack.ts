@@ -23,7 +23,6 @@ import {
 type Change = Partial<MetronomeValues>;
 
 const METERS_LISTED = 3;
-const OF_BOTH_VIEWS = ['view', 'sound', 'countInBars'];
 
 export const trackFields = {
   track: trackField,
@@ -32,13 +31,6 @@ export const trackFields = {
   speed: speedField,
   clicks: clicksField,
 };
-
-/** A link or a preset opens the view that its values belong to. */
-export function viewConsequences(change: Change): Change {
-  const names = Object.keys(change).filter((name) => !OF_BOTH_VIEWS.includes(name));
-  if (names.length === 0) return {};
-  return { view: names.some((name) => name in trackFields) ? 'track' : 'steady' };
-}
 
 /** A start or a loop goes with its bars, or it would come back when the track grew again. */
 export function trackConsequences({ track }: Change, current: MetronomeValues): Change {
