@@ -1,9 +1,7 @@
-import { assert, constantFrom, json, jsonValue, oneof, property, string } from 'fast-check';
+import { constantFrom, json, jsonValue, oneof, sample, string } from 'fast-check';
 import { REFERENCE } from '@/test/inputs';
 import { MODULES } from '../modules';
 import { appSettings } from '../settings';
-
-const SEEDED = { seed: 32, numRuns: 150 };
 
 const FIELDS = [appSettings, ...MODULES.map(({ inputs }) => inputs)].flatMap((inputs) =>
   Object.entries(inputs.fields).map(([name, field]) => [inputs.key, name, field, inputs]),
@@ -15,6 +13,8 @@ const pastedText = oneof(
   string({ unit: constantFrom(...'0123458.,:/ -+^()Ab#'), maxLength: 5 }),
   json({ maxDepth: 2 }),
 );
+const PASTED_TEXTS = sample(pastedText, { seed: 32, numRuns: 150 });
+const CORRUPT_VALUES = sample(jsonValue({ maxDepth: 2 }), { seed: 32, numRuns: 20 });
 
 describe.each(FIELDS)('%s: %s', (_, name, field, inputs) => {
   function reopened(values) {
@@ -22,14 +22,11 @@ describe.each(FIELDS)('%s: %s', (_, name, field, inputs) => {
   }
 
   it('answers any pasted text with a message, or with a value that can be stored', () => {
-    assert(
-      property(pastedText, (text) => {
-        const parsed = field.parse(text, REFERENCE);
-        if (parsed.ok) expect(reopened({ [name]: parsed.value })[name]).toEqual(parsed.value);
-        else expect(parsed.message).not.toMatch(/^$|undefined|NaN/);
-      }),
-      SEEDED,
-    );
+    for (const text of PASTED_TEXTS) {
+      const parsed = field.parse(text, REFERENCE);
+      if (parsed.ok) expect(reopened({ [name]: parsed.value })[name]).toEqual(parsed.value);
+      else expect(parsed.message).not.toMatch(/^$|undefined|NaN/);
+    }
   });
 
   it('refuses a pasted page', () => {
@@ -37,12 +34,9 @@ describe.each(FIELDS)('%s: %s', (_, name, field, inputs) => {
   });
 
   it('opens with a valid value whatever was stored', () => {
-    assert(
-      property(jsonValue({ maxDepth: 2 }), (corrupt) => {
-        expect(field.schema.safeParse(reopened({ [name]: corrupt })[name]).success).toBe(true);
-      }),
-      { ...SEEDED, numRuns: 20 },
-    );
+    for (const corrupt of CORRUPT_VALUES) {
+      expect(field.schema.safeParse(reopened({ [name]: corrupt })[name]).success).toBe(true);
+    }
   });
 });
 

@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, double, integer, oneof, property, tuple } from 'fast-check';
+import { array, constantFrom, double, integer, oneof, sample, tuple } from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { afterEdits, afterLink, REFERENCE } from '@/test/inputs';
 import { portableValues, withChange } from '../inputs';
@@ -55,26 +55,20 @@ describe.each(MODULES)('a link to $id', ({ inputs }) => {
   const anyValues = array(anyEdit, { minLength: 40, maxLength: 40 }).map((edits) =>
     edits.reduce((values, edit) => follow(inputs, edit, values), inputs.initial),
   );
-  const SEEDED = { seed: 12, numRuns: 60 };
+  const samples = sample(anyValues, { seed: 12, numRuns: 60 });
 
   it('brings back exactly the inputs that were shared, whatever was there', () => {
-    assert(
-      property(anyValues, anyValues, (shared, before) => {
-        const after = afterLink(writeLink(inputs, shared, REFERENCE), before);
-        expect(after).toMatchObject(portableValues(inputs, shared));
-      }),
-      SEEDED,
-    );
+    samples.forEach((shared, index) => {
+      const after = afterLink(writeLink(inputs, shared, REFERENCE), samples.at(index - 1));
+      expect(after).toMatchObject(portableValues(inputs, shared));
+    });
   });
 
   it('holds nothing that a message would end it at', () => {
-    assert(
-      property(anyValues, (values) => {
-        const link = writeLink(inputs, values, REFERENCE);
-        expect(link).toMatch(/^sesqui:\/\/[a-z-]+\?([a-z\d%&=:/,.-]*[a-z\d])?$/i);
-      }),
-      SEEDED,
-    );
+    for (const values of samples) {
+      const link = writeLink(inputs, values, REFERENCE);
+      expect(link).toMatch(/^sesqui:\/\/[a-z-]+\?([a-z\d%&=:/,.-]*[a-z\d])?$/i);
+    }
   });
 });
 

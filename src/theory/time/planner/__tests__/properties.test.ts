@@ -83,10 +83,12 @@ describe('every path of a long search', () => {
     { maxSteps: 6, maxTuplet: 5 },
   ];
 
+  const solved = fc
+    .sample(problems(LONG, { maxLength: 2 }), { seed: 125, numRuns: 20 })
+    .flatMap((problem) => solve(problem).paths.map((path) => ({ path, problem })));
+
   function forAllPaths(check) {
-    forAll(problems(LONG, { maxLength: 2 }), 20, (problem) => {
-      solve(problem).paths.forEach((path) => check(path, problem));
-    });
+    solved.forEach(({ path, problem }) => check(path, problem));
   }
 
   it('has pivots that multiply to its final tempo', () => {
