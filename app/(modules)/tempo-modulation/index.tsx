@@ -15,42 +15,38 @@ import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useModulationSound } from '@/src/hooks/useModulationSound';
 import { useCopy } from '@/src/hooks/useCopy';
-import { useTempoMatrix } from '@/src/hooks/tempo-modulation/useTempoMatrix';
 import { formatBpm } from '@/src/theory/time/tempo';
-import { locatePivot, type MatrixCell } from '@/src/theory/time/tempoMatrix';
+import { locatePivot, tempoMatrix, type MatrixCell } from '@/src/theory/time/tempoMatrix';
 
 export default function TempoModulationScreen(): ReactNode {
   const [inputs, change] = useInputs(tempoModulationInputs);
   const { cramped } = useLayout();
   const copy = useCopy();
-  const matrix = useTempoMatrix(inputs);
-  const { rowIndex, columnIndex } = locatePivot(inputs.pivot, inputs.maxTuplet);
-  const selected = matrix.rows[rowIndex][columnIndex];
-  const steps = [{ fromBpm: inputs.bpm, pivot: selected }];
+  const { bpm, tolerance, maxTuplet, targetBpm, pivot } = inputs;
+  const rows = tempoMatrix({ bpm, tolerance, maxTuplet, targetBpm });
+  const onTarget = rows.flat().filter((cell) => cell.onTarget);
+  const { rowIndex, columnIndex } = locatePivot(pivot, maxTuplet);
+  const selected = rows[rowIndex][columnIndex];
+  const steps = [{ fromBpm: bpm, pivot: selected }];
   const sound = useModulationSound(steps);
 
-  function select({ row, column, bpm }: MatrixCell): void {
-    change({ pivot: { row, column } });
-    copy(formatBpm(bpm));
+  function select(cell: MatrixCell): void {
+    change({ pivot: { row: cell.row, column: cell.column } });
+    copy(formatBpm(cell.bpm));
   }
 
   return (
     <ModuleFrame
       moduleId="tempo-modulation"
-      shareText={() => tempoModulationText(inputs, selected, matrix.onTarget)}
+      shareText={() => tempoModulationText(inputs, selected, onTarget)}
       stage={
         <>
-          <ScoreMarking startBpm={inputs.bpm} cell={selected} />
-          <Matrix
-            rows={matrix.rows}
-            maxTuplet={matrix.maxTuplet}
-            selected={inputs.pivot}
-            onSelect={select}
-          />
+          <ScoreMarking startBpm={bpm} cell={selected} />
+          <Matrix rows={rows} maxTuplet={maxTuplet} selected={pivot} onSelect={select} />
           <MatrixLegend />
         </>
       }
-      controls={<MatrixParameters hasTarget={inputs.targetBpm !== null} />}
+      controls={<MatrixParameters hasTarget={targetBpm !== null} />}
       details={
         <>
           <HowItSounds
@@ -58,13 +54,8 @@ export default function TempoModulationScreen(): ReactNode {
             moment={sound.moment}
             onContinue={() => change({ bpm: selected.bpm })}
           />
-          {inputs.targetBpm !== null && (
-            <TargetCells
-              startBpm={inputs.bpm}
-              cells={matrix.onTarget}
-              selected={selected}
-              onSelect={select}
-            />
+          {targetBpm !== null && (
+            <TargetCells startBpm={bpm} cells={onTarget} selected={selected} onSelect={select} />
           )}
         </>
       }

@@ -18,6 +18,7 @@ interface Props {
 
 export function SelectedPath({ query, path }: Props): ReactNode {
   const { steps, matches } = path;
+  const [, ...arrivals] = formatPathTempos(path);
 
   return (
     <>
@@ -27,7 +28,7 @@ export function SelectedPath({ query, path }: Props): ReactNode {
           key={index}
           number={index + 1}
           step={step}
-          arrival={formatPathTempos(path)[index + 1]}
+          arrival={arrivals[index]}
           viaBpm={step.viaIndex === null ? null : query.viaBpms[step.viaIndex]}
           reachesTarget={matches && index === steps.length - 1}
         />

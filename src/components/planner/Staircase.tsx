@@ -36,32 +36,30 @@ export function Staircase(props: Props): ReactNode {
   const treadWidth = width / tempos.length;
   const ink = moment ? colors.accent : colors.label;
   const tread = {
+    width: treadWidth,
     borderTopWidth: stroke,
     borderColor: ink,
     backgroundColor: withOpacity(ink, 0.12),
   };
+  const figure = { top: -labelHeight - stroke / 2, fontSize, backgroundColor: labelBackground };
 
   return (
     <View aria-hidden style={[styles.staircase, { width }]}>
       <View style={{ height }}>
         {formatPathTempos(path).map((tempo, index) => {
-          const top = tops[index];
-          const column = { left: index * treadWidth, width: treadWidth };
+          const place = { left: index * treadWidth, top: tops[index] - stroke / 2 };
           const isTarget = path.matches && index === path.steps.length;
           return (
-            <Fragment key={index}>
-              <View style={[styles.tread, tread, column, { top: top - stroke / 2 }]} />
-              <View style={[column, styles.tempo, { top: top - labelHeight }]}>
-                <Text
-                  variant="value"
-                  color={isTarget ? colors.teal : colors.text}
-                  allowFontScaling={false}
-                  style={[styles.figure, { fontSize, backgroundColor: labelBackground }]}
-                >
-                  {treadLabel(tempo, treadWidth, fontSize)}
-                </Text>
-              </View>
-            </Fragment>
+            <View key={index} style={[styles.tread, tread, place]}>
+              <Text
+                variant="value"
+                color={isTarget ? colors.teal : colors.text}
+                allowFontScaling={false}
+                style={[styles.figure, figure]}
+              >
+                {treadLabel(tempo, treadWidth, fontSize)}
+              </Text>
+            </View>
           );
         })}
         {path.steps.map((_, index) => {
@@ -95,8 +93,7 @@ export function Staircase(props: Props): ReactNode {
 const styles = StyleSheet.create({
   staircase: { pointerEvents: 'none' },
   riser: { position: 'absolute' },
-  tread: { position: 'absolute', bottom: 0 },
-  tempo: { position: 'absolute', alignItems: 'center' },
-  figure: { paddingHorizontal: 1.5 },
+  tread: { position: 'absolute', bottom: 0, alignItems: 'center' },
+  figure: { position: 'absolute', paddingHorizontal: 1.5 },
   leader: { position: 'absolute', bottom: -4, width: 1, marginLeft: -0.5 },
 });

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, sizes, typography } from '@/src/theme';
@@ -21,22 +22,22 @@ interface CellProps {
   onSelect(cell: MatrixCell): void;
 }
 
-/** One native view, as the largest matrix has 676 of them. */
+/** There can be 676, so each is one native view, which is redrawn only if its own values change. */
 const Cell = memo(function Cell({ cell, selected, inLine, onSelect }: CellProps): ReactNode {
   const bpm = cellText(cell.bpm);
   const isFilled = cell.nearInteger && !cell.outOfRange;
-  const marks = [
+  const words = [
+    `${noteName(cell.row)} to ${noteName(cell.column)}`,
+    bpm,
     cell.nearInteger && 'near-integer',
     cell.onTarget && 'target',
     cell.outOfRange && 'out of range',
-  ].filter(Boolean);
+  ];
 
   return (
     <Text
       accessibilityRole="button"
-      accessibilityLabel={[`${noteName(cell.row)} to ${noteName(cell.column)}`, bpm, ...marks].join(
-        ', ',
-      )}
+      accessibilityLabel={words.filter(Boolean).join(', ')}
       accessibilityState={{ selected }}
       allowFontScaling={false}
       onPress={() => onSelect(cell)}
@@ -54,7 +55,7 @@ const Cell = memo(function Cell({ cell, selected, inLine, onSelect }: CellProps)
       {bpm}
     </Text>
   );
-});
+}, isEqual);
 
 interface Props {
   cells: MatrixCell[];
@@ -63,13 +64,7 @@ interface Props {
   onSelect(cell: MatrixCell): void;
 }
 
-/** The compiler does not memoize the items of a list, and a tap must not redraw every cell. */
-export const MatrixRow = memo(function MatrixRow({
-  cells,
-  isSelectedRow,
-  selectedColumn,
-  onSelect,
-}: Props): ReactNode {
+export function MatrixRow({ cells, isSelectedRow, selectedColumn, onSelect }: Props): ReactNode {
   return (
     <View style={[styles.row, isSelectedRow && styles.selectedRow]}>
       {cells.map((cell, index) => (
@@ -83,7 +78,7 @@ export const MatrixRow = memo(function MatrixRow({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,7 +1,7 @@
 import { integersFrom } from '../range';
 import { defaultAccents } from './metronome';
 import { BEAT_UNITS, noteBeats, noteName, type NoteValue } from './noteValue';
-import type { Pivot } from './pivot';
+import { describeMarking, type Pivot } from './pivot';
 import { slotClicks, type BarClick } from './track/clicks';
 import { mergeRows, type ClickTrack, type TrackRow } from './track/clickTrack';
 import { trackRun, type TrackRun } from './track/run';
@@ -34,8 +34,8 @@ function barFilledWith(note: NoteValue): PivotRow {
 }
 
 /**
- * A chain of modulations as a player would practice it. After a bar of the first beat, each step
- * has three: the pivot over the old beat, the pivot over the new beat, and the new beat alone.
+ * One or more modulations, as a player would practice them. After a bar of the first beat, each
+ * step has three: the pivot over the old beat, the pivot over the new beat, and the new beat alone.
  */
 function pivotRows(steps: readonly ModulationStep[]): PivotRow[] {
   const beatAlone = barOf(4, 0);
@@ -65,8 +65,7 @@ function beatsAndPivots({ meter, pivotCount }: PivotRow): BarClick[] {
 
 /** In words, since a DAW's timeline has no note symbols. */
 function markOf({ tempo }: TrackRow): string | undefined {
-  if (tempo?.kind !== 'modulation') return undefined;
-  return `Old ${noteName(tempo.pivot.column)} = new ${noteName(tempo.pivot.row)}`;
+  return tempo?.kind === 'modulation' ? describeMarking(tempo.pivot, noteName) : undefined;
 }
 
 /** The track with its pivots sounding over the beat, and a mark at each change of tempo. */

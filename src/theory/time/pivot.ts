@@ -53,8 +53,8 @@ export function countedAs(note: NoteValue): { count: number; note: NoteValue } {
 }
 
 /** The score's marking in words. It has no full stop, which would read as a dot on the note. */
-export function describeMarking({ row, column }: Pivot): string {
-  return `Old ${noteText(column)} = new ${noteText(row)}`;
+export function describeMarking({ row, column }: Pivot, nameOf = noteText): string {
+  return `Old ${nameOf(column)} = new ${nameOf(row)}`;
 }
 
 /** @example '90 × 3/2' */

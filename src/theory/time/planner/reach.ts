@@ -8,9 +8,9 @@ type FirstMove = { move: Move; leastEffort: number };
 /** What steps can do from any tempo. Each list but `moves` goes by the number of steps. */
 export interface Reach {
   moves: Move[];
-  /** Every folded rise, in order, for up to half the steps. A longer run is two shorter ones. */
+  /** Every folded rise, in order, for up to half the steps. More are split into head and tail. */
   rises: number[][];
-  /** The least cost of each of those, and of the longer ones that were asked for. */
+  /** The least cost of each of those, and of longer rises as `leastCost` works them out. */
   costs: Map<number, number>[];
   /** What `firstMoves` has answered, by rise. */
   firstMoves: Map<number, FirstMove[]>[];
