@@ -3,44 +3,63 @@ import { pivotNotes, type Pivot } from '../pivot';
 
 /** A ratio that one step can multiply the tempo by, spelled with its simplest pivot. */
 export interface Move {
-  rise: number;
   pivot: Pivot;
-  /** How hard the pivot is to read. It is so small that, added to a rise, it only breaks ties. */
-  cost: number;
+  /** The ratio in doublings: 1 for × 2, 0.585 for × 3/2, and −1 for × 1/2. */
+  rise: number;
+  /** How hard the pivot is to read, in whole points. */
+  difficulty: number;
+  effort: number;
 }
 
-/** Multiples of this add up without rounding, so equal products have exactly equal rises. */
-export const GRAIN = 2 ** -46;
+/**
+ * Every rise is a multiple of this, and such numbers add up with no rounding. So × 3/2 and then
+ * × 4/3 rise by exactly 1, and two paths to one tempo can be matched with `===`.
+ */
+export const RISE_PRECISION = 2 ** -46;
 const PRIMES = [2, 3, 5, 7, 11, 13];
-/** More than a whole path's distances from the quarter note, so that the kind of value comes first. */
-const KIND_WEIGHT = 100;
 
-function log2(integer: number): number {
+/**
+ * What the search keeps low: how far the tempo moves, up or down. Difficulty adds so little that
+ * it only breaks ties.
+ */
+export function effortOf(rise: number, difficulty: number): number {
+  return Math.abs(rise) + difficulty * RISE_PRECISION;
+}
+
+/** The base-2 logarithm. It is rounded prime by prime, so that 15's is exactly 3's plus 5's. */
+function doublingsIn(integer: number): number {
   const prime = PRIMES.find((each) => integer % each === 0);
-  return prime ? Math.round(Math.log2(prime) / GRAIN) * GRAIN + log2(integer / prime) : 0;
+  if (!prime) return 0;
+  const ofPrime = Math.round(Math.log2(prime) / RISE_PRECISION) * RISE_PRECISION;
+  return ofPrime + doublingsIn(integer / prime);
 }
 
-function noteCost({ division, dotted, tuplet }: NoteValue): number {
-  const distanceFromQuarter = Math.abs(log2(division) - log2(4));
-  return ((tuplet ?? (dotted ? 2 : 1)) * KIND_WEIGHT + distanceFromQuarter) * GRAIN;
+/**
+ * 100 points for a plain value, 200 for a dotted one, 300 for a triplet, 500 for a quintuplet and
+ * so on. Each halving or doubling of the quarter adds one more.
+ */
+function difficultyOf({ division, dotted, tuplet }: NoteValue): number {
+  return 100 * (tuplet ?? (dotted ? 2 : 1)) + Math.abs(doublingsIn(division) - doublingsIn(4));
 }
 
-/** Of two equally simple pivots, the one in shorter values spells the move. */
+/** If two pivots are equally simple, the one in shorter values spells the move. */
 export function allMoves(maxTuplet: number): Move[] {
   const shortestFirst = pivotNotes(maxTuplet).reverse();
   const notes = shortestFirst.map((note) => {
     const { numerator, denominator } = smallNoteBeats(note);
-    return { note, cost: noteCost(note), logLength: log2(numerator) - log2(denominator) };
+    const doublings = doublingsIn(numerator) - doublingsIn(denominator);
+    return { note, doublings, difficulty: difficultyOf(note) };
   });
-  const moves = new Map<number, Move>();
+  const byRise = new Map<number, Move>();
 
   for (const row of notes) {
     for (const column of notes) {
-      const rise = row.logLength - column.logLength;
-      const cost = row.cost + column.cost;
-      if (rise === 0 || cost >= (moves.get(rise)?.cost ?? Infinity)) continue;
-      moves.set(rise, { rise, pivot: { row: row.note, column: column.note }, cost });
+      const rise = row.doublings - column.doublings;
+      const difficulty = row.difficulty + column.difficulty;
+      if (rise === 0 || difficulty >= (byRise.get(rise)?.difficulty ?? Infinity)) continue;
+      const pivot = { row: row.note, column: column.note };
+      byRise.set(rise, { pivot, rise, difficulty, effort: effortOf(rise, difficulty) });
     }
   }
-  return [...moves.values()];
+  return [...byRise.values()];
 }

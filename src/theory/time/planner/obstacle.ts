@@ -1,5 +1,6 @@
 import { exactFraction } from '../../exact';
 import { formatCount } from '../../format';
+import { integersFrom } from '../../range';
 import type { Sliced } from '../../sliced';
 import { formatFineBpm } from '../tempo';
 import { PLAN_LIMITS, type Obstacle, type Path, type PlanQuery } from './plan';
@@ -18,17 +19,25 @@ export function* findObstacle(query: PlanQuery): Sliced<Obstacle | null> {
   for (const [viaIndex, targetBpm] of viaBpms.entries()) {
     const toVia = { ...query, targetBpm, viaBpms: viaBpms.slice(0, viaIndex) };
     const lastStep = maxSteps - (needed - 1 - viaIndex);
-    let closest: Path | undefined;
-    for (let steps = 1; steps <= lastStep && !closest?.matches; steps += 1) {
-      const paths = yield* closestPaths(toVia, { steps, count: 1, viasBy: steps - 1 });
-      for (const path of paths) if (!closest || path.deviation < closest.deviation) closest = path;
-    }
+    const closest = yield* closestVisit(toVia, lastStep);
     if (closest && !closest.matches) {
       const message = `${describeProblem(query, viaIndex, lastStep)} ${describeRemedy(query, closest)}`;
       return { viaIndex, nearestBpm: closest.finalBpm, message };
     }
   }
   return null;
+}
+
+/** The first path that visits the via by `lastStep`, or else the one that comes closest. */
+function* closestVisit(toVia: PlanQuery, lastStep: number): Sliced<Path | null> {
+  let closest: Path | null = null;
+  for (const stepCount of integersFrom(1, lastStep)) {
+    for (const path of yield* closestPaths(toVia, { stepCount, pathCount: 1, targetIsVia: true })) {
+      if (path.matches) return path;
+      if (!closest || path.deviation < closest.deviation) closest = path;
+    }
+  }
+  return closest;
 }
 
 function describeProblem(query: PlanQuery, index: number, lastStep: number): string {

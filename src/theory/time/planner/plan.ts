@@ -32,7 +32,7 @@ export interface Path {
   /** Its steps' ratios, so that a selection outlasts the search. @example '3/2,7/4' */
   id: string;
   steps: Step[];
-  /** How far the tempo moves, up and down, plus the pivots' costs. Less ranks higher. */
+  /** The sum of its steps' `effortOf`. Less ranks higher. */
   effort: number;
   /** The product of the steps' ratios. */
   ratio: Fraction;
@@ -41,7 +41,7 @@ export interface Path {
   errorBpm: number;
   /** The size of `errorBpm`. */
   deviation: number;
-  /** Enough that a miss never reads as the target, nor as within the tolerance. */
+  /** How many to show, so that a miss never reads as the target, nor as within the tolerance. */
   decimals: number;
   matches: boolean;
 }

@@ -6,6 +6,7 @@ import type { Path, Plan, PlanQuery } from './plan';
 import { closestPaths } from './search';
 
 const ALTERNATIVE_COUNT = 5;
+/** Paths of up to this many steps are shown while the longer ones are searched. */
 const QUICK_STEPS = 3;
 
 /** The best chains of metric modulations between two tempos. `search.ts` explains how. */
@@ -13,13 +14,13 @@ export function planModulation(query: PlanQuery): Plan {
   return runToEnd(planModulationInSlices(query));
 }
 
-/** Yields `undefined` to pause, and once the plan so far, before the long paths that take time. */
+/** Yields `undefined` to pause. Before it starts on the long paths, it yields the plan so far. */
 export function* planModulationInSlices(query: PlanQuery): Generator<Plan | undefined, Plan> {
   const found: Path[] = [];
-  for (const steps of integersFrom(1, query.maxSteps)) {
-    if (steps === QUICK_STEPS + 1) yield planSoFar(query, found);
-    const count = found.some(({ matches }) => matches) ? 1 : ALTERNATIVE_COUNT;
-    found.push(...(yield* closestPaths(query, { steps, count, viasBy: steps })));
+  for (const stepCount of integersFrom(1, query.maxSteps)) {
+    if (stepCount === QUICK_STEPS + 1) yield planSoFar(query, found);
+    const pathCount = found.some(({ matches }) => matches) ? 1 : ALTERNATIVE_COUNT;
+    found.push(...(yield* closestPaths(query, { stepCount, pathCount })));
   }
 
   const obstacle = found.length === 0 ? yield* findObstacle(query) : null;
@@ -27,24 +28,33 @@ export function* planModulationInSlices(query: PlanQuery): Generator<Plan | unde
 }
 
 export function planSoFar(query: PlanQuery, found: Path[]): Plan {
-  const ranked = [...found].sort(
-    (a, b) =>
-      a.deviation - b.deviation || byLength(a, b) || a.effort - b.effort || a.finalBpm - b.finalBpm,
-  );
-  const bestForEach = (key: (path: Path) => number): Path[] =>
-    ranked.filter((path) => path === ranked.find((other) => key(other) === key(path)));
-  const oneOfEachLength = bestForEach(({ steps }) => steps.length);
-  const fewestSteps = [...oneOfEachLength].sort(byLength).find(({ matches }) => matches) ?? null;
-  const alternatives = bestForEach(({ finalBpm }) => finalBpm).slice(0, ALTERNATIVE_COUNT);
+  const bestOfEachLength = bestForEach(found, ({ steps }) => steps.length);
+  const alternatives = bestForEach(found, ({ finalBpm }) => finalBpm).slice(0, ALTERNATIVE_COUNT);
+  const fewestSteps = [...bestOfEachLength].sort(byLength).find(({ matches }) => matches) ?? null;
 
   return {
     query,
-    paths: fewestSteps ? oneOfEachLength : alternatives,
+    paths: fewestSteps ? bestOfEachLength : alternatives,
     fewestSteps,
     complete: false,
     startsOnTarget: inRange(query.startBpm, toleranceRange(query.targetBpm, query.tolerance)),
     obstacle: null,
   };
+}
+
+/** The best of each group of paths that share a key, best first. */
+function bestForEach(paths: Path[], keyOf: (path: Path) => number): Path[] {
+  const best = new Map<number, Path>();
+  for (const path of [...paths].sort(byRank)) {
+    if (!best.has(keyOf(path))) best.set(keyOf(path), path);
+  }
+  return [...best.values()];
+}
+
+function byRank(a: Path, b: Path): number {
+  return (
+    a.deviation - b.deviation || byLength(a, b) || a.effort - b.effort || a.finalBpm - b.finalBpm
+  );
 }
 
 function byLength(a: Path, b: Path): number {

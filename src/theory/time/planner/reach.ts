@@ -1,90 +1,89 @@
+// Tables of what a few steps can do to any tempo. Two things keep them small:
+//
+// - A rise is folded: it drops its whole doublings, as a pitch class drops octaves. So × 3/4, × 3/2
+//   and × 3 share one entry. A table may then allow a rise that is too steep, but it misses none.
+// - They stop at half of a path's steps. A longer rise is a head from one table plus a tail from
+//   another.
 import { firstIndexWhere } from '../../bisect';
 import { integersFrom, type Range } from '../../range';
 import { forEachSliced, type Sliced } from '../../sliced';
-import { allMoves, type Move } from './moves';
+import type { Move } from './moves';
 
-type FirstMove = { move: Move; leastEffort: number };
+/** Each folded rise that a number of steps can make, and the least difficulty of making it. */
+type Table = Map<number, number>;
 
-/** What steps can do from any tempo. Each list but `moves` goes by the number of steps. */
 export interface Reach {
-  moves: Move[];
-  /** Every folded rise, in order, for up to half the steps. More are split into head and tail. */
-  rises: number[][];
-  /** The least cost of each of those, and of longer rises as `leastCost` works them out. */
-  costs: Map<number, number>[];
-  /** What `firstMoves` has answered, by rise. */
-  firstMoves: Map<number, FirstMove[]>[];
+  /** The rises in a range that so many steps can make. */
+  risesIn(stepCount: number, range: Range): Sliced<number[]>;
+  /** No such steps make the rise with less. Infinity if they can't make it at all. */
+  leastDifficulty(stepCount: number, rise: number): number;
 }
 
-/** Leaves out the doublings, as a pitch class leaves out octaves. 282 moves fold into 51. */
 function fold(rise: number): number {
   return rise - Math.floor(rise);
 }
 
-function keepCheapest(costs: Map<number, number>, rise: number, cost: number): void {
+function enter(table: Table, rise: number, difficulty: number): void {
   const folded = fold(rise);
-  if (cost < (costs.get(folded) ?? Infinity)) costs.set(folded, cost);
+  if (difficulty < (table.get(folded) ?? Infinity)) table.set(folded, difficulty);
 }
 
-export function* createReach(maxSteps: number, maxTuplet: number): Sliced<Reach> {
-  const moves = allMoves(maxTuplet);
-  const costs = integersFrom(0, maxSteps).map(() => new Map<number, number>());
-  const rises = [[0]];
-  costs[0].set(0, 0);
-  moves.forEach(({ rise, cost }) => keepCheapest(costs[1], rise, cost));
+/** The tables for no steps, one step, and so on. Each is the one before it plus any one step. */
+function* tablesUpTo(stepCount: number, moves: Move[]): Sliced<Table[]> {
+  const oneStep: Table = new Map();
+  moves.forEach(({ rise, difficulty }) => enter(oneStep, rise, difficulty));
+  const tables = [new Map([[0, 0]]), oneStep];
 
-  for (const steps of integersFrom(1, Math.ceil(maxSteps / 2))) {
-    yield* forEachSliced(costs[steps - 1], ([head, headCost]) =>
-      costs[1].forEach((cost, rise) => keepCheapest(costs[steps], head + rise, headCost + cost)),
+  while (tables.length <= stepCount) {
+    const longer: Table = new Map();
+    yield* forEachSliced(tables[tables.length - 1], ([head, headDifficulty]) =>
+      oneStep.forEach((difficulty, rise) =>
+        enter(longer, head + rise, headDifficulty + difficulty),
+      ),
     );
-    // A typed array sorts faster, but Hermes can't make one from an iterator.
-    rises.push([...new Float64Array([...costs[steps].keys()]).sort()]);
+    tables.push(longer);
   }
-  return { moves, rises, costs, firstMoves: costs.map(() => new Map()) };
+  return tables;
 }
 
-/** The rises in a range that so many steps can make. Folding lets in a few that are too steep. */
-export function* risesIn(reach: Reach, steps: number, { min, max }: Range): Sliced<number[]> {
-  const tailSteps = Math.min(steps, reach.rises.length - 1);
-  const tails = reach.rises[tailSteps];
-  const found = new Set<number>();
+export function* createReach(moves: Move[], maxSteps: number): Sliced<Reach> {
+  const halfSteps = Math.ceil(maxSteps / 2);
+  const tables = yield* tablesUpTo(halfSteps, moves);
+  // A typed array sorts faster, but Hermes can't make one from an iterator.
+  const sortedRises = tables.map((table) => [...new Float64Array([...table.keys()]).sort()]);
+  /** For more steps than the tables go to. They hold only what has been asked for. */
+  const partialTables = integersFrom(0, maxSteps).map((): Table => new Map());
 
-  yield* forEachSliced(reach.costs[steps - tailSteps].keys(), (foldedHead) => {
-    for (let head = foldedHead + Math.floor(min - foldedHead); head <= max; head += 1) {
-      let index = firstIndexWhere(tails, (tail) => head + tail >= min);
-      for (; head + tails[index] <= max; index += 1) found.add(head + tails[index]);
-    }
-  });
-  return [...found];
-}
+  function* risesIn(stepCount: number, { min, max }: Range): Sliced<number[]> {
+    const tailSteps = Math.min(stepCount, halfSteps);
+    const tails = sortedRises[tailSteps];
+    const found = new Set<number>();
 
-/** So many steps can't make the rise for less. Infinity if they can't make it at all. */
-function leastCost({ rises, costs }: Reach, steps: number, rise: number): number {
-  const folded = fold(rise);
-  const tailSteps = rises.length - 1;
-  if (steps > tailSteps && !costs[steps].has(folded)) {
-    let least = Infinity;
-    costs[steps - tailSteps].forEach((headCost, head) => {
-      least = Math.min(least, headCost + (costs[tailSteps].get(fold(rise - head)) ?? Infinity));
+    yield* forEachSliced(tables[stepCount - tailSteps].keys(), (foldedHead) => {
+      // The head gets its doublings back, in every way that lets a tail end in the range.
+      for (let head = foldedHead + Math.floor(min - foldedHead); head <= max; head += 1) {
+        const first = firstIndexWhere(tails, (tail) => head + tail >= min);
+        for (let at = first; at < tails.length && head + tails[at] <= max; at += 1) {
+          found.add(head + tails[at]);
+        }
+      }
     });
-    costs[steps].set(folded, least);
+    return [...found];
   }
-  return costs[steps].get(folded) ?? Infinity;
-}
 
-/** The moves after which the other steps can still make up the rise, most promising first. */
-export function* firstMoves(reach: Reach, steps: number, rise: number): Sliced<FirstMove[]> {
-  const known = reach.firstMoves[steps].get(rise);
-  if (known) return known;
+  function leastDifficulty(stepCount: number, rise: number): number {
+    if (stepCount <= halfSteps) return tables[stepCount].get(fold(rise)) ?? Infinity;
+    const known = partialTables[stepCount].get(fold(rise));
+    if (known !== undefined) return known;
 
-  const found: FirstMove[] = [];
-  yield* forEachSliced(reach.moves, (move) => {
-    const rest = rise - move.rise;
-    const cost = move.cost + leastCost(reach, steps - 1, rest);
-    if (cost === Infinity) return;
-    found.push({ move, leastEffort: Math.abs(move.rise) + Math.abs(rest) + cost });
-  });
-  found.sort((a, b) => a.leastEffort - b.leastEffort || a.move.rise - b.move.rise);
-  reach.firstMoves[steps].set(rise, found);
-  return found;
+    const tails = tables[halfSteps];
+    let least = Infinity;
+    tables[stepCount - halfSteps].forEach((headDifficulty, head) => {
+      least = Math.min(least, headDifficulty + (tails.get(fold(rise - head)) ?? Infinity));
+    });
+    partialTables[stepCount].set(fold(rise), least);
+    return least;
+  }
+
+  return { risesIn, leastDifficulty };
 }

@@ -1,10 +1,10 @@
 import { Fraction } from 'fraction.js';
 import { integersFrom } from '../../../range';
 import { runToEnd } from '../../../sliced';
-import { allMoves } from '../moves';
+import { allMoves, effortOf } from '../moves';
 import { PLAN_LIMITS } from '../plan';
 import { planModulation } from '../planModulation';
-import { createReach, risesIn } from '../reach';
+import { createReach } from '../reach';
 import { closestPaths } from '../search';
 
 describe.each`
@@ -29,8 +29,8 @@ describe.each`
 
     it('finds the smallest deviation for each number of steps', () => {
       const start = new Fraction(String(query.startBpm));
-      const deviations = integersFrom(1, query.maxSteps).map((steps) => {
-        const [path] = runToEnd(closestPaths(query, { steps, count: 1, viasBy: steps }));
+      const deviations = integersFrom(1, query.maxSteps).map((stepCount) => {
+        const [path] = runToEnd(closestPaths(query, { stepCount, pathCount: 1 }));
         return path ? start.mul(path.ratio).sub(query.targetBpm).abs().toFraction() : 'none';
       });
       expect(deviations.join(' ')).toBe(bySteps);
@@ -46,11 +46,12 @@ it.each([
   expect(allMoves(maxTuplet)).toHaveLength(ratioCount);
 });
 
-it('keeps the cost of the longest path too small to outweigh a smaller change of tempo', () => {
+it('never lets simpler pivots outweigh a smaller change of tempo', () => {
   const { maxSteps, maxTuplet } = PLAN_LIMITS;
-  const reach = runToEnd(createReach(maxSteps, maxTuplet));
-  const rises = runToEnd(risesIn(reach, maxSteps, { min: 0, max: 0.5 })).sort((a, b) => a - b);
-  const greatestCost = maxSteps * Math.max(...reach.moves.map(({ cost }) => cost));
+  const moves = allMoves(maxTuplet);
+  const reach = runToEnd(createReach(moves, maxSteps));
+  const rises = runToEnd(reach.risesIn(maxSteps, { min: 0, max: 0.5 })).sort((a, b) => a - b);
+  const hardest = effortOf(0, maxSteps * Math.max(...moves.map(({ difficulty }) => difficulty)));
 
-  expect(rises.filter((rise, index) => rise - rises[index - 1] <= greatestCost)).toEqual([]);
+  expect(rises.filter((rise, index) => rise - rises[index - 1] <= hardest)).toEqual([]);
 });
