@@ -23,18 +23,19 @@ const RUMBLE_RATIO = 1 / 4;
 /** These are multiples of neither 2 nor 3. A chord has two at most, as a tritone has 5 and 7. */
 const RARE_IN_CHORDS = [1, 5, 7, 11, 13];
 const MAX_RARE_IN_CHORD = 2;
-/** A note whose first partial is faint still sounds in one of these. */
-const OCTAVES = [2, 4];
+/** A note whose first partial is faint still sounds in one of these. A square wave has only 3. */
+const NEXT_HARMONICS = [2, 3, 4];
 
 /**
  * A chord also fits a series: that of a lower note which no one plays. It lacks that note's first
  * partial, and fills only the multiples of its own notes, such as 4, 5 and 6. A low string can lack
- * its first partial too, but it has that partial's octaves, and fills the places between.
+ * its first partial too, but it fills the places between.
  */
 function isOneNote(harmonics: (number | null)[], peaks: Peak[]): boolean {
   if (loudHarmonics(harmonics, peaks).includes(1)) return true;
   const isPresent = (harmonic: number): boolean => harmonics.includes(harmonic);
-  return OCTAVES.some(isPresent) && RARE_IN_CHORDS.filter(isPresent).length > MAX_RARE_IN_CHORD;
+  const rare = RARE_IN_CHORDS.filter(isPresent);
+  return NEXT_HARMONICS.some(isPresent) && rare.length > MAX_RARE_IN_CHORD;
 }
 
 function playedNote(peaks: Peak[], heardHz: number): Fundamental | null {

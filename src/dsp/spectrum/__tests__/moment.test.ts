@@ -83,6 +83,11 @@ it.each([
   expect(momentOf(tone(440, HALF_SECOND, shape), 250).fundamental.kind).toBe('harmonic');
 });
 
+it('takes odd harmonics over a faint first one for a played note', () => {
+  const hollow = tone(147, HALF_SECOND, { partials: [0.05, 0, 1, 0, 0.6, 0, 0.4, 0, 0.3] });
+  expect(momentOf(hollow, 250).fundamental.kind).toBe('harmonic');
+});
+
 it('does not stretch a harmonic tone to reach a stray far above it', () => {
   const whine = tone(2750, HALF_SECOND, { partials: [1], amplitude: 0.03 });
   const flute = tone(220, HALF_SECOND, { partials: [1, 0.5, 0.3] });
