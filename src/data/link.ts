@@ -41,15 +41,18 @@ export function readLink(
   if (unknown !== undefined) return refuse(`There is no input named “${unknown}”.`);
 
   // In the module's own order, so that a frame rate is read before a duration in frames.
-  const change: Values = {};
+  const named: Values = {};
+  const implied: Values = {};
   for (const name of names.filter((each) => each in params)) {
-    const field = currentField(inputs, name, { ...current, ...change });
+    const field = currentField(inputs, name, { ...current, ...named });
     const text = params[name];
     if (typeof text !== 'string') return refuse(`${field.label} is given more than once.`);
     const parsed = field.fromLink?.(text, reference, current[name]) ?? field.parse(text, reference);
     if (!parsed.ok) return refuse(`${field.label}: ${parsed.message}`);
-    Object.assign(change, field.alsoGives?.(text), { [name]: parsed.value });
+    named[name] = parsed.value;
+    Object.assign(implied, field.alsoGives?.(text));
   }
+  const change = { ...implied, ...named };
   const conflict = linkConflict?.(change, current);
   return conflict ? refuse(conflict) : accept(change);
 }

@@ -180,3 +180,7 @@ describe('a polyrhythm’s streams', () => {
     expect(message).toMatch(/A timbre is one of: wood, bell/);
   });
 });
+
+it.each(['bpm', 'rampStartBpm'])('prefers the beatUnit of a link to the note in its %s', (name) => {
+  expect(afterLink(`sesqui://metronome?${name}=h=50&beatUnit=eighth`).beatUnit).toBe('eighth');
+});
