@@ -22,7 +22,7 @@ const analysisSchema = z.object({
   sourceType: z.enum(['file', 'mic']),
   /** The untouched copy, relative to the app's audio folder, which iOS moves on each update. */
   audioUri: z.string().min(1),
-  /** Of the samples that are analyzed, which can be lower than the file's own. */
+  /** The rate that is analyzed, which can be lower than the file's own. */
   sampleRate: z.int().positive(),
   durationMs: z.number().positive(),
   fftSize: z.literal(FFT_SIZE),

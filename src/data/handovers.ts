@@ -8,7 +8,7 @@ export type HandoverKind =
 /** What else is known of a result. */
 interface Origin {
   meter?: string;
-  /** Of the module that it comes from. */
+  /** The inputs of the module that the result comes from. */
   inputs: Values;
 }
 

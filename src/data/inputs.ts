@@ -54,14 +54,12 @@ export function hasValues(current: Values, values: Values): boolean {
   return Object.keys(values).every((name) => isEqual(values[name], current[name]));
 }
 
-/** Of two views with the same fields, the one that is open stays. */
 function viewShowing({ views = {} }: Inputs, change: Values, current: Values): Values {
-  for (const [view, fields] of Object.entries(views)) {
-    if (Object.keys(change).some((name) => name in fields)) {
-      return fields === views[String(current.view)] ? {} : { view };
-    }
-  }
-  return {};
+  const names = Object.keys(change);
+  const view = Object.keys(views).find((each) => names.some((name) => name in views[each]));
+  if (view === undefined) return {};
+  // Two views can share their fields, as Duration's table and solver do. The open one then stays.
+  return views[view] === views[String(current.view)] ? {} : { view };
 }
 
 /** The values after a change, and all that follows from it. */

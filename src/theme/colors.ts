@@ -57,5 +57,5 @@ export function withOpacity(hexColor: string, opacity: number): string {
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
 
-/** Of a result while the text on screen is refused. */
+/** A result fades to this while the text on screen is refused. */
 export const OUTDATED_OPACITY = 0.25;

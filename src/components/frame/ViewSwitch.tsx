@@ -7,7 +7,7 @@ import { spacing } from '@/src/theme';
 import { Segments } from '../ui/Segments';
 
 interface Props {
-  /** They have a field named `view`. */
+  /** One of their fields must be named `view`. */
   inputs: Inputs;
   /** The first stands for any view that is not among them. */
   options: Option<unknown>[];

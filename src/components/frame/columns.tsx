@@ -20,8 +20,8 @@ export interface Content {
   list?: ReactNode;
 }
 
-// The first two are functions, not components, and both start with the same Pane and View around
-// the stage. So React keeps the stage mounted when the iPad turns from one to the other.
+// `oneColumn` and `besidePanel` are plain functions, and both put the stage in the same place: in a
+// View, in a Pane, in a fragment. So React keeps the stage mounted when the iPad turns.
 
 /** All of a narrow window. */
 export function oneColumn(content: Content): ReactNode {

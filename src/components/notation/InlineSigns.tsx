@@ -9,7 +9,7 @@ const SPACE_PER_POINT = 0.44;
 
 interface Props {
   pitch: SpelledPitch;
-  /** Of the text beside them. */
+  /** The size of the text that the signs stand beside. */
   fontSize: number;
   color: string;
 }

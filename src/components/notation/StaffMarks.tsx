@@ -21,7 +21,7 @@ interface Props {
   staff: StaffGeometry;
   head: Notehead;
   color: string;
-  /** The staff's, where something stands under it. */
+  /** Give the staff's height, if a caption must stand under it. */
   height?: number;
 }
 

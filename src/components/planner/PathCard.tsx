@@ -27,7 +27,7 @@ interface Props {
   path: Path;
   selected: boolean;
   hasFewestSteps: boolean;
-  /** The selected path's. */
+  /** The sound of whichever path is selected. */
   sound: ModulationSound;
   onSelect(): void;
 }

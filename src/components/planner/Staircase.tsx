@@ -18,7 +18,7 @@ interface Props {
   path: Path;
   size: keyof typeof SIZES;
   width: number;
-  /** Of the stairs alone. The markings hang below. */
+  /** The height of the stairs alone. The markings hang below. */
   height: number;
   heightOf: TempoAxis;
   /** Behind each tempo, to hide a line that would run through it. */

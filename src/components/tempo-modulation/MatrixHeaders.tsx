@@ -21,7 +21,7 @@ export function RowHeaders(props: Props): ReactNode {
 }
 
 interface ColumnProps extends Props {
-  /** Of all the columns. */
+  /** The width of all the columns together. */
   width: number;
   /** How far they are scrolled. */
   offset: SharedValue<number>;

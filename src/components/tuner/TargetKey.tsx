@@ -16,7 +16,7 @@ interface Props {
   hideTitle?: boolean;
   target: Target;
   width: number;
-  /** Of the string that is drawn under the name. */
+  /** How thick a string to draw under the name. */
   thickness?: number;
   /** It is the target of the note that is being played. */
   lit: boolean;

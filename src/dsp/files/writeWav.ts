@@ -1,7 +1,7 @@
 import type { AudioShape } from './audioReader';
 
 const WAV_HEADER_BYTES = 44;
-/** Of the mono 16-bit files that `wavHeader` describes. */
+/** The files that `wavHeader` describes are mono and 16-bit. */
 export const WAV_BYTES_PER_FRAME = 2;
 
 const INTEGERS = { tag: 1, bytesPerSample: WAV_BYTES_PER_FRAME };

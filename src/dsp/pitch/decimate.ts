@@ -1,4 +1,4 @@
-/** As a share of the output rate. It passes C8, and stops the partials that would fold back below it. */
+/** This share of the output rate passes C8, and stops the partials that would fold back below it. */
 const CUTOFF = 0.36;
 /** How far the filter reaches to each side, in output samples. */
 const REACH = 3;

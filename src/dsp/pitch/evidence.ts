@@ -22,7 +22,7 @@ export interface Evidence {
 export const NOTE_HZ = { min: 26, max: 4500 };
 /** The lowest rate that leaves the low-pass room above the highest note. */
 const LOWEST_RATE = 11_025;
-/** Of the window. A longer lag leaves too little of it to compare. */
+/** A lag longer than this share of the window leaves too little to compare. */
 const LONGEST_LAG_SHARE = 5 / 8;
 /** About three steps of a 16-bit sample. */
 const SILENCE_DB = -80;

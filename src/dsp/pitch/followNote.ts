@@ -3,12 +3,12 @@ import type { Evidence } from './evidence';
 import { bestNear, isSameNote, SOUNDING_MISFIT, type Period } from './periods';
 import { findLouderString } from './twoStrings';
 
-export interface Note {
+export interface HeardNote {
   period: Period;
   isNew: boolean;
 }
 
-export type NoteFollower = (choice: Choice | undefined, evidence: Evidence) => Note | null;
+export type NoteFollower = (choice: Choice | undefined, evidence: Evidence) => HeardNote | null;
 
 interface PastFrame extends Pick<Evidence, 'periods' | 'levelDb'> {
   held: Period | undefined;

@@ -1,6 +1,6 @@
 import { centsBetween, centsToRatio } from '@/src/theory/pitch/frequency';
 import type { Evidence } from './evidence';
-import type { Note } from './followNote';
+import type { HeardNote } from './followNote';
 import { lowFundamental } from './lowFundamental';
 import type { PartialOffset } from './partialProbe';
 import { refineLag } from './periods';
@@ -45,7 +45,7 @@ function measureOffset(
  * fundamental alone is true but noisy. So the reading is the period's pitch, plus the fundamental's
  * offset from it, smoothed over the frames.
  */
-export function createStiffnessCorrector(): (note: Note, evidence: Evidence) => number {
+export function createStiffnessCorrector(): (note: HeardNote, evidence: Evidence) => number {
   const periodWavers = createVibratoDetector();
   const fundamentalWavers = createVibratoDetector();
   let offset = UNMEASURED;

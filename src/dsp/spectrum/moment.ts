@@ -11,7 +11,7 @@ import { windowAt } from './windows';
 
 export interface PartialPeak extends Peak, SpelledNote {
   timeMs: number;
-  /** The nearest semitone's. */
+  /** The name of the nearest semitone, which `cents` counts from. */
   pitchName: string;
   cents: number;
   /** Null for a stray, and where there is no fundamental. */

@@ -45,7 +45,7 @@ export function partialNumber({ baseHz, stiffness }: Series, hz: number): number
   return miss <= MAX_MISS_OF_SPACING && miss <= MAX_MISS_OF_PITCH * number ? number : null;
 }
 
-/** Of the stiffnesses listed, the one whose series on this note takes in the most. */
+/** Tries each listed stiffness on this note, and keeps the series that takes in the most. */
 function roughSeries(peaks: WeightedPeak[], noteHz: number): Series {
   const candidates = STIFFNESSES.map((stiffness) => ({
     baseHz: noteHz / Math.sqrt(1 + stiffness),

@@ -17,7 +17,7 @@ export interface Cursor {
   isPastEnd: boolean;
   /** The partials that the user has chosen, lowest first. Moving the cursor clears them. */
   selectedHz: number[];
-  /** Those, or else the strongest few. */
+  /** The selected partials, or else the strongest few. */
   markedHz: number[];
   moveTo(timeMs: number): void;
   toggle(hz: number): void;

@@ -13,9 +13,9 @@ export interface LabeledNote extends SpelledNote {
 }
 
 interface Pitches {
-  /** Those that sound together. */
+  /** The notes that sound together. */
   chord: LabeledNote[];
-  /** Those that follow it, one by one. */
+  /** The notes that follow the chord, one by one. */
   row: LabeledNote[];
 }
 

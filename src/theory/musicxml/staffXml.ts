@@ -11,7 +11,7 @@ import { element, type XmlNode } from './xml';
 
 interface StaffContext {
   meter: Meter;
-  /** Of a quarter. Every duration is a whole number of them. */
+  /** How many parts a quarter has. Every duration is a whole number of them. */
   divisions: number;
   /** From 1. A part's only staff needs none. */
   staffNumber: number | undefined;

@@ -52,7 +52,7 @@ function sampleRateIn(file: Bytes, timing: Chunk): number {
   return fields.getUint32(version === 1 ? TIME_SCALE_AT.version1 : TIME_SCALE_AT.version0);
 }
 
-/** The first sound track's. */
+/** Reads the format of the file's first sound track. */
 export function m4aFormat(file: Bytes): AudioFormat | null {
   const movie = descend(file, { start: 0, end: file.size }, 'moov');
   if (!movie) return null;

@@ -14,7 +14,7 @@ export type ConductorEvent = { tick: number } & (
 export interface MidiContent {
   /** A file that is timed in SMPTE frames counts ticks a second. */
   ticks: { count: number; per: 'quarter' | 'second' };
-  /** Every track's, in order of time. */
+  /** The events of all tracks together, in order of time. */
   events: ConductorEvent[];
 }
 
