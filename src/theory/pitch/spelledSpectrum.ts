@@ -48,13 +48,6 @@ function isNamed(input: Frequency): input is Pitch {
   return typeof input !== 'number';
 }
 
-/** Such a tone stands on the input's notehead, and so must have the same name. */
-function meetsInputInHz(hz: number, inputs: Frequency[]): boolean {
-  return inputs.some(
-    (input) => !isNamed(input) && Math.abs(centsBetween(input, hz)) <= REINFORCING_CENTS,
-  );
-}
-
 function isJustOver({ hz, harmonics }: ImpliedFundamental, inputsHz: number[]): boolean {
   return harmonics.every(
     (harmonic, index) => Math.abs(centsBetween(harmonic * hz, inputsHz[index])) < JUST_CENTS,
@@ -106,16 +99,22 @@ export function spellSpectrum(inputs: Frequency[], notation: Notation): SpelledS
     notation.spelling,
   );
 
-  function noteOf(hz: number, partial: SpelledNote | null): SpelledNote {
-    if (inputsHz.includes(hz)) return noteAt(inputs[inputsHz.indexOf(hz)], notation);
-    if (meetsInputInHz(hz, inputs)) return noteAt(hz, notation);
-    return hasNames && partial ? partial : noteAt(hz, { ...notation, spelling });
+  /** A tone on an input's notehead takes that input's name. Null for any other tone. */
+  function spellAsInput(hz: number): SpelledNote | null {
+    const distances = inputsHz.map((inputHz) => Math.abs(inputHz - hz));
+    const nearest = distances.indexOf(Math.min(...distances));
+    const cents = centsBetween(inputsHz[nearest], hz);
+    if (Math.abs(cents) > REINFORCING_CENTS) return null;
+    const input = inputs[nearest];
+    return noteAt(isNamed(input) ? { ...input, cents: input.cents + cents } : hz, notation);
   }
 
   function spell<T extends { hz: number }>(item: T): Spelled<T> {
     const spellsFromRoot = root && (hasNames || hasJustSigns);
     const partial = spellsFromRoot ? spellAsPartial(item.hz, root, notation) : null;
-    const note = noteOf(item.hz, partial);
+    const note =
+      spellAsInput(item.hz) ??
+      (hasNames && partial ? partial : noteAt(item.hz, { ...notation, spelling }));
     return { ...note, ...item, written: hasJustSigns && partial ? partial.written : note.written };
   }
 

@@ -24,6 +24,14 @@ it('names a fundamental as the input that sounds it, though another input has a 
   ]);
 });
 
+it.each([
+  ['2b−a', 'C#5 D5 Eb5', 'E♭5'],
+  ['c−b', 'Cb4 A3 A#4', 'C♭4'],
+])('names the %s of %s as the typed %s that it reinforces', (source, names, name) => {
+  const { tones } = spellSpectrum(typed(names), notation('semitone'));
+  expect(spelledName(tones.find((tone) => tone.source === source).nearest)).toBe(name);
+});
+
 it('names the seventh partial that a just E and G give rise to B♭', () => {
   const { tones } = spellSpectrum(typed('E4-13.7 G4+2'), notation('semitone'));
   expect(nameAndCents(tones.find(({ source }) => source === '2b−a').nearest)).toBe('B♭4 −31');
