@@ -32,7 +32,7 @@ export async function tap(element) {
 
 /** Lets no time pass, and waits for nothing. */
 export function tapAtOnce(element) {
-  fireEvent.press(element, { timeStamp: Date.now() });
+  fireEvent.press(element, { nativeEvent: { timestamp: Date.now() } });
 }
 
 export async function press(name, role = 'button') {

@@ -6,14 +6,18 @@ const DOUBLE_TAP_MS = 400;
 interface Tap {
   /** Names what must be done only once. */
   action?: string;
-  /** A key press has no place. */
-  place?: { pageX: number; pageY: number };
+  place: { pageX: number; pageY: number };
   /** When it happened. Its handler runs later if the first tap has kept the app busy. */
-  atMs?: number;
+  atMs: number;
 }
 
 function isNear(a: Tap['place'], b: Tap['place']): boolean {
-  return !!a && !!b && Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY) < sizes.touchTarget / 2;
+  return Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY) < sizes.touchTarget / 2;
+}
+
+function repeats(tap: Tap, first: Tap): boolean {
+  const isQuick = Math.abs(tap.atMs - first.atMs) < DOUBLE_TAP_MS;
+  return isQuick && (tap.action === first.action || isNear(tap.place, first.place));
 }
 
 /**
@@ -21,13 +25,10 @@ function isNear(a: Tap['place'], b: Tap['place']): boolean {
  * an action. That can land on another button, which the first half has moved under the finger.
  */
 export function watchDoubleTaps(): (tap: Tap) => boolean {
-  let first: Tap = {};
-  let firstMs = -Infinity;
+  let first: Tap | null = null;
   return (tap) => {
-    const { atMs = Date.now() } = tap;
-    const isQuick = Math.abs(atMs - firstMs) < DOUBLE_TAP_MS;
-    if (isQuick && (tap.action === first.action || isNear(tap.place, first.place))) return true;
-    if (tap.action !== undefined) [first, firstMs] = [tap, atMs];
+    if (first && repeats(tap, first)) return true;
+    if (tap.action !== undefined) first = tap;
     return false;
   };
 }

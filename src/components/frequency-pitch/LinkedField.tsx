@@ -36,7 +36,6 @@ export function LinkedField({
   return (
     <Pressable
       accessible={false}
-      tabIndex={-1}
       onPress={() => box.current?.focus()}
       style={[
         styles.card,

@@ -21,7 +21,7 @@ export function Touchable({ style, disabled, once, onPress, ...rest }: Props): R
 
   function press(tap: GestureResponderEvent): void {
     // Only a touch has the system's own timestamp. A press from a keyboard has React's.
-    const atMs = tap.nativeEvent?.timestamp ?? tap.timeStamp;
+    const atMs = tap.nativeEvent.timestamp ?? tap.timeStamp;
     if (!isSecondTap({ action: once, place: tap.nativeEvent, atMs })) onPress?.(tap);
   }
 
