@@ -1,7 +1,7 @@
 import type { Guide } from './guide';
 
-/** In an order in which none uses a word that comes after it. */
-const TERMS = [
+/** No meaning uses a word that is explained further down. */
+const GLOSSARY = [
   {
     word: /\bpivot/i,
     meaning:
@@ -21,5 +21,5 @@ const TERMS = [
 /** What a reader must know before reading `guide`. */
 export function meaningsFor({ answers, formula, tips, example }: Guide): string[] {
   const text = [answers, formula, ...tips, example.text].join(' ');
-  return TERMS.filter(({ word }) => word.test(text)).map(({ meaning }) => meaning);
+  return GLOSSARY.filter(({ word }) => word.test(text)).map(({ meaning }) => meaning);
 }

@@ -7,25 +7,25 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { FREE_MODULES_STAY, PAID_MODULE_COUNT, REFUNDED, trialEndDate } from './wording';
 
-interface Term {
+interface Fact {
   icon: IconName;
   title: string;
   detail: string;
 }
 
-const LOCKS_AGAIN: Term = {
+const LOCKS_AGAIN: Fact = {
   icon: 'lock-closed-outline',
   title: `Afterward these ${PAID_MODULE_COUNT} lock again`,
   detail: FREE_MODULES_STAY,
 };
 
-const REFUND: Term = {
+const REFUND: Fact = {
   icon: 'return-down-back-outline',
   title: 'The App Store took the unlock back',
   detail: REFUNDED,
 };
 
-function trialTerms(entitlement: Entitlement): Term[] {
+function trialFacts(entitlement: Entitlement): Fact[] {
   const daysLeft = trialDaysLeft(entitlement);
   if (entitlement.trialStartedAt === null) {
     const detail = `The trial simply ends after ${TRIAL_DAYS} days.`;
@@ -52,11 +52,11 @@ interface Props {
 
 /** What the trial means, said before it starts and after. */
 export function Offer({ entitlement }: Props): ReactNode {
-  const terms = [...(entitlement.wasRefunded ? [REFUND] : []), ...trialTerms(entitlement)];
+  const facts = [...(entitlement.wasRefunded ? [REFUND] : []), ...trialFacts(entitlement)];
   return (
-    <View style={styles.terms}>
-      {terms.map(({ icon, title, detail }) => (
-        <View key={title} accessible accessibilityLabel={`${title}. ${detail}`} style={styles.term}>
+    <View style={styles.facts}>
+      {facts.map(({ icon, title, detail }) => (
+        <View key={title} accessible accessibilityLabel={`${title}. ${detail}`} style={styles.fact}>
           <Icon name={icon} size={18} />
           <View style={styles.words}>
             <Text variant="strong">{title}</Text>
@@ -69,13 +69,13 @@ export function Offer({ entitlement }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  terms: {
+  facts: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.sm,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  term: { flexDirection: 'row', gap: spacing.md },
+  fact: { flexDirection: 'row', gap: spacing.md },
   words: { flex: 1 },
 });

@@ -1,3 +1,5 @@
+import { cosinesOf } from '../transforms';
+
 /**
  * The share of a frame's power that lies near a harmonic of the period `lag`. Unlike a
  * `PartialProbe`, it counts a partial that wavers or beats.
@@ -22,9 +24,7 @@ function squaredMagnitude(samples: Float64Array, taper: Float64Array, lag: numbe
 export function createShareProbes(
   sampleCount: number,
 ): (samples: Float64Array, signalDb: number) => ShareProbe {
-  const hann = new Float64Array(sampleCount).map(
-    (_, index) => (1 - Math.cos((2 * Math.PI * index) / sampleCount)) / sampleCount,
-  );
+  const hann = cosinesOf(sampleCount).map((cosine) => (1 - cosine) / sampleCount);
   return (samples, signalDb) => (lag, harmonic) =>
     (2 * squaredMagnitude(samples, hann, lag / harmonic)) / 10 ** (signalDb / 10);
 }

@@ -9,21 +9,16 @@ const PLAYBACK_DECIMALS = 6;
 /** MuseScore prints a mark of its own for a tempo that has no text at all. */
 const BLANK_WORDS = element('words', '\u00A0');
 
-/** @example '♩ = 90' */
-export function markText({ unit, bpm }: MetronomeMark): string {
-  return tempoText(unit, bpm);
-}
-
 function beatUnitXml({ division, dotted }: NoteValue): XmlNode[] {
   const unit = element('beat-unit', noteName({ division }));
   return dotted ? [unit, element('beat-unit-dot')] : [unit];
 }
 
 /** Notation programs drop a tuplet from a metronome mark, so here and below it goes in words. */
-function metronomeXml(mark: MetronomeMark): XmlNode {
-  return mark.unit.tuplet
-    ? element('words', markText(mark))
-    : element('metronome', [...beatUnitXml(mark.unit), element('per-minute', formatBpm(mark.bpm))]);
+function metronomeXml({ unit, bpm }: MetronomeMark): XmlNode {
+  return unit.tuplet
+    ? element('words', tempoText(unit, bpm))
+    : element('metronome', [...beatUnitXml(unit), element('per-minute', formatBpm(bpm))]);
 }
 
 function equationXml(pivot: Pivot): XmlNode {

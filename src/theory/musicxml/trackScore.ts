@@ -2,9 +2,9 @@ import { lowestTerms } from '../exact';
 import { formatDecimal } from '../format';
 import { pulseCount, quartersIn, type Meter } from '../time/meter';
 import { itemTicks, WRITTEN_VALUES } from '../time/rhythm/tree';
+import { tempoText } from '../time/tempo';
 import type { TempoChange } from '../time/track/clickTrack';
 import type { TimedBar, TimedTrack } from '../time/track/timing';
-import { markText } from './directionXml';
 import { steadyTempo, type Direction, type Measure, type Score, type ScoreNote } from './score';
 
 /**
@@ -36,7 +36,7 @@ function rampDirections(bar: TimedBar, endBpm: number, opensRow: boolean): Direc
   const change = endBpm > bpm ? 'accel.' : 'rit.';
   return [
     { kind: 'tempo', quartersPerMinute, mark: { unit, bpm } },
-    { kind: 'words', text: `${change} to ${markText({ unit, bpm: endBpm })}` },
+    { kind: 'words', text: `${change} to ${tempoText(unit, endBpm)}` },
   ];
 }
 
