@@ -27,7 +27,7 @@ export default function OpenInSheet(): ReactNode {
   const origin = { meter, inputs: store.get(moduleById(from as ModuleId).inputs) };
 
   function valueFor(to: ModuleId, taken: HandoverKind): string {
-    // The names that come with a ratio are those of its notes.
+    // `names` spells frequencies, and a ratio is not one.
     if (!names || taken === 'ratio') return offered[taken];
     // A module may keep an A4 of its own.
     const receiver = { ...store.get(appSettings), ...store.get(moduleById(to).inputs) };

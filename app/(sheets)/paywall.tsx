@@ -28,7 +28,7 @@ export default function PaywallSheet(): ReactNode {
 
   const leave = useEffectEvent(() => {
     if (requested) openModule(requested.id, values);
-    // The router waits its turn. The stack is gaining the unlocked routes, and would undo `close`.
+    // Not `close`, which acts at once and is undone as the stack gains the unlocked routes.
     else router.back();
   });
 

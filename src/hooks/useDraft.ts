@@ -27,7 +27,7 @@ export interface Draft<T, Typed = string> {
   drop(): void;
 }
 
-/** Holds what is typed until it is committed, as it also is on leaving the screen or the app. */
+/** Holds what is typed until it is committed. Leaving the screen or the app commits it too. */
 export function useDraft<T, Typed = string>({
   value,
   parse,
@@ -62,7 +62,7 @@ export function useDraft<T, Typed = string>({
   }
 
   const leave = useEffectEvent(commit);
-  // Half-typed text is still in its box after a look at the score in another app.
+  // Unlike `commit`, this keeps half-typed text through a look at the score in another app.
   const leaveApp = useEffectEvent(submit);
   useEffect(() => {
     if (!isOpen) return;

@@ -5,7 +5,7 @@ import { showError } from '@/src/services/toasts';
 import { commitDrafts } from './openDrafts';
 import { useStored } from './useStored';
 
-/** Give a function where the change builds on a value that is perhaps still being typed. */
+/** Any typing is committed first. To build on what was typed, give the change as a function. */
 type Commit<V> = (change: Partial<V> | ((current: V) => Partial<V>)) => void;
 
 /** A module's committed inputs, or the settings, and the function that commits a change to them. */

@@ -89,7 +89,7 @@ function glyphsOf(pitch: SpelledPitch): Glyph[] {
   return alteration === 0 && higher.length > 0 ? higher : [...higher, accidental];
 }
 
-/** A natural, for a pitch that needs nothing else. */
+/** A pitch with no other sign gets a natural. */
 export function signsOf(pitch: SpelledPitch): Signs {
   const signs: Signs = { glyphs: [], width: -SPACES_BETWEEN_GLYPHS, below: 0, above: 0 };
   for (const [code, left, right, below, above] of glyphsOf(pitch)) {

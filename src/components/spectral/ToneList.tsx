@@ -13,7 +13,7 @@ import { RemoveButton } from '../ui/RowButtons';
 import { SectionBar } from '../ui/SectionBar';
 import { Text } from '../ui/Text';
 
-/** The inputs in the side panel: each as it was typed, and beside it the other way to tell it. */
+/** The inputs in the side panel: each as it was typed, with its pitch name or its Hz beside it. */
 export function ToneList(): ReactNode {
   const { tones, canAdd, canRemove, edit, add, remove } = useInputTones();
   return (

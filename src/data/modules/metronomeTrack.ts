@@ -32,7 +32,7 @@ export const trackFields = {
   clicks: clicksField,
 };
 
-/** A start or a loop goes with its bars, or it would come back when the track grew again. */
+/** Fits the start and the loop to a new track, so that neither comes back if it grows again. */
 export function trackConsequences({ track }: Change, current: MetronomeValues): Change {
   return track && readTrack(track).ok ? practiceRange({ ...current, track }) : {};
 }

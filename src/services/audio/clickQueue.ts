@@ -5,7 +5,7 @@ import { createClickBank } from '@/src/dsp/clickSynthesis';
 import { currentFrame, frameAhead, frameSeconds, REACTION_SECONDS } from './audioClock';
 
 const BLOCK_FRAMES = 8192;
-/** With the block that overruns it and a cut before it, a fill stays within one frame of the screen. */
+/** A fill starts no new block after this long, so that it ends within one frame of the screen. */
 const MIXING_MS = 6;
 
 /** Mixed clicks, waiting end to end on the audio clock. Every frame here is the context's. */

@@ -7,9 +7,9 @@ const SEPARATED_TIMECODE = /(?<!\d[:.]?)\d\d?([:;.])\d\d?\1\d\d?[:;.]\d\d?(?![:.
 const PACKED_TIMECODE = /(?<![\w.])\d{7,8}(?![\w.])/g;
 const FIVE_WITH_SEMICOLONS = /\b(\d\d?;){4}\d\d?\b/;
 const BROKEN_TIMECODE = /[\w:.]*(\d:\d|\d[.;]\d\d[.;]\d\d|\d{6})[\w:.]*/;
-/** Stricter than that, since a name may end in 10:30 or 3:2. */
+/** Stricter than `BROKEN_TIMECODE`, since a name may end in 10:30 or 3:2. */
 const BROKEN_IN_TIME = /(\w\w?[:.]\w+[:.]\d[\w:.]*)(\W|to|out)+$/i;
-/** A title may have one, perhaps with a time of day. */
+/** A list's title may hold a date and a time of day, which are no timecode. */
 const DATE = /(\d{4}(-\d\d){2}|(\d\d?[-./]){2}\d{4})([ T,]+\d\d?(:\d\d){1,2}(?![:\d]))?/g;
 
 /** In a note: "… – …", "from … to …" or "In: … Out: …". */

@@ -102,7 +102,7 @@ export function primePowersOf({ n, d }: Fraction): PrimePower[] | null {
   return primePowers(divide(factorize(n), factorize(d)));
 }
 
-/** Two terms share a factor only if their bases do, and without their powers those are often short. */
+/** Looks for a common factor with the powers left off, which is far quicker than with them. */
 function isSurelyReduced(factors: Factors): boolean {
   if (primePowers(factors) !== null) return true;
   const bases = new Map([...factors].map(([base, power]) => [base, Math.sign(power)]));

@@ -54,7 +54,7 @@ export function nearestPitch(hz: number, a4Hz: number): Pitch {
   return nearestKey({ midi: 0, cents: Math.round(hzToMidi(hz, a4Hz) * 100 * 1e8) / 1e8 });
 }
 
-/** A frequency every way that it can be told: its Hz, its nearest note and its cents. */
+/** A frequency's Hz, its nearest note and its cents. */
 export function readFrequency(frequency: Frequency, a4Hz: number): Pitch & { hz: number } {
   const hz = frequencyToHz(frequency, a4Hz);
   return { hz, ...nearestPitch(hz, a4Hz) };

@@ -46,7 +46,7 @@ export function degreeLabel({ form, text, cents }: Degree): string {
   return form === 'cents' ? `${formatDecimal(cents, 3)}¢` : text.replace(/(\d{5})\d\d+/g, '$1…');
 }
 
-/** A list may open with the root. So where the first degree is itself a unison, this one does. */
+/** A leading unison is read back as the root, so a scale that opens with one gets two. */
 export function degreesText(degrees: Degree[], separator = ','): string {
   const listed = degrees[0].cents === 0 ? [ROOT, ...degrees] : degrees;
   return listed.map(({ text }) => text).join(separator);

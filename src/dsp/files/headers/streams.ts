@@ -4,7 +4,7 @@ import { frameChannels } from './aacChannels';
 import type { AudioFormat } from './format';
 
 const ID3 = { sizeAt: 6, headerBytes: 10 };
-/** No real file has more, and a corrupt one could be nothing else. */
+/** No real file has more, but a corrupt one could be tags from end to end. */
 const MAX_TAGS = 16;
 /** Some taggers leave padding between their tag and the first frame. */
 const MAX_PADDING_BYTES = 16_384;
