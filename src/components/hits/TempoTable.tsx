@@ -12,7 +12,8 @@ import { Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
 import { describeCatch, describeFit, tempoFigure, worstFigure } from './words';
 
-const ROOM_FOR_NAMES = 28;
+/** In letters: what two lines hold after "Misses", beside a Start column. */
+const ROOM_FOR_MISSES = 20;
 
 const BPM: Column<CueFit> = {
   title: 'BPM',
@@ -43,7 +44,7 @@ const CAUGHT: Column<CueFit> = {
           numberOfLines={2}
           style={styles.words}
         >
-          {describeCatch(fit, ROOM_FOR_NAMES)}
+          {describeCatch(fit, ROOM_FOR_MISSES)}
         </Text>
       </>
     );

@@ -49,16 +49,18 @@ export function describePlace(hit: PlacedHit, toleranceFrames: number): string {
 }
 
 /**
- * Names the missed hits if that takes at most `room` letters, and otherwise gives their numbers.
+ * Tells as much of the missed hits as `room` letters hold: their names, numbers or count.
  *
- * @example 'All 5', 'Misses “She turns”', 'Misses hits 1, 2, 4 and 7'
+ * @example 'All 5', 'Misses “She turns”', 'Misses hits 1, 2, 4 and 7', 'Misses 18 hits'
  */
 export function describeCatch(fit: CueFit, room = 100): string {
   const missed = missedHits(fit);
   if (missed.length === 0) return `All ${fit.hits.length}`;
   const titles = formatList(missed.map(({ title }) => `“${title}”`));
-  const numbers = formatList(missed.map(({ number }) => number));
-  return `Misses ${titles.length <= room ? titles : `${missed.length > 1 ? 'hits' : 'hit'} ${numbers}`}`;
+  const noun = missed.length > 1 ? 'hits' : 'hit';
+  const numbers = `${noun} ${formatList(missed.map(({ number }) => number))}`;
+  const fitting = [titles, numbers].find(({ length }) => length <= room);
+  return `Misses ${fitting ?? formatCount(missed.length, 'hit')}`;
 }
 
 /** For a chip. @example 'All 5', 'Misses hit 2', 'Misses 3 hits' */
