@@ -99,6 +99,15 @@ it('falls silent when another tempo is chosen', async () => {
   expect(audio.soundingIds()).toEqual([]);
 });
 
+it('stays by the chosen tempo when a hit moves a frame', async () => {
+  await launch(CUE);
+  await press(/^135.50 BPM/);
+  await press('Edit Cut to black');
+  await type('Timecode', '01:02:57:08');
+  await press('Done');
+  expect(screen.getByLabelText('Tempo ranked 2: 135.44')).toBeOnTheScreen();
+});
+
 it('copies columns in which a name stays text', async () => {
   const { sharing } = await launch('/duration?frameRate=24&bpmRange=120&hits=01:00:04:23,%3DA1');
   await press('Copy');

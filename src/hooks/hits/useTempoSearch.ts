@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { cueSearch, type CueSearch } from '@/src/data/cueSetup';
+import type { TempoChoice } from '@/src/data/fields/cueFields';
 import { durationInputs } from '@/src/data/modules/duration';
 import {
   estimatedSearchMs,
@@ -14,6 +15,8 @@ import { useSlicedJob } from '../useSlicedJob';
 
 /** Clearing the screen for a progress bar, and filling it again, takes longer than this. */
 const QUICK_SEARCH_MS = 50;
+/** Moving a hit by a few frames turns 117.55 into 117.58, which is still the tempo that was chosen. */
+const SAME_TEMPO_WITHIN_BPM = 0.5;
 
 export interface TempoSearch {
   /** The best first. There are none while the search runs. */
@@ -49,6 +52,14 @@ function useFits(search: CueSearch | null): Pick<TempoSearch, 'fits' | 'progress
   return { fits: result.map((answer) => fitCue(search.cue, search.query, answer)), progress: null };
 }
 
+/** The chosen tempo if it is listed, or else the best one that is nearly the same. */
+function findChosen(fits: CueFit[], { bpm, startShiftFrames }: TempoChoice): CueFit | undefined {
+  return (
+    fits.find((fit) => fit.bpm === bpm && fit.startShiftFrames === startShiftFrames) ??
+    fits.find((fit) => Math.abs(fit.bpm - bpm) <= SAME_TEMPO_WITHIN_BPM)
+  );
+}
+
 /** The chosen tempo is selected whenever the search lists it, and otherwise the best one is. */
 export function useTempoSearch(): TempoSearch {
   const [values, change] = useInputs(durationInputs);
@@ -60,10 +71,7 @@ export function useTempoSearch(): TempoSearch {
     [frameRate, start, meter, hits, bpmRange, grid, tolerance, moveStart],
   );
   const { fits, progress } = useFits(checked.ok ? checked.value : null);
-  const chosen = fits.find(
-    ({ bpm, startShiftFrames }) =>
-      bpm === chosenTempo?.bpm && startShiftFrames === chosenTempo.startShiftFrames,
-  );
+  const chosen = chosenTempo && findChosen(fits, chosenTempo);
 
   function select({ bpm, startShiftFrames }: CueFit): void {
     change({ chosenTempo: { bpm, startShiftFrames } });
