@@ -23,6 +23,14 @@ it('marks an offset that a new rate does not have', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/There is no frame 27 at 24/);
 });
 
+it('rounds a duration in frames for its cell and its working', async () => {
+  await launch('/duration?frameRate=29.97&count=20');
+  await edit('Duration', '298 fr');
+  // 298 × 1001 ÷ 30 is 9943.2666… ms.
+  expect(button('Duration')).toHaveAccessibilityValue({ text: '9943.27 ms' });
+  expect(screen.getByText('60000 × 20 ÷ 9943.267 = 120.685')).toBeOnTheScreen();
+});
+
 it('copies the length of the note that was tapped', async () => {
   const { sharing } = await launch('/duration');
   await press(/^triplet eighth/);

@@ -11,8 +11,8 @@ import { Text } from '../ui/Text';
 
 const MARK_WIDTH = 80;
 const AXIS_Y = 38;
-/** A duration far past every note is drawn just past the last. */
-const DRAWN_SHARES = { min: -0.06, max: 1.06 };
+/** The notes keep this far from the line's ends, where a duration far beyond them all is drawn. */
+const END_PERCENT = 5;
 
 interface Props {
   durationMs: number;
@@ -27,7 +27,8 @@ export function NearbyNotes({ durationMs, notes }: Props): ReactNode {
   const spanMs = Math.max(...lengthsMs) - shortestMs;
 
   function at(ms: number): ViewStyle {
-    return { left: `${100 * clamp((ms - shortestMs) / spanMs, DRAWN_SHARES)}%` };
+    const percent = END_PERCENT + ((100 - 2 * END_PERCENT) * (ms - shortestMs)) / spanMs;
+    return { left: `${clamp(percent, { min: 0, max: 100 })}%` };
   }
 
   return (

@@ -10,7 +10,8 @@ import { formatMoment, msToFrames, rateName, type RateId } from '@/src/theory/ti
 
 /** @example '60000 × 3/2 ÷ 900 = 100' */
 export function solverWorking(durationMs: number, beats: Fraction): string {
-  return `60000 × ${beats.toFraction()} ÷ ${durationMs} = ${formatBpm(solveTempo(durationMs, beats))}`;
+  const bpm = formatBpm(solveTempo(durationMs, beats));
+  return `60000 × ${beats.toFraction()} ÷ ${formatDecimal(durationMs, 3)} = ${bpm}`;
 }
 
 /** Beats are decimals, as a spreadsheet takes 1/3 for a date. */
@@ -31,6 +32,7 @@ export function durationText(inputs: DurationValues, table: NoteLength[]): strin
   const rateId = rateOf(inputs);
   const from = formatMoment(offsetMs(offset, rateId), rateId);
   const solved = NOTES_BY_ID[inputs.note];
+  const length = `${formatDecimal(duration, 3)} ms`;
   const [closest] = byCloseness(table, duration);
   return [
     'Duration',
@@ -40,7 +42,7 @@ export function durationText(inputs: DurationValues, table: NoteLength[]): strin
         `${capitalize(noteName(note))}: ${formatDecimal(ms, 2)} ms, ends at ${timecode}`,
     ),
     '',
-    `The tempo for ${count} × ${noteName(solved)} in ${duration} ms: ${solverWorking(duration, noteBeats(solved).mul(count))}`,
-    `Closest to ${duration} ms: ${noteName(closest.note)} (difference ${formatSigned(duration - closest.ms, 1)} ms)`,
+    `The tempo for ${count} × ${noteName(solved)} in ${length}: ${solverWorking(duration, noteBeats(solved).mul(count))}`,
+    `Closest to ${length}: ${noteName(closest.note)} (difference ${formatSigned(duration - closest.ms, 1)} ms)`,
   ].join('\n');
 }

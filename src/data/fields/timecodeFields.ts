@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatDecimal } from '@/src/theory/format';
 import { parseNumber } from '@/src/theory/parse/number';
 import { refuse, type Parsed } from '@/src/theory/parse/parsed';
 import { parseTime, type TimeRule } from '@/src/theory/parse/time';
@@ -156,6 +157,7 @@ export function durationField(rateId?: RateId): TypedField<number> {
     help: 'The time that the notes must fill.',
     hint: 'Such as 900, 12.4 s or 1:12.5.',
     presets: ['250', '500', '1 s', '2 s', '10 s'],
+    format: (ms) => `${formatDecimal(ms, 2)} ms`,
   };
   if (!rateId) return field;
   return {
