@@ -20,6 +20,8 @@ interface Rules<V> {
   linkConflict?(change: Partial<V>, current: V): string | null;
   /** The inputs that a shared link and a saved item hold, where that is not all of them. */
   portable?(values: V): Partial<V>;
+  /** Inputs that can change while it stays the same piece of work, as a track's speed can. */
+  incidental?: string[];
   /** The phrases that tell a saved item from its neighbors. `shown` gives an input as its cell does. */
   summary?(values: V, shown: (name: keyof V & string) => string): (string | false)[];
   /** What to call these inputs when they are saved, in place of the module's name. */
@@ -49,9 +51,11 @@ export function portableValues(inputs: Inputs, values: Values): Values {
   return inputs.portable?.(values) ?? values;
 }
 
-/** Whether `current` agrees with every one of `values`. */
-export function hasValues(current: Values, values: Values): boolean {
-  return Object.keys(values).every((name) => isEqual(values[name], current[name]));
+/** Whether `current` agrees with every one of `values` that is not `ignored`. */
+export function hasValues(current: Values, values: Values, ignored: string[] = []): boolean {
+  return Object.keys(values).every(
+    (name) => ignored.includes(name) || isEqual(values[name], current[name]),
+  );
 }
 
 function viewShowing({ views = {} }: Inputs, change: Values, current: Values): Values {

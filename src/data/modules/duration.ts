@@ -168,6 +168,7 @@ export const durationInputs = moduleInputs<DurationValues>(
       const ofOtherView = values.view === 'hits' ? tableFields : cueFields;
       return Object.fromEntries(Object.entries(values).filter(([name]) => !(name in ofOtherView)));
     },
+    incidental: ['bpmRange', 'grid', 'tolerance', 'moveStart', 'chosenTempo'],
     summary({ view, frameRate, hits, meter, offset, duration, count, note }, shown) {
       const rate = frameRate !== 'none' && `${shown('frameRate')} fps`;
       if (view === 'hits') {

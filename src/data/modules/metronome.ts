@@ -139,6 +139,7 @@ export const metronomeInputs = moduleInputs<MetronomeValues>(
       const { rampStartBpm, rampEndBpm, rampBars, rampCurve, ...steady } = heard;
       return { ...(values.ramp ? heard : steady), accents: valuesToSetup(values).accents };
     },
+    incidental: ['startBar', 'loop', 'speed', 'clicks', 'sound', 'countInBars'],
     summary(values, shown) {
       if (values.view === 'track') return trackSummary(values);
       const setup = valuesToSetup(values);

@@ -1,6 +1,6 @@
 import { hasValues } from '@/src/data/inputs';
 import { moduleById, type ModuleId } from '@/src/data/modules';
-import { savedWork } from '@/src/data/savedWork';
+import { savedWork, type SavedWork } from '@/src/data/savedWork';
 import { shelfOf } from '@/src/data/shelves';
 import type { Store } from '../storage/store';
 
@@ -16,11 +16,21 @@ export function fileName(title: string, extension: string): string {
   return `${madeFit(title)}.${extension}`;
 }
 
+/** The saved item with the module's inputs, or else one that differs only in incidental ones. */
+function matchingItem(store: Store, moduleId: ModuleId): SavedWork | undefined {
+  const { inputs } = moduleById(moduleId);
+  const { valuesOf } = shelfOf(moduleId);
+  const current = store.get(inputs);
+  const items = store.get(savedWork(moduleId));
+  return (
+    items.find((item) => hasValues(current, valuesOf(item))) ??
+    items.find((item) => hasValues(current, valuesOf(item), inputs.incidental))
+  );
+}
+
 /** While a module's inputs match a saved item, its name leads the file's: 'Trio - Click track.mid'. */
 export function withSavedName(store: Store, moduleId: ModuleId, name: string): string {
-  const current = store.get(moduleById(moduleId).inputs);
-  const { valuesOf } = shelfOf(moduleId);
-  const item = store.get(savedWork(moduleId)).find((each) => hasValues(current, valuesOf(each)));
+  const item = matchingItem(store, moduleId);
   if (!item) return name;
 
   const lead = madeFit(item.name);
