@@ -1,7 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { durationInputs, EXAMPLE_CUE } from '@/src/data/modules/duration';
 import { changeInputs } from '@/src/services/storage/changeInputs';
-import { button, choose, edit, leaveApp, press, pressInBar, settle, type } from '../actions';
+import {
+  button,
+  choose,
+  edit,
+  followLink,
+  leaveApp,
+  press,
+  pressInBar,
+  settle,
+  type,
+} from '../actions';
 import { launch } from '../launch';
 import { readMidi } from '../midi';
 
@@ -106,6 +116,25 @@ it('stays by the chosen tempo when a hit moves a frame', async () => {
   await type('Timecode', '01:02:57:08');
   await press('Done');
   expect(screen.getByLabelText('Tempo ranked 2: 135.44')).toBeOnTheScreen();
+});
+
+describe('the next cue, after a tempo was chosen,', () => {
+  it('starts on its best tempo when it is typed', async () => {
+    await launch(CUE);
+    await press(/^135.50 BPM/);
+    await press('Remove all');
+    await press('New cue');
+    await type('Spotting list', '01021412\n01022305\n01023118\n01024402\n01025708');
+    await press('Done');
+    expect(screen.getByLabelText('Best tempo: 131.83')).toBeOnTheScreen();
+  });
+
+  it('starts on its best tempo when it comes by a link', async () => {
+    await launch(CUE);
+    await press(/^135.50 BPM/);
+    await followLink('/duration?hits=01021412,01022305,01023118,01024402,01025708');
+    expect(screen.getByLabelText('Best tempo: 131.83')).toBeOnTheScreen();
+  });
 });
 
 it('copies columns in which a name stays text', async () => {

@@ -156,7 +156,10 @@ export const durationInputs = moduleInputs<DurationValues>(
       // The table shows the solver's note, but the solver does not follow the table.
       ...(change.note && { cell: change.note }),
       ...rateConsequences(change, current),
+      ...(change.hits?.length === 0 && { chosenTempo: null }),
     }),
+    // A cue starts on its best tempo, unless its link chooses another.
+    rewriteParams: (params) => ('hits' in params ? { chosenTempo: 'none', ...params } : params),
     linkConflict(change, current) {
       const values = { ...current, ...change };
       const cue = (change.start || change.hits) && cueOf(values);
