@@ -3,6 +3,8 @@ import { FlatList, StyleSheet, type StyleProp, type ViewStyle } from 'react-nati
 
 /** About as many as the tallest window shows under a stage. */
 const FIRST_ROWS = 17;
+/** The list scrolls no further than it has drawn, so with fewer a flick would stop short. */
+const SCREENS_DRAWN = 5;
 
 interface Props {
   children: ReactNode;
@@ -22,10 +24,11 @@ export function Pane({ children, grows, rows, footer, paddingBottom, style }: Pr
       ListHeaderComponent={<>{children}</>}
       ListHeaderComponentStyle={grows && styles.growing}
       data={rows}
+      keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => item}
       ListFooterComponent={<>{footer}</>}
       initialNumToRender={FIRST_ROWS}
-      windowSize={2}
+      windowSize={SCREENS_DRAWN}
       alwaysBounceVertical={false}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
