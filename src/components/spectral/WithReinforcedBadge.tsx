@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
 });

@@ -36,27 +36,41 @@ const COLUMNS: Column<Spelled<CombinationTone>>[] = [
 
 const MICROTONE_COLUMNS: typeof COLUMNS = [...COLUMNS, WRITTEN_COLUMN];
 
-/** Every combination tone under its kind, where there is room for two columns. */
+/**
+ * Every combination tone under its kind, where there is room for two columns. A line is as tall as
+ * its taller half, so a section's bar must not stand beside a row.
+ */
 export function combinationRows(
   { tones }: SpelledSpectrum,
   hasMicrotones: boolean,
 ): ReactElement[] {
-  function rowsOf(kind: CombinationKind): ReactElement[] {
-    const items = tones.filter((tone) => tone.kind === kind);
-    const bar = <SectionBar key={kind} title={KIND_TITLES[kind]} note="Hz" />;
-    if (items.length === 0) return [bar, <Hint key="none">None: the inputs are in unison.</Hint>];
-    const rows = toneRows({
-      hideHeader: !hasMicrotones,
+  function barOf(kind: CombinationKind): ReactElement {
+    return <SectionBar key={kind} title={KIND_TITLES[kind]} />;
+  }
+
+  function tableOf(items: Spelled<CombinationTone>[]): ReactElement[] {
+    return toneRows({
+      hideHeader: items.length === 0,
       columns: hasMicrotones ? MICROTONE_COLUMNS : COLUMNS,
       items,
       describe: describeTone,
       nameOf: ({ source }) => source,
     });
-    return [bar, ...rows];
   }
 
+  function sectionOf(kind: CombinationKind): ReactElement[] {
+    const items = tones.filter((tone) => tone.kind === kind);
+    return items.length > 0
+      ? [barOf(kind), ...tableOf(items)]
+      : [barOf(kind), <Hint key="none">None: the inputs are in unison.</Hint>];
+  }
+
+  const secondOrder = tones.filter(({ kind }) => kind === 'secondOrder');
+  const half = Math.ceil(secondOrder.length / 2);
   return [
-    ...rowsSideBySide([...rowsOf('difference'), ...rowsOf('sum')], rowsOf('secondOrder')),
+    ...rowsSideBySide(sectionOf('difference'), sectionOf('sum')),
+    barOf('secondOrder'),
+    ...rowsSideBySide(tableOf(secondOrder.slice(0, half)), tableOf(secondOrder.slice(half))),
     <Hint key="footnote">{TABLE_FOOTNOTE}</Hint>,
   ];
 }
