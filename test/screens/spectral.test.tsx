@@ -103,6 +103,14 @@ describe('input tones', () => {
     expect(button(/^Tone a, 550 Hz/)).toBeOnTheScreen();
   });
 
+  it('keeps the same notes selected when one is removed', async () => {
+    const { audio } = await launch('/spectral?tones=400,500,700&chord=selected&selected=b,c-b,a+b');
+    await press('Remove tone a');
+    await press('Play selected');
+
+    expect(audio.tonesHz()).toEqual([200, 500]);
+  });
+
   it('removes a tone from its sheet on a phone', async () => {
     await launch('/spectral', PHONE);
     await press('Tone b');

@@ -1,4 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
+import { sourcesWithout } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { nameAndCents } from '@/src/theory/pitch/names';
 import { inSemitones } from '@/src/theory/pitch/spelledNote';
@@ -48,6 +50,17 @@ export const spectralInputs = moduleInputs(
     playback: playbackField,
   },
   {
+    // Removing a tone letters the later ones afresh, and the selection must stay on its notes.
+    // It also frees 'f', which is selected so that an added tone joins the chord.
+    consequences({ tones }, current) {
+      const removed = current.tones.findIndex((_, index) =>
+        isEqual(
+          tones,
+          current.tones.filter((_, at) => at !== index),
+        ),
+      );
+      return removed < 0 ? {} : { selected: [...sourcesWithout(current.selected, removed), 'f'] };
+    },
     summary: (_, shown) => [shown('tones')],
     result({ tones }, reference) {
       const [first] = spellSpectrum(tones, inSemitones(reference)).fundamentals;

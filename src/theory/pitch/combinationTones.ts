@@ -45,6 +45,19 @@ export function toneLetter(index: number): string {
   return String.fromCharCode('a'.charCodeAt(0) + index);
 }
 
+/**
+ * The same tones, as they are named once an input is removed. Those that came from it are gone.
+ * @example sourcesWithout(['a', 'b', 'c−b'], 0) // ['a', 'b−a']
+ */
+export function sourcesWithout(sources: string[], inputIndex: number): string[] {
+  const removed = toneLetter(inputIndex);
+  const letterAfresh = (letter: string): string =>
+    letter > removed ? String.fromCharCode(letter.charCodeAt(0) - 1) : letter;
+  return sources
+    .filter((source) => !source.includes(removed))
+    .map((source) => source.replace(/[a-z]/g, letterAfresh));
+}
+
 function isWithin(cents: number, aHz: number, bHz: number): boolean {
   return Math.abs(centsBetween(aHz, bHz)) <= cents;
 }
