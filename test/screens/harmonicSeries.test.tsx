@@ -47,6 +47,15 @@ describe('the series', () => {
     expect(screen.queryByRole('button', { name: note(3) })).toBeNull();
   });
 
+  it.each([
+    ['mode=subharmonic', '4 selected partials lie under 20 Hz. Raise the fundamental.'],
+    ['fundamental=3000', '1 selected partial lies over 20,000 Hz. Lower the fundamental.'],
+  ])('says why partials 4 to 7 do not all sound with %s', async (params, reason) => {
+    await launch(`/harmonic-series?${params}`);
+
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
   it('refuses more than 64 partials', async () => {
     await launch(A2);
     await press('Partials');

@@ -7,6 +7,7 @@ import { PartialsBar } from '@/src/components/harmonic-series/PartialsBar';
 import { SeriesControls } from '@/src/components/harmonic-series/SeriesControls';
 import { SeriesStaff } from '@/src/components/harmonic-series/SeriesStaff';
 import { harmonicSeriesText } from '@/src/components/harmonic-series/shareText';
+import { SilentNotice } from '@/src/components/harmonic-series/SilentNotice';
 import { usePartialsTable } from '@/src/components/harmonic-series/usePartialsTable';
 import { Button } from '@/src/components/ui/Button';
 import { PlayButton } from '@/src/components/ui/PlayButton';
@@ -27,6 +28,7 @@ export default function HarmonicSeriesScreen(): ReactNode {
   const { wide, compact, cramped } = useLayout();
   const selection = series.filter(({ number }) => selected.includes(number));
   const audible = selection.filter(({ hz }) => isAudible(hz));
+  const silentCount = selection.length - audible.length;
   const sound = useChordSound('harmonic-series/selected', audible, playback);
 
   return (
@@ -48,6 +50,7 @@ export default function HarmonicSeriesScreen(): ReactNode {
           onSelect={(numbers) => change({ selected: numbers })}
         />
       }
+      aboveActions={silentCount > 0 && <SilentNotice count={silentCount} mode={mode} />}
       actions={
         <>
           <PlayButton
