@@ -63,6 +63,15 @@ describe('typing', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('dims the result so far after an operator, and not an older one', async () => {
+    await launch('/ratio');
+    await pressEach('Clear', '3/2', 'Multiply');
+
+    expect(
+      screen.getByText('Just perfect fifth', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('points out an unclosed bracket at the equals key', async () => {
     await launch('/ratio');
     await type('Expression', '(3/2');

@@ -7,7 +7,7 @@ import { useDraft } from '../useDraft';
 import { useInputs } from '../useInputs';
 
 export interface RatioEntry extends Entry {
-  /** Whose result to show: the text if it has one, and otherwise the committed expression. */
+  /** Whose result to show: the text if it has one, and otherwise the last text that had one. */
   expression: string;
   /** Why the text has no result. */
   trouble: { message: string; unfinished?: boolean } | null;
@@ -39,6 +39,10 @@ export function useRatioEntry(): RatioEntry {
   // Text that was not typed here, as after Undo or a link, starts with the cursor at its end.
   if (!draft.typed && entry.text !== expression) setEntry(entryBetween(expression));
 
+  // Otherwise each operator, until its number follows, would flash the committed result.
+  const [lastReadable, setLastReadable] = useState(expression);
+  if (evaluation.ok && lastReadable !== draft.value) setLastReadable(draft.value);
+
   function edit(update: (entry: Entry) => Entry): void {
     markTyping(true);
     setEntry((last) => (last.isAfterEquals ? afterEquals(last.text, update(last)) : update(last)));
@@ -56,7 +60,7 @@ export function useRatioEntry(): RatioEntry {
   return {
     text: entry.text,
     selection: entry.selection,
-    expression: draft.value,
+    expression: lastReadable,
     trouble: evaluation.ok ? null : evaluation,
     edit,
     select: (selection) => setEntry((last) => ({ ...last, selection })),
