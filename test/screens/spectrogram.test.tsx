@@ -186,6 +186,14 @@ describe('the partials', () => {
       expect.stringMatching(/^sesqui:\/\/spectrogram\?.*cursorMs=1500/),
     ]);
   });
+
+  it('are shared with the selected ones first', async () => {
+    const { sharing } = await readPhrase();
+    await press(/harmonic 2$/);
+    await pressInBar('Share as text');
+
+    expect(sharing.sharedText?.split('\n\n')[1]).toMatch(/^Selected:\n660 Hz, E5 .* harmonic 2$/);
+  });
 });
 
 describe('the file', () => {

@@ -57,7 +57,11 @@ export default function SpectrogramScreen(): ReactNode {
       <SpectrogramBar analysisName={analysis?.name} />
       <ModuleFrame
         moduleId="spectrogram"
-        shareText={analysis && moment ? () => spectrogramText(analysis, moment, notation) : null}
+        shareText={
+          analysis && moment
+            ? () => spectrogramText(analysis, moment, cursor.selectedHz, notation)
+            : null
+        }
         shareFiles={
           analysis && moment?.partials.length
             ? [musicXmlShare(() => momentScore(analysis, moment, cursor.selectedHz, notation))]

@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { PARTIALS_RANGE_DB } from '@/src/dsp/spectrum/findPartials';
 import type { PartialPeak } from '@/src/dsp/spectrum/moment';
 import { strongestDb } from '@/src/dsp/spectrum/peaks';
+import { useLayout } from '@/src/hooks/useLayout';
 import { useNotation } from '@/src/hooks/useNotation';
 import { colors } from '@/src/theme';
 import { formatFixed, formatSigned } from '@/src/theory/format';
 import { PitchLabel } from '../notation/PitchLabel';
-import { NARROW_WRITTEN_COLUMN } from '../notation/writtenColumn';
+import { NARROW_WRITTEN_COLUMN, WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { Gauge } from '../ui/Gauge';
 import { CHECKS, GUTTER, Table, type Column } from '../ui/Table';
 import { Text } from '../ui/Text';
@@ -65,7 +66,7 @@ function levelColumn(fullDb: number): PeakColumn {
   };
 }
 
-const MICROTONE_COLUMNS: PeakColumn[] = [
+const NARROW_MICROTONE_COLUMNS: PeakColumn[] = [
   ...LEADING_COLUMNS,
   {
     title: 'Pitch',
@@ -92,10 +93,14 @@ interface Props {
 
 export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactNode {
   const { accidentals } = useNotation();
-  const columns =
-    accidentals === 'semitone'
-      ? [...SEMITONE_COLUMNS, levelColumn(strongestDb(partials))]
-      : MICROTONE_COLUMNS;
+  const { wide, compact } = useLayout();
+  const level = levelColumn(strongestDb(partials));
+  // A wide window's panel is as narrow as a phone.
+  const microtoneColumns =
+    wide || compact
+      ? NARROW_MICROTONE_COLUMNS
+      : [...SEMITONE_COLUMNS, GUTTER, { ...WRITTEN_COLUMN, width: 96 }, level];
+  const columns = accidentals === 'semitone' ? [...SEMITONE_COLUMNS, level] : microtoneColumns;
   return (
     <Table
       columns={columns}

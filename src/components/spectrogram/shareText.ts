@@ -12,23 +12,30 @@ import {
   summarizeAnalysis,
 } from './analysisText';
 
-function findings(moment: Moment, notation: Notation): string[] {
+function findings(moment: Moment, selectedHz: number[], notation: Notation): string[] {
   const { partials, fundamental } = moment;
   if (partials.length === 0) return ['Silence: no partials.'];
   const remark = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
+  const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
   return [
     `Implied fundamental: ${fundamental ? describeFrequency(fundamental.hz, notation) : 'none'}`,
     ...(remark ? [remark] : []),
     '',
+    ...(selection.length > 0 ? ['Selected:', ...selection.map(describePartial), ''] : []),
     `${listingRule(moment)}:`,
     ...partials.map(describePartial),
   ];
 }
 
-export function spectrogramText(analysis: Analysis, moment: Moment, notation: Notation): string {
+export function spectrogramText(
+  analysis: Analysis,
+  moment: Moment,
+  selectedHz: number[],
+  notation: Notation,
+): string {
   return [
     `Spectrogram of “${analysis.name}” at ${formatTime(moment.timeMs)}`,
-    ...findings(moment, notation),
+    ...findings(moment, selectedHz, notation),
     '',
     `${summarizeAnalysis(analysis)} · FFT ${formatGrouped(analysis.fftSize)}, Hann window`,
     `A4 = ${formatHz(notation.a4Hz)} Hz. A full-scale sine is 0 dB.`,
