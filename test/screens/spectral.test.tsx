@@ -111,6 +111,16 @@ describe('input tones', () => {
     expect(audio.tonesHz()).toEqual([200, 500]);
   });
 
+  it('keeps a difference tone selected when its inputs cross', async () => {
+    const { audio } = await launch('/spectral?tones=400,500&chord=selected&selected=b-a');
+    await press(/^Tone a/);
+    await type('Tone', '700');
+    await press('Done');
+    await press('Play selected');
+
+    expect(audio.tonesHz()).toEqual([200]);
+  });
+
   it('removes a tone from its sheet on a phone', async () => {
     await launch('/spectral', PHONE);
     await press('Tone b');

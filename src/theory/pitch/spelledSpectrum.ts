@@ -128,16 +128,21 @@ export function spellSpectrum(inputs: Frequency[], notation: Notation): SpelledS
   };
 }
 
+/** A difference is named from the higher input, so 'b−a' is 'a−b' once a is raised above b. */
+function hasSource(pitch: SpectrumPitch, source: string): boolean {
+  const turned = source.replace(/^(.)−(.)$/, '$2−$1');
+  return sourcesOf(pitch).some((each) => each === source || each === turned);
+}
+
 function isSelected(pitch: SpectrumPitch, selected: string[]): boolean {
-  return sourcesOf(pitch).some((source) => selected.includes(source));
+  return selected.some((source) => hasSource(pitch, source));
 }
 
 /** A selection lists sources, such as 'b−a', so that it follows a change of the inputs. */
 export function toggleTone(selected: string[], pitch: SpectrumPitch): string[] {
-  const sources = sourcesOf(pitch);
   return isSelected(pitch, selected)
-    ? selected.filter((source) => !sources.includes(source))
-    : [...selected, ...sources];
+    ? selected.filter((source) => !hasSource(pitch, source))
+    : [...selected, ...sourcesOf(pitch)];
 }
 
 /** The chosen noteheads, as far as they can be heard. */
