@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
-import { sourcesWithout } from '@/src/theory/pitch/combinationTones';
+import { sourcesWithout, toneLetter } from '@/src/theory/pitch/combinationTones';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { nameAndCents } from '@/src/theory/pitch/names';
 import { inSemitones } from '@/src/theory/pitch/spelledNote';
@@ -41,6 +41,12 @@ const selectedField = customField(
   },
 );
 
+/** Which item of `before` is missing from `after`, or −1 unless that is their only difference. */
+function indexRemoved<T>(before: T[], after: T[]): number {
+  const without = (index: number): T[] => before.filter((_, at) => at !== index);
+  return before.findIndex((_, index) => isEqual(after, without(index)));
+}
+
 export const spectralInputs = moduleInputs(
   'spectral',
   {
@@ -51,15 +57,12 @@ export const spectralInputs = moduleInputs(
   },
   {
     // Removing a tone letters the later ones afresh, and the selection must stay on its notes.
-    // It also frees 'f', which is selected so that an added tone joins the chord.
     consequences({ tones }, current) {
-      const removed = current.tones.findIndex((_, index) =>
-        isEqual(
-          tones,
-          current.tones.filter((_, at) => at !== index),
-        ),
-      );
-      return removed < 0 ? {} : { selected: [...sourcesWithout(current.selected, removed), 'f'] };
+      const removed = tones ? indexRemoved(current.tones, tones) : -1;
+      if (removed < 0) return {};
+      // The last letter is free again. It starts selected, so that an added tone joins the chord.
+      const lastLetter = toneLetter(TONE_COUNT.max - 1);
+      return { selected: [...sourcesWithout(current.selected, removed), lastLetter] };
     },
     summary: (_, shown) => [shown('tones')],
     result({ tones }, reference) {
