@@ -8,7 +8,7 @@ import { commitDrafts } from './openDrafts';
 
 /** Commits values that came from elsewhere, such as a link or a file, and offers to undo that. */
 export function useReplaceInputs(
-  message = 'Inputs replaced',
+  message = 'Inputs changed',
 ): (inputs: Inputs, change: Parsed<Values>) => void {
   const { store } = useServices();
   const closeAllSheets = useCloseAllSheets();
