@@ -38,20 +38,17 @@ export default function WavSheet(): ReactNode {
 
   return (
     <Sheet title="Share as WAV">
+      <StatRow>
+        <Stat label="Length" value={formatTrackTime(sequence.durationSeconds)} />
+        <Stat
+          label="Speed"
+          value={`${speed}%`}
+          color={speed === 100 ? undefined : colors.warning}
+        />
+        <Stat label="Count-in" value={countInBars > 0 ? formatCount(countInBars, 'bar') : 'None'} />
+        <Stat label="MB" value={formatFixed(clickWav(sequence).size / 1e6, 1)} />
+      </StatRow>
       <Inset>
-        <StatRow>
-          <Stat label="Length" value={formatTrackTime(sequence.durationSeconds)} />
-          <Stat
-            label="Speed"
-            value={`${speed}%`}
-            color={speed === 100 ? undefined : colors.warning}
-          />
-          <Stat
-            label="Count-in"
-            value={countInBars > 0 ? formatCount(countInBars, 'bar') : 'None'}
-          />
-          <Stat label="MB" value={formatFixed(clickWav(sequence).size / 1e6, 1)} />
-        </StatRow>
         <Text variant="caption">
           The whole track without its loop, in mono at 48 kHz.
           {sound === 'silent' && ' The sound is Silent, so the file has Wood.'}

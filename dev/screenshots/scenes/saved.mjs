@@ -22,7 +22,7 @@ export const scenes = [
     name: 'saved-menu',
     path: '/rhythm',
     stored: RHYTHMS,
-    act: (page) => pressAll(page, 'Saved', 'More for Lesson 6'),
+    act: (page) => pressAll(page, 'Saved', 'More for Flute entry'),
   },
   {
     name: 'saved-replace',

@@ -25,8 +25,10 @@ export function Confirmation({ question, label, onConfirm, onAnswered }: Props):
   return (
     <View style={styles.confirmation}>
       <Text style={styles.question}>{question}</Text>
-      <Button label={label} look="destructive" once="saved item" onPress={confirm} />
-      <Button label="Keep it" once="saved item" onPress={onAnswered} />
+      <View style={styles.answers}>
+        <Button label={label} look="destructive" once="saved item" onPress={confirm} />
+        <Button label="Keep it" once="saved item" onPress={onAnswered} />
+      </View>
     </View>
   );
 }
@@ -34,12 +36,15 @@ export function Confirmation({ question, label, onConfirm, onAnswered }: Props):
 const styles = StyleSheet.create({
   confirmation: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
-  question: { flex: 1 },
+  question: { flexGrow: 1, flexBasis: 100 },
+  answers: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
 });

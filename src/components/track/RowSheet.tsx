@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRowEditor } from '@/src/hooks/track/useRowEditor';
+import { useLayout } from '@/src/hooks/useLayout';
 import { spacing } from '@/src/theme';
 import { barsOfRow } from '@/src/theory/time/track/timing';
 import { FormRow } from '../editor/FormRow';
@@ -20,6 +21,7 @@ interface Props {
 
 export function RowSheet({ openedIndex }: Props): ReactNode {
   const editor = useRowEditor(openedIndex);
+  const { cramped } = useLayout();
   const { index, isNew, preview } = editor;
   const formProps = { form: editor.form, onChange: editor.change, onReturn: editor.submit };
   const [{ number: firstBar }] = barsOfRow(preview, index);
@@ -75,6 +77,7 @@ export function RowSheet({ openedIndex }: Props): ReactNode {
             <Button
               label="Remove"
               icon="trash-outline"
+              iconOnly={cramped}
               look="destructive"
               flex={3}
               once="row"
