@@ -10,7 +10,7 @@ import { isInFamily, type SeriesPartial } from '@/src/theory/pitch/harmonicSerie
 import { spelledName } from '@/src/theory/pitch/names';
 import { PitchLabel } from '../notation/PitchLabel';
 import { NARROW_WRITTEN_COLUMN, WRITTEN_COLUMN } from '../notation/writtenColumn';
-import { rowsSideBySide } from '../ui/SideBySide';
+import { rowsInHalves } from '../ui/SideBySide';
 import { CHECKS, GUTTER, tableRows, type Column } from '../ui/Table';
 import { CentsBar } from './CentsBar';
 import { centsColor, describePartial } from './partialLook';
@@ -103,7 +103,6 @@ export function usePartialsTable(
   const { accidentals } = useNotation();
   const rows = usePartialRows(series);
   const microtoneColumns = cramped ? CRAMPED_MICROTONE_COLUMNS : MICROTONE_COLUMNS;
-  const half = Math.ceil(rows.length / 2);
   const toggleRow = ({ number }: PartialRow): void => onToggle(number);
 
   function tableOf(items: PartialRow[]): ReactElement[] {
@@ -117,6 +116,5 @@ export function usePartialsTable(
     });
   }
 
-  if (compact || rows.length === 1) return tableOf(rows);
-  return rowsSideBySide(tableOf(rows.slice(0, half)), tableOf(rows.slice(half)));
+  return compact || rows.length === 1 ? tableOf(rows) : rowsInHalves(rows, tableOf);
 }

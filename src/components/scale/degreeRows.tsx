@@ -5,7 +5,7 @@ import { describeWritten } from '@/src/theory/pitch/names';
 import type { Notation } from '@/src/theory/pitch/spelledNote';
 import { degreeNote } from '@/src/theory/scale/degreeNote';
 import { degreeLabel, type Degree } from '@/src/theory/scale/scale';
-import { rowsSideBySide } from '../ui/SideBySide';
+import { rowsInHalves } from '../ui/SideBySide';
 import { tableRows } from '../ui/Table';
 import { degreeColumns, type NumberedDegree } from './degreeColumns';
 
@@ -36,11 +36,6 @@ export function degreeRows(options: Options): ReactElement[] {
     isSelected: ({ number }: NumberedDegree) => number === litNumber,
     onPress: ({ number }: NumberedDegree) => onPick(number),
   };
-  if (!isHalved) return tableRows({ ...table, items });
-
-  const half = Math.ceil(items.length / 2);
-  return rowsSideBySide(
-    tableRows({ ...table, items: items.slice(0, half) }),
-    tableRows({ ...table, items: items.slice(half) }),
-  );
+  const tableOf = (part: NumberedDegree[]): ReactElement[] => tableRows({ ...table, items: part });
+  return isHalved ? rowsInHalves(items, tableOf) : tableOf(items);
 }

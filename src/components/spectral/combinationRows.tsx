@@ -7,7 +7,7 @@ import type { SpelledSpectrum } from '@/src/theory/pitch/spelledSpectrum';
 import { WRITTEN_COLUMN } from '../notation/writtenColumn';
 import { Hint } from '../ui/Hint';
 import { SectionBar } from '../ui/SectionBar';
-import { rowsSideBySide } from '../ui/SideBySide';
+import { rowsInHalves, rowsSideBySide } from '../ui/SideBySide';
 import { GUTTER, type Column } from '../ui/Table';
 import { NearestPitch } from './NearestPitch';
 import { toneRows } from './toneRows';
@@ -66,11 +66,10 @@ export function combinationRows(
   }
 
   const secondOrder = tones.filter(({ kind }) => kind === 'secondOrder');
-  const half = Math.ceil(secondOrder.length / 2);
   return [
     ...rowsSideBySide(sectionOf('difference'), sectionOf('sum')),
     barOf('secondOrder'),
-    ...rowsSideBySide(tableOf(secondOrder.slice(0, half)), tableOf(secondOrder.slice(half))),
+    ...rowsInHalves(secondOrder, tableOf),
     <Hint key="footnote">{TABLE_FOOTNOTE}</Hint>,
   ];
 }

@@ -24,6 +24,15 @@ export function rowsSideBySide(left: ReactElement[], right: ReactElement[]): Rea
   ));
 }
 
+/** One long table, with its second half beside its first. */
+export function rowsInHalves<T>(
+  items: T[],
+  tableOf: (items: T[]) => ReactElement[],
+): ReactElement[] {
+  const half = Math.ceil(items.length / 2);
+  return rowsSideBySide(tableOf(items.slice(0, half)), tableOf(items.slice(half)));
+}
+
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row' },
   half: { flex: 1 },
