@@ -56,6 +56,11 @@ export function breakingAtColons(proportion: string): string {
   return proportion.replace(/:/g, ':\u200B');
 }
 
+/** @example cutShort('Allegro', 3) // 'All…' */
+export function cutShort(text: string, keptLength: number): string {
+  return text.length > keptLength ? `${text.slice(0, keptLength)}…` : text;
+}
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

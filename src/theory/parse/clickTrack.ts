@@ -1,4 +1,4 @@
-import { formatGrouped } from '../format';
+import { cutShort, formatGrouped } from '../format';
 import { pulseCount } from '../time/meter';
 import {
   MAX_TRACK_BARS,
@@ -21,8 +21,7 @@ const SHARED_LINK = /\ssesqui:\/\/[^\s\]]*\s*$/;
 const BAR_LIMIT = `A track has up to ${formatGrouped(MAX_TRACK_BARS)} bars.`;
 
 function refuseWord(word: string, problem: string): Parsed<never> {
-  const quoted = word.length > MAX_QUOTED_LENGTH ? `${word.slice(0, MAX_QUOTED_LENGTH)}…` : word;
-  return refuse(`“${quoted}”: ${problem}`);
+  return refuse(`“${cutShort(word, MAX_QUOTED_LENGTH)}”: ${problem}`);
 }
 
 /** What `part` gives that `row` has already. */

@@ -1,4 +1,4 @@
-import { formatGrouped } from '../format';
+import { cutShort, formatGrouped } from '../format';
 import type { Range } from '../range';
 import { centsDegree, MAX_DEGREES, ratioDegree, type Degree } from '../scale/scale';
 import { checkSize, formOf, parseInterval } from './interval';
@@ -86,7 +86,7 @@ export function parseDegrees(text: string): Parsed<Degree[]> {
   for (const [index, value] of values.entries()) {
     const degree = parseTidyDegree(value);
     if (!degree.ok) {
-      const quoted = value.length > QUOTED_LENGTH ? `${value.slice(0, QUOTED_LENGTH)}…` : value;
+      const quoted = cutShort(value, QUOTED_LENGTH);
       return refuse(`Degree ${degrees.length + 1}, “${quoted}”: ${degree.message}`);
     }
     const isRoot = index === 0 && degree.value.cents === 0;
