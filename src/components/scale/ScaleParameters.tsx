@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatValue } from '@/src/data/fields/formatValue';
 import { intervalInputs } from '@/src/data/modules/interval';
 import { accidentalsField, appSettings } from '@/src/data/settings';
 import { useLayout } from '@/src/hooks/useLayout';
@@ -60,9 +61,9 @@ export function ScaleParameters({ degrees, rootHz, drone }: Props): ReactNode {
 
 /** “Helmholtz–Ellis” is too long for a third of the panel at the usual size. */
 function AccidentalsCell(): ReactNode {
-  const { accidentals } = useNotation();
+  const notation = useNotation();
   const { panelWidth } = useLayout();
-  const name = accidentalsField.options.find(({ value }) => value === accidentals)?.label ?? '';
+  const name = formatValue(accidentalsField, notation.accidentals, notation);
   return (
     <ValueCell
       label={accidentalsField.label}
