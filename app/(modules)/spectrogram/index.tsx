@@ -59,12 +59,12 @@ export default function SpectrogramScreen(): ReactNode {
         moduleId="spectrogram"
         shareText={
           analysis && moment
-            ? () => spectrogramText(analysis, moment, cursor.selectedHz, notation)
+            ? () => spectrogramText(analysis, moment, cursor.selection, notation)
             : null
         }
         shareFiles={
           analysis && moment?.partials.length
-            ? [musicXmlShare(() => momentScore(analysis, moment, cursor.selectedHz, notation))]
+            ? [musicXmlShare(() => momentScore(analysis, moment, cursor.selection, notation))]
             : []
         }
         stage={<View style={{ height: compact ? 306 : 560, flexGrow: 1 }}>{renderStage()}</View>}
@@ -79,7 +79,7 @@ export default function SpectrogramScreen(): ReactNode {
         aboveActions={
           <>
             {partials.length > 0 && (
-              <PartialButtons partials={partials} selectedHz={cursor.selectedHz} />
+              <PartialButtons partials={partials} selection={cursor.selection} />
             )}
             {micDenied && <MicNotice meanwhile="You can still import a file." />}
           </>

@@ -9,8 +9,8 @@ interface Props {
 }
 
 export function AnalysisPanel({ cursor }: Props): ReactNode {
-  const { moment, isPastEnd, selectedHz, toggle } = cursor;
-  if (moment) return <MomentPanel moment={moment} selectedHz={selectedHz} onToggle={toggle} />;
+  const { moment, isPastEnd, selection, toggle } = cursor;
+  if (moment) return <MomentPanel moment={moment} selection={selection} onToggle={toggle} />;
   return (
     <>
       <SectionBar title="Partials" />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
-import type { Moment } from '@/src/dsp/spectrum/moment';
+import type { Moment, PartialPeak } from '@/src/dsp/spectrum/moment';
 import { useInputs } from '@/src/hooks/useInputs';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useStrike } from '@/src/hooks/useStrike';
@@ -21,17 +21,16 @@ import { partialColor, PartialsTable, STRAY_MARK } from './PartialsTable';
 
 interface Props {
   moment: Moment;
-  selectedHz: number[];
+  selection: PartialPeak[];
   onToggle(hz: number): void;
 }
 
 /** The fundamental and the partials at the cursor. */
-export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode {
+export function MomentPanel({ moment, selection, onToggle }: Props): ReactNode {
   const { timeMs, partials, fundamental } = moment;
   const { wide } = useLayout();
   const [{ playback }, change] = useInputs(spectrogramInputs);
   const strike = useStrike();
-  const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
 
   const partialsBar = <SectionBar title="Partials" note={`at ${formatTime(timeMs)}`} />;
   if (partials.length === 0) {
@@ -47,7 +46,7 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
     pitch: partial.written,
     label: `Play ${describeNote(partial)}`,
     color: partialColor(partial),
-    selected: selectedHz.includes(partial.hz),
+    selected: selection.includes(partial),
     onPress: () => strike(playedHz(partial, playback)),
   }));
 
@@ -69,7 +68,7 @@ export function MomentPanel({ moment, selectedHz, onToggle }: Props): ReactNode 
         </StaffBar>
         <GrandStaff notes={notes} chord={selection} height={140} space={8} />
       </View>
-      <PartialsTable partials={partials} selectedHz={selectedHz} onToggle={onToggle} />
+      <PartialsTable partials={partials} selection={selection} onToggle={onToggle} />
       <Hint>
         {`${listingRule(moment)}. # is the harmonic number, and ${STRAY_MARK} marks a peak that the fundamental leaves out.`}
       </Hint>

@@ -12,13 +12,12 @@ import { PlayButton } from '../ui/PlayButton';
 
 interface Props {
   partials: PartialPeak[];
-  selectedHz: number[];
+  selection: PartialPeak[];
 }
 
 /** They play the partials at the cursor, and hand them over. */
-export function PartialButtons({ partials, selectedHz }: Props): ReactNode {
+export function PartialButtons({ partials, selection }: Props): ReactNode {
   const { playback } = useStored(spectrogramInputs);
-  const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
 
   /** The selection, or without one the `count` strongest. */
   function chosen(count: number): PartialPeak[] {

@@ -87,11 +87,11 @@ const NARROW_MICROTONE_COLUMNS: PeakColumn[] = [
 
 interface Props {
   partials: PartialPeak[];
-  selectedHz: number[];
+  selection: PartialPeak[];
   onToggle(hz: number): void;
 }
 
-export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactNode {
+export function PartialsTable({ partials, selection, onToggle }: Props): ReactNode {
   const { accidentals } = useNotation();
   const { wide, compact } = useLayout();
   const level = levelColumn(strongestDb(partials));
@@ -102,11 +102,11 @@ export function PartialsTable({ partials, selectedHz, onToggle }: Props): ReactN
       : [...SEMITONE_COLUMNS, GUTTER, { ...WRITTEN_COLUMN, width: 96 }, level];
   const columns = accidentals === 'semitone' ? [...SEMITONE_COLUMNS, level] : microtoneColumns;
   return (
-    <Table
+    <Table<PartialPeak>
       columns={columns}
       items={partials}
       describe={describePartial}
-      isSelected={({ hz }) => selectedHz.includes(hz)}
+      isSelected={(partial) => selection.includes(partial)}
       isDimmed={({ isStray }) => isStray}
       onPress={({ hz }) => onToggle(hz)}
     />

@@ -1,5 +1,5 @@
 import type { Analysis } from '@/src/data/analyses';
-import type { Moment } from '@/src/dsp/spectrum/moment';
+import type { Moment, PartialPeak } from '@/src/dsp/spectrum/moment';
 import { formatGrouped } from '@/src/theory/format';
 import { formatHz } from '@/src/theory/pitch/frequency';
 import { describeFrequency } from '@/src/theory/pitch/names';
@@ -12,11 +12,10 @@ import {
   summarizeAnalysis,
 } from './analysisText';
 
-function findings(moment: Moment, selectedHz: number[], notation: Notation): string[] {
+function findings(moment: Moment, selection: PartialPeak[], notation: Notation): string[] {
   const { partials, fundamental } = moment;
   if (partials.length === 0) return ['Silence: no partials.'];
   const remark = fundamental && FUNDAMENTAL_REMARKS[fundamental.kind];
-  const selection = partials.filter(({ hz }) => selectedHz.includes(hz));
   return [
     `Implied fundamental: ${fundamental ? describeFrequency(fundamental.hz, notation) : 'none'}`,
     ...(remark ? [remark] : []),
@@ -30,12 +29,12 @@ function findings(moment: Moment, selectedHz: number[], notation: Notation): str
 export function spectrogramText(
   analysis: Analysis,
   moment: Moment,
-  selectedHz: number[],
+  selection: PartialPeak[],
   notation: Notation,
 ): string {
   return [
     `Spectrogram of “${analysis.name}” at ${formatTime(moment.timeMs)}`,
-    ...findings(moment, selectedHz, notation),
+    ...findings(moment, selection, notation),
     '',
     `${summarizeAnalysis(analysis)} · FFT ${formatGrouped(analysis.fftSize)}, Hann window`,
     `A4 = ${formatHz(notation.a4Hz)} Hz. A full-scale sine is 0 dB.`,

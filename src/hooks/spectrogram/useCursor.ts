@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { spectrogramInputs } from '@/src/data/modules/spectrogram';
 import { durationMs, type AudioReader } from '@/src/dsp/files/audioReader';
 import { strongest } from '@/src/dsp/spectrum/peaks';
-import { readMoment, type Moment } from '@/src/dsp/spectrum/moment';
+import { readMoment, type Moment, type PartialPeak } from '@/src/dsp/spectrum/moment';
 import { useHapticTick } from '../useHapticTick';
 import { useInputs } from '../useInputs';
 import { useNotation } from '../useNotation';
@@ -16,7 +16,7 @@ export interface Cursor {
   /** Only a link can put it there. */
   isPastEnd: boolean;
   /** The partials that the user has chosen, lowest first. Moving the cursor clears them. */
-  selectedHz: number[];
+  selection: PartialPeak[];
   /** The selected partials, or else the strongest few. */
   markedHz: number[];
   moveTo(timeMs: number): void;
@@ -38,8 +38,8 @@ export function useCursor(audio: AudioReader | undefined): Cursor {
   const moment = useMoment(audio, isPastEnd ? null : cursorMs);
 
   const partials = moment?.partials ?? [];
-  const selected = partials.filter(({ hz }) => pickedHz.includes(hz));
-  const marked = selected.length > 0 ? selected : strongest(partials, MARKED_COUNT);
+  const selection = partials.filter(({ hz }) => pickedHz.includes(hz));
+  const marked = selection.length > 0 ? selection : strongest(partials, MARKED_COUNT);
 
   function moveTo(timeMs: number): void {
     tick();
@@ -56,7 +56,7 @@ export function useCursor(audio: AudioReader | undefined): Cursor {
   return {
     moment,
     isPastEnd,
-    selectedHz: selected.map(({ hz }) => hz),
+    selection,
     markedHz: marked.map(({ hz }) => hz),
     moveTo,
     toggle,
